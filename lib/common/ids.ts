@@ -1,0 +1,2 @@
+/** Returns an id that no other record has. */
+export type GenerateId = () => string;

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import type { GenerateId } from '@/lib/common/ids';
+import { DEFAULT_PAGE_SETUP, pageSetupSchema } from '@/lib/page/pageSetup';
+import { createRichText } from '@/lib/richText/builders';
+import { columnCountSchema, richTextSchema } from '@/lib/richText/validation';
+
+export const documentRecordSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: richTextSchema,
+  pageSetup: pageSetupSchema,
+  columnCount: columnCountSchema,
+  footer: z.object({ text: z.string(), pageNumberPattern: z.string() }),
+  /** The name of the DOCX file that the document came from. */
+  importedFrom: z.string().nullable(),
+  updatedAt: z.number(),
+});
+
+/** A stored `PrintableDocument`. */
+export type DocumentRecord = z.infer<typeof documentRecordSchema>;
+
+export function createDocumentRecord(
+  generateId: GenerateId,
+  createdAt: number,
+  fields: Partial<DocumentRecord> = {},
+): DocumentRecord {
+  return {
+    id: generateId(),
+    title: '',
+    body: createRichText(),
+    pageSetup: DEFAULT_PAGE_SETUP,
+    columnCount: 1,
+    footer: { text: '', pageNumberPattern: '' },
+    importedFrom: null,
+    updatedAt: createdAt,
+    ...fields,
+  };
+}

@@ -1,0 +1,36 @@
+import backup from './en/backup.json';
+import bank from './en/bank.json';
+import common from './en/common.json';
+import documents from './en/documents.json';
+import docx from './en/docx.json';
+import editor from './en/editor.json';
+import figure from './en/figure.json';
+import math from './en/math.json';
+import papers from './en/papers.json';
+import planner from './en/planner.json';
+import preview from './en/preview.json';
+import printedPaper from './en/printedPaper.json';
+import questionImport from './en/questionImport.json';
+import reader from './en/reader.json';
+import syllabus from './en/syllabus.json';
+import tools from './en/tools.json';
+
+/** One namespace per feature. */
+export const englishResources = {
+  backup,
+  bank,
+  common,
+  documents,
+  docx,
+  editor,
+  figure,
+  math,
+  papers,
+  planner,
+  preview,
+  printedPaper,
+  questionImport,
+  reader,
+  syllabus,
+  tools,
+};

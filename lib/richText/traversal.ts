@@ -1,0 +1,62 @@
+import type { RichTextNode } from './types';
+
+export function getChildNodes(node: RichTextNode): RichTextNode[] {
+  return ('content' in node && node.content) || [];
+}
+
+/** Calls `visitor` for `root` and each descendant, in document order. */
+export function visitNodes(root: RichTextNode, visitor: (node: RichTextNode) => void): void {
+  visitor(root);
+  for (const child of getChildNodes(root)) visitNodes(child, visitor);
+}
+
+export function findNodes<Type extends RichTextNode['type']>(
+  root: RichTextNode,
+  type: Type,
+): (RichTextNode & { type: Type })[] {
+  const matches: (RichTextNode & { type: Type })[] = [];
+  visitNodes(root, (node) => {
+    if (node.type === type) matches.push(node as RichTextNode & { type: Type });
+  });
+  return matches;
+}
+
+/** Returns one line per paragraph, with equations as `$latex$` and blanks as underscores. */
+export function getPlainText(node: RichTextNode): string {
+  switch (node.type) {
+    case 'text':
+      return node.text;
+    case 'equation':
+      return `$${node.attrs.latex}$`;
+    case 'blank':
+      return '____';
+    case 'hardBreak':
+      return '\n';
+    case 'tab':
+      return '\t';
+    case 'paragraph':
+    case 'heading':
+      return getChildNodes(node).map(getPlainText).join('');
+    case 'tableRow':
+      return getChildNodes(node).map(getPlainText).join('\t');
+    default:
+      return getChildNodes(node).map(getPlainText).join('\n');
+  }
+}
+
+/** True when `node` would print nothing but white space. */
+export function isRichTextEmpty(node: RichTextNode): boolean {
+  switch (node.type) {
+    case 'text':
+      return node.text.trim() === '';
+    case 'equation':
+    case 'figure':
+    case 'picture':
+    case 'blank':
+    case 'table':
+    case 'answerSpace':
+      return false;
+    default:
+      return getChildNodes(node).every(isRichTextEmpty);
+  }
+}

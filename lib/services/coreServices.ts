@@ -1,0 +1,40 @@
+import type { ComponentType } from 'react';
+
+import type { GenerateId } from '@/lib/common/ids';
+import type { SqliteConnection } from '@/lib/storage/database';
+
+import type { FileStore } from './fileStore';
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+export interface PickedFile extends LocalFile {
+  sizeBytes: number;
+}
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  value: Date;
+  accentColor: string;
+  onChange: (value: Date) => void;
+  onDismiss: () => void;
+}
+
+export interface CoreServices {
+  openSqliteConnection(): Promise<SqliteConnection>;
+  fileStore: FileStore;
+  /** Resolves to `null` when the teacher cancels. Without `mimeTypes`, offers every file. */
+  pickFile(mimeTypes?: string[]): Promise<PickedFile | null>;
+  dateTimePicker: {
+    /** A `dialog` opens when mounted and reports once; an `inline` view reports every change. */
+    presentation: 'dialog' | 'inline';
+    Picker: ComponentType<DateTimePickerProps>;
+  };
+  playHaptic(kind: 'tap' | 'drag' | 'success' | 'error'): void;
+  /** Milliseconds since the Unix epoch. */
+  getCurrentTime(): number;
+  generateId: GenerateId;
+}

@@ -1,0 +1,19 @@
+/** The form in which `search_text` columns and queries are compared, in any script and case. */
+export function normalizeSearchText(text: string): string {
+  const zeroWidthJoiners = /[\u200C\u200D]/g;
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(zeroWidthJoiners, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Builds an SQL condition that holds when `search_text` contains every word of `query`. */
+export function buildSearchCondition(query: string): { sql: string; parameters: string[] } {
+  const words = normalizeSearchText(query).split(' ').filter(Boolean);
+  return {
+    sql: words.map(() => 'instr(search_text, ?) > 0').join(' AND ') || 'TRUE',
+    parameters: words,
+  };
+}
