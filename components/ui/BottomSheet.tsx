@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { palette, radii, sizes, space } from '@/constants/tokens';
+
+import { AppText } from './AppText';
+import { IconAction } from './IconAction';
+import { KeyboardInsetView } from './KeyboardInsetView';
+import { Overlay } from './Overlay';
+
+export interface BottomSheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Actions that stay visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** A titled sheet at the bottom of the screen, open while mounted. */
+export function BottomSheet({ title, onClose, children, footer }: BottomSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardInsetView style={[styles.container, { paddingTop: insets.top + space.xl }]}>
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <View style={styles.header}>
+            <AppText
+              role="heading"
+              size="title"
+              weight="medium"
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            <IconAction icon="close" color={palette.muted} label={t('close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardInsetView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: palette.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
+});

@@ -1,0 +1,52 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { durationsMs, palette } from '@/constants/tokens';
+import { useIsOverlayCovered } from '@/hooks/app/overlayStore';
+import { useBackButton } from '@/hooks/app/useBackButton';
+
+export interface OverlayProps {
+  label: string;
+  /** Called by Android's Back, the screen reader's escape gesture and a tap on the backdrop. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A modal layer, open while mounted. With a `Screen` inside it is a full-screen editor. It is a
+ * portal rather than a native modal, so gestures, safe areas and toasts work as on any screen.
+ * Its children see the tone and the app-wide contexts, but not the route's.
+ */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+  const isCovered = useIsOverlayCovered();
+  useBackButton(onClose);
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-label={label}
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
+        onAccessibilityEscape={onClose}
+        entering={FadeIn.duration(durationsMs.transition)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+        {children}
+      </Animated.View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: palette.backdrop },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { elevations, palette, radii, sizes, space } from '@/constants/tokens';
+
+import { AppText } from './AppText';
+import type { ChipGroupProps } from './ChipGroup';
+import { useTone } from './theme';
+import { Touchable } from './Touchable';
+
+export type SegmentedControlProps<Value> = Omit<ChipGroupProps<Value>, 'layout'>;
+
+/** A single choice among two to four equal segments. */
+export function SegmentedControl<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  const { accent } = useTone();
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {choices.map((choice) => {
+        const isSelected = choice.value === value;
+        return (
+          <Touchable
+            key={String(choice.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(choice.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText weight="medium" align="center" color={isSelected ? accent : palette.muted}>
+              {choice.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    padding: space.xxs,
+    borderRadius: radii.md,
+    backgroundColor: palette.inset,
+  },
+  segment: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radii.md - space.xxs,
+  },
+  selected: { backgroundColor: palette.surface, ...elevations.card },
+});

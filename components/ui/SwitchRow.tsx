@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { iconSizes, palette, radii, sizes, space } from '@/constants/tokens';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { useTone } from './theme';
+import { Touchable } from './Touchable';
+
+export interface SwitchRowProps {
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** An on/off setting. The whole row is one control. */
+export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactNode {
+  const { accent } = useTone();
+
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      accessibilityHint={description}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <View style={styles.texts}>
+        <AppText weight="medium">{label}</AppText>
+        {!!description && (
+          <AppText size="caption" color={palette.muted}>
+            {description}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.track, value && { backgroundColor: accent, alignItems: 'flex-end' }]}>
+        <View style={styles.thumb}>
+          {value && <Icon name="checkmark" size="sm" color={accent} />}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  texts: { flex: 1 },
+  track: {
+    width: sizes.primaryButton,
+    padding: space.xs,
+    borderRadius: radii.full,
+    backgroundColor: palette.control,
+  },
+  thumb: {
+    width: iconSizes.lg,
+    height: iconSizes.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: palette.surface,
+  },
+});

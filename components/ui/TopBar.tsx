@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { palette, sizes, space } from '@/constants/tokens';
+import { navigateBack } from '@/hooks/app/navigateBack';
+
+import { AppText } from './AppText';
+import { IconAction } from './IconAction';
+
+export interface TopBarProps {
+  title: string;
+  subtitle?: string;
+  leaveIcon?: 'back' | 'close';
+  onLeave?: () => void;
+  /** Up to two `IconAction`s, or one chip. */
+  children?: ReactNode;
+}
+
+/** The compact bar of a screen that is not a tab. */
+export function TopBar({
+  title,
+  subtitle,
+  leaveIcon = 'back',
+  onLeave = navigateBack,
+  children,
+}: TopBarProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        <IconAction
+          icon={leaveIcon === 'back' ? 'chevron-back' : 'close'}
+          label={t(leaveIcon)}
+          onPress={onLeave}
+        />
+      </View>
+      <View style={styles.titles}>
+        <AppText role="heading" size="large" weight="medium" align="center" numberOfLines={1}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText size="caption" color={palette.muted} align="center" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.side, styles.actions]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: sizes.topBar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    marginVertical: space.xxs,
+  },
+  side: { minWidth: 2 * sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  actions: { justifyContent: 'flex-end' },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Handles Android's Back while `isEnabled`. The handler that was enabled last takes priority. */
+export function useBackButton(onBack: () => void, isEnabled = true): void {
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}

@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ServicesContext } from '@/hooks/app/useServices';
+import type { Services } from '@/lib/services';
+
+/** Starts the app with `services` as its only access to the device. */
+export function registerApp(services: Services): void {
+  const routes = require.context('./app');
+
+  function App(): ReactNode {
+    return (
+      <ServicesContext value={services}>
+        <ExpoRoot context={routes} />
+      </ServicesContext>
+    );
+  }
+
+  registerRootComponent(App);
+}

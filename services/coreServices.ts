@@ -1,0 +1,48 @@
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import * as Haptics from 'expo-haptics';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
+
+import type { CoreServices, PickedFile } from '@/lib/services/coreServices';
+
+import { deviceFileStore } from './fileStore';
+import { SystemDateTimePicker } from './SystemDateTimePicker';
+
+const DATABASE_NAME = 'chalkleaf.db';
+
+const HAPTIC_PLAYERS = {
+  tap: () => Haptics.selectionAsync(),
+  drag: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+async function pickFile(mimeTypes: string[] = ['*/*']): Promise<PickedFile | null> {
+  const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+  const asset = assets?.[0];
+  if (!asset) return null;
+  return {
+    uri: asset.uri,
+    name: asset.name,
+    mimeType: asset.mimeType ?? 'application/octet-stream',
+    sizeBytes: new File(asset.uri).size,
+  };
+}
+
+export function createDeviceCoreServices(): CoreServices {
+  return {
+    openSqliteConnection: () => openDatabaseAsync(DATABASE_NAME),
+    fileStore: deviceFileStore,
+    pickFile,
+    dateTimePicker: {
+      presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
+      Picker: SystemDateTimePicker,
+    },
+    // A device without a vibrator may reject, and the action must still go on.
+    playHaptic: (kind) => void HAPTIC_PLAYERS[kind]().catch(() => undefined),
+    getCurrentTime: Date.now,
+    generateId: randomUUID,
+  };
+}

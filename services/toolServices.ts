@@ -1,0 +1,5 @@
+import type { ToolServices } from '@/lib/services/toolServices';
+
+export function createDeviceToolServices(): ToolServices {
+  return {};
+}
