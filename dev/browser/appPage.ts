@@ -1,0 +1,45 @@
+import type { BrowserContextOptions, Page } from '@playwright/test';
+
+const START_TIMEOUT_MS = 120_000;
+
+export const PHONE_CONTEXT_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  isMobile: true,
+  locale: 'en-IN',
+} satisfies BrowserContextOptions;
+
+export interface AppLocation {
+  /** A route, such as `/planner`. */
+  path?: string;
+  /** The name of a seed in `dev/seeds`. */
+  seed?: string;
+}
+
+function rejectOnStartFailure(page: Page): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    page.once('pageerror', reject);
+    page.on('response', (response) => {
+      if (response.request().resourceType() !== 'script' || response.status() < 400) return;
+      reject(
+        new Error(`Script request failed with status ${response.status()}: see the Metro log`),
+      );
+    });
+  });
+}
+
+/** Opens the app that `APP_URL` serves and waits for its first screen. */
+export async function openApp(page: Page, { path = '/', seed }: AppLocation = {}): Promise<void> {
+  const url = new URL(path, process.env.APP_URL);
+  if (seed) url.searchParams.set('seed', seed);
+  // When `APP_URL` is `npm run dev`, a hot reload would restart the app in mid-run.
+  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  const firstScreen = page
+    .goto(url.href, { timeout: START_TIMEOUT_MS })
+    .then(() => page.getByRole('heading').first().waitFor({ timeout: START_TIMEOUT_MS }));
+  await Promise.race([firstScreen, rejectOnStartFailure(page)]);
+}
+
+export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).tap();
+}

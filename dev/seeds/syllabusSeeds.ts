@@ -1,0 +1,3 @@
+import type { SeedWriters } from './seed';
+
+export const syllabusSeeds: SeedWriters = {};

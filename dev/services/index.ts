@@ -1,0 +1,26 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { Services } from '@/lib/services';
+
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { createBrowserExportServices } from './exportServices';
+import { browserFileStore } from './fileStore';
+import { pickBrowserFile } from './pickBrowserFile';
+import { createBrowserPictureServices } from './pictureServices';
+import { createBrowserToolServices } from './toolServices';
+
+/** The browser's stand-ins for the device. The database is expo-sqlite's WebAssembly build. */
+export function createBrowserServices(): Services {
+  return {
+    openSqliteConnection: () => openDatabaseAsync('chalkleaf.db'),
+    fileStore: browserFileStore,
+    pickFile: pickBrowserFile,
+    dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },
+    playHaptic: () => undefined,
+    getCurrentTime: () => Date.now(),
+    generateId: () => crypto.randomUUID(),
+    ...createBrowserExportServices(),
+    ...createBrowserPictureServices(),
+    ...createBrowserToolServices(),
+  };
+}

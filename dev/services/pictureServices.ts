@@ -1,0 +1,5 @@
+import type { PictureServices } from '@/lib/services/pictureServices';
+
+export function createBrowserPictureServices(): PictureServices {
+  return {};
+}

@@ -1,0 +1,21 @@
+import { openDatabase } from '@/lib/storage/openDatabase';
+import { registerApp } from '@/registerApp';
+
+import { applySeed } from './seeds';
+import { createBrowserServices } from './services';
+
+/** Starts the app with the browser's stand-ins, after loading each `?seed=NAME`. */
+export async function startApp(): Promise<void> {
+  const services = createBrowserServices();
+  const url = new URL(location.href);
+
+  for (const seedName of url.searchParams.getAll('seed')) {
+    const database = await openDatabase(await services.openSqliteConnection());
+    await applySeed(seedName, database, services);
+    await database.close();
+  }
+  url.searchParams.delete('seed');
+  history.replaceState(null, '', url);
+
+  registerApp(services);
+}

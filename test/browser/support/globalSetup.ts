@@ -1,0 +1,3 @@
+import { startAppServer } from '@/dev/server/appServer';
+
+export default startAppServer;

@@ -1,0 +1,5 @@
+import type { ToolServices } from '@/lib/services/toolServices';
+
+export function createFakeToolServices(): ToolServices {
+  return {};
+}
