@@ -1,0 +1,78 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { fieldBoxStyle, FieldFrame } from '@/components/ui/FieldFrame';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { palette, space } from '@/constants/tokens';
+import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
+import { readNodePath } from '@/lib/storage/syllabusRepository';
+import { formatNodePath } from '@/lib/syllabus/syllabusTree';
+
+import { TopicPicker } from './TopicPicker';
+
+export interface TopicFieldProps {
+  label: string;
+  /** The id of a syllabus node. */
+  value: string | null;
+  onChange: (nodeId: string | null) => void;
+}
+
+/** A labelled field that shows a syllabus node and opens the topic picker. */
+export function TopicField({ label, value, onChange }: TopicFieldProps): ReactNode {
+  const { t } = useTranslation('syllabus');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const pathQuery = useDatabaseQuery(useCallback((reader) => readNodePath(reader, value), [value]));
+  const path = pathQuery.status === 'ready' ? pathQuery.value : [];
+  const node = path.at(-1);
+  const displayText = node?.name ?? t('picker.title');
+
+  function selectNode(nodeId: string | null): void {
+    setIsPickerOpen(false);
+    onChange(nodeId);
+  }
+
+  return (
+    <FieldFrame label={label}>
+      <Touchable
+        aria-label={`${label}, ${displayText}`}
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.box}
+      >
+        <Icon name="library-outline" color={palette.muted} />
+        <View style={styles.texts}>
+          <AppText size="large" color={node ? palette.text : palette.muted} numberOfLines={2}>
+            {displayText}
+          </AppText>
+          {path.length > 1 && (
+            <AppText size="caption" color={palette.muted} numberOfLines={1}>
+              {formatNodePath(path.slice(0, -1))}
+            </AppText>
+          )}
+        </View>
+        <Icon name="chevron-forward" color={palette.muted} />
+      </Touchable>
+      {isPickerOpen && (
+        <TopicPicker
+          selectedNodeId={value}
+          onSelect={selectNode}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    ...fieldBoxStyle,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  texts: { flex: 1 },
+});

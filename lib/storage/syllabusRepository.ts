@@ -1,0 +1,90 @@
+import type { GenerateId } from '@/lib/common/ids';
+import type { NodeFields, SubtreeDraft, SyllabusNode } from '@/lib/syllabus/syllabusNode';
+import { buildSyllabusTree, type SyllabusTree } from '@/lib/syllabus/syllabusTree';
+
+import type { DatabaseReader, SqlValue, Transaction } from './database';
+import { insertRows } from './insertRows';
+
+const NODE_COLUMNS = 'id, parent_id AS parentId, level, name, planned_periods AS plannedPeriods';
+
+export async function readSyllabusTree(reader: DatabaseReader): Promise<SyllabusTree> {
+  return buildSyllabusTree(
+    await reader.getAllAsync<SyllabusNode>(
+      `SELECT ${NODE_COLUMNS} FROM syllabus_nodes ORDER BY sort_index`,
+      [],
+    ),
+  );
+}
+
+/** Returns the nodes from the root down to `nodeId`, or none when it does not exist. */
+export function readNodePath(
+  reader: DatabaseReader,
+  nodeId: string | null,
+): Promise<SyllabusNode[]> {
+  return reader.getAllAsync<SyllabusNode>(
+    `WITH RECURSIVE path AS (
+       SELECT *, 0 AS distance FROM syllabus_nodes WHERE id = ?
+       UNION ALL
+       SELECT node.*, distance + 1 FROM syllabus_nodes node JOIN path ON node.id = path.parent_id
+     )
+     SELECT ${NODE_COLUMNS} FROM path ORDER BY distance DESC`,
+    [nodeId],
+  );
+}
+
+/** Appends `drafts` and their descendants under `parentId`, and returns the ids of `drafts`. */
+export async function insertSubtrees(
+  transaction: Transaction,
+  parentId: string | null,
+  drafts: SubtreeDraft[],
+  generateId: GenerateId,
+): Promise<string[]> {
+  const rows: Record<string, SqlValue>[] = [];
+  function appendRows(draft: SubtreeDraft, draftParentId: string | null, index: number): string {
+    const id = generateId();
+    rows.push({
+      id,
+      parent_id: draftParentId,
+      level: draft.level,
+      name: draft.name,
+      sort_index: index,
+      planned_periods: draft.plannedPeriods,
+    });
+    draft.children.forEach((child, childIndex) => appendRows(child, id, childIndex));
+    return id;
+  }
+
+  const siblings = await transaction.getFirstAsync<{ nextIndex: number | null }>(
+    'SELECT max(sort_index) + 1 AS nextIndex FROM syllabus_nodes WHERE parent_id IS ?',
+    [parentId],
+  );
+  const firstIndex = siblings?.nextIndex ?? 0;
+  const ids = drafts.map((draft, index) => appendRows(draft, parentId, firstIndex + index));
+  await insertRows(transaction, 'syllabus_nodes', rows);
+  return ids;
+}
+
+export async function updateNode(
+  transaction: Transaction,
+  nodeId: string,
+  { level, name, plannedPeriods }: NodeFields,
+): Promise<void> {
+  await transaction.runAsync(
+    'UPDATE syllabus_nodes SET level = ?, name = ?, planned_periods = ? WHERE id = ?',
+    [level, name, plannedPeriods, nodeId],
+  );
+}
+
+/** Stores the order of one parent's children. `siblingIds` lists all of them. */
+export async function reorderNodes(transaction: Transaction, siblingIds: string[]): Promise<void> {
+  await transaction.runAsync(
+    `UPDATE syllabus_nodes SET sort_index = sibling.key
+     FROM json_each(?) sibling WHERE syllabus_nodes.id = sibling.value`,
+    [JSON.stringify(siblingIds)],
+  );
+}
+
+/** Deletes the subtree and its links. Lesson plans and every linked record are kept. */
+export async function deleteNode(transaction: Transaction, nodeId: string): Promise<void> {
+  await transaction.runAsync('DELETE FROM syllabus_nodes WHERE id = ?', [nodeId]);
+}
