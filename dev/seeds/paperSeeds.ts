@@ -1,3 +1,45 @@
-import type { SeedWriters } from './seed';
+import dayjs from 'dayjs';
 
-export const paperSeeds: SeedWriters = {};
+import { EXAM_TYPES, type Paper } from '@/lib/paper/paper';
+import type { Transaction } from '@/lib/storage/database';
+import { writePaper } from '@/lib/storage/paperRepository';
+
+import { createClassTest } from './papers/classTest';
+import { createCoachingTest, createGeneratedPaper } from './papers/generatedPapers';
+import { createHindiPaper } from './papers/hindiPaper';
+import { createLongQuestionPaper } from './papers/longQuestion';
+import type { SeedServices, SeedWriters } from './seed';
+
+const LARGE_PAPER_COUNT = 500;
+
+/** Dates each paper one day before the previous one, starting today. */
+async function writeDatedPapers(
+  transaction: Transaction,
+  services: SeedServices,
+  papers: Paper[],
+): Promise<void> {
+  for (const [index, paper] of papers.entries()) {
+    const updatedAt = dayjs(services.getCurrentTime()).subtract(index, 'day').valueOf();
+    await writePaper(transaction, { ...paper, createdAt: updatedAt, updatedAt });
+  }
+}
+
+/** The first, `generated-1`, has 200 questions; the others have 20. */
+function createLargeWorkspacePapers(): Paper[] {
+  return Array.from({ length: LARGE_PAPER_COUNT }, (_, index) => ({
+    ...createGeneratedPaper({ questionCount: index === 0 ? 200 : 20, seed: index + 1 }),
+    examType: EXAM_TYPES[index % EXAM_TYPES.length] ?? 'classTest',
+  }));
+}
+
+export const paperSeeds: SeedWriters = {
+  sample: (transaction, services) =>
+    writeDatedPapers(transaction, services, [
+      createClassTest(),
+      createHindiPaper(),
+      createCoachingTest(),
+      createLongQuestionPaper(),
+    ]),
+  large: (transaction, services) =>
+    writeDatedPapers(transaction, services, createLargeWorkspacePapers()),
+};

@@ -6,6 +6,7 @@ import docx from './en/docx.json';
 import editor from './en/editor.json';
 import figure from './en/figure.json';
 import math from './en/math.json';
+import paperPreview from './en/paperPreview.json';
 import papers from './en/papers.json';
 import planner from './en/planner.json';
 import preview from './en/preview.json';
@@ -14,6 +15,7 @@ import questionImport from './en/questionImport.json';
 import reader from './en/reader.json';
 import syllabus from './en/syllabus.json';
 import tools from './en/tools.json';
+import hindiPrintedPaper from './hi/printedPaper.json';
 
 /** One namespace per feature. */
 export const englishResources = {
@@ -25,6 +27,7 @@ export const englishResources = {
   editor,
   figure,
   math,
+  paperPreview,
   papers,
   planner,
   preview,
@@ -34,3 +37,6 @@ export const englishResources = {
   syllabus,
   tools,
 };
+
+/** Only the labels printed on a paper are translated. */
+export const hindiResources = { printedPaper: hindiPrintedPaper satisfies typeof printedPaper };

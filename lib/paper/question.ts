@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { GenerateId } from '@/lib/common/ids';
 import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
 import { createRichText } from '@/lib/richText/builders';
+import { isRichTextEmpty } from '@/lib/richText/traversal';
 import { ANSWER_SPACE_STYLES } from '@/lib/richText/types';
 import { richTextSchema } from '@/lib/richText/validation';
 
@@ -85,4 +86,14 @@ export function createEmptyQuestion(
 /** Returns the alternatives or parts of a group, and nothing for a single question. */
 export function getChildQuestions(question: Question): Question[] {
   return question.alternatives.length > 0 ? question.alternatives : question.parts;
+}
+
+/** Returns `question` followed by its parts and alternatives at every depth. */
+export function flattenQuestion(question: Question): Question[] {
+  return [question, ...getChildQuestions(question).flatMap(flattenQuestion)];
+}
+
+/** Omits the options or match items that were left empty, which are never printed. */
+export function getFilledOptions(options: QuestionOption[]): QuestionOption[] {
+  return options.filter(({ content }) => !isRichTextEmpty(content));
 }

@@ -1,0 +1,103 @@
+import { getChildQuestions, getFilledOptions, type Question } from '@/lib/paper/question';
+import { createParagraph, createRichText, createText } from '@/lib/richText/builders';
+import type { BlockNode } from '@/lib/richText/types';
+
+import { getPrintedBlocks } from './blockFormatting';
+import {
+  formatLetterLabel,
+  formatOptionLabel,
+  formatPartLabel,
+  formatRomanLabel,
+} from './itemLabels';
+import { arrangeMatchColumns } from './matchBlocks';
+import type { PrintContext } from './printContext';
+
+function formatMatchAnswer(question: Question, context: PrintContext): string | null {
+  const { leftItems, rightItems } = arrangeMatchColumns(question);
+  const rightIndexes = leftItems.map((leftItem) =>
+    rightItems.findIndex(({ id }) => id === question.matchKey[leftItem.id]),
+  );
+  if (rightIndexes.every((index) => index < 0)) return null;
+  return rightIndexes
+    .map(
+      (rightIndex, leftIndex) =>
+        `${formatLetterLabel(leftIndex, context)} – ${rightIndex < 0 ? '?' : formatRomanLabel(rightIndex)}`,
+    )
+    .join(',  ');
+}
+
+/** The key of an MCQ, true/false or match question in its printed labels, or `null`. */
+export function formatObjectiveAnswer(question: Question, context: PrintContext): string | null {
+  switch (question.type) {
+    case 'mcq': {
+      const optionIndex = getFilledOptions(question.options).findIndex(
+        ({ id }) => id === question.correctOptionId,
+      );
+      return optionIndex < 0 ? null : formatOptionLabel(optionIndex, context);
+    }
+    case 'trueFalse':
+      return question.trueFalseKey === null
+        ? null
+        : context.t(question.trueFalseKey ? 'true' : 'false');
+    case 'match':
+      return formatMatchAnswer(question, context);
+    default:
+      return null;
+  }
+}
+
+export function getWorkedAnswerBlocks({ answerKey }: Question): BlockNode[] {
+  return answerKey ? getPrintedBlocks(answerKey) : [];
+}
+
+function buildAnswerBlocks(question: Question, context: PrintContext): BlockNode[] {
+  const objectiveAnswer = formatObjectiveAnswer(question, context);
+  return [
+    ...(objectiveAnswer ? [createParagraph(objectiveAnswer)] : []),
+    ...getWorkedAnswerBlocks(question),
+  ];
+}
+
+/** Puts each answer in place of its stem, so the key prints with the paper's labels and marks. */
+export function replaceStemsWithAnswers(question: Question, context: PrintContext): Question {
+  const isGroup = getChildQuestions(question).length > 0;
+  const blocks = isGroup ? [] : buildAnswerBlocks(question, context);
+  if (!isGroup && blocks.length === 0)
+    blocks.push(createParagraph([createText(context.t('noKey'), 'italic')]));
+
+  return {
+    ...question,
+    type: 'short',
+    stem: createRichText(blocks),
+    answerSpace: { ...question.answerSpace, style: 'none' },
+    hasPageBreakBefore: false,
+    parts: question.parts.map((part) => replaceStemsWithAnswers(part, context)),
+    alternatives: question.alternatives.map((alternative) =>
+      replaceStemsWithAnswers(alternative, context),
+    ),
+  };
+}
+
+/** Lists the questions and parts that have no key, as "7" or "36(c)". */
+export function findLabelsWithoutKey(questions: Question[], context: PrintContext): string[] {
+  function findLabels(question: Question, label: string, partDepth: number): string[] {
+    if (question.alternatives.length > 0)
+      return question.alternatives.flatMap((alternative) =>
+        findLabels(alternative, label, partDepth),
+      );
+    if (question.parts.length > 0) {
+      return question.parts.flatMap((part, index) =>
+        findLabels(part, label + formatPartLabel(index, partDepth, context), partDepth + 1),
+      );
+    }
+    return buildAnswerBlocks(question, context).length === 0 ? [label] : [];
+  }
+
+  return [
+    ...new Set(
+      questions.flatMap((question) =>
+        findLabels(question, String(context.questionNumbers.get(question.id)), 0),
+      ),
+    ),
+  ];
+}

@@ -1,0 +1,109 @@
+import { createParagraph, createText } from '@/lib/richText/builders';
+import { isRichTextEmpty } from '@/lib/richText/traversal';
+import type {
+  BlockNode,
+  ParagraphAttrs,
+  ParagraphNode,
+  RichText,
+  TabNode,
+  TopLevelNode,
+} from '@/lib/richText/types';
+
+export const TAB: TabNode = { type: 'tab' };
+
+function isBlock(node: TopLevelNode): node is BlockNode {
+  return node.type !== 'pageBreak' && node.type !== 'columnBreak' && node.type !== 'sectionBreak';
+}
+
+/** Returns the blocks of `richText` without the empty lines before and after them. */
+export function getPrintedBlocks(richText: RichText): BlockNode[] {
+  const blocks = richText.content.filter(isBlock);
+  const hasContent = blocks.map((block) => !isRichTextEmpty(block));
+  return blocks.slice(hasContent.indexOf(true), hasContent.lastIndexOf(true) + 1);
+}
+
+/** True for a paragraph whose text begins at its indent, which is where tab stops work. */
+export function isStartAlignedParagraph(block: BlockNode | undefined): block is ParagraphNode {
+  return (
+    block?.type === 'paragraph' &&
+    (block.attrs.align === 'start' || block.attrs.align === 'justify')
+  );
+}
+
+/** Sets `attrs` on a paragraph or heading, and leaves any other block as it is. */
+export function formatTextBlock(block: BlockNode, attrs: Partial<ParagraphAttrs>): BlockNode {
+  if (block.type === 'paragraph') return { ...block, attrs: { ...block.attrs, ...attrs } };
+  if (block.type === 'heading') return { ...block, attrs: { ...block.attrs, ...attrs } };
+  return block;
+}
+
+/** Adds an empty first paragraph to carry the space where `blocks` starts with a list or table. */
+export function addSpaceBefore(blocks: BlockNode[], spaceBeforePt: number): BlockNode[] {
+  const [firstBlock, ...otherBlocks] = blocks;
+  return firstBlock?.type === 'paragraph'
+    ? [formatTextBlock(firstBlock, { spaceBeforePt }), ...otherBlocks]
+    : [createParagraph([], { spaceBeforePt }), ...blocks];
+}
+
+function keepBlockTogether(block: BlockNode, keepWithNext: boolean): BlockNode {
+  switch (block.type) {
+    case 'paragraph':
+    case 'heading':
+      return formatTextBlock(block, { keepTogether: true, keepWithNext });
+    case 'table':
+      return { ...block, attrs: { ...block.attrs, keepTogether: true, keepWithNext } };
+    case 'answerSpace':
+      return { ...block, attrs: { ...block.attrs, keepWithNext } };
+    case 'orderedList':
+    case 'bulletList':
+      return {
+        ...block,
+        content: block.content.map((item, index, items) => ({
+          ...item,
+          content: keepBlocksTogether(item.content, keepWithNext || index < items.length - 1),
+        })),
+      };
+  }
+}
+
+/** Makes `blocks` one unit for pagination, joined to what follows when `keepWithNext` is set. */
+export function keepBlocksTogether(blocks: BlockNode[], keepWithNext = false): BlockNode[] {
+  return blocks.map((block, index) =>
+    keepBlockTogether(block, keepWithNext || index < blocks.length - 1),
+  );
+}
+
+function indentBlock(block: BlockNode, indentPt: number): BlockNode {
+  if (block.type !== 'paragraph' && block.type !== 'heading') return block;
+  return formatTextBlock(block, { indentPt: block.attrs.indentPt + indentPt });
+}
+
+export interface LabelPosition {
+  /** From the edge of the column or table cell. */
+  startPt: number;
+  widthPt: number;
+}
+
+/**
+ * Indents `blocks` and hangs `label` before their first line. The label is text rather than a list
+ * number, because a list cannot put two labels on one line, as in "5. (a) (i)".
+ */
+export function addHangingLabel(
+  label: string,
+  blocks: BlockNode[],
+  { startPt, widthPt }: LabelPosition,
+): BlockNode[] {
+  const [firstBlock, ...otherBlocks] = blocks;
+  if (!isStartAlignedParagraph(firstBlock))
+    return addHangingLabel(label, [createParagraph(), ...blocks], { startPt, widthPt });
+
+  const labelledParagraph = createParagraph(
+    [createText(label), TAB, ...(firstBlock.content ?? [])],
+    {
+      ...firstBlock.attrs,
+      firstLineIndentPt: Math.min(firstBlock.attrs.firstLineIndentPt, 0) - widthPt,
+      tabStops: [{ positionPt: startPt + widthPt, align: 'left' }, ...firstBlock.attrs.tabStops],
+    },
+  );
+  return [labelledParagraph, ...otherBlocks].map((block) => indentBlock(block, widthPt));
+}

@@ -1,0 +1,191 @@
+import dayjs from 'dayjs';
+import 'dayjs/locale/hi';
+
+import { calculateColumnWidthPt } from '@/lib/page/pageSetup';
+import type { PageFooter } from '@/lib/page/printableDocument';
+import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
+import { calculatePaperMarks, formatMarks } from '@/lib/paper/marks';
+import type { Paper, PaperLogo } from '@/lib/paper/paper';
+import {
+  createBlank,
+  createHeading,
+  createParagraph,
+  createTable,
+  createTableCell,
+  createText,
+} from '@/lib/richText/builders';
+import type { BlockNode, InlineNode, TabStop } from '@/lib/richText/types';
+
+import { getPrintedBlocks, TAB } from './blockFormatting';
+import type { PrintContext } from './printContext';
+
+const HEADER_SPACING_PT = 8;
+const LOGO_MAX_SIZE_PT = { width: 84, height: 56 };
+/** Shares of the page's content width. */
+const NAME_BLANK_SHARE = 0.38;
+const ROLL_BLANK_SHARE = 0.15;
+/** The width that time, date and maximum marks need to share one line. */
+const THREE_FACTS_WIDTH_EM = 36;
+/** "10 A" and "XII" get the word Class; "Grade 5" and "Nursery" print as typed. */
+const BARE_CLASS_PATTERN = /^([\d०-९]+(st|nd|rd|th)?|[IVX]+)[\s-]*[A-Za-z]?$/;
+
+function getContentWidthPt({ layout }: PrintContext): number {
+  return calculateColumnWidthPt(layout.pageSetup, 1);
+}
+
+export function joinDetails(details: string[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+function formatClassAndSubject(paper: Paper, { t }: PrintContext): string {
+  const name = paper.className.trim();
+  return joinDetails([
+    BARE_CLASS_PATTERN.test(name) ? t('className', { name }) : name,
+    paper.subject.trim(),
+  ]);
+}
+
+function formatDuration(durationMin: number, { t }: PrintContext): string {
+  const hourCount = Math.floor(durationMin / 60);
+  const minuteCount = durationMin % 60;
+  return [
+    hourCount > 0 && t('hours', { count: hourCount }),
+    minuteCount > 0 && t('minutes', { count: minuteCount }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** The line above the title: name and roll number at the left, the set at the right. */
+export function buildCandidateLine(context: PrintContext): BlockNode[] {
+  const { t, layout, variantLabel } = context;
+  const widthPt = getContentWidthPt(context);
+  const content: InlineNode[] = [];
+  if (layout.showsNameLine) {
+    content.push(createText(`${t('name')} `), createBlank(Math.round(widthPt * NAME_BLANK_SHARE)));
+    content.push(
+      createText(`   ${t('rollNumber')} `),
+      createBlank(Math.round(widthPt * ROLL_BLANK_SHARE)),
+    );
+  }
+  if (variantLabel) content.push(TAB, createText(variantLabel, 'bold'));
+  if (content.length === 0) return [];
+  return [
+    createParagraph(content, {
+      tabStops: [{ positionPt: widthPt, align: 'right' }],
+      spaceAfterPt: HEADER_SPACING_PT,
+    }),
+  ];
+}
+
+/** An empty third column, as wide as the logo's, keeps the titles centred on the page. */
+function addLogo(
+  titles: BlockNode[],
+  { filePath, aspectRatio }: PaperLogo,
+  context: PrintContext,
+): BlockNode {
+  const widthPt = Math.min(LOGO_MAX_SIZE_PT.width, LOGO_MAX_SIZE_PT.height * aspectRatio);
+  const logo = createParagraph([
+    {
+      type: 'picture',
+      attrs: { filePath, widthPt, heightPt: widthPt / aspectRatio, wrap: 'inline' },
+    },
+  ]);
+  const sideWidthPt = Math.ceil(widthPt) + 2 * TABLE_CELL_PADDING_PT.horizontal;
+  return createTable([[createTableCell([logo]), createTableCell(titles), createTableCell([])]], {
+    hasBorders: false,
+    columnWeights: [sideWidthPt, getContentWidthPt(context) - 2 * sideWidthPt, sideWidthPt],
+  });
+}
+
+export function buildTitleBlocks(paper: Paper, context: PrintContext): BlockNode[] {
+  const attrs = { align: 'center', spaceBeforePt: 0, spaceAfterPt: 1 } as const;
+  const headings = [paper.schoolName.trim(), paper.examTitle.trim()].filter(Boolean);
+  const titles: BlockNode[] = headings.map((text, index) =>
+    createHeading(index === 0 ? 1 : 2, text, attrs),
+  );
+  const classAndSubject = formatClassAndSubject(paper, context);
+  if (classAndSubject) titles.push(createParagraph(classAndSubject, attrs));
+  return paper.logo ? [addLogo(titles, paper.logo, context)] : titles;
+}
+
+export interface RuledLineContent {
+  left: InlineNode[];
+  center?: InlineNode[];
+  right: InlineNode[];
+}
+
+export function buildRuledLine(
+  { left, center = [], right }: RuledLineContent,
+  context: PrintContext,
+): BlockNode {
+  const widthPt = getContentWidthPt(context);
+  const content = [...left];
+  const tabStops: TabStop[] = [];
+  if (center.length > 0) {
+    content.push(TAB, ...center);
+    tabStops.push({ positionPt: widthPt / 2, align: 'center' });
+  }
+  if (right.length > 0) {
+    content.push(TAB, ...right);
+    tabStops.push({ positionPt: widthPt, align: 'right' });
+  }
+  const hasContent = content.length > 0;
+  return createParagraph(content, {
+    tabStops,
+    hasTopBorder: true,
+    hasBottomBorder: hasContent,
+    spaceBeforePt: HEADER_SPACING_PT,
+    spaceAfterPt: hasContent ? HEADER_SPACING_PT : 0,
+  });
+}
+
+function buildFact(label: string, value: string): InlineNode[] {
+  return [createText(label, 'bold'), createText(` ${value}`)];
+}
+
+export function buildMaximumMarks(paper: Paper, { t }: PrintContext): InlineNode[] {
+  return buildFact(t('maximumMarks'), formatMarks(calculatePaperMarks(paper)));
+}
+
+/** Time, date and maximum marks between two rules. */
+export function buildExamFacts(paper: Paper, context: PrintContext): BlockNode[] {
+  const { t, layout } = context;
+  const time = paper.durationMin
+    ? buildFact(t('time'), formatDuration(paper.durationMin, context))
+    : [];
+  const date = paper.examDate
+    ? buildFact(t('date'), dayjs(paper.examDate).locale(layout.labelLanguage).format('D MMMM YYYY'))
+    : [];
+  const marks = buildMaximumMarks(paper, context);
+
+  if (!layout.showsMarks) return [buildRuledLine({ left: time, right: date }, context)];
+  if (time.length === 0) return [buildRuledLine({ left: date, right: marks }, context)];
+  if (
+    date.length > 0 &&
+    THREE_FACTS_WIDTH_EM * layout.pageSetup.fontSizePt > getContentWidthPt(context)
+  ) {
+    return [
+      createParagraph(date, { align: 'center' }),
+      buildRuledLine({ left: time, right: marks }, context),
+    ];
+  }
+  return [buildRuledLine({ left: time, center: date, right: marks }, context)];
+}
+
+export function buildGeneralInstructions(paper: Paper, { t }: PrintContext): BlockNode[] {
+  const blocks = getPrintedBlocks(paper.instructions);
+  if (blocks.length === 0) return [];
+  return [
+    createParagraph([createText(t('generalInstructions'), 'bold')], { keepWithNext: true }),
+    ...blocks,
+  ];
+}
+
+/** `copyLabel` comes first, so that a long subject can never push the set off the line. */
+export function buildFooter(paper: Paper, copyLabel: string, context: PrintContext): PageFooter {
+  return {
+    text: joinDetails([copyLabel, formatClassAndSubject(paper, context)]),
+    pageNumberPattern: context.t('pageNumberPattern'),
+  };
+}

@@ -1,0 +1,155 @@
+import { calculateQuestionMarks, calculateSectionMarks, formatMarks } from '@/lib/paper/marks';
+import {
+  getSectionQuestions,
+  type Directions,
+  type Section,
+  type SectionItem,
+} from '@/lib/paper/paper';
+import type { Question } from '@/lib/paper/question';
+import {
+  createHeading,
+  createOrderedList,
+  createParagraph,
+  createText,
+} from '@/lib/richText/builders';
+import type { BlockNode, OrderedListNode, TopLevelNode } from '@/lib/richText/types';
+
+import {
+  addSpaceBefore,
+  formatTextBlock,
+  getPrintedBlocks,
+  keepBlocksTogether,
+  TAB,
+} from './blockFormatting';
+import type { PrintContext } from './printContext';
+import { buildQuestionBlocks } from './questionBlocks';
+
+export const ITEM_SPACING_PT = 9;
+const SECTION_SPACING_PT = 14;
+/** An upper estimate of the average character width in a bold marks summary. */
+const SUMMARY_CHARACTER_WIDTH_EM = 0.62;
+const SECTION_LABEL_PATTERN = /^(section|part)[\s-]+([a-z]|[ivx]+|\d+)\b/i;
+
+/** "5 × 2 = 10" when the questions carry equal marks, and otherwise "10 marks". */
+function formatMarksSummary(section: Section, { t }: PrintContext): string {
+  const questionMarks = getSectionQuestions(section).map(calculateQuestionMarks);
+  const [firstMarks = 0] = questionMarks;
+  const attemptCount = Math.min(section.attemptCount ?? Infinity, questionMarks.length);
+  const totalMarks = calculateSectionMarks(section);
+
+  return attemptCount > 1 && questionMarks.every((marks) => marks === firstMarks)
+    ? `${attemptCount} × ${formatMarks(firstMarks)} = ${formatMarks(totalMarks)}`
+    : t('marks', { count: Math.ceil(totalMarks), marks: formatMarks(totalMarks) });
+}
+
+export function buildSectionTitle(section: Section): BlockNode[] {
+  const title = section.title.trim().replace(SECTION_LABEL_PATTERN, (label) => label.toUpperCase());
+  return title
+    ? [
+        createHeading(3, title, {
+          align: 'center',
+          spaceBeforePt: SECTION_SPACING_PT,
+          keepWithNext: true,
+        }),
+      ]
+    : [];
+}
+
+function buildSectionInstructions(section: Section, context: PrintContext): BlockNode[] {
+  const { t, layout, columnWidthPt } = context;
+  const { attemptCount } = section;
+  const questionCount = getSectionQuestions(section).length;
+  const lines = section.instructions
+    .split(/[\r\n]+/)
+    .map((line) => line.trim())
+    .filter(Boolean);
+  if (attemptCount !== null && attemptCount < questionCount)
+    lines.push(t('attemptQuestions', { attemptCount, questionCount }));
+
+  const paragraphs = lines.map((line) => createParagraph([createText(line, 'italic')]));
+  const isAnnounced = section.title.trim() !== '' || lines.length > 0;
+  if (layout.showsMarks && questionCount > 0 && isAnnounced) {
+    const summary = formatMarksSummary(section, context);
+    const lastLine = paragraphs.pop()?.content ?? [];
+    paragraphs.push(
+      createParagraph([...lastLine, TAB, createText(summary, 'bold')], {
+        endIndentPt: Math.ceil(
+          summary.length * SUMMARY_CHARACTER_WIDTH_EM * layout.pageSetup.fontSizePt,
+        ),
+        tabStops: [{ positionPt: columnWidthPt, align: 'right' }],
+      }),
+    );
+  }
+  return keepBlocksTogether(paragraphs, true);
+}
+
+function buildDirectionsBlocks(directions: Directions): BlockNode[] {
+  const blocks = getPrintedBlocks(directions.content).map((block, index) =>
+    index === 0 ? formatTextBlock(block, { spaceBeforePt: ITEM_SPACING_PT }) : block,
+  );
+  // A long passage may break across pages, but its end stays with the first question.
+  return [
+    ...blocks.slice(0, -1),
+    ...keepBlocksTogether(blocks.slice(-1), true).map((block) =>
+      formatTextBlock(block, { keepTogether: false }),
+    ),
+  ];
+}
+
+function buildNumberedQuestion(question: Question, context: PrintContext): OrderedListNode {
+  const blocks = buildQuestionBlocks(
+    question,
+    { startPt: context.numberWidthPt, partDepth: 0 },
+    context,
+  );
+  return createOrderedList([keepBlocksTogether(addSpaceBefore(blocks, ITEM_SPACING_PT))], {
+    start: context.questionNumbers.get(question.id) ?? 1,
+    isLabelBold: true,
+    indentPt: context.numberWidthPt,
+  });
+}
+
+/** A question's page break goes before the directions that introduce it. */
+function startsNewPage(items: SectionItem[], index: number): boolean {
+  if (items[index - 1]?.kind === 'directions') return false;
+  return items.slice(index).find((item) => item.kind === 'question')?.hasPageBreakBefore ?? false;
+}
+
+/** Consecutively numbered questions share one list, which Word then renumbers as one. */
+export function buildItemBlocks(items: SectionItem[], context: PrintContext): TopLevelNode[] {
+  const nodes: TopLevelNode[] = [];
+  let openList: OrderedListNode | undefined;
+
+  for (const [index, item] of items.entries()) {
+    if (index > 0 && startsNewPage(items, index)) nodes.push({ type: 'pageBreak' });
+    if (item.kind === 'directions') {
+      nodes.push(...buildDirectionsBlocks(item));
+      continue;
+    }
+    const list = buildNumberedQuestion(item, context);
+    if (
+      openList &&
+      openList === nodes.at(-1) &&
+      openList.attrs.start + openList.content.length === list.attrs.start
+    ) {
+      openList.content.push(...list.content);
+    } else {
+      nodes.push(list);
+      openList = list;
+    }
+  }
+  return nodes;
+}
+
+export function buildSectionBlocks(section: Section, context: PrintContext): TopLevelNode[] {
+  // A title with nothing under it would be left last on a page.
+  if (section.items.length === 0 && section.instructions.trim() === '') return [];
+
+  const pageBreaks: TopLevelNode[] = startsNewPage(section.items, 0) ? [{ type: 'pageBreak' }] : [];
+  return [
+    ...pageBreaks,
+    ...buildSectionTitle(section),
+    ...buildSectionInstructions(section, context),
+    ...buildItemBlocks(section.items, context),
+  ];
+}
