@@ -49,6 +49,10 @@ const sectionSchema = z.object({
   /** "Attempt any N" of the section's questions; `null` for all. */
   attemptCount: z.number().nullable(),
   restartsNumbering: z.boolean(),
+  /** From a template: the fields that the section's first question starts with. */
+  questionDefaults: questionSchema.pick({ type: true, marks: true, answerSpace: true }).optional(),
+  /** From a template: shown as a hint while the section is empty, and never printed. */
+  suggestedQuestionCount: z.number().optional(),
   items: z.array(z.discriminatedUnion('kind', [questionSchema, directionsSchema])),
 });
 export type Section = z.infer<typeof sectionSchema>;

@@ -1,0 +1,61 @@
+import { copyQuestion } from '@/lib/paper/copies';
+import { getChildQuestions, questionSchema, type Question } from '@/lib/paper/question';
+import { getPlainText, isRichTextEmpty } from '@/lib/richText/traversal';
+import type { RichText } from '@/lib/richText/types';
+
+import { detachQuestion, type BankEntry } from './bankEntry';
+
+const HASH_MULTIPLIER = 31;
+
+/** The stems, options and match items that a pupil sees, including those of parts and choices. */
+function listPrintedTexts(question: Question): RichText[] {
+  const children = getChildQuestions(question);
+  if (children.length > 0) return [question.stem, ...children.flatMap(listPrintedTexts)];
+  const options = [
+    ...(question.type === 'mcq' ? question.options : []),
+    ...(question.type === 'match' ? [...question.matchLeftItems, ...question.matchRightItems] : []),
+  ];
+  return [question.stem, ...options.map((option) => option.content)];
+}
+
+export function getQuestionText(question: Question): string {
+  return listPrintedTexts(question).map(getPlainText).join('\n');
+}
+
+export function hasPrintedContent(question: Question): boolean {
+  return !listPrintedTexts(question).every(isRichTextEmpty);
+}
+
+/** Serialises `question` with sequential ids and the schema's key order, so copies are equal. */
+function serializeContent(question: Question): string {
+  let idCount = 0;
+  const copy = copyQuestion(detachQuestion(question), () => String(idCount++));
+  return JSON.stringify(questionSchema.parse(copy));
+}
+
+export function hasSameContent(left: Question, right: Question): boolean {
+  // Comparing the stems first avoids serialising most unequal pairs.
+  return (
+    getPlainText(left.stem) === getPlainText(right.stem) &&
+    serializeContent(left) === serializeContent(right)
+  );
+}
+
+/** A 32-bit hash that is equal for questions with the same content. */
+export function calculateContentHash(question: Question): number {
+  const json = serializeContent(question);
+  let hash = 0;
+  for (let index = 0; index < json.length; index++) {
+    hash = (Math.imul(hash, HASH_MULTIPLIER) + json.charCodeAt(index)) | 0;
+  }
+  return hash;
+}
+
+/** True when `question` was saved as `entry`, was inserted from it, or has the same content. */
+export function isEntryOfQuestion(entry: BankEntry, question: Question): boolean {
+  return (
+    entry.id === question.id ||
+    entry.id === question.bankQuestionId ||
+    hasSameContent(entry.question, question)
+  );
+}

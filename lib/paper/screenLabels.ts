@@ -1,0 +1,52 @@
+import { i18n } from '@/lib/i18n';
+import { formatListNumber } from '@/lib/richText/listLabels';
+
+import { calculateQuestionMarks, formatMarks } from './marks';
+import { formatMarksLabel } from './marksLabel';
+import type { Section } from './paper';
+import type { Question } from './question';
+
+/** Joins the non-empty `details` into one line: "Class 10 · 18 questions". */
+export function joinDetails(details: (string | false | null)[]): string {
+  return details.filter((detail) => detail && detail.trim()).join(' · ');
+}
+
+/** The title of `section` for a screen or message; untitled sections are named by position. */
+export function getSectionName(section: Section, sectionIndex: number): string {
+  return section.title.trim() || i18n.t('papers:section.untitled', { number: sectionIndex + 1 });
+}
+
+/** Formats the label of a part, (a), or of a sub-part at `depth` 1, (i). */
+export function formatPartLabel(partIndex: number, depth: number): string {
+  return `(${formatListNumber(partIndex + 1, depth === 0 ? 'lowerAlpha' : 'lowerRoman')})`;
+}
+
+/** Formats a paper's total: "72 marks", or "72 of 80 marks" when it has a target. */
+export function formatTotalLabel(totalMarks: number, targetMarks: number | null): string {
+  if (targetMarks === null) return formatMarksLabel(totalMarks);
+  return i18n.t('papers:total.ofTarget', {
+    total: formatMarks(totalMarks),
+    target: formatMarksLabel(targetMarks),
+  });
+}
+
+function describeQuestionType({ type, parts, attemptCount, alternatives }: Question): string {
+  if (alternatives[0]) return describeQuestionType(alternatives[0]);
+  if (parts.length === 0) return i18n.t(`questionTypes.${type}`);
+  return attemptCount === null
+    ? i18n.t('papers:question.partCount', { count: parts.length })
+    : i18n.t('papers:question.anyParts', { attemptCount, count: parts.length });
+}
+
+function hasAlternatives(question: Question): boolean {
+  return question.alternatives.length > 0 || question.parts.some(hasAlternatives);
+}
+
+/** Summarises `question` for a list row: "Short · with OR · 3 marks". */
+export function describeQuestion(question: Question): string {
+  return joinDetails([
+    describeQuestionType(question),
+    hasAlternatives(question) && i18n.t('papers:question.withAlternatives'),
+    formatMarksLabel(calculateQuestionMarks(question)),
+  ]);
+}

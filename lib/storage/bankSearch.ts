@@ -1,0 +1,60 @@
+import type { QuestionType } from '@/lib/paper/question';
+
+import type { DatabaseReader } from './database';
+import { buildSearchCondition } from './textSearch';
+
+export interface BankFilter {
+  query: string;
+  type: QuestionType | null;
+  /** Matches the node's descendants too. */
+  syllabusNodeId: string | null;
+}
+
+export const EMPTY_BANK_FILTER: BankFilter = { query: '', type: null, syllabusNodeId: null };
+
+export interface BankSearchRow {
+  id: string;
+  usedCount: number;
+  topicName: string | null;
+  /** The entry's JSON, which the list parses only for the rows that it shows. */
+  content: string;
+}
+
+/** Returns the newest `limit` entries that match `filter`. */
+export function searchBank(
+  reader: DatabaseReader,
+  { query, type, syllabusNodeId }: BankFilter,
+  limit: number,
+): Promise<BankSearchRow[]> {
+  const textCondition = buildSearchCondition(query);
+  return reader.getAllAsync(
+    `WITH RECURSIVE
+       topics (id) AS (
+         SELECT ?
+         UNION SELECT node.id FROM syllabus_nodes node JOIN topics ON node.parent_id = topics.id
+       ),
+       matches AS (
+         SELECT id FROM bank_questions
+         WHERE deleted_at IS NULL
+           AND (? IS NULL OR syllabus_node_id IN topics)
+           AND (? IS NULL OR instr(types, ?) > 0)
+           AND ${textCondition.sql}
+         ORDER BY created_at DESC, id DESC
+         LIMIT ?
+       )
+     SELECT entry.id, entry.used_count AS usedCount, topic.name AS topicName, entry.content
+     FROM matches
+     JOIN bank_questions entry ON entry.id = matches.id
+     LEFT JOIN syllabus_nodes topic ON topic.id = entry.syllabus_node_id
+     ORDER BY entry.created_at DESC, entry.id DESC`,
+    [syllabusNodeId, syllabusNodeId, type, type, ...textCondition.parameters, limit],
+  );
+}
+
+export async function countBankEntries(reader: DatabaseReader): Promise<number> {
+  const row = await reader.getFirstAsync<{ entryCount: number }>(
+    'SELECT COUNT(*) AS entryCount FROM bank_questions WHERE deleted_at IS NULL',
+    [],
+  );
+  return row?.entryCount ?? 0;
+}
