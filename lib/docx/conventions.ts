@@ -1,0 +1,50 @@
+/** How rich text is expressed in Word. The exporter writes these and the importer reads them. */
+import type { PrintFont } from '@/lib/page/pageSetup';
+import type { AnswerSpaceStyle, NumberStyle } from '@/lib/richText/types';
+
+/** Word keeps a style's name when it saves a file, but may change its id. */
+export const STYLE_NAMES = {
+  /** A run of underscores that stands for a blank. */
+  blank: 'Answer Blank',
+  /** A run that holds the LaTeX of an equation that could not be converted. */
+  latexSource: 'LaTeX Source',
+  /** A paragraph that only ends a table or section, or carries a break. */
+  spacer: 'Layout Spacer',
+  /** An indented paragraph that is not part of the list above it. */
+  indentedText: 'Body Text Indent',
+} as const;
+
+/** An answer space is an empty table in one of these styles. */
+export const ANSWER_SPACE_STYLE_NAMES: Record<AnswerSpaceStyle, string> = {
+  lines: 'Answer Lines',
+  blank: 'Answer Space',
+  grid: 'Answer Grid',
+};
+
+/** Word's styles for the further paragraphs of a list item, from the outermost list inwards. */
+export const LIST_CONTINUATION_STYLE_NAMES = [
+  'List Continue',
+  'List Continue 2',
+  'List Continue 3',
+  'List Continue 4',
+  'List Continue 5',
+];
+
+/** Names the picture of an equation, whose alternative text is its LaTeX. */
+export const EQUATION_PICTURE_NAMES = {
+  inline: 'LaTeX equation',
+  display: 'LaTeX display equation',
+};
+
+export const NUMBER_FORMATS = {
+  decimal: 'decimal',
+  lowerAlpha: 'lowerLetter',
+  upperAlpha: 'upperLetter',
+  lowerRoman: 'lowerRoman',
+  upperRoman: 'upperRoman',
+  // Despite its name, this format counts क, ख, ग.
+  devanagariAlpha: 'hindiVowels',
+  devanagariDigit: 'hindiNumbers',
+} as const satisfies Record<NumberStyle, string>;
+
+export const UNDERSCORE_WIDTHS_EM: Record<PrintFont, number> = { serif: 0.5, sans: 0.556 };

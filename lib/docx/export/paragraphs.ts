@@ -1,0 +1,104 @@
+import { Paragraph, type IParagraphOptions } from 'docx';
+
+import { BORDER_PADDING_PT } from '@/lib/page/typography';
+import type { ParagraphAttrs, TabStop, TextBlockNode } from '@/lib/richText/types';
+
+import { LIST_CONTINUATION_STYLE_NAMES, STYLE_NAMES } from '../conventions';
+import { convertToTwips } from '../units';
+import type { BlockContainer, ExportContext } from './exportContext';
+import { convertInline } from './inlines';
+import type { NumberingReference } from './listRegistry';
+import { getStyleId, SOLID_BORDER } from './styles';
+import { isRightToLeftBlock } from './textDirection';
+
+/** In a right-to-left paragraph, Word reads `right` as the end of the line. */
+const ALIGNMENTS = { start: undefined, center: 'center', end: 'right', justify: 'both' } as const;
+const PARAGRAPH_BORDER = { ...SOLID_BORDER, space: BORDER_PADDING_PT };
+
+/** The label that hangs before the first paragraph of a list item. */
+export interface ListLabel {
+  numbering: NumberingReference;
+  widthPt: number;
+}
+
+export function createSpacer(options: IParagraphOptions = {}): Paragraph {
+  return new Paragraph({ ...options, style: getStyleId(STYLE_NAMES.spacer) });
+}
+
+function chooseStyleName(node: TextBlockNode, listDepth: number): string | undefined {
+  if (node.type === 'heading') return `Heading ${node.attrs.level}`;
+  if (listDepth > 0) return LIST_CONTINUATION_STYLE_NAMES[listDepth - 1];
+  return node.attrs.indentPt > 0 ? STYLE_NAMES.indentedText : undefined;
+}
+
+function buildIndent(
+  attrs: ParagraphAttrs,
+  listIndentPt: number,
+  label?: ListLabel,
+): IParagraphOptions['indent'] {
+  const left = convertToTwips(listIndentPt + attrs.indentPt);
+  const right = convertToTwips(attrs.endIndentPt);
+  const firstLine = convertToTwips(
+    label ? -label.widthPt - attrs.indentPt : attrs.firstLineIndentPt,
+  );
+  if (!left && !right && !firstLine) return undefined;
+  return firstLine < 0 ? { left, right, hanging: -firstLine } : { left, right, firstLine };
+}
+
+/** The label occupies the hanging indent, so a tab stop sets where the text after it starts. */
+function buildLabelTabStops(attrs: ParagraphAttrs, listIndentPt: number): TabStop[] {
+  if (attrs.firstLineIndentPt >= 0) return [];
+  return [{ align: 'left', positionPt: listIndentPt + attrs.indentPt + attrs.firstLineIndentPt }];
+}
+
+function buildSpacing({
+  spaceBeforePt,
+  spaceAfterPt,
+}: ParagraphAttrs): IParagraphOptions['spacing'] {
+  if (spaceBeforePt === null && spaceAfterPt === null) return undefined;
+  return {
+    before: spaceBeforePt === null ? undefined : convertToTwips(spaceBeforePt),
+    after: spaceAfterPt === null ? undefined : convertToTwips(spaceAfterPt),
+  };
+}
+
+function buildBorder({
+  hasTopBorder,
+  hasBottomBorder,
+}: ParagraphAttrs): IParagraphOptions['border'] {
+  if (!hasTopBorder && !hasBottomBorder) return undefined;
+  return {
+    top: hasTopBorder ? PARAGRAPH_BORDER : undefined,
+    bottom: hasBottomBorder ? PARAGRAPH_BORDER : undefined,
+  };
+}
+
+export function convertTextBlock(
+  node: TextBlockNode,
+  container: BlockContainer,
+  context: ExportContext,
+  label?: ListLabel,
+): Paragraph {
+  const { attrs, content = [] } = node;
+  const { listIndentPt } = container;
+  const lineWidthPt = container.widthPt - listIndentPt - attrs.indentPt - attrs.endIndentPt;
+  const styleName = label ? undefined : chooseStyleName(node, container.listDepth);
+  const tabStops = [...(label ? buildLabelTabStops(attrs, listIndentPt) : []), ...attrs.tabStops];
+
+  return new Paragraph({
+    style: styleName && getStyleId(styleName),
+    numbering: label?.numbering,
+    alignment: ALIGNMENTS[attrs.align],
+    bidirectional: attrs.direction === 'ltr' ? false : isRightToLeftBlock(node) || undefined,
+    indent: buildIndent(attrs, listIndentPt, label),
+    spacing: buildSpacing(attrs),
+    border: buildBorder(attrs),
+    tabStops: tabStops.map(({ align, positionPt }) => ({
+      type: align,
+      position: convertToTwips(positionPt),
+    })),
+    keepNext: attrs.keepWithNext || container.keepWithNext || undefined,
+    keepLines: attrs.keepTogether || undefined,
+    children: content.flatMap((inline) => convertInline(inline, lineWidthPt, context)),
+  });
+}

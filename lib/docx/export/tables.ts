@@ -1,0 +1,116 @@
+import {
+  Table,
+  TableBorders,
+  TableCell,
+  TableRow,
+  type IBorderOptions,
+  type ITableBordersOptions,
+  type ITableOptions,
+  type Paragraph,
+} from 'docx';
+
+import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
+import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
+import type { AnswerSpaceNode, AnswerSpaceStyle, BlockNode, TableNode } from '@/lib/richText/types';
+
+import { ANSWER_SPACE_STYLE_NAMES } from '../conventions';
+import { measureTable } from '../tableGeometry';
+import { convertToTwips } from '../units';
+import { createContainer, type BlockContainer } from './exportContext';
+import { createSpacer } from './paragraphs';
+import { getStyleId, SOLID_BORDER } from './styles';
+
+const GRID_SQUARE_PT = ANSWER_LINE_HEIGHT_PT / 2;
+const RULING_BORDER: IBorderOptions = { style: 'single', size: 4, color: '808080' };
+
+const ANSWER_SPACE_BORDERS: Record<AnswerSpaceStyle, ITableBordersOptions> = {
+  lines: { ...TableBorders.NONE, insideHorizontal: RULING_BORDER, bottom: RULING_BORDER },
+  blank: TableBorders.NONE,
+  grid: buildAllBorders(RULING_BORDER),
+};
+
+type ConvertBlocks = (blocks: BlockNode[], container: BlockContainer) => (Paragraph | Table)[];
+
+function buildAllBorders(border: IBorderOptions): ITableBordersOptions {
+  return Object.fromEntries(Object.keys(TableBorders.NONE).map((side) => [side, border]));
+}
+
+function createFixedTable(
+  columnWidthsPt: number[],
+  indentPt: number,
+  options: ITableOptions,
+): Table {
+  const columnWidths = columnWidthsPt.map(convertToTwips);
+  return new Table({
+    ...options,
+    layout: 'fixed',
+    columnWidths,
+    width: { type: 'dxa', size: columnWidths.reduce((sum, width) => sum + width, 0) },
+    indent: { type: 'dxa', size: convertToTwips(indentPt) },
+  });
+}
+
+/** On the printed page a cell's padding replaces the space after its last paragraph. */
+function removeTrailingSpace(blocks: BlockNode[]): BlockNode[] {
+  return blocks.map((block, index) =>
+    index === blocks.length - 1 && block.type === 'paragraph'
+      ? { ...block, attrs: { ...block.attrs, spaceAfterPt: 0 } }
+      : block,
+  );
+}
+
+export function convertTable(
+  table: TableNode,
+  { widthPt, listIndentPt }: BlockContainer,
+  convertBlocks: ConvertBlocks,
+): Table {
+  const { hasBorders, keepTogether, keepWithNext } = table.attrs;
+  const { columnWidthsPt, rows } = measureTable(table, widthPt - listIndentPt);
+  const horizontal = convertToTwips(TABLE_CELL_PADDING_PT.horizontal);
+  const vertical = convertToTwips(TABLE_CELL_PADDING_PT.vertical);
+
+  return createFixedTable(columnWidthsPt, listIndentPt, {
+    borders: hasBorders ? buildAllBorders(SOLID_BORDER) : TableBorders.NONE,
+    margins: { left: horizontal, right: horizontal, top: vertical, bottom: vertical },
+    rows: rows.map((cells, rowIndex) => {
+      const isKeptWithNext = rowIndex < rows.length - 1 ? keepTogether : keepWithNext;
+      const children = cells.map(({ cell: { attrs, content }, contentWidthPt }) => {
+        const container = createContainer(contentWidthPt, isKeptWithNext);
+        return new TableCell({
+          columnSpan: attrs.colspan > 1 ? attrs.colspan : undefined,
+          rowSpan: attrs.rowspan,
+          children: convertBlocks(removeTrailingSpace(content), container),
+        });
+      });
+      return new TableRow({ children, cantSplit: keepTogether || undefined });
+    }),
+  });
+}
+
+export function convertAnswerSpace(
+  { attrs: { style, heightPt } }: AnswerSpaceNode,
+  container: BlockContainer,
+): Table {
+  const widthPt = container.widthPt - container.listIndentPt;
+  const isGrid = style === 'grid';
+  const rowCount = Math.max(
+    1,
+    Math.round(heightPt / (isGrid ? GRID_SQUARE_PT : ANSWER_LINE_HEIGHT_PT)),
+  );
+  const columnCount = isGrid ? Math.max(1, Math.floor(widthPt / GRID_SQUARE_PT)) : 1;
+  const columnWidthsPt = Array<number>(columnCount).fill(isGrid ? GRID_SQUARE_PT : widthPt);
+
+  function createRow(): TableRow {
+    return new TableRow({
+      height: { rule: 'exact', value: convertToTwips(heightPt / rowCount) },
+      children: columnWidthsPt.map(() => new TableCell({ children: [createSpacer()] })),
+    });
+  }
+
+  return createFixedTable(columnWidthsPt, container.listIndentPt, {
+    style: getStyleId(ANSWER_SPACE_STYLE_NAMES[style]),
+    borders: ANSWER_SPACE_BORDERS[style],
+    margins: { left: 0, right: 0 },
+    rows: Array.from({ length: rowCount }, createRow),
+  });
+}

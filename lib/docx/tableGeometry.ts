@@ -1,0 +1,58 @@
+import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
+import type { TableCellNode, TableNode } from '@/lib/richText/types';
+
+export interface TableGrid {
+  columnCount: number;
+  rows: { cell: TableCellNode; columnIndex: number }[][];
+  /** The number of columns that cells cover in each row, counting cells from earlier rows. */
+  coveredColumnCounts: number[];
+}
+
+export interface TableMeasurement {
+  columnWidthsPt: number[];
+  rows: { cell: TableCellNode; contentWidthPt: number }[][];
+}
+
+/** Finds the column of each cell, skipping the columns that cells from earlier rows span. */
+export function locateCells(cellRows: TableCellNode[][]): TableGrid {
+  const nextFreeRowIndexes: number[] = [];
+  const coveredColumnCounts: number[] = [];
+  const rows = cellRows.map((cells, rowIndex) => {
+    let nextColumnIndex = 0;
+    const locatedCells = cells.map((cell) => {
+      while ((nextFreeRowIndexes[nextColumnIndex] ?? 0) > rowIndex) nextColumnIndex++;
+      const columnIndex = nextColumnIndex;
+      while (nextColumnIndex < columnIndex + cell.attrs.colspan) {
+        nextFreeRowIndexes[nextColumnIndex++] = rowIndex + cell.attrs.rowspan;
+      }
+      return { cell, columnIndex };
+    });
+    coveredColumnCounts.push(nextFreeRowIndexes.filter((index) => index > rowIndex).length);
+    return locatedCells;
+  });
+  return { columnCount: nextFreeRowIndexes.length, rows, coveredColumnCounts };
+}
+
+function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function measureTable(table: TableNode, widthPt: number): TableMeasurement {
+  const { columnCount, rows } = locateCells(table.content.map((row) => row.content ?? []));
+  const { columnWeights } = table.attrs;
+  const weights =
+    columnWeights.length === columnCount ? columnWeights : Array<number>(columnCount).fill(1);
+  const totalWeight = sumValues(weights);
+  const columnWidthsPt = weights.map((weight) => (widthPt * weight) / totalWeight);
+  return {
+    columnWidthsPt,
+    rows: rows.map((cells) =>
+      cells.map(({ cell, columnIndex }) => ({
+        cell,
+        contentWidthPt:
+          sumValues(columnWidthsPt.slice(columnIndex, columnIndex + cell.attrs.colspan)) -
+          2 * TABLE_CELL_PADDING_PT.horizontal,
+      })),
+    ),
+  };
+}
