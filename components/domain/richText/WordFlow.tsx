@@ -1,0 +1,82 @@
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useEquationRenderings } from '@/hooks/math/useEquationRenderings';
+import { getEquationKey } from '@/lib/richText/assets';
+import { splitIntoWords, type FlowItem } from '@/lib/richText/flowItems';
+
+import { InlineEquation } from './InlineEquation';
+import { SerifText } from './SerifText';
+import type { TextAppearance } from './textStyles';
+import { useLineClamp } from './useLineClamp';
+
+export interface WordFlowProps {
+  items: FlowItem[];
+  appearance: TextAppearance;
+  numberOfLines?: number;
+}
+
+/**
+ * Words and equations in a wrapping row, aligned on their baselines. A view inside `Text` would
+ * not do: Android and iOS stand it on the baseline and reserve no room for a denominator.
+ */
+export function WordFlow({ items, appearance, numberOfLines }: WordFlowProps): ReactNode {
+  const rowRef = useRef<View>(null);
+  const [rowWidth, setRowWidth] = useState(Infinity);
+  const renderings = useEquationRenderings(
+    useMemo(() => items.flatMap((item) => (item.type === 'equation' ? [item.attrs] : [])), [items]),
+  );
+  const entries = useMemo(
+    () =>
+      splitIntoWords(items).map((item) => ({
+        item,
+        rendering: item.type === 'equation' ? renderings[getEquationKey(item.attrs)] : undefined,
+      })),
+    [items, renderings],
+  );
+  const visibleEntries = useLineClamp(entries, { rowRef, rowWidth, numberOfLines });
+  // The ellipsis hangs in the row's padding, so it never wraps.
+  const ellipsisWidth = numberOfLines === undefined ? 0 : Math.ceil(appearance.fontSize);
+
+  return (
+    <View
+      ref={rowRef}
+      // A hidden screen reports a width of 0.
+      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width || Infinity)}
+      style={[styles.row, { paddingRight: ellipsisWidth }]}
+    >
+      {visibleEntries.map(({ item, rendering }, index) => {
+        if (item.type === 'lineBreak') return <View key={index} style={styles.lineBreak} />;
+        return item.type === 'text' ? (
+          <SerifText key={index} appearance={appearance} marks={item.marks} style={styles.word}>
+            {/* Text measurement may leave out a trailing space, but never a no-break space. */}
+            {item.text.replaceAll(' ', '\u00a0')}
+          </SerifText>
+        ) : (
+          <InlineEquation
+            key={index}
+            latex={item.attrs.latex}
+            rendering={rendering}
+            isOnOwnLine={item.attrs.isDisplay && numberOfLines === undefined}
+            maxWidth={rowWidth - ellipsisWidth}
+            appearance={appearance}
+          />
+        );
+      })}
+      {visibleEntries.length < entries.length && (
+        <SerifText
+          appearance={appearance}
+          style={{ width: ellipsisWidth, marginRight: -ellipsisWidth }}
+        >
+          …
+        </SerifText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  word: { maxWidth: '100%' },
+  lineBreak: { width: '100%' },
+});
