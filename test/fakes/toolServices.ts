@@ -1,5 +1,0 @@
-import type { ToolServices } from '@/lib/services/toolServices';
-
-export function createFakeToolServices(): ToolServices {
-  return {};
-}
