@@ -1,14 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/ui/Screen';
-import { TabTitleBar } from '@/components/ui/TabTitleBar';
-
-export default function ToolsRoute(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Screen tone="tools" isTab>
-      <TabTitleBar title={t('tabs.tools')} />
-    </Screen>
-  );
-}
+export { ToolsPanel as default } from '@/components/panels/tools/ToolsPanel';

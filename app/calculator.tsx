@@ -1,0 +1,1 @@
+export { CalculatorPanel as default } from '@/components/panels/calculator/CalculatorPanel';

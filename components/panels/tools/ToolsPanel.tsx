@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AdBanner } from '@/components/domain/ads/AdBanner';
+import { TextScanner } from '@/components/domain/ocr/TextScanner';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { Screen } from '@/components/ui/Screen';
+import { TabTitleBar } from '@/components/ui/TabTitleBar';
+import { useServices } from '@/hooks/app/useServices';
+import { useWorkspace } from '@/hooks/storage/useWorkspace';
+import { createDocumentRecord } from '@/lib/document/document';
+import { convertPlainText } from '@/lib/richText/builders';
+import { DOCUMENT_RECORD } from '@/lib/storage/documentRepository';
+
+import { ToolCard } from './ToolCard';
+
+/** The Tools tab. */
+export function ToolsPanel(): ReactNode {
+  const { t } = useTranslation(['tools', 'common']);
+  const { generateId, getCurrentTime } = useServices();
+  const { recordStore } = useWorkspace();
+  const [isScannerOpen, setIsScannerOpen] = useState(false);
+
+  function openInNewDocument(text: string): void {
+    const record = createDocumentRecord(generateId, getCurrentTime(), {
+      title: t('ocr.documentTitle'),
+      body: convertPlainText(text),
+    });
+    recordStore.putRecord(DOCUMENT_RECORD, record);
+    setIsScannerOpen(false);
+    router.navigate(`/documents/${record.id}`);
+  }
+
+  return (
+    <Screen tone="tools" isTab>
+      <TabTitleBar title={t('common:tabs.tools')} />
+      <FormScrollView>
+        <ToolCard
+          icon="reader"
+          tone="papers"
+          title={t('reader.title')}
+          subtitle={t('reader.description')}
+          onPress={() => router.navigate('/reader')}
+        />
+        <ToolCard
+          icon="scan"
+          tone="syllabus"
+          title={t('ocr.title')}
+          subtitle={t('ocr.description')}
+          onPress={() => setIsScannerOpen(true)}
+        />
+        <ToolCard
+          icon="radio-button-on"
+          tone="planner"
+          title={t('omr.title')}
+          subtitle={t('omr.description')}
+          onPress={() => router.navigate('/omr')}
+        />
+        <ToolCard
+          icon="calculator"
+          tone="documents"
+          title={t('calculator.title')}
+          subtitle={t('calculator.description')}
+          onPress={() => router.navigate('/calculator')}
+        />
+      </FormScrollView>
+      <AdBanner />
+      {isScannerOpen && (
+        <TextScanner onSubmit={openInNewDocument} onClose={() => setIsScannerOpen(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,138 @@
+import { clamp } from '@/lib/common/numbers';
+
+import { evaluateExpression, formatResult } from './calculation';
+import type { AngleMode } from './functions';
+import { MAX_EXPRESSION_LENGTH } from './tokenizeExpression';
+
+const MAX_HISTORY_LENGTH = 100;
+const ANSWER_TERM = 'Ans';
+const SUBTRACTION_TERM = ' − ';
+const NEGATION_TERM = '−';
+
+const DIGIT_PATTERN = /^[\d.]$/;
+const NUMBER_PART_PATTERN = /^[\d.E−]$/;
+const INFIX_PATTERN = /^( . |\^)$/;
+const POSTFIX_PATTERN = /^([²³!%]|⁻¹|ˣ√\()$/;
+
+export interface Calculation {
+  terms: string[];
+  result: number;
+  angleMode: AngleMode;
+}
+
+export interface CalculatorState {
+  /** The expression, as the text of each key press. Backspace removes one term. */
+  terms: string[];
+  cursorIndex: number;
+  /** `evaluated` and `failed` last from the equals key until the next edit. */
+  status: 'editing' | 'evaluated' | 'failed';
+  answer: number;
+  /** Newest first. */
+  history: Calculation[];
+}
+
+export const INITIAL_CALCULATOR_STATE: CalculatorState = {
+  terms: [],
+  cursorIndex: 0,
+  status: 'editing',
+  answer: 0,
+  history: [],
+};
+
+/** Spaces keep the terms 2, e, 3 from reading as the number 2e3. */
+function buildSource(terms: string[]): string {
+  return terms.map((term) => (NUMBER_PART_PATTERN.test(term) ? term : ` ${term.trim()} `)).join('');
+}
+
+export function replaceTerms(
+  state: CalculatorState,
+  terms: string[],
+  cursorIndex = terms.length,
+): CalculatorState {
+  if (buildSource(terms).length > MAX_EXPRESSION_LENGTH) return state;
+  return { ...state, terms, cursorIndex, status: 'editing' };
+}
+
+export function moveCursor(state: CalculatorState, cursorIndex: number): CalculatorState {
+  return replaceTerms(state, state.terms, clamp(cursorIndex, 0, state.terms.length));
+}
+
+function spliceAtCursor(
+  state: CalculatorState,
+  deleteCount: number,
+  ...insertedTerms: string[]
+): CalculatorState {
+  const { terms, cursorIndex } = state;
+  const head = [...terms.slice(0, Math.max(0, cursorIndex - deleteCount)), ...insertedTerms];
+  return replaceTerms(state, [...head, ...terms.slice(cursorIndex)], head.length);
+}
+
+export function deleteTerm(state: CalculatorState): CalculatorState {
+  return spliceAtCursor(state, 1);
+}
+
+/** After a result, an operator continues from Ans and any other term starts afresh. */
+export function insertTerm(state: CalculatorState, term: string): CalculatorState {
+  const takesLeftOperand = INFIX_PATTERN.test(term) || POSTFIX_PATTERN.test(term);
+  if (state.status === 'evaluated') {
+    return insertTerm(replaceTerms(state, takesLeftOperand ? [ANSWER_TERM] : []), term);
+  }
+
+  const previousTerm = state.terms[state.cursorIndex - 1] ?? '(';
+  const followsInfix = INFIX_PATTERN.test(previousTerm);
+  if (term === SUBTRACTION_TERM && (followsInfix || /[(E−]$/.test(previousTerm))) {
+    return spliceAtCursor(state, 0, NEGATION_TERM);
+  }
+  if (takesLeftOperand && state.terms.length === 0)
+    return spliceAtCursor(state, 0, ANSWER_TERM, term);
+  if (term === 'E' && !DIGIT_PATTERN.test(previousTerm)) return spliceAtCursor(state, 0, '1', term);
+  return spliceAtCursor(state, followsInfix && INFIX_PATTERN.test(term) ? 1 : 0, term);
+}
+
+function evaluateTerms({ terms, answer }: CalculatorState, angleMode: AngleMode): number | null {
+  return evaluateExpression(buildSource(terms), { angleMode, answer });
+}
+
+/** The history shows the number that Ans stood for, since Ans changes with every result. */
+function substituteAnswer({ terms, answer }: CalculatorState): string[] {
+  const digits = [...formatResult(answer).replaceAll('-', NEGATION_TERM)];
+  return terms.flatMap((term, index) => {
+    if (term !== ANSWER_TERM) return term;
+    const touchesNumber = [terms[index - 1], terms[index + 1]].some(
+      (neighbor = '') => neighbor === ANSWER_TERM || DIGIT_PATTERN.test(neighbor),
+    );
+    return answer < 0 || touchesNumber ? ['(', ...digits, ')'] : digits;
+  });
+}
+
+function closeBrackets(terms: string[]): string[] {
+  const openCount = terms.filter((term) => term.endsWith('(')).length;
+  const closeCount = terms.filter((term) => term === ')').length;
+  return [...terms, ...')'.repeat(openCount - closeCount)];
+}
+
+export function commitCalculation(state: CalculatorState, angleMode: AngleMode): CalculatorState {
+  if (state.status === 'evaluated' || state.terms.length === 0) return state;
+  const result = evaluateTerms(state, angleMode);
+  if (result === null || Number.isNaN(result)) return { ...state, status: 'failed' };
+  const terms = closeBrackets(substituteAnswer(state));
+  return {
+    terms,
+    cursorIndex: terms.length,
+    status: 'evaluated',
+    answer: result,
+    history: [{ terms, result, angleMode }, ...state.history].slice(0, MAX_HISTORY_LENGTH),
+  };
+}
+
+/** The result line. It is empty while the expression is unfinished. */
+export function getResultText(state: CalculatorState, angleMode: AngleMode): string {
+  if (state.status === 'evaluated') return formatResult(state.answer);
+  if (state.terms.length === 0) return formatResult(0);
+  const result = evaluateTerms(state, angleMode);
+  return result === null && state.status === 'editing' ? '' : formatResult(result);
+}
+
+export function formatCalculation({ terms, result }: Calculation): string {
+  return `${terms.join('')} = ${formatResult(result)}`;
+}
