@@ -1,6 +1,7 @@
 import type { GenerateId } from '@/lib/common/ids';
 
 import type { Paper, SectionItem } from './paper';
+import { findItem, insertItems } from './paperEdits';
 import type { Question, QuestionOption } from './question';
 
 /**
@@ -37,8 +38,17 @@ export function copyQuestion(question: Question, generateId: GenerateId): Questi
   };
 }
 
-export function copyItem(item: SectionItem, generateId: GenerateId): SectionItem {
+function copyItem(item: SectionItem, generateId: GenerateId): SectionItem {
   return item.kind === 'question' ? copyQuestion(item, generateId) : { ...item, id: generateId() };
+}
+
+/** Inserts a copy after the item. A copied question starts a new one, so it has no bank link. */
+export function duplicateItem(paper: Paper, itemId: string, generateId: GenerateId): Paper {
+  const found = findItem(paper, itemId);
+  if (!found) return paper;
+  const copy = copyItem(found.item, generateId);
+  const unlinkedCopy = copy.kind === 'question' ? { ...copy, bankQuestionId: null } : copy;
+  return insertItems(paper, found.sectionId, [unlinkedCopy], found.index + 1);
 }
 
 export function copyPaper(paper: Paper, generateId: GenerateId, createdAt: number): Paper {

@@ -10,6 +10,10 @@ import { questionSchema, type Question } from './question';
 export const EXAM_TYPES = ['classTest', 'worksheet', 'practicePaper', 'schoolExam'] as const;
 export type ExamType = (typeof EXAM_TYPES)[number];
 
+export const MAX_DURATION_MIN = 1440;
+export const MAX_TARGET_MARKS = 2000;
+export const MAX_ATTEMPT_COUNT = 500;
+
 export const OPTION_LABEL_STYLES = [
   'upperAlpha',
   'lowerAlpha',
@@ -101,6 +105,10 @@ export function createEmptySection(generateId: GenerateId, fields: Partial<Secti
     items: [],
     ...fields,
   };
+}
+
+export function createEmptyDirections(generateId: GenerateId): Directions {
+  return { kind: 'directions', id: generateId(), content: createRichText() };
 }
 
 export function createEmptyPaper(

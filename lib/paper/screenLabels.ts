@@ -3,7 +3,7 @@ import { formatListNumber } from '@/lib/richText/listLabels';
 
 import { calculateQuestionMarks, formatMarks } from './marks';
 import { formatMarksLabel } from './marksLabel';
-import type { Section } from './paper';
+import { getPaperTitle, type Paper, type Section } from './paper';
 import type { Question } from './question';
 
 /** Joins the non-empty `details` into one line: "Class 10 · 18 questions". */
@@ -11,9 +11,26 @@ export function joinDetails(details: (string | false | null)[]): string {
   return details.filter((detail) => detail && detail.trim()).join(' · ');
 }
 
+export function getPaperName(paper: Paper): string {
+  return getPaperTitle(paper) || i18n.t('untitledPaper');
+}
+
+/** Prefixes a bare class name such as "10 A" or "XII" with "Class". */
+export function formatClassLabel(className: string): string {
+  const name = className.trim();
+  return /^(\d|[IVX]+\b)/.test(name) ? i18n.t('papers:details.numberedClass', { name }) : name;
+}
+
 /** The title of `section` for a screen or message; untitled sections are named by position. */
 export function getSectionName(section: Section, sectionIndex: number): string {
   return section.title.trim() || i18n.t('papers:section.untitled', { number: sectionIndex + 1 });
+}
+
+/** Names a question by its number, or a directions block when `questionNumber` is `null`. */
+export function formatItemName(questionNumber: number | null): string {
+  return questionNumber === null
+    ? i18n.t('papers:directions.name')
+    : i18n.t('papers:question.name', { number: questionNumber });
 }
 
 /** Formats the label of a part, (a), or of a sub-part at `depth` 1, (i). */

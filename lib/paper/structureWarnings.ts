@@ -30,7 +30,8 @@ export function describeSectionWarnings(section: Section): string[] {
   return describeAttemptWarnings(getSectionQuestions(section), section.attemptCount, 'questions');
 }
 
-function describeOwnWarnings({ alternatives, parts, attemptCount }: Question): string[] {
+/** The warnings of one group, without those of its parts and alternatives. */
+export function describeOwnWarnings({ alternatives, parts, attemptCount }: Question): string[] {
   if (alternatives.length > 0) {
     const marks = formatUnequalMarks(alternatives);
     return marks ? [i18n.t('papers:warnings.unequalAlternatives', { marks })] : [];

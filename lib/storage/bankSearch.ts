@@ -3,6 +3,8 @@ import type { QuestionType } from '@/lib/paper/question';
 import type { DatabaseReader } from './database';
 import { buildSearchCondition } from './textSearch';
 
+export const FIRST_PAGE_ROW_COUNT = 30;
+
 export interface BankFilter {
   query: string;
   type: QuestionType | null;

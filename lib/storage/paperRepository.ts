@@ -1,10 +1,10 @@
-import { calculatePaperMarks } from '@/lib/paper/marks';
-import { getPaperQuestions, getPaperTitle, paperSchema, type Paper } from '@/lib/paper/paper';
+import { paperSchema, type Paper } from '@/lib/paper/paper';
+import { mergeUnsavedPapers, summarizePaper, type PaperSummary } from '@/lib/paper/paperSummary';
 
 import type { DatabaseReader, Transaction } from './database';
 import { parseJsonColumn } from './jsonColumn';
 import type { RecordKind } from './recordStore';
-import { normalizeSearchText } from './textSearch';
+import { insertLink, listLinkedNodeIds } from './syllabusLinkRepository';
 import { upsertRow } from './upsertRow';
 
 export async function readPaper(reader: DatabaseReader, paperId: string): Promise<Paper | null> {
@@ -17,19 +17,17 @@ export async function readPaper(reader: DatabaseReader, paperId: string): Promis
 
 /** Stores `paper` as JSON, with the summary columns that the list reads. */
 export async function writePaper(transaction: Transaction, paper: Paper): Promise<void> {
-  const title = getPaperTitle(paper);
+  const summary = summarizePaper(paper);
   await upsertRow(transaction, 'papers', {
-    id: paper.id,
-    title,
-    exam_type: paper.examType,
-    class_name: paper.className,
-    subject: paper.subject,
-    total_marks: calculatePaperMarks(paper),
-    question_count: getPaperQuestions(paper).length,
-    search_text: normalizeSearchText(
-      [title, paper.examTitle, paper.className, paper.subject].join(' '),
-    ),
-    updated_at: paper.updatedAt,
+    id: summary.id,
+    title: summary.title,
+    exam_type: summary.examType,
+    class_name: summary.className,
+    subject: summary.subject,
+    total_marks: summary.totalMarks,
+    question_count: summary.questionCount,
+    search_text: summary.searchText,
+    updated_at: summary.updatedAt,
     content: JSON.stringify(paper),
   });
 }
@@ -39,3 +37,49 @@ export const PAPER_RECORD: RecordKind<Paper> = {
   read: readPaper,
   write: writePaper,
 };
+
+/** Lists the stored papers together with `unsavedPapers`, most recently updated first. */
+export async function listPaperSummaries(
+  reader: DatabaseReader,
+  unsavedPapers: Paper[] = [],
+): Promise<PaperSummary[]> {
+  const summaries = await reader.getAllAsync<PaperSummary>(
+    `SELECT id, title, exam_type AS examType, class_name AS className, subject,
+            total_marks AS totalMarks, question_count AS questionCount,
+            search_text AS searchText, updated_at AS updatedAt
+     FROM papers WHERE deleted_at IS NULL`,
+    [],
+  );
+  return mergeUnsavedPapers(summaries, unsavedPapers);
+}
+
+/** Checks the paper's JSON syntax inside SQLite. Only `readPaper` checks it against the schema. */
+export async function isPaperMalformed(reader: DatabaseReader, paperId: string): Promise<boolean> {
+  const row = await reader.getFirstAsync(
+    'SELECT id FROM papers WHERE id = ? AND NOT json_valid(content)',
+    [paperId],
+  );
+  return row !== null;
+}
+
+/** Stores `copy` with the syllabus links of the paper `sourceId`. */
+export async function writePaperCopy(
+  transaction: Transaction,
+  copy: Paper,
+  sourceId: string,
+): Promise<void> {
+  await writePaper(transaction, copy);
+  const nodeIds = await listLinkedNodeIds(transaction, { targetKind: 'paper', targetId: sourceId });
+  for (const nodeId of nodeIds) {
+    await insertLink(transaction, nodeId, { targetKind: 'paper', targetId: copy.id });
+  }
+}
+
+/** Deletes the paper, or restores it when `deletedAt` is `null`. */
+export async function setPaperDeletedAt(
+  transaction: Transaction,
+  paperId: string,
+  deletedAt: number | null,
+): Promise<void> {
+  await transaction.runAsync('UPDATE papers SET deleted_at = ? WHERE id = ?', [deletedAt, paperId]);
+}

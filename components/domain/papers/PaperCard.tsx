@@ -1,0 +1,66 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { CardRow } from '@/components/ui/CardRow';
+import { Tag } from '@/components/ui/Tag';
+import { palette, space } from '@/constants/tokens';
+import { useServices } from '@/hooks/app/useServices';
+import { openPaper } from '@/hooks/papers/paperNavigation';
+import { usePaperFault } from '@/hooks/papers/usePaperFault';
+import { formatRelativeDate } from '@/lib/common/dates';
+import type { PaperSummary } from '@/lib/paper/paperSummary';
+import { formatClassLabel, joinDetails } from '@/lib/paper/screenLabels';
+
+import { MarksTile } from './MarksTile';
+
+export interface PaperCardProps {
+  summary: PaperSummary;
+  onOpenMenu: (summary: PaperSummary) => void;
+}
+
+/** One paper in the Papers list. */
+export const PaperCard = memo(function PaperCard({
+  summary,
+  onOpenMenu,
+}: PaperCardProps): ReactNode {
+  const { t } = useTranslation(['papers', 'common']);
+  const { getCurrentTime } = useServices();
+  const fault = usePaperFault(summary.id);
+
+  return (
+    <CardRow
+      title={summary.title || t('common:untitledPaper')}
+      subtitle={joinDetails([
+        formatClassLabel(summary.className) || summary.subject,
+        t('common:questionCount', { count: summary.questionCount }),
+      ])}
+      leading={<MarksTile marks={summary.totalMarks} />}
+      onPress={() => openPaper(summary.id)}
+      onOpenMenu={() => onOpenMenu(summary)}
+    >
+      <View style={styles.tags}>
+        <Tag label={t(`examTypes.${summary.examType}`)} />
+        {fault === 'malformed' && <Tag tone="danger" icon="warning" label={t('list.damaged')} />}
+        {fault === 'unsaved' && <Tag tone="warning" label={t('common:saveStatus.failed')} />}
+        {fault === null && (
+          <AppText size="caption" color={palette.muted}>
+            {formatRelativeDate(summary.updatedAt, getCurrentTime())}
+          </AppText>
+        )}
+      </View>
+    </CardRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+    marginTop: space.xs,
+  },
+});
