@@ -1,15 +1,17 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, space } from '@/constants/tokens';
+
+export type CardListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
 function CardSeparator(): ReactNode {
   return <View style={styles.separator} />;
 }
 
 /** A virtualised list of cards that scrolls clear of a floating button. */
-export function CardList<Item>(listProps: FlashListProps<Item>): ReactNode {
+export function CardList<Item>(listProps: CardListProps<Item>): ReactNode {
   return (
     <FlashList
       ItemSeparatorComponent={CardSeparator}

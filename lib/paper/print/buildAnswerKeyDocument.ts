@@ -1,6 +1,7 @@
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import { getSectionQuestions, type Paper, type Section } from '@/lib/paper/paper';
 import { getChildQuestions, type Question } from '@/lib/paper/question';
+import { joinDetails } from '@/lib/paper/screenLabels';
 import { buildPaperVariant } from '@/lib/paper/variants';
 import {
   createParagraph,
@@ -18,13 +19,7 @@ import {
   replaceStemsWithAnswers,
 } from './answers';
 import { formatDocumentTitle } from './documentTitle';
-import {
-  buildFooter,
-  buildMaximumMarks,
-  buildRuledLine,
-  buildTitleBlocks,
-  joinDetails,
-} from './headerBlocks';
+import { buildFooter, buildMaximumMarks, buildRuledLine, buildTitleBlocks } from './headerBlocks';
 import { createPrintContext, type PrintContext } from './printContext';
 import { buildItemBlocks, buildSectionTitle, ITEM_SPACING_PT } from './sectionBlocks';
 

@@ -4,8 +4,10 @@ import 'dayjs/locale/hi';
 import { calculateColumnWidthPt } from '@/lib/page/pageSetup';
 import type { PageFooter } from '@/lib/page/printableDocument';
 import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
+import { formatClassLabel } from '@/lib/paper/classLabel';
 import { calculatePaperMarks, formatMarks } from '@/lib/paper/marks';
 import type { Paper, PaperLogo } from '@/lib/paper/paper';
+import { joinDetails } from '@/lib/paper/screenLabels';
 import {
   createBlank,
   createHeading,
@@ -26,23 +28,13 @@ const NAME_BLANK_SHARE = 0.38;
 const ROLL_BLANK_SHARE = 0.15;
 /** The width that time, date and maximum marks need to share one line. */
 const THREE_FACTS_WIDTH_EM = 36;
-/** "10 A" and "XII" get the word Class; "Grade 5" and "Nursery" print as typed. */
-const BARE_CLASS_PATTERN = /^([\d०-९]+(st|nd|rd|th)?|[IVX]+)[\s-]*[A-Za-z]?$/;
 
 function getContentWidthPt({ layout }: PrintContext): number {
   return calculateColumnWidthPt(layout.pageSetup, 1);
 }
 
-export function joinDetails(details: string[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
-function formatClassAndSubject(paper: Paper, { t }: PrintContext): string {
-  const name = paper.className.trim();
-  return joinDetails([
-    BARE_CLASS_PATTERN.test(name) ? t('className', { name }) : name,
-    paper.subject.trim(),
-  ]);
+function formatClassAndSubject({ className, subject, layout }: Paper): string {
+  return joinDetails([formatClassLabel(className, layout.labelLanguage), subject.trim()]);
 }
 
 function formatDuration(durationMin: number, { t }: PrintContext): string {
@@ -104,7 +96,7 @@ export function buildTitleBlocks(paper: Paper, context: PrintContext): BlockNode
   const titles: BlockNode[] = headings.map((text, index) =>
     createHeading(index === 0 ? 1 : 2, text, attrs),
   );
-  const classAndSubject = formatClassAndSubject(paper, context);
+  const classAndSubject = formatClassAndSubject(paper);
   if (classAndSubject) titles.push(createParagraph(classAndSubject, attrs));
   return paper.logo ? [addLogo(titles, paper.logo, context)] : titles;
 }
@@ -185,7 +177,7 @@ export function buildGeneralInstructions(paper: Paper, { t }: PrintContext): Blo
 /** `copyLabel` comes first, so that a long subject can never push the set off the line. */
 export function buildFooter(paper: Paper, copyLabel: string, context: PrintContext): PageFooter {
   return {
-    text: joinDetails([copyLabel, formatClassAndSubject(paper, context)]),
+    text: joinDetails([copyLabel, formatClassAndSubject(paper)]),
     pageNumberPattern: context.t('pageNumberPattern'),
   };
 }

@@ -3,7 +3,7 @@ import type { NumberStyle } from '@/lib/richText/types';
 
 import type { PrintContext } from './printContext';
 
-function formatBracketedLabel(index: number, style: NumberStyle): string {
+export function formatBracketedLabel(index: number, style: NumberStyle): string {
   return `(${formatListNumber(index + 1, style)})`;
 }
 

@@ -143,7 +143,7 @@ export function buildItemBlocks(items: SectionItem[], context: PrintContext): To
 
 export function buildSectionBlocks(section: Section, context: PrintContext): TopLevelNode[] {
   // A title with nothing under it would be left last on a page.
-  if (section.items.length === 0 && section.instructions.trim() === '') return [];
+  if (section.items.length === 0) return [];
 
   const pageBreaks: TopLevelNode[] = startsNewPage(section.items, 0) ? [{ type: 'pageBreak' }] : [];
   return [

@@ -1,0 +1,73 @@
+import { i18n } from '@/lib/i18n';
+import { getPlainText } from '@/lib/richText/traversal';
+
+import {
+  calculateQuestionNumbers,
+  getSectionQuestions,
+  type Paper,
+  type SectionItem,
+} from './paper';
+import { flattenQuestion } from './question';
+import { isQuestionComplete } from './questionValidation';
+import { getSectionName } from './screenLabels';
+import { describeStructureWarnings } from './structureWarnings';
+
+const QUESTION_NUMBER_PATTERN =
+  /(\b(questions?|ques|qs?)\.?\s*(nos?\.?|numbers?)?|प्रश्न\s*(संख्या|क्रमांक|सं\.)?)\s*[\d०-९]+/i;
+
+function describeIncompleteQuestions({ sections }: Paper): string[] {
+  const numbersById = calculateQuestionNumbers(sections);
+  const hasRepeatedNumbers = new Set(numbersById.values()).size < numbersById.size;
+  const labels = sections.flatMap((section, sectionIndex) =>
+    getSectionQuestions(section)
+      .filter((question) => !isQuestionComplete(question))
+      .map(({ id }) => numbersById.get(id))
+      .map((number) =>
+        hasRepeatedNumbers
+          ? i18n.t('paperPreview:warnings.numberInSection', {
+              number,
+              section: getSectionName(section, sectionIndex),
+            })
+          : number,
+      ),
+  );
+  if (labels.length === 0) return [];
+  return [
+    i18n.t('paperPreview:warnings.incomplete', {
+      count: labels.length,
+      numbers: labels.join(', '),
+    }),
+  ];
+}
+
+function getItemTexts(item: SectionItem): string[] {
+  return item.kind === 'directions'
+    ? [getPlainText(item.content)]
+    : flattenQuestion(item).map(({ stem }) => getPlainText(stem));
+}
+
+function describeNumberReferences(paper: Paper): string[] {
+  if (paper.variantCount === 1) return [];
+  const texts = [
+    getPlainText(paper.instructions),
+    ...paper.sections.flatMap(({ instructions, items }) => [
+      instructions,
+      ...items.flatMap(getItemTexts),
+    ]),
+  ];
+  const references = new Set(
+    texts.flatMap((text) => QUESTION_NUMBER_PATTERN.exec(text)?.[0] ?? []),
+  );
+  return [...references].map((reference) =>
+    i18n.t('paperPreview:warnings.numberReference', { reference }),
+  );
+}
+
+/** What the teacher should confirm before any copy of `paper` is exported. */
+export function describeExportWarnings(paper: Paper): string[] {
+  return [
+    ...describeIncompleteQuestions(paper),
+    ...describeStructureWarnings(paper),
+    ...describeNumberReferences(paper),
+  ];
+}
