@@ -1,14 +1,13 @@
 import { getDepthChange, tokenizeLatex } from './latexReader';
 
-export const MAX_LATEX_LENGTH = 2000;
-export const MAX_NESTING_DEPTH = 20;
+export const LATEX_LIMITS = { maxLength: 2000, maxDepth: 20 } as const;
 
 export function findExceededLimit(latex: string): 'length' | 'depth' | null {
-  if (latex.length > MAX_LATEX_LENGTH) return 'length';
+  if (latex.length > LATEX_LIMITS.maxLength) return 'length';
   let depth = 0;
   for (const token of tokenizeLatex(latex)) {
     depth += getDepthChange(token);
-    if (depth > MAX_NESTING_DEPTH) return 'depth';
+    if (depth > LATEX_LIMITS.maxDepth) return 'depth';
   }
   return null;
 }

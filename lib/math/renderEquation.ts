@@ -12,7 +12,7 @@ const STATEFUL_COMMAND = /\\(mmlToken|DeclareMathOperator|label|ref|eqref|tag)(?
 /** Input whose layout time the length limit does not bound. */
 const UNBOUNDED_INPUT = /(\\sideset[^]*){4}|at\*?\s*\}\s*(\[[^\]]*\]\s*)?\{\s*\d{3}/;
 /** Text style would shrink these below what survives a photocopier. */
-const STACKED_NOTATION = /\\(d?frac|binom|lim)(?![a-zA-Z])|\\(sum|prod|int)_/;
+const STACKED_NOTATION = /\\(d?frac|binom|lim)(?![a-zA-Z])|\\(sum|prod|int)\s*[_^]/;
 
 const typeset = createTypesetter();
 

@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { space } from '@/constants/tokens';
 import { useEquationRenderings } from '@/hooks/math/useEquationRenderings';
 import { getEquationKey } from '@/lib/richText/assets';
 import { splitIntoWords, type FlowItem } from '@/lib/richText/flowItems';
@@ -77,6 +78,7 @@ export function WordFlow({ items, appearance, numberOfLines }: WordFlowProps): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
-  word: { maxWidth: '100%' },
+  // iOS centres text in a set line height by shifting its baseline, so margins space the lines.
+  word: { maxWidth: '100%', lineHeight: undefined, marginVertical: space.xxs },
   lineBreak: { width: '100%' },
 });

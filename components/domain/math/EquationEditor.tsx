@@ -1,0 +1,131 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipScroller } from '@/components/ui/ChipScroller';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
+import { Overlay } from '@/components/ui/Overlay';
+import { Screen } from '@/components/ui/Screen';
+import { TopBar } from '@/components/ui/TopBar';
+import { space } from '@/constants/tokens';
+import { useAsyncAction } from '@/hooks/app/useAsyncAction';
+import { useServices } from '@/hooks/app/useServices';
+import { useEquationEditor } from '@/hooks/math/useEquationEditor';
+import { useRecentEquations } from '@/hooks/math/useRecentEquations';
+import { findFirstEmptySlot } from '@/lib/math/expression/caret';
+import { isLatexBlank } from '@/lib/math/keyboard/templates';
+import type { EquationNode } from '@/lib/richText/types';
+
+import { LatexField } from './LatexField';
+import { MathKeyboard } from './MathKeyboard';
+import { PreviewCard } from './PreviewCard';
+import { RecentEquations } from './RecentEquations';
+
+export interface EquationEditorProps {
+  /** `null` starts a new equation. */
+  initialEquation: EquationNode['attrs'] | null;
+  onSubmit: (equation: EquationNode['attrs']) => void;
+  onClose: () => void;
+}
+
+/** The full-screen maths keyboard, open while mounted. */
+export function EquationEditor({
+  initialEquation,
+  onSubmit,
+  onClose,
+}: EquationEditorProps): ReactNode {
+  const { t } = useTranslation(['math', 'common']);
+  const { playHaptic } = useServices();
+  const initialLatex = initialEquation?.latex ?? '';
+  const editor = useEquationEditor(initialLatex);
+  const { recentEquations, saveRecentEquation } = useRecentEquations();
+  const [isDisplay, setIsDisplay] = useState(initialEquation?.isDisplay ?? false);
+  const [isLatexFieldOpen, setIsLatexFieldOpen] = useState(false);
+  const [isDiscardPromptOpen, setIsDiscardPromptOpen] = useState(false);
+  const { draft, undoStack, redoStack } = editor.state;
+  const isEdited = draft.latex !== initialLatex;
+
+  const submitAction = useAsyncAction(() => {
+    if (isEdited && draft.expression && findFirstEmptySlot(draft.expression.root)) {
+      playHaptic('error');
+      setIsLatexFieldOpen(false);
+      editor.dispatch({ type: 'showEmptySlot' });
+      return;
+    }
+    if (isEdited && !editor.isUnsupported) saveRecentEquation(draft.latex);
+    onSubmit({ latex: draft.latex, isDisplay });
+  });
+
+  function requestClose(): void {
+    if (isEdited) setIsDiscardPromptOpen(true);
+    else onClose();
+  }
+
+  return (
+    <Overlay label={t('title')} onClose={requestClose}>
+      <Screen>
+        <TopBar title={t('title')} leaveIcon="close" onLeave={requestClose}>
+          <View style={styles.mainAction}>
+            <ChoiceChip
+              label={t('insert')}
+              isSelected
+              isDisabled={isLatexBlank(draft.latex)}
+              onPress={submitAction.run}
+            />
+          </View>
+        </TopBar>
+        <PreviewCard editor={editor} isKeyboardShown={!isLatexFieldOpen} />
+        <View style={styles.options}>
+          <ChipScroller>
+            <ChoiceChip
+              role="checkbox"
+              label={t('ownLine')}
+              isSelected={isDisplay}
+              onPress={() => setIsDisplay(!isDisplay)}
+            />
+            <ChoiceChip
+              role="checkbox"
+              label={t('latex.toggle')}
+              isSelected={isLatexFieldOpen}
+              onPress={() => setIsLatexFieldOpen(!isLatexFieldOpen)}
+            />
+            {!isLatexFieldOpen && (
+              <RecentEquations
+                equations={recentEquations}
+                isDisabled={!editor.layout}
+                onSelect={editor.insertSource}
+              />
+            )}
+          </ChipScroller>
+        </View>
+        {isLatexFieldOpen && editor.engine.status === 'ready' ? (
+          <LatexField initialLatex={draft.latex} onChange={editor.setSource} />
+        ) : (
+          <MathKeyboard
+            isDisabled={!draft.expression}
+            canUndo={undoStack.length > 0}
+            canRedo={redoStack.length > 0}
+            onCommand={editor.dispatch}
+          />
+        )}
+      </Screen>
+      {isDiscardPromptOpen && (
+        <ConfirmPrompt
+          title={t(initialEquation ? 'discard.changesTitle' : 'discard.title')}
+          message={t('discard.message')}
+          confirmLabel={t('common:discard')}
+          cancelLabel={t('common:keepEditing')}
+          isDestructive
+          onConfirm={onClose}
+          onClose={() => setIsDiscardPromptOpen(false)}
+        />
+      )}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  mainAction: { marginRight: space.sm },
+  options: { paddingVertical: space.sm },
+});

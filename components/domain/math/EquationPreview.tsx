@@ -1,0 +1,142 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { useTone } from '@/components/ui/theme';
+import { palette, space } from '@/constants/tokens';
+import { clamp } from '@/lib/common/numbers';
+import { getCaretKey } from '@/lib/math/expression/caret';
+import type { Caret } from '@/lib/math/expression/types';
+import {
+  findNearestCaret,
+  type CaretBox,
+  type PreviewLayout,
+} from '@/lib/math/keyboard/previewLayout';
+
+import { BlinkingCaret } from './BlinkingCaret';
+import { CaretScrollView } from './CaretScrollView';
+import { EquationSvg } from './EquationSvg';
+
+/** The equation shrinks to fit between these sizes. Past the smaller one it scrolls. */
+const MAX_FONT_SIZE = 32;
+const MIN_FONT_SIZE = 21;
+const PADDING = { horizontal: space.lg, vertical: space.sm };
+
+export interface EquationPreviewProps {
+  latex: string;
+  layout: PreviewLayout;
+  /** `null` hides the caret. */
+  caret: Caret | null;
+  /** Marks the caret's slot as the one that needs filling. */
+  isSlotFlagged: boolean;
+  onSelectCaret: (caret: Caret) => void;
+}
+
+/** The equation being edited, with its caret and empty slots. A tap moves the caret. */
+export function EquationPreview({
+  latex,
+  layout,
+  caret,
+  isSlotFlagged,
+  onSelectCaret,
+}: EquationPreviewProps): ReactNode {
+  const { t } = useTranslation('math');
+  const { accent, tint } = useTone(isSlotFlagged ? 'danger' : undefined);
+  const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  const touchPointRef = useRef({ x: 0, y: 0 });
+
+  const { widthEm, heightEm } = layout.rendering;
+  const fittingFontSize = Math.min(
+    (viewport.width - 2 * PADDING.horizontal) / widthEm,
+    (viewport.height - 2 * PADDING.vertical) / heightEm,
+  );
+  const fontSize = clamp(Math.floor(fittingFontSize), MIN_FONT_SIZE, MAX_FONT_SIZE);
+  const width = Math.max(viewport.width, widthEm * fontSize + 2 * PADDING.horizontal);
+  const height = Math.max(viewport.height, heightEm * fontSize + 2 * PADDING.vertical);
+  const origin = {
+    left: (width - widthEm * fontSize) / 2,
+    top: (height - heightEm * fontSize) / 2,
+  };
+
+  function getFrame(box: CaretBox): Record<'left' | 'top' | 'width' | 'height', number> {
+    return {
+      left: origin.left + box.left * fontSize,
+      top: origin.top + box.top * fontSize,
+      width: (box.right - box.left) * fontSize,
+      height: (box.bottom - box.top) * fontSize,
+    };
+  }
+
+  function selectTouchedCaret(): void {
+    const { x, y } = touchPointRef.current;
+    onSelectCaret(
+      findNearestCaret(layout, (x - origin.left) / fontSize, (y - origin.top) / fontSize),
+    );
+  }
+
+  const caretKey = caret && getCaretKey(caret);
+  const caretBox = layout.caretBoxes.find((box) => box.caretKey === caretKey);
+  const caretFrame = caretBox ? getFrame(caretBox) : { left: 0, top: 0, width: 0, height: 0 };
+  const emptySlots = layout.caretBoxes.filter((box) => box.isEmptySlot);
+  const activeSlotStyle = { borderWidth: 2, borderColor: accent, backgroundColor: tint };
+
+  return (
+    <View
+      onLayout={(event) => setViewport(event.nativeEvent.layout)}
+      style={[styles.viewport, viewport.width === 0 && styles.unmeasured]}
+    >
+      <CaretScrollView
+        caretOffset={caretFrame.top + caretFrame.height / 2}
+        viewportLength={viewport.height}
+      >
+        <CaretScrollView
+          isHorizontal
+          caretOffset={caretFrame.left + caretFrame.width / 2}
+          viewportLength={viewport.width}
+        >
+          <View>
+            <Pressable
+              role="img"
+              aria-label={t('preview.label', { latex })}
+              onPressIn={({ nativeEvent }) => {
+                touchPointRef.current = { x: nativeEvent.locationX, y: nativeEvent.locationY };
+              }}
+              onPress={selectTouchedCaret}
+              style={{ width, height }}
+            >
+              <View style={[styles.artwork, origin]}>
+                <EquationSvg rendering={layout.rendering} fontSize={fontSize} />
+              </View>
+            </Pressable>
+            {emptySlots.map((box, index) => (
+              <Pressable
+                key={box.caretKey}
+                role="radio"
+                aria-label={t('preview.emptySlot', { number: index + 1 })}
+                aria-checked={box === caretBox}
+                onPress={() => onSelectCaret(box.caret)}
+                style={[styles.slot, getFrame(box), box === caretBox && activeSlotStyle]}
+              />
+            ))}
+            {caretBox && !caretBox.isEmptySlot && (
+              <BlinkingCaret key={caretKey} frame={caretFrame} />
+            )}
+          </View>
+        </CaretScrollView>
+      </CaretScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  unmeasured: { opacity: 0 },
+  artwork: { position: 'absolute', pointerEvents: 'none' },
+  slot: {
+    position: 'absolute',
+    borderRadius: space.xs,
+    borderWidth: 1,
+    borderColor: palette.control,
+    backgroundColor: palette.background,
+  },
+});

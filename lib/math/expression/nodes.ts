@@ -1,0 +1,85 @@
+import type { Atom, MathNode, Row, Structure } from './types';
+
+/** Carries a script that has no visible base, as in ⁿCᵣ. */
+export const EMPTY_BASE = '{}';
+
+/** Symbols that end a term and cannot carry a power. */
+const OPERATORS = new Set([
+  '\\ ',
+  ...String.raw`+ - = < > , ; : / ( [ \{ \pm \mp \times \div \cdot \le \leq \leqslant \ge \geq
+    \geqslant \ne \neq \approx \equiv \propto \sim \cong \ncong \parallel \nparallel \perp \mid
+    \in \notin \subset \subseteq \nsubseteq \supset \cup \cap \setminus \to \rightarrow \Rightarrow
+    \Leftrightarrow \implies \iff \rightleftharpoons \therefore \because \forall \exists \quad
+    \qquad \displaystyle`.split(/\s+/),
+]);
+const LIMIT_OPERATOR = /^\\(i{1,3}nt|oint|sum|prod|lim|bigcup|bigcap)(?![a-zA-Z])/;
+
+export function createAtom(latex: string): Atom {
+  return { type: 'atom', latex };
+}
+
+/** Returns an empty string for a structure or a missing node. */
+export function getAtomLatex(node: MathNode | undefined): string {
+  return node?.type === 'atom' ? node.latex : '';
+}
+
+export function isScript(node: MathNode | undefined): boolean {
+  return node?.type === 'superscript' || node?.type === 'subscript';
+}
+
+export function isOperator(node: MathNode | undefined): boolean {
+  return OPERATORS.has(getAtomLatex(node));
+}
+
+export function isLimitOperator(node: MathNode | undefined): boolean {
+  return LIMIT_OPERATOR.test(getAtomLatex(node));
+}
+
+export function getSlots(node: MathNode | undefined): Structure['slots'] {
+  return node && node.type !== 'atom' ? node.slots : [];
+}
+
+export function isBaseMissing(row: Row, index: number): boolean {
+  return isScript(row[index]) && (index === 0 || isOperator(row[index - 1]));
+}
+
+/** Returns the start of the run of scripts and primes that ends at `end`. */
+export function findScriptsStart(row: Row, end: number): number {
+  let start = end;
+  while (isScript(row[start - 1]) || getAtomLatex(row[start - 1]) === "'") start--;
+  return start;
+}
+
+/** Returns the end of the run of scripts that starts at `start`. */
+export function findScriptsEnd(row: Row, start: number): number {
+  let end = start;
+  while (isScript(row[end])) end++;
+  return end;
+}
+
+function findOpeningBracket(row: Row, closingIndex: number): number {
+  let depth = 0;
+  for (let index = closingIndex; index >= 0; index--) {
+    const latex = getAtomLatex(row[index]);
+    if (latex === ')' || latex === ']') depth++;
+    if (latex === '(' || latex === '[') depth--;
+    if (depth === 0) return index;
+  }
+  return closingIndex;
+}
+
+/** Returns the start of the number, symbol, bracket or structure, with its scripts, before `end`. */
+export function findFactorStart(row: Row, end: number): number {
+  const isNumeral = (index: number): boolean => /^[\d.]$/.test(getAtomLatex(row[index]));
+  let start = findScriptsStart(row, end) - 1;
+  if (start < 0 || isOperator(row[start]) || isLimitOperator(row[start])) return end;
+  while (isNumeral(start) && isNumeral(start - 1)) start--;
+  return findOpeningBracket(row, start);
+}
+
+/** Returns the start of the product of factors before `end`. */
+export function findTermStart(row: Row, end: number): number {
+  let start = end;
+  while (findFactorStart(row, start) < start) start = findFactorStart(row, start);
+  return start;
+}
