@@ -4,6 +4,7 @@ import { EXAM_TYPES, type Paper } from '@/lib/paper/paper';
 import type { Transaction } from '@/lib/storage/database';
 import { writePaper } from '@/lib/storage/paperRepository';
 
+import { createBoardExam } from './papers/boardExam';
 import { createClassTest } from './papers/classTest';
 import { createCoachingTest, createGeneratedPaper } from './papers/generatedPapers';
 import { createHindiPaper } from './papers/hindiPaper';
@@ -36,6 +37,7 @@ export const paperSeeds: SeedWriters = {
   sample: (transaction, services) =>
     writeDatedPapers(transaction, services, [
       createClassTest(),
+      createBoardExam(),
       createHindiPaper(),
       createCoachingTest(),
       createLongQuestionPaper(),

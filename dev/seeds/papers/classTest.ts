@@ -13,7 +13,7 @@ export function createClassTest(): Paper {
     examDate: '2027-01-18',
     instructions: createNumberedText([
       'All questions are compulsory.',
-      'Calculators are not allowed. Take $\\pi=\\frac{22}{7}$ where needed.',
+      'Calculators are not allowed. Take $\\pi=\\tfrac{22}{7}$ where needed.',
     ]),
     sections: [
       builder.createSection('Section A', 'Choose the correct option.', [
@@ -23,8 +23,8 @@ export function createClassTest(): Paper {
           0,
         ),
         builder.createMcq(
-          'If $\\cos\\theta=\\dfrac{12}{13}$ and $\\theta$ is acute, then $\\tan\\theta$ equals',
-          ['$\\dfrac{5}{13}$', '$\\dfrac{5}{12}$', '$\\dfrac{12}{5}$', '$\\dfrac{13}{12}$'],
+          'If $\\cos\\theta=\\frac{12}{13}$ and $\\theta$ is acute, then $\\tan\\theta$ equals',
+          ['$\\frac{5}{13}$', '$\\frac{5}{12}$', '$\\frac{12}{5}$', '$\\frac{13}{12}$'],
           1,
         ),
         builder.createMcq(
@@ -78,7 +78,7 @@ export function createClassTest(): Paper {
           4,
           builder.createWritten(
             2.5,
-            'Solve for $x$: $\\dfrac{1}{x}+\\dfrac{1}{x+3}=\\dfrac{1}{2}$',
+            'Solve for $x$: $\\frac{1}{x}+\\frac{1}{x+3}=\\frac{1}{2}$',
             '$x^2-x-6=0$, so $x=3$ or $x=-2$.',
           ),
         ),

@@ -18,7 +18,7 @@ const MATH_TEMPLATES: ProblemTemplate[] = [
     answer: first + second,
   }),
   (first, second) => ({
-    stem: `The value of $\\displaystyle\\int_0^{${first}}(2x+${second})\\,dx$ is`,
+    stem: `The value of $\\int_0^{${first}}(2x+${second})\\,dx$ is`,
     answer: first * (first + second),
   }),
   (first, second) => ({
@@ -26,7 +26,7 @@ const MATH_TEMPLATES: ProblemTemplate[] = [
     answer: first * second + 6,
   }),
   (first, second) => ({
-    stem: `$\\displaystyle\\lim_{x\\to ${first}}\\frac{${second}(x^2-${first * first})}{x-${first}}$ equals`,
+    stem: `$\\lim_{x\\to ${first}}\\frac{${second}(x^2-${first * first})}{x-${first}}$ equals`,
     answer: 2 * first * second,
   }),
   (first, second) => ({
