@@ -34,7 +34,6 @@ async function createPdf({ html, pageSize, fileName }: PdfRequest): Promise<Loca
   return { uri: namedFile.uri, name: fileName, mimeType: PDF_MIME_TYPE };
 }
 
-/** On iOS, `createFile` throws when the name is taken. */
 function findUnusedFileName(directory: Directory, fileName: string): string {
   const usedNames = new Set(directory.list().map((entry) => entry.name.toLowerCase()));
   let candidate = fileName;
@@ -44,11 +43,29 @@ function findUnusedFileName(directory: Directory, fileName: string): string {
   return candidate;
 }
 
-async function saveFile(file: LocalFile): Promise<'saved' | 'cancelled'> {
+/**
+ * Copies natively, so that no file is ever held in memory. Android cannot copy to a named file in
+ * a picked directory, only into the directory, so a new name needs a temporary copy.
+ */
+async function copyIntoDirectory(
+  source: File,
+  directory: Directory,
+  fileName: string,
+): Promise<void> {
+  if (source.name === fileName) return source.copy(directory);
+  const renamedFile = prepareTemporaryFile(fileName);
+  try {
+    await source.copy(renamedFile, { overwrite: true });
+    await renamedFile.copy(directory);
+  } finally {
+    if (renamedFile.exists) renamedFile.delete();
+  }
+}
+
+async function saveFile({ uri, name }: LocalFile): Promise<'saved' | 'cancelled'> {
   const directory = await Directory.pickDirectoryAsync().catch(ignoreCancellation);
   if (!directory) return 'cancelled';
-  const bytes = await new File(file.uri).bytes();
-  directory.createFile(findUnusedFileName(directory, file.name), file.mimeType).write(bytes);
+  await copyIntoDirectory(new File(uri), directory, findUnusedFileName(directory, name));
   return 'saved';
 }
 

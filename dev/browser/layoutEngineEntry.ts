@@ -1,0 +1,21 @@
+/** Exposes the layout engine in a bare page, without the app. See `layoutEngine.ts`. */
+import { renderPages, type RenderedPages } from '@/components/dom/pagination/renderPages';
+import { VIEWER_CSS } from '@/components/dom/preview/pageViewer';
+import type { PrintableDocument } from '@/lib/page/printableDocument';
+import { PAGE_CSS, TEXT_CSS } from '@/lib/pagination/html/css';
+import type { RichTextAssets } from '@/lib/richText/assets';
+
+declare global {
+  interface Window {
+    showPages(printable: PrintableDocument, assets: RichTextAssets): Promise<RenderedPages>;
+  }
+}
+
+window.showPages = async (printable, assets) => {
+  const pages = await renderPages(printable, assets);
+  document.body.innerHTML = `<div class="page-preview">${pages.pagesHtml}</div>`;
+  document.body.getBoundingClientRect();
+  return pages;
+};
+
+document.head.insertAdjacentHTML('beforeend', `<style>${TEXT_CSS}${PAGE_CSS}${VIEWER_CSS}</style>`);

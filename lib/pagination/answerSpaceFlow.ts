@@ -1,0 +1,30 @@
+import { POINTS_PER_MM } from '@/lib/page/pageSetup';
+import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
+
+import type { AnswerSpaceBlock } from './blocks';
+import { KEEP_STRENGTH, type BlockFlow, type FlowBox } from './flow';
+import { convertToPixels } from './pageGeometry';
+
+const GRID_CELL_SIZE_PT = 5 * POINTS_PER_MM;
+
+/** Divides an answer space into rows, so that one taller than a column can continue in the next. */
+export function buildAnswerSpaceFlow(
+  block: AnswerSpaceBlock,
+  top: number,
+  endKeepStrength: number,
+): BlockFlow {
+  const { style, heightPt } = block.node.attrs;
+  const nominalRowHeightPt = style === 'grid' ? GRID_CELL_SIZE_PT : ANSWER_LINE_HEIGHT_PT;
+  const rowCount = Math.max(1, Math.round(heightPt / nominalRowHeightPt));
+  const rowHeight = convertToPixels(style === 'blank' ? heightPt / rowCount : nominalRowHeightPt);
+
+  const boxes = Array.from({ length: rowCount }, (_, rowIndex): FlowBox => ({
+    left: block.listIndent,
+    top: top + rowIndex * rowHeight,
+    width: block.containerWidth - block.listIndent,
+    height: rowHeight,
+    keepStrength: rowIndex === rowCount - 1 ? endKeepStrength : KEEP_STRENGTH.block,
+    content: { kind: 'answerRow', block },
+  }));
+  return { boxes, cellFrames: [], bottom: top + rowCount * rowHeight };
+}

@@ -1,0 +1,91 @@
+import { PARAGRAPH_STYLE } from '@/lib/page/typography';
+
+import { buildAnswerSpaceFlow } from './answerSpaceFlow';
+import type { Block } from './blocks';
+import { KEEP_STRENGTH, type BlockFlow, type Flow, type FlowBox } from './flow';
+import { convertToPixels, getBottom } from './pageGeometry';
+import { buildTableFlow } from './tableFlow';
+import { buildTextFlow } from './textFlow';
+import { getTextBlockStyle } from './textFormat';
+import type { FloatArea, TextMeasurer } from './textMetrics';
+
+/** This many keep-with-next blocks after a heading, such as its instructions, count as part of it. */
+const HEADING_LEAD_BLOCK_COUNT = 2;
+const ROUNDING_TOLERANCE = 1e-6;
+
+function getSpacingPt(block: Block): { before: number; after: number } {
+  if (block.kind === 'break') return { before: 0, after: 0 };
+  if (block.kind !== 'text') return { before: 0, after: PARAGRAPH_STYLE.spaceAfterPt };
+  const { attrs } = block.node;
+  const style = getTextBlockStyle(block.node);
+  return {
+    before: attrs.spaceBeforePt ?? style.spaceBeforePt,
+    after: attrs.spaceAfterPt ?? style.spaceAfterPt,
+  };
+}
+
+function getEndKeepStrength(block: Block, distanceFromHeading: number): number {
+  if (block.node.type === 'heading') return KEEP_STRENGTH.line;
+  if (block.kind === 'break' || !block.node.attrs.keepWithNext) return KEEP_STRENGTH.none;
+  return distanceFromHeading <= HEADING_LEAD_BLOCK_COUNT ? KEEP_STRENGTH.line : KEEP_STRENGTH.chain;
+}
+
+function sortBoxes(boxes: FlowBox[]): FlowBox[] {
+  boxes.sort((first, second) => {
+    const difference = getBottom(first) - getBottom(second);
+    return Math.abs(difference) < ROUNDING_TOLERANCE ? 0 : difference;
+  });
+  // A float now follows the last line beside it, and must not undo that line's joint.
+  boxes.forEach((box, index) => {
+    if (box.content.kind === 'float') box.keepStrength = boxes[index - 1]?.keepStrength ?? 0;
+  });
+  return boxes;
+}
+
+/** Stacks the blocks of a section or table cell in one endless column. */
+export function buildFlow(blocks: Block[], measurer: TextMeasurer): Flow {
+  const buildCellFlow = (cellBlocks: Block[]): Flow => buildFlow(cellBlocks, measurer);
+  let bottom = 0;
+  let spaceAfterPt = 0;
+  let floats: FloatArea[] = [];
+  let headingIndex = -Infinity;
+
+  function buildBlockFlow(block: Block, top: number, endKeepStrength: number): BlockFlow {
+    if (block.kind === 'text') {
+      const textFlow = buildTextFlow(block, { top, endKeepStrength, floats, measurer });
+      floats = textFlow.floats;
+      return textFlow;
+    }
+    // Only text wraps around a float. A break takes no space, so it fits on a full page.
+    const clearTop = Math.max(block.kind === 'break' ? bottom : top, ...floats.map(getBottom));
+    if (block.kind === 'answerSpace') return buildAnswerSpaceFlow(block, clearTop, endKeepStrength);
+    if (block.kind === 'table') {
+      return buildTableFlow(block, { top: clearTop, endKeepStrength, buildCellFlow });
+    }
+    const content = { kind: block.node.type, block };
+    const box = {
+      left: 0,
+      top: clearTop,
+      width: 0,
+      height: 0,
+      keepStrength: endKeepStrength,
+      content,
+    };
+    return { boxes: [box], cellFrames: [], bottom: clearTop };
+  }
+
+  const blockFlows = blocks.map((block, index) => {
+    if (block.node.type === 'heading') headingIndex = index;
+    const { before, after } = getSpacingPt(block);
+    const top = index === 0 ? 0 : bottom + convertToPixels(Math.max(0, spaceAfterPt, before));
+    const blockFlow = buildBlockFlow(block, top, getEndKeepStrength(block, index - headingIndex));
+    bottom = blockFlow.bottom;
+    spaceAfterPt = after;
+    return blockFlow;
+  });
+
+  return {
+    boxes: sortBoxes(blockFlows.flatMap((blockFlow) => blockFlow.boxes)),
+    cellFrames: blockFlows.flatMap((blockFlow) => blockFlow.cellFrames),
+  };
+}

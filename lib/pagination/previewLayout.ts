@@ -1,0 +1,68 @@
+import type { ProgressListener } from '@/lib/common/scheduling';
+import type { PrintableDocument } from '@/lib/page/printableDocument';
+import type { RichTextAssets } from '@/lib/richText/assets';
+import { createParagraph } from '@/lib/richText/builders';
+import type { RichTextNode } from '@/lib/richText/types';
+
+import type { MeasureWidths } from './measureWidths';
+import type { PreviewConnection } from './previewConnection';
+
+export type BuildDocument = (measureWidths: MeasureWidths) => Promise<PrintableDocument>;
+
+/** A document whose pages the preview has shown. */
+export interface PreviewLayout {
+  layoutId: number;
+  printable: PrintableDocument;
+  assets: RichTextAssets;
+  pageCount: number;
+  /** Rejects once the preview shows another layout. */
+  createPrintHtml(): Promise<string>;
+}
+
+export interface PreviewLayoutOptions {
+  connection: PreviewConnection;
+  loadAssets: (root: RichTextNode, onProgress?: ProgressListener) => Promise<RichTextAssets>;
+  onProgress: ProgressListener;
+  /** Keeps a document that is ready late from replacing the pages of its successor. */
+  signal: AbortSignal;
+}
+
+/** The share of the progress bar for the equations of `measureWidths`, when there are any. */
+const MEASURING_PROGRESS_SHARE = 0.5;
+let lastLayoutId = 0;
+
+/** Builds a document, loads its equations and images, and has the preview show its pages. */
+export async function createPreviewLayout(
+  buildDocument: BuildDocument,
+  { connection, loadAssets, onProgress, signal }: PreviewLayoutOptions,
+): Promise<PreviewLayout> {
+  let completedShare = 0;
+  const printable = await buildDocument(async (lines, pageSetup) => {
+    if (lines.length === 0) return [];
+    const equations = lines.flat().filter(({ type }) => type === 'equation');
+    if (equations.length > 0) completedShare = MEASURING_PROGRESS_SHARE;
+    const assets = await loadAssets(createParagraph(equations), (fraction) =>
+      onProgress(fraction * completedShare),
+    );
+    return connection.sendCommand({ type: 'measureWidths', lines, context: { pageSetup, assets } });
+  });
+  const assets = await loadAssets(printable.body, (fraction) =>
+    onProgress(completedShare + fraction * (1 - completedShare)),
+  );
+  if (signal.aborted) throw new Error('The layout was aborted');
+
+  const layoutId = ++lastLayoutId;
+  const { pageCount } = await connection.sendCommand({
+    type: 'showDocument',
+    layoutId,
+    printable,
+    assets,
+  });
+  return {
+    layoutId,
+    printable,
+    assets,
+    pageCount,
+    createPrintHtml: () => connection.sendCommand({ type: 'createPrintHtml', layoutId }),
+  };
+}

@@ -1,0 +1,35 @@
+import { clamp } from '@/lib/common/numbers';
+import { locateCells, measureTable } from '@/lib/docx/tableGeometry';
+import { PIXELS_PER_POINT } from '@/lib/page/pageSetup';
+import type { TableCellNode, TableNode } from '@/lib/richText/types';
+
+import { convertToPixels } from './pageGeometry';
+
+export interface LocatedCell {
+  node: TableCellNode;
+  rowIndex: number;
+  /** Exclusive. */
+  endRowIndex: number;
+  left: number;
+  width: number;
+}
+
+/** Gives each cell of `table` its rows and its horizontal extent within `tableWidth`. */
+export function locateTableCells(table: TableNode, tableWidth: number): LocatedCell[] {
+  const { rows } = locateCells(table.content.map((row) => row.content ?? []));
+  const { columnWidthsPt } = measureTable(table, tableWidth / PIXELS_PER_POINT);
+  const sumWidths = (startIndex: number, endIndex: number): number =>
+    convertToPixels(
+      columnWidthsPt.slice(startIndex, endIndex).reduce((sum, width) => sum + width, 0),
+    );
+
+  return rows.flatMap((cells, rowIndex) =>
+    cells.map(({ cell, columnIndex }) => ({
+      node: cell,
+      rowIndex,
+      endRowIndex: clamp(rowIndex + cell.attrs.rowspan, rowIndex + 1, rows.length),
+      left: sumWidths(0, columnIndex),
+      width: sumWidths(columnIndex, columnIndex + cell.attrs.colspan),
+    })),
+  );
+}
