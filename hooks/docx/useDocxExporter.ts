@@ -1,5 +1,6 @@
-import { Skia } from '@shopify/react-native-skia';
+import { useMemo } from 'react';
 
+import { useServices } from '@/hooks/app/useServices';
 import type { ProgressListener } from '@/lib/common/scheduling';
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import type { RichTextAssets } from '@/lib/richText/assets';
@@ -14,22 +15,26 @@ export interface DocxExporter {
   describeApproximations(printable: PrintableDocument, assets: RichTextAssets): Promise<string[]>;
 }
 
-const docxExporter: DocxExporter = {
-  async exportDocx(printable, assets, onProgress) {
-    const { exportDocx } = await import('@/lib/docx/export/exportDocx');
-    const { rasterizeEquation } = await import('@/lib/docx/equation/rasterizeEquation');
-    return exportDocx(printable, assets, {
-      rasterizeEquation: (rendering) => rasterizeEquation(Skia, rendering),
-      onProgress,
-    });
-  },
-  async describeApproximations(printable, assets) {
-    const { describeApproximations } = await import('@/lib/docx/export/approximations');
-    return describeApproximations(printable, assets);
-  },
-};
-
 /** The DOCX writer, which loads on first use. */
 export function useDocxExporter(): DocxExporter {
-  return docxExporter;
+  const { loadGraphics } = useServices();
+
+  return useMemo(
+    () => ({
+      async exportDocx(printable, assets, onProgress) {
+        const { exportDocx } = await import('@/lib/docx/export/exportDocx');
+        const { rasterizeEquation } = await import('@/lib/docx/equation/rasterizeEquation');
+        const { skia } = await loadGraphics();
+        return exportDocx(printable, assets, {
+          rasterizeEquation: (rendering) => rasterizeEquation(skia, rendering),
+          onProgress,
+        });
+      },
+      async describeApproximations(printable, assets) {
+        const { describeApproximations } = await import('@/lib/docx/export/approximations');
+        return describeApproximations(printable, assets);
+      },
+    }),
+    [loadGraphics],
+  );
 }

@@ -48,3 +48,6 @@ export const NUMBER_FORMATS = {
 } as const satisfies Record<NumberStyle, string>;
 
 export const UNDERSCORE_WIDTHS_EM: Record<PrintFont, number> = { serif: 0.5, sans: 0.556 };
+
+/** Stands where Word or LibreOffice needs some text and none should show. */
+export const ZERO_WIDTH_SPACE = '\u200B';

@@ -8,3 +8,8 @@ export function convertToTwips(lengthPt: number): number {
 export function convertToHalfPoints(lengthPt: number): number {
   return Math.round(lengthPt * 2);
 }
+
+/** Removes the floating-point error of arithmetic on lengths that were read as twips. */
+export function roundToTwips(lengthPt: number): number {
+  return convertToTwips(lengthPt) / TWIPS_PER_POINT;
+}

@@ -1,6 +1,6 @@
 import { clamp } from '@/lib/common/numbers';
-import { locateCells, measureTable } from '@/lib/docx/tableGeometry';
 import { PIXELS_PER_POINT } from '@/lib/page/pageSetup';
+import { locateCells, measureTable } from '@/lib/richText/tableGeometry';
 import type { TableCellNode, TableNode } from '@/lib/richText/types';
 
 import { convertToPixels } from './pageGeometry';

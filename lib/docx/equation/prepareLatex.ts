@@ -1,4 +1,7 @@
 /** Rewrites LaTeX into forms whose Office math both Word and LibreOffice display. */
+import { expandSchoolMacros } from '@/lib/math/schoolMacros';
+
+import { ZERO_WIDTH_SPACE } from '../conventions';
 
 /** Text arguments, environment heads and sized delimiters are single tokens. */
 const TOKEN_PATTERN =
@@ -9,7 +12,6 @@ const CELL_SEPARATOR_PATTERN = /^(?:&|\\\\)$/;
 const BINARY_OPERATOR_PATTERN =
   /^(?:[=<>*/]|\\(?:times|div|cdot|ast|circ|[lg]eq?|neq?|approx|equiv|sim|propto|in|notin|cup|cap|su[bp]set(?:eq)?|perp|parallel|mid|to|rightarrow))$/;
 const SIGN_PATTERN = /^(?:[+-]|\\pm|\\mp)$/;
-const EMPTY_OPERAND = '\u200B';
 
 function isOperator(token: string): boolean {
   return BINARY_OPERATOR_PATTERN.test(token) || SIGN_PATTERN.test(token);
@@ -49,14 +51,17 @@ function addEmptyOperands(tokens: string[]): string[] {
     const isScript = previous === '^' || previous === '_';
     const isFirst = SCOPE_START_PATTERN.test(previous) || CELL_SEPARATOR_PATTERN.test(previous);
     const isLast = SCOPE_END_PATTERN.test(next) || CELL_SEPARATOR_PATTERN.test(next);
-    const left = (isScript || isFirst) && !SIGN_PATTERN.test(token) ? EMPTY_OPERAND : '';
-    const right = isScript || isLast ? EMPTY_OPERAND : '';
+    const left = (isScript || isFirst) && !SIGN_PATTERN.test(token) ? ZERO_WIDTH_SPACE : '';
+    const right = isScript || isLast ? ZERO_WIDTH_SPACE : '';
     return isScript ? `{${left}${token}${right}}` : left + token + right;
   });
 }
 
 export function prepareLatex(latex: string): string {
-  const source = latex.replace(/\^\s*(?:\\circ(?![a-zA-Z])|\{\s*\\circ\s*\})/g, '°');
+  const source = expandSchoolMacros(latex).replace(
+    /\^\s*(?:\\circ(?![a-zA-Z])|\{\s*\\circ\s*\})/g,
+    '°',
+  );
   const matches = [...source.matchAll(TOKEN_PATTERN)].filter(([token]) => token.trim() !== '');
   const spaces = matches.map((match) => (/\s/.test(source.charAt(match.index - 1)) ? ' ' : ''));
   return addEmptyOperands(pairBars(matches.map(([token]) => token)))

@@ -5,13 +5,12 @@ import { getEquationKey, type RenderedEquation, type RichTextAssets } from '@/li
 import type { EquationNode } from '@/lib/richText/types';
 
 import { EQUATION_PICTURE_NAMES, STYLE_NAMES } from '../conventions';
-import { prepareLatex } from '../equation/prepareLatex';
-import { canRasterizeEquation } from '../equation/rasterizeEquation';
-import { convertToHalfPoints } from '../units';
 import type { ExportContext } from './exportContext';
 import { createImageRun } from './images';
 import { getStyleId } from './styles';
 import { removeInvalidCharacters } from './xmlText';
+import { prepareLatex } from '../equation/prepareLatex';
+import { canRasterizeEquation } from '../equation/rasterizeEquation';
 
 export type EquationForm =
   | { kind: 'math'; components: readonly MathComponent[] }
@@ -67,7 +66,7 @@ export function convertEquation(
       type: 'png',
       data: rasterizeEquation(form.rendering),
       altText: { name, description: latex },
-      run: { position: -convertToHalfPoints(depthEm * fontSizePt) },
+      run: { position: `${-Math.round(depthEm * fontSizePt)}pt` },
     },
     { widthPt: widthEm * fontSizePt, heightPt: heightEm * fontSizePt, wrap: 'inline' },
     maxWidthPt,

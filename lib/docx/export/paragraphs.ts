@@ -1,9 +1,10 @@
 import { Paragraph, type IParagraphOptions } from 'docx';
 
 import { BORDER_PADDING_PT } from '@/lib/page/typography';
-import type { ParagraphAttrs, TabStop, TextBlockNode } from '@/lib/richText/types';
+import { createText } from '@/lib/richText/builders';
+import type { InlineNode, ParagraphAttrs, TabStop, TextBlockNode } from '@/lib/richText/types';
 
-import { LIST_CONTINUATION_STYLE_NAMES, STYLE_NAMES } from '../conventions';
+import { LIST_CONTINUATION_STYLE_NAMES, STYLE_NAMES, ZERO_WIDTH_SPACE } from '../conventions';
 import { convertToTwips } from '../units';
 import type { BlockContainer, ExportContext } from './exportContext';
 import { convertInline } from './inlines';
@@ -73,6 +74,13 @@ function buildBorder({
   };
 }
 
+/** Word and LibreOffice centre an equation that is alone in its paragraph. */
+function keepEquationInline(content: InlineNode[]): InlineNode[] {
+  const [node] = content;
+  const isAlone = content.length === 1 && node?.type === 'equation' && !node.attrs.isDisplay;
+  return isAlone ? [...content, createText(ZERO_WIDTH_SPACE)] : content;
+}
+
 export function convertTextBlock(
   node: TextBlockNode,
   container: BlockContainer,
@@ -99,6 +107,8 @@ export function convertTextBlock(
     })),
     keepNext: attrs.keepWithNext || container.keepWithNext || undefined,
     keepLines: attrs.keepTogether || undefined,
-    children: content.flatMap((inline) => convertInline(inline, lineWidthPt, context)),
+    children: keepEquationInline(content).flatMap((inline) =>
+      convertInline(inline, lineWidthPt, context),
+    ),
   });
 }

@@ -11,10 +11,10 @@ import {
 
 import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
 import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
+import { measureTable } from '@/lib/richText/tableGeometry';
 import type { AnswerSpaceNode, AnswerSpaceStyle, BlockNode, TableNode } from '@/lib/richText/types';
 
 import { ANSWER_SPACE_STYLE_NAMES } from '../conventions';
-import { measureTable } from '../tableGeometry';
 import { convertToTwips } from '../units';
 import { createContainer, type BlockContainer } from './exportContext';
 import { createSpacer } from './paragraphs';

@@ -1,5 +1,6 @@
 import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
-import type { TableCellNode, TableNode } from '@/lib/richText/types';
+
+import type { TableCellNode, TableNode } from './types';
 
 export interface TableGrid {
   columnCount: number;
