@@ -1,0 +1,1 @@
+export { OmrListPanel as default } from '@/components/panels/omr/OmrListPanel';

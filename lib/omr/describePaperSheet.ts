@@ -1,0 +1,71 @@
+import { calculateQuestionNumbers, getSectionQuestions, type Paper } from '@/lib/paper/paper';
+import { formatPartLabel } from '@/lib/paper/print/itemLabels';
+import { createPrintContext, type PrintContext } from '@/lib/paper/print/printContext';
+import { getFilledOptions, type Question } from '@/lib/paper/question';
+import { formatListNumber } from '@/lib/richText/listLabels';
+
+import { MAX_OMR_TITLE_LENGTH, OMR_RANGES, type OmrTemplate } from './omrTemplate';
+
+export type PaperSheetProblem = 'noQuestions' | 'tooManyQuestions' | 'tooManyOptions';
+
+interface LabeledMcq {
+  label: string;
+  optionCount: number;
+}
+
+function listMcqs(
+  question: Question,
+  label: string,
+  partDepth: number,
+  context: PrintContext,
+): LabeledMcq[] {
+  if (question.alternatives.length > 0) {
+    return question.alternatives.flatMap((choice) => listMcqs(choice, label, partDepth, context));
+  }
+  if (question.parts.length > 0) {
+    return question.parts.flatMap((part, index) =>
+      listMcqs(part, label + formatPartLabel(index, partDepth, context), partDepth + 1, context),
+    );
+  }
+  if (question.type !== 'mcq') return [];
+  return [{ label, optionCount: getFilledOptions(question.options).length }];
+}
+
+/** Where sections restart their numbering, each number is led by its section's letter: B3. */
+function listPaperMcqs(paper: Paper): LabeledMcq[] {
+  const context = createPrintContext(paper, 0);
+  const numbersById = calculateQuestionNumbers(paper.sections);
+  const hasRepeatedNumbers = new Set(numbersById.values()).size < numbersById.size;
+  return paper.sections.flatMap((section, sectionIndex) => {
+    const prefix = hasRepeatedNumbers ? formatListNumber(sectionIndex + 1, 'upperAlpha') : '';
+    return getSectionQuestions(section).flatMap((question) =>
+      listMcqs(question, `${prefix}${numbersById.get(question.id)}`, 0, context),
+    );
+  });
+}
+
+/** Gives the fields of a sheet for the MCQs of `paper`, or the reason why no sheet can hold them. */
+export function describePaperSheet(paper: Paper): Partial<OmrTemplate> | PaperSheetProblem {
+  const mcqs = listPaperMcqs(paper);
+  // Alternatives share their number, and therefore one row.
+  const questionLabels = [...new Set(mcqs.map((mcq) => mcq.label))];
+  const optionCount = Math.max(
+    OMR_RANGES.optionCount.minimum,
+    ...mcqs.map((mcq) => mcq.optionCount),
+  );
+  if (questionLabels.length === 0) return 'noQuestions';
+  if (questionLabels.length > OMR_RANGES.questionCount.maximum) return 'tooManyQuestions';
+  if (optionCount > OMR_RANGES.optionCount.maximum) return 'tooManyOptions';
+
+  const isNumberedFromOne = questionLabels.every((label, index) => label === String(index + 1));
+  return {
+    // The exam title is the one that pupils see; a custom title only names the paper in the list.
+    title: paper.examTitle.trim().slice(0, MAX_OMR_TITLE_LENGTH),
+    questionCount: questionLabels.length,
+    questionLabels: isNumberedFromOne ? [] : questionLabels,
+    optionCount,
+    optionLabelStyle: paper.layout.optionLabelStyle,
+    variantCount: paper.variantCount,
+    pageSize: paper.layout.pageSetup.pageSize,
+  };
+}
