@@ -1,3 +1,4 @@
+import { writeSampleFigures } from './sampleFigures';
 import type { SeedWriters } from './seed';
 
-export const figureSeeds: SeedWriters = {};
+export const figureSeeds: SeedWriters = { sample: writeSampleFigures, large: writeSampleFigures };

@@ -1,5 +1,18 @@
 import type { PictureServices } from '@/lib/services/pictureServices';
+import { loadGraphics } from '@/services/loadGraphics';
+import { transformImage } from '@/services/transformImage';
 
+import { pickBrowserFile } from './pickBrowserFile';
+
+/** A file chooser stands in for both pickers. Skia and the image manipulator run in a browser. */
 export function createBrowserPictureServices(): PictureServices {
-  return {};
+  return {
+    pickGalleryImage: () => pickBrowserFile(['image/*']),
+    async takePhoto() {
+      const { state } = await navigator.permissions.query({ name: 'camera' });
+      return state === 'denied' ? 'denied' : pickBrowserFile(['image/*']);
+    },
+    transformImage,
+    loadGraphics,
+  };
 }

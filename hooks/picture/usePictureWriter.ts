@@ -1,0 +1,27 @@
+import { useCallback } from 'react';
+
+import { useServices } from '@/hooks/app/useServices';
+import { choosePictureFormat } from '@/lib/picture/pictureFormat';
+import { STORED_LONG_EDGE_PX } from '@/lib/picture/pictureSize';
+
+/** Rejects when `bytes` is not an image that the device can decode, such as EMF or WMF. */
+export type PictureWriter = (
+  bytes: Uint8Array,
+  mimeType: string,
+  filePath: string,
+) => Promise<void>;
+
+/** Returns a function that stores an imported picture, upright and downscaled. */
+export function usePictureWriter(): PictureWriter {
+  const { fileStore, generateId, transformImage } = useServices();
+
+  return useCallback(
+    async (bytes, mimeType, filePath) => {
+      const format = choosePictureFormat(mimeType);
+      const sourceUri = await fileStore.writeTemporaryFile(`${generateId()}.${format}`, bytes);
+      const image = await transformImage(sourceUri, { maxLongEdgePx: STORED_LONG_EDGE_PX, format });
+      await fileStore.copyFile(image.uri, filePath);
+    },
+    [fileStore, generateId, transformImage],
+  );
+}

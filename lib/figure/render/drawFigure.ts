@@ -1,0 +1,102 @@
+import type { ClipOp, SkCanvas } from '@shopify/react-native-skia';
+
+import type { Graphics, SkiaApi } from '@/lib/figure/graphics';
+import { getLabelBounds, type Scene, type StrokeStyle } from '@/lib/figure/scene/scene';
+import { getBounds, type Vector } from '@/lib/figure/vector';
+
+import { drawLabel } from './labels';
+import { buildSkiaPath, createCirclePath, drawPaths } from './paths';
+
+const INTERSECT_CLIP: ClipOp.Intersect = 1;
+
+const STROKE_WIDTHS_EM: Record<StrokeStyle, number> = {
+  solid: 0.1,
+  dashed: 0.085,
+  thin: 0.075,
+  grid: 0.02,
+};
+const DASH_EM = 0.36;
+const DASH_GAP_EM = 0.3;
+const HATCH_WIDTH_EM = 0.05;
+const HATCH_SPACING_EM = 0.5;
+const DOT_RADIUS_EM = 0.19;
+const HOLLOW_RADIUS_EM = 0.26;
+const LABEL_PADDING_EM = 0.1;
+
+/** Returns diagonals on one lattice, so that the shading of adjacent regions lines up. */
+function listHatchLines(outline: Vector[], spacing: number, slope: 1 | -1): Vector[][] {
+  const { y, height } = getBounds(outline);
+  const intercepts = getBounds(outline.map((vertex) => ({ x: vertex.x + slope * vertex.y, y: 0 })));
+  const firstIntercept = Math.ceil(intercepts.x / spacing) * spacing;
+  return Array.from({ length: Math.ceil(intercepts.width / spacing) }, (_, index) =>
+    [y, y + height].map((end) => ({ x: firstIntercept + index * spacing - slope * end, y: end })),
+  );
+}
+
+/** Shades with black lines, because a photocopier drops or blackens a grey fill. */
+function drawShading(skia: SkiaApi, canvas: SkCanvas, { regions, em }: Scene): void {
+  for (const { outline, shading } of regions) {
+    if (shading === 'white') continue;
+    const slopes = shading === 'hatch' ? ([1] as const) : ([1, -1] as const);
+    const lines = slopes.flatMap((slope) => listHatchLines(outline, HATCH_SPACING_EM * em, slope));
+    const clipPath = buildSkiaPath(skia, [outline]);
+    canvas.save();
+    canvas.clipPath(clipPath, INTERSECT_CLIP, true);
+    drawPaths(skia, canvas, lines, { color: 'black', strokeWidth: HATCH_WIDTH_EM * em });
+    canvas.restore();
+    clipPath.dispose();
+  }
+  for (const { outline, shading } of regions) {
+    if (shading === 'white') drawPaths(skia, canvas, [outline], { color: 'white' });
+  }
+}
+
+function drawStrokes(skia: SkiaApi, canvas: SkCanvas, scene: Scene, style: StrokeStyle): void {
+  const paths = scene.strokes.filter((stroke) => stroke.style === style).map(({ path }) => path);
+  drawPaths(skia, canvas, paths, {
+    color: 'black',
+    strokeWidth: STROKE_WIDTHS_EM[style] * scene.em,
+    dashIntervals: style === 'dashed' ? [DASH_EM * scene.em, DASH_GAP_EM * scene.em] : undefined,
+  });
+}
+
+/** Clears the grid and the shading from behind each label. */
+function drawLabelBackgrounds(skia: SkiaApi, canvas: SkCanvas, { labels, em }: Scene): void {
+  const padding = LABEL_PADDING_EM * em;
+  const rectangles = labels.map((label) => {
+    const { x, y, width, height } = getLabelBounds(label);
+    return [
+      { x: x - padding, y },
+      { x: x + width + padding, y },
+      { x: x + width + padding, y: y + height },
+      { x: x - padding, y: y + height },
+    ];
+  });
+  drawPaths(skia, canvas, rectangles, { color: 'white' });
+}
+
+function drawMarkers(skia: SkiaApi, canvas: SkCanvas, { markers, em }: Scene): void {
+  const dots = markers
+    .filter(({ isHollow }) => !isHollow)
+    .map(({ center }) => createCirclePath(center, DOT_RADIUS_EM * em));
+  const rings = markers
+    .filter(({ isHollow }) => isHollow)
+    .map(({ center }) => createCirclePath(center, HOLLOW_RADIUS_EM * em));
+  drawPaths(skia, canvas, dots, { color: 'black' });
+  drawPaths(skia, canvas, rings, { color: 'white' });
+  drawPaths(skia, canvas, rings, { color: 'black', strokeWidth: STROKE_WIDTHS_EM.thin * em });
+}
+
+/** Draws a figure's scene in figure units, for both the studio and the exported PNG. */
+export function drawFigure(graphics: Graphics, canvas: SkCanvas, scene: Scene): void {
+  const { skia } = graphics;
+  drawShading(skia, canvas, scene);
+  drawStrokes(skia, canvas, scene, 'grid');
+  drawLabelBackgrounds(skia, canvas, scene);
+  drawStrokes(skia, canvas, scene, 'thin');
+  drawStrokes(skia, canvas, scene, 'dashed');
+  drawStrokes(skia, canvas, scene, 'solid');
+  drawPaths(skia, canvas, scene.arrowheads, { color: 'black' });
+  drawMarkers(skia, canvas, scene);
+  for (const label of scene.labels) drawLabel(graphics, canvas, label);
+}

@@ -1,0 +1,141 @@
+import { isCircle, resolveAngle, resolveArc, resolveCurve } from '@/lib/figure/curves';
+import {
+  getConstraintCurves,
+  getCyclicPairs,
+  getObjects,
+  GRID_SIZE,
+  type FigureObject,
+  type GetCoords,
+  type PointObject,
+} from '@/lib/figure/figure';
+import { getGraphBranches } from '@/lib/figure/graphSampling';
+import { getSignedArea } from '@/lib/figure/polygons';
+import {
+  EPSILON,
+  findMinimum,
+  FULL_TURN,
+  getDirection,
+  getDistance,
+  normalizeAngle,
+} from '@/lib/figure/vector';
+
+import type { SceneContext } from './scene';
+
+const [DOWN, LEFT, UP] = [Math.PI / 2, Math.PI, (3 * Math.PI) / 2];
+/** Among gaps that differ by less than about twice this angle, the outward one wins. */
+const OUTWARD_PREFERENCE = 0.2;
+
+/** Records that something is drawn from a point in `direction`. */
+type AddObstacle = (pointId: number, direction: number) => void;
+
+function addPolygonInterior(pointIds: number[], getCoords: GetCoords, add: AddObstacle): void {
+  const isClockwise = getSignedArea(pointIds.map(getCoords)) > 0;
+  const sides = getCyclicPairs(isClockwise ? pointIds : [...pointIds].reverse());
+  for (const [[previousId], [vertexId, nextId]] of getCyclicPairs(sides)) {
+    const toNext = getDirection(getCoords(vertexId), getCoords(nextId));
+    const toPrevious = getDirection(getCoords(vertexId), getCoords(previousId));
+    add(vertexId, toNext + normalizeAngle(toPrevious - toNext) / 3);
+    add(vertexId, toPrevious - normalizeAngle(toPrevious - toNext) / 3);
+  }
+}
+
+/** Returns obstacles that fill the half plane around `normal`. */
+function blockHalfPlane(normal: number): number[] {
+  return [-2, -1, 0, 1, 2].map((eighths) => normalizeAngle(normal + (eighths * FULL_TURN) / 8));
+}
+
+/** Blocks the inside of a circle whose centre lies in direction `inward`. */
+function addCircleObstacles(pointId: number, inward: number, add: AddObstacle): void {
+  blockHalfPlane(inward).forEach((direction) => add(pointId, direction));
+}
+
+function addObstacles(object: FigureObject, getCoords: GetCoords, add: AddObstacle): void {
+  switch (object.kind) {
+    case 'line': {
+      const [fromId, toId] = object.pointIds;
+      const direction = getDirection(getCoords(fromId), getCoords(toId));
+      add(fromId, direction);
+      add(toId, direction + Math.PI);
+      if (object.style.extent !== 'segment') add(toId, direction);
+      if (object.style.extent === 'line') add(fromId, direction + Math.PI);
+      return;
+    }
+    case 'polygon':
+      return addPolygonInterior(object.pointIds, getCoords, add);
+    case 'angle': {
+      const { startAngle, sweep } = resolveAngle(object, getCoords);
+      return add(object.pointIds[0], startAngle + sweep / 2);
+    }
+    case 'circle':
+    case 'arc': {
+      const [centerId, ...rimIds] = object.pointIds;
+      const { center, startAngle, sweep } = resolveArc(object, getCoords);
+      rimIds.forEach((id) => addCircleObstacles(id, getDirection(getCoords(id), center), add));
+      if (object.kind === 'arc' && object.style.closure === 'sector') {
+        [0, 0.5, 1].forEach((share) => add(centerId, startAngle + share * sweep));
+      }
+      return;
+    }
+    case 'point':
+      for (const reference of object.constraint ? getConstraintCurves(object.constraint) : []) {
+        const curve = resolveCurve(reference, getCoords);
+        if (isCircle(curve)) {
+          addCircleObstacles(object.id, getDirection(object.coords, curve.from), add);
+        } else {
+          add(object.id, getDirection(curve.from, curve.to));
+          add(object.id, getDirection(curve.to, curve.from));
+        }
+      }
+  }
+}
+
+/** Returns the directions of the axes, their numbers and the graphs that pass through a point. */
+function getAxesObstacles({ figure }: SceneContext, { coords }: PointObject): number[] {
+  const { axes } = figure;
+  if (!axes) return [];
+  const directions: number[] = [];
+  if (Math.abs(coords.y) < EPSILON) directions.push(...blockHalfPlane(DOWN));
+  if (Math.abs(coords.x) < EPSILON && !axes.isNumberLine) directions.push(...blockHalfPlane(LEFT));
+  for (const graph of getObjects(figure, 'graph')) {
+    for (const branch of getGraphBranches(graph, axes)) {
+      for (const sample of branch) {
+        if (Math.abs(sample.x - coords.x) > GRID_SIZE) continue;
+        const distance = getDistance(coords, sample);
+        if (distance < GRID_SIZE / 4 || distance > GRID_SIZE) continue;
+        directions.push(normalizeAngle(getDirection(coords, sample)));
+      }
+    }
+  }
+  return directions;
+}
+
+function findWidestGap(obstacles: number[], outward: number): number | undefined {
+  const sortedObstacles = [...obstacles].sort((first, second) => first - second);
+  const gaps = getCyclicPairs(sortedObstacles).map(([start, end], index) => {
+    const size = end - start + (index === obstacles.length - 1 ? FULL_TURN : 0);
+    return { size, direction: start + size / 2 };
+  });
+  return findMinimum(
+    gaps,
+    ({ size, direction }) => -size - OUTWARD_PREFERENCE * Math.cos(direction - outward),
+  )?.direction;
+}
+
+/** Returns a function that gives the direction in which a point's label is clear of the figure. */
+export function createLabelDirectionLookup(context: SceneContext): (point: PointObject) => number {
+  const { figure, getCoords, centroid } = context;
+  const obstaclesById = new Map<number, number[]>();
+  const addObstacle: AddObstacle = (pointId, direction) => {
+    const obstacles = obstaclesById.get(pointId) ?? [];
+    obstacles.push(normalizeAngle(direction));
+    obstaclesById.set(pointId, obstacles);
+  };
+  for (const object of figure.objects) addObstacles(object, getCoords, addObstacle);
+
+  return (point) => {
+    const obstacles = getAxesObstacles(context, point).concat(obstaclesById.get(point.id) ?? []);
+    // The offset puts the labels of points in one horizontal line above that line.
+    const outward = getDirection({ x: centroid.x, y: centroid.y + 1 }, point.coords);
+    return findWidestGap(obstacles, outward) ?? (figure.axes && point.coords.y <= 0 ? UP : DOWN);
+  };
+}

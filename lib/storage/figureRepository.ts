@@ -1,0 +1,28 @@
+import { figureSchema, type Figure } from '@/lib/figure/figure';
+
+import type { DatabaseReader, Transaction } from './database';
+import { parseJsonColumn } from './jsonColumn';
+import { upsertRow } from './upsertRow';
+
+export interface FigureRecord extends Figure {
+  id: string;
+  /** The width chosen in the studio. A node that refers to the figure has its own size. */
+  widthPt: number;
+}
+
+export async function readFigure(reader: DatabaseReader, figureId: string): Promise<Figure | null> {
+  const row = await reader.getFirstAsync<{ content: string }>(
+    'SELECT content FROM figures WHERE id = ?',
+    [figureId],
+  );
+  return row && parseJsonColumn(figureSchema, row.content, `Figure ${figureId}`);
+}
+
+/** Several nodes may refer to one figure, so an edit must be written under a new id. */
+export async function writeFigure(
+  transaction: Transaction,
+  { id, widthPt, objects, axes }: FigureRecord,
+): Promise<void> {
+  const content = JSON.stringify({ objects, axes });
+  await upsertRow(transaction, 'figures', { id, width_pt: widthPt, content });
+}
