@@ -5,12 +5,16 @@ import type { PrintableDocument } from '@/lib/page/printableDocument';
 import { PAGE_CSS, TEXT_CSS } from '@/lib/pagination/html/css';
 import type { RichTextAssets } from '@/lib/richText/assets';
 
+import { inspectPages } from './inspectPages';
+
 declare global {
   interface Window {
     showPages(printable: PrintableDocument, assets: RichTextAssets): Promise<RenderedPages>;
+    inspectPages: typeof inspectPages;
   }
 }
 
+window.inspectPages = inspectPages;
 window.showPages = async (printable, assets) => {
   const pages = await renderPages(printable, assets);
   document.body.innerHTML = `<div class="page-preview">${pages.pagesHtml}</div>`;

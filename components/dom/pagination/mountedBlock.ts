@@ -15,6 +15,9 @@ export interface MountedBlock {
   metrics: TextMetrics;
 }
 
+/** Centres scripts on their line, so that any text rectangle locates the line. */
+const MEASURING_CSS = `${TEXT_CSS}.print-text.print-measuring :is(sub,sup){top:-.13em}`;
+
 let styleElement: HTMLStyleElement | undefined;
 
 /** Lays `html` out, hidden and unscaled, with its left edge at 0, for the duration of `read`. */
@@ -24,10 +27,10 @@ export function readMountedHtml<Result>(
   read: (root: HTMLElement) => Result,
 ): Result {
   styleElement ??= document.head.appendChild(
-    Object.assign(document.createElement('style'), { textContent: TEXT_CSS }),
+    Object.assign(document.createElement('style'), { textContent: MEASURING_CSS }),
   );
   const root = document.createElement('div');
-  root.className = 'print-text';
+  root.className = 'print-text print-measuring';
   root.dir = 'ltr';
   root.style.cssText = `position:fixed;left:0;top:0;contain:strict;visibility:hidden;${formatFontStyle(font)}`;
   root.innerHTML = html;

@@ -20,8 +20,16 @@ function excludeFloats(line: Rectangle, floats: FloatArea[]): Rectangle {
   return { ...line, left, width: Math.max(0, right - left) };
 }
 
+function startsBesideFloat(line: Rectangle, format: TextMetrics['format']): boolean {
+  const leftInset = line.left - format.left;
+  const rightInset = format.width - line.width - leftInset;
+  return (format.direction === 'ltr' ? leftInset : rightInset) > FLOAT_OVERLAP_TOLERANCE;
+}
+
 /** Reads the lines and the floated images of a block whose tabs have their final widths. */
-export function readBlockGeometry(mounted: MountedBlock): Pick<TextMetrics, 'lines' | 'floats'> {
+export function readBlockGeometry(
+  mounted: MountedBlock,
+): Pick<TextMetrics, 'lines' | 'floats' | 'isLabelHanging'> {
   const { block, element, pieces } = mounted;
   const { format } = mounted.metrics;
   const origin = element.getBoundingClientRect();
@@ -44,7 +52,8 @@ export function readBlockGeometry(mounted: MountedBlock): Pick<TextMetrics, 'lin
 
   const allFloats = [...mounted.floats, ...floats];
   const contentSize = (block.node.content ?? []).reduce((sum, node) => sum + getNodeSize(node), 0);
-  const extents = readLines(pieces, origin.top, format.lineHeight, allFloats.length > 0);
+  const floatBottoms = allFloats.map((area) => origin.top + getBottom(area));
+  const extents = readLines(pieces, origin.top, format.lineHeight, floatBottoms);
   const lines = extents.map(({ from, top, bottom }, lineIndex) => {
     const area = {
       left: format.left,
@@ -55,5 +64,5 @@ export function readBlockGeometry(mounted: MountedBlock): Pick<TextMetrics, 'lin
     const to = extents[lineIndex + 1]?.from ?? contentSize;
     return { from, to, ...excludeFloats(area, allFloats) };
   });
-  return { lines, floats };
+  return { lines, floats, isLabelHanging: !lines[0] || !startsBesideFloat(lines[0], format) };
 }

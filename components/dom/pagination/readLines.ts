@@ -13,7 +13,7 @@ interface LineContent extends LineExtent {
   atomBottom: number;
 }
 
-/** Superscripts and subscripts of adjacent lines may overlap by this share of the line height. */
+/** The rectangles of adjacent lines may overlap by this share of the line height. */
 const OVERLAP_SHARE = 0.3;
 
 /** Returns the start of the word on either side of `index`, nearest first. */
@@ -98,7 +98,7 @@ export function readLines(
   pieces: InlinePiece[],
   blockTop: number,
   lineHeight: number,
-  hasFloats: boolean,
+  floatBottoms: number[],
 ): LineExtent[] {
   const flowPieces = pieces.filter(({ kind }) => kind !== 'float');
   let previousBottom = blockTop;
@@ -106,9 +106,14 @@ export function readLines(
   return groupByLine(flowPieces, lineHeight).map((line, lineIndex) => {
     const hasAtom = line.atomTop < line.atomBottom;
     const measuredTop = hasAtom ? line.atomTop : (line.top + line.bottom - lineHeight) / 2;
-    // Text rectangles are rounded to pixels. Lines touch unless a float pushes one down.
-    const isBelowFloat = hasFloats && measuredTop - previousBottom > 1;
-    const top = isBelowFloat ? measuredTop : previousBottom;
+    // Text rectangles are rounded, but a line starts exactly below the last line or a float.
+    const top = floatBottoms.reduce(
+      (nearest, bottom) =>
+        bottom > previousBottom && Math.abs(bottom - measuredTop) < Math.abs(nearest - measuredTop)
+          ? bottom
+          : nearest,
+      previousBottom,
+    );
     previousBottom = top + (hasAtom ? line.atomBottom - line.atomTop : lineHeight);
     return { from: lineIndex === 0 ? 0 : line.from, top, bottom: previousBottom };
   });

@@ -41,13 +41,10 @@ function buildContainerHtml(pending: PendingBlock, context: RenderContext): stri
 }
 
 function moveLabelClearOfFloats(mounted: MountedBlock): void {
-  const { block, floats, element, metrics } = mounted;
+  const { block, floats, element } = mounted;
   if (!block.label || (floats.length === 0 && !block.node.content?.some(getFloatSide))) return;
-  const startSide = metrics.format.direction === 'ltr' ? 'left' : 'right';
-  metrics.isLabelHanging = ![...floats, ...readBlockGeometry(mounted).floats].some(
-    ({ side, top }) => side === startSide && top < metrics.format.lineHeight,
-  );
-  if (!metrics.isLabelHanging) element.style.setProperty('--label-margin', '0px');
+  if (!readBlockGeometry(mounted).isLabelHanging)
+    element.style.setProperty('--label-margin', '0px');
 }
 
 function measurePendingBlocks(pendingBlocks: PendingBlock[], context: RenderContext): void {

@@ -70,6 +70,7 @@ export function buildLineHtml(
 
   if (!gutter || line !== lines.at(-1)) {
     const html = buildRangeHtml(content, line.from, line.to, context);
+    if (html === '' && !label) return '';
     return `<div class="print-line" ${attributes}${formatLabelAttribute(label)}>${html}</div>`;
   }
   const textHtml = buildRangeHtml(content, line.from, gutter.tabOffset, context);
