@@ -4,7 +4,7 @@ import {
   convertFunctionName,
   convertMathRun,
   hasMathFlag,
-  joinLatex,
+  joinParts,
   readMathProperty,
 } from './mathRun';
 import {
@@ -34,7 +34,7 @@ function getOnlyChild(element: XmlElement | undefined): XmlElement | undefined {
 }
 
 function convertContent(element: XmlElement | undefined, allowsAlignment = false): string {
-  return joinLatex(
+  return joinParts(
     getContent(element).map((child) => {
       if (child.name !== 'm:r' && child.name !== 'w:r') {
         return (STRUCTURE_CONVERTERS[child.name] ?? convertContent)(child);
@@ -85,7 +85,7 @@ function convertRadical(element: XmlElement): string {
 
 function convertLargeOperator(element: XmlElement): string {
   const operator = convertSymbol(readMathProperty(element, 'chr') ?? '∫');
-  return joinLatex([operator + convertScripts(element), convertArgument(element)]);
+  return joinParts([operator + convertScripts(element), convertArgument(element)]);
 }
 
 /** Converts a matrix (`m:m`) or an equation array (`m:eqArr`). */
@@ -99,6 +99,7 @@ function convertRows(element: XmlElement, environment?: string): string {
         )
       : findChildren(element, 'm:e').map((row) => convertContent(row, true));
   const body = rows.join(' \\\\ ');
+  if (!environment && rows.length === 1 && !body.includes('&')) return body;
   const name = environment ?? (body.includes('&') ? 'aligned' : 'matrix');
   // A leading bracket would be read as the environment's optional argument.
   return `\\begin{${name}}${body.startsWith('[') ? '{}' : ''}${body}\\end{${name}}`;
@@ -132,7 +133,7 @@ function convertDelimited(element: XmlElement): string {
   }
 
   const separator = readDelimiter(element, 'sepChr', '|').replace('|', '∣');
-  return joinLatex([
+  return joinParts([
     convertDelimiter('\\left', opening),
     ...items.flatMap((item, index) => [
       index > 0 ? convertSymbol(separator) : '',
@@ -147,7 +148,7 @@ function convertFunction(element: XmlElement): string {
     LEADING_WORD_PATTERN,
     (_, styledName, name) => convertFunctionName(String(styledName ?? name)),
   );
-  return joinLatex([head, convertArgument(element)]);
+  return joinParts([head, convertArgument(element)]);
 }
 
 function stackLatex(base: string, label: string, isAbove: boolean): string {

@@ -1,3 +1,4 @@
+import { joinLatex } from '@/lib/math/latexReader';
 import { findChild, findDescendants, type XmlElement } from '@/lib/office/xml';
 
 import { FUNCTION_NAMES, SYMBOL_COMMANDS } from './symbols';
@@ -30,17 +31,15 @@ const TOKEN_PATTERN =
 
 const DEGREE_SIGN = '^{\\circ}';
 
-/** Concatenates LaTeX without extending a command's name or doubling a superscript. */
-export function joinLatex(parts: string[]): string {
-  let latex = '';
-  let previous = '';
-  for (const part of parts.filter(Boolean)) {
-    if (/^[a-zA-Z]/.test(part) && /\\[a-zA-Z]+$/.test(previous)) latex += ' ';
-    if (/^['^]/.test(part) && previous.includes('^') && previous.endsWith('}')) latex += '{}';
-    latex += part;
-    previous = part;
-  }
-  return latex;
+/** Joins `parts`, with an empty group between two superscripts, which LaTeX would reject. */
+export function joinParts(parts: string[]): string {
+  const fragments = parts.filter(Boolean);
+  return joinLatex(
+    fragments.map((fragment, index) => {
+      const followsScript = /\^.*\}$/.test(fragments[index - 1] ?? '');
+      return /^['^]/.test(fragment) && followsScript ? `{}${fragment}` : fragment;
+    }),
+  );
 }
 
 /** Reads `m:name` from the properties of `element`. A property without a value is `on`. */
@@ -70,7 +69,7 @@ function convertText(text: string): string {
   return text && `\\text{${escapedText}}`;
 }
 
-/** Converts an `m:r` element. With `allowsAlignment`, `&` is an alignment point. */
+/** Converts an `m:r`. With `allowsAlignment`, `&` aligns rows and `#` precedes a row's number. */
 export function convertMathRun(run: XmlElement, allowsAlignment: boolean): string {
   const text = readRunText(run);
   if (run.name === 'w:r' || hasMathFlag(run, 'nor')) return convertText(text);
@@ -83,7 +82,8 @@ export function convertMathRun(run: XmlElement, allowsAlignment: boolean): strin
     if (style === 'p' && FUNCTION_NAMES.has(token)) return convertFunctionName(token);
     if (latinWord) return fontCommand ? `${fontCommand}{${latinWord}}` : latinWord;
     if (token === '&' && allowsAlignment) return token;
+    if (token === '#' && allowsAlignment) return '\\qquad';
     return token === '°' ? DEGREE_SIGN : (SYMBOL_COMMANDS[token] ?? token);
   });
-  return joinLatex([allowsAlignment && hasMathFlag(run, 'aln') ? '&' : '', ...parts]);
+  return joinParts([allowsAlignment && hasMathFlag(run, 'aln') ? '&' : '', ...parts]);
 }

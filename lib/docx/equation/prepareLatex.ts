@@ -1,4 +1,5 @@
 /** Rewrites LaTeX into forms whose Office math both Word and LibreOffice display. */
+import { joinLatex } from '@/lib/math/latexReader';
 import { expandSchoolMacros } from '@/lib/math/schoolMacros';
 
 import { ZERO_WIDTH_SPACE } from '../conventions';
@@ -64,7 +65,6 @@ export function prepareLatex(latex: string): string {
   );
   const matches = [...source.matchAll(TOKEN_PATTERN)].filter(([token]) => token.trim() !== '');
   const spaces = matches.map((match) => (/\s/.test(source.charAt(match.index - 1)) ? ' ' : ''));
-  return addEmptyOperands(pairBars(matches.map(([token]) => token)))
-    .map((token, index) => spaces[index] + token)
-    .join('');
+  const tokens = addEmptyOperands(pairBars(matches.map(([token]) => token)));
+  return joinLatex(tokens.map((token, index) => spaces[index] + token));
 }

@@ -35,7 +35,7 @@ function buildLevel(list: ListNode, { listDepth, listIndentPt }: ListPosition): 
     },
   };
   if (list.type === 'bulletList')
-    return { level, format: 'bullet', text: '•', style: { paragraph } };
+    return { level, format: 'bullet', text: listDepth % 2 === 0 ? '•' : '–', style: { paragraph } };
   return {
     level,
     format: NUMBER_FORMATS[list.attrs.numberStyle],

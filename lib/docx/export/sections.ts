@@ -14,6 +14,8 @@ import { convertToTwips } from '../units';
 import { FOOTER_STYLE_NAME, getStyleId } from './styles';
 import { removeInvalidCharacters } from './xmlText';
 
+const MIN_FOOTER_OFFSET_PT = 10;
+
 /** Word's exact sizes. `PAGE_DIMENSIONS` rounds A4 to whole points. */
 const PAGE_SIZES_TWIPS: Record<PageSize, { width: number; height: number }> = {
   A4: { width: 11_906, height: 16_838 },
@@ -36,7 +38,7 @@ export function buildSectionProperties(
         bottom: convertToTwips(marginsPt.bottom),
         left: convertToTwips(marginsPt.left),
         header: convertToTwips(marginsPt.top / 2),
-        footer: convertToTwips(Math.max(footerOffsetPt, 0)),
+        footer: convertToTwips(Math.max(footerOffsetPt, MIN_FOOTER_OFFSET_PT)),
       },
     },
   };

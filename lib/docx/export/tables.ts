@@ -9,6 +9,7 @@ import {
   type Paragraph,
 } from 'docx';
 
+import { POINTS_PER_MM } from '@/lib/page/pageSetup';
 import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
 import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
 import { measureTable } from '@/lib/richText/tableGeometry';
@@ -20,7 +21,7 @@ import { createContainer, type BlockContainer } from './exportContext';
 import { createSpacer } from './paragraphs';
 import { getStyleId, SOLID_BORDER } from './styles';
 
-const GRID_SQUARE_PT = ANSWER_LINE_HEIGHT_PT / 2;
+const GRID_SQUARE_PT = 5 * POINTS_PER_MM;
 const RULING_BORDER: IBorderOptions = { style: 'single', size: 4, color: '808080' };
 
 const ANSWER_SPACE_BORDERS: Record<AnswerSpaceStyle, ITableBordersOptions> = {

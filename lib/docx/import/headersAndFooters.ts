@@ -9,6 +9,7 @@ import { nestLists } from './nestLists';
 import { createPartContext, readBlocks, type WordPackage } from './wordPackage';
 
 const PAGE_TOKEN_PATTERN = /\{page(?:Count)?\}/;
+const MAX_PATTERN_LENGTH = 60;
 const MAX_FOOTER_LENGTH = 200;
 
 export interface MarginContent {
@@ -102,11 +103,13 @@ export async function readHeadersAndFooters(
   const headers = findDistinctContents(headerParts);
   const footers = findDistinctContents(footerParts);
   const text = convertToFooterText(footers.flat());
-  const [pageNumberPattern = '', ...otherPatterns] = new Set(
-    [...footerParts, ...headerParts].flatMap((part) => part.pageNumberPatterns),
-  );
-  // The footer has room for one pattern. The words of any other stay as paragraphs.
-  const otherLines = otherPatterns
+  const patterns = [
+    ...new Set([...footerParts, ...headerParts].flatMap((part) => part.pageNumberPatterns)),
+  ];
+  const pageNumberPattern = patterns.find(({ length }) => length <= MAX_PATTERN_LENGTH) ?? '';
+  // The footer has room for one short pattern. The words of any other stay as paragraphs.
+  const otherLines = patterns
+    .filter((pattern) => pattern !== pageNumberPattern)
     .map((pattern) =>
       pattern.replace(/(?:page )?\{page\}(?: of| ?\/)?| ?\{pageCount\}/gi, '').trim(),
     )

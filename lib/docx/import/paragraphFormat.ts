@@ -101,7 +101,7 @@ function readAttrs(
     tabStops: readTabStops(properties['w:tabs']),
     hasTopBorder: isEnabled(findChild(properties['w:pBdr'], 'w:top')),
     hasBottomBorder: isEnabled(findChild(properties['w:pBdr'], 'w:bottom')),
-    keepWithNext: !level && isEnabled(properties['w:keepNext']),
+    keepWithNext: isEnabled(properties['w:keepNext']),
     keepTogether: isEnabled(properties['w:keepLines']),
   };
 }
@@ -157,6 +157,8 @@ export function readParagraphFormat(
   const headingLevel = findHeadingLevel(style);
   const indents = readIndents(properties['w:ind'], findChild(direct, 'w:ind'));
   const attrs = readAttrs(properties, indents, headingLevel);
+  // Every heading is kept with the next block, so its style's setting adds nothing.
+  if (headingLevel) attrs.keepWithNext = isEnabled(findChild(direct, 'w:keepNext'));
   const { indentPt } = indents;
 
   if (!item || headingLevel || item.label.kind === 'text') {

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast, showUndoToast } from '@/hooks/app/toastStore';
+import { useAsyncAction } from '@/hooks/app/useAsyncAction';
+import { useServices } from '@/hooks/app/useServices';
+import { useWorkspace } from '@/hooks/storage/useWorkspace';
+import { createDocumentRecord } from '@/lib/document/document';
+import {
+  DOCUMENT_RECORD,
+  setDocumentDeletedAt,
+  writeDocument,
+  writeDocumentCopy,
+} from '@/lib/storage/documentRepository';
+
+import { openDocument } from './documentNavigation';
+
+export interface DocumentListActions {
+  createDocument: () => void;
+  renameDocument: (documentId: string, title: string) => Promise<void>;
+  duplicateDocument: (documentId: string) => void;
+  deleteDocument: (documentId: string) => void;
+}
+
+export function useDocumentListActions(): DocumentListActions {
+  const { t } = useTranslation(['docx', 'common']);
+  const { generateId, getCurrentTime } = useServices();
+  const { database, recordStore, autosave } = useWorkspace();
+
+  const createAction = useAsyncAction(async () => {
+    const record = createDocumentRecord(generateId, getCurrentTime());
+    recordStore.putRecord(DOCUMENT_RECORD, record);
+    openDocument(record.id);
+    await autosave.flush();
+  });
+
+  const duplicateAction = useAsyncAction(async (documentId: string) => {
+    const record = await recordStore.loadRecord(DOCUMENT_RECORD, documentId);
+    if (!record) return;
+    const title = t('list.copyTitle', { title: record.title || t('common:untitledDocument') });
+    const copy = { ...record, id: generateId(), title, updatedAt: getCurrentTime() };
+    await database.runTransaction((transaction) =>
+      writeDocumentCopy(transaction, copy, documentId),
+    );
+    showToast(t('list.duplicated'), {
+      label: t('list.open'),
+      onPress: () => openDocument(copy.id),
+    });
+  });
+
+  const deleteAction = useAsyncAction(async (documentId: string) => {
+    await autosave.flush();
+    await database.runTransaction(async (transaction) => {
+      // After a failed flush, a new document has no row to mark as deleted.
+      const unsavedRecord = recordStore.getLoadedRecord(DOCUMENT_RECORD, documentId);
+      if (unsavedRecord) await writeDocument(transaction, unsavedRecord);
+      await setDocumentDeletedAt(transaction, documentId, getCurrentTime());
+    });
+    showUndoToast(t('list.deleted'), () =>
+      database.runTransaction((transaction) => setDocumentDeletedAt(transaction, documentId, null)),
+    );
+  });
+
+  return {
+    createDocument: createAction.run,
+    renameDocument: (documentId, title) =>
+      recordStore.updateRecord(DOCUMENT_RECORD, documentId, (record) => ({ ...record, title })),
+    duplicateDocument: duplicateAction.run,
+    deleteDocument: deleteAction.run,
+  };
+}
