@@ -3,6 +3,7 @@ import { registerApp } from '@/registerApp';
 
 import { applySeed } from './seeds';
 import { createBrowserServices } from './services';
+import { installNativeMeasureLayout } from './services/measureLayout';
 
 /** Starts the app with the browser's stand-ins, after loading each `?seed=NAME`. */
 export async function startApp(): Promise<void> {
@@ -17,5 +18,6 @@ export async function startApp(): Promise<void> {
   url.searchParams.delete('seed');
   history.replaceState(null, '', url);
 
+  installNativeMeasureLayout();
   registerApp(services);
 }

@@ -5,6 +5,8 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFKC')
     .toLowerCase()
     .replace(zeroWidthJoiners, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -1,0 +1,122 @@
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExportPreview } from '@/components/domain/preview/ExportPreview';
+import { ChipScroller } from '@/components/ui/ChipScroller';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { IconAction } from '@/components/ui/IconAction';
+import { showUndoToast } from '@/hooks/app/toastStore';
+import { useServices } from '@/hooks/app/useServices';
+import type { MeasureWidths } from '@/lib/pagination/measureWidths';
+import { describeExportWarnings } from '@/lib/paper/exportWarnings';
+import type { Paper, PaperLayout } from '@/lib/paper/paper';
+import { buildAnswerKeyDocument } from '@/lib/paper/print/buildAnswerKeyDocument';
+import { buildPaperDocument } from '@/lib/paper/print/buildPaperDocument';
+import { measureOptionWidths } from '@/lib/paper/print/optionBlocks';
+import { formatVariantLetter } from '@/lib/paper/variants';
+import type { RecordUpdater } from '@/lib/storage/recordStore';
+
+import { PaperLayoutSheet } from './PaperLayoutSheet';
+import { VariantSheet } from './VariantSheet';
+
+export interface PaperPreviewProps {
+  paper: Paper;
+  onUpdate: (updater: RecordUpdater<Paper>) => void;
+}
+
+/** The export screen of a paper: its pupil's copy or answer key, for any set. */
+export function PaperPreview({ paper, onUpdate }: PaperPreviewProps): ReactNode {
+  const { t } = useTranslation('paperPreview');
+  const { generateId } = useServices();
+  const [showsAnswerKey, setShowsAnswerKey] = useState(false);
+  const [selectedVariantIndex, setSelectedVariantIndex] = useState(0);
+  const [openSheet, setOpenSheet] = useState<'layout' | 'variants' | null>(null);
+  const variantIndex = Math.min(selectedVariantIndex, paper.variantCount - 1);
+  const exportWarnings = useMemo(() => describeExportWarnings(paper), [paper]);
+
+  const buildDocument = useCallback(
+    async (measureWidths: MeasureWidths) => {
+      if (showsAnswerKey) return buildAnswerKeyDocument(paper, variantIndex);
+      return buildPaperDocument(paper, {
+        variantIndex,
+        optionWidthsPt: await measureOptionWidths(paper, measureWidths),
+      });
+    },
+    [paper, showsAnswerKey, variantIndex],
+  );
+
+  function changePaper(changes: Partial<Paper>): void {
+    onUpdate((current) => ({ ...current, ...changes }));
+  }
+
+  function changeLayout(changes: Partial<PaperLayout>): void {
+    onUpdate((current) => ({ ...current, layout: { ...current.layout, ...changes } }));
+  }
+
+  function reshuffleVariants(): void {
+    const { shuffleSeed } = paper;
+    changePaper({ shuffleSeed: generateId() });
+    showUndoToast(t('sets.reshuffled'), () => changePaper({ shuffleSeed }));
+  }
+
+  const controls = (
+    <ChipScroller>
+      <ChoiceChip
+        role="radio"
+        label={t('paper')}
+        isSelected={!showsAnswerKey}
+        onPress={() => setShowsAnswerKey(false)}
+      />
+      <ChoiceChip
+        role="radio"
+        label={t('answerKey')}
+        isSelected={showsAnswerKey}
+        onPress={() => setShowsAnswerKey(true)}
+      />
+      <ChoiceChip
+        label={
+          paper.variantCount > 1
+            ? t('sets.name', { letter: formatVariantLetter(variantIndex) })
+            : t('sets.title')
+        }
+        trailingIcon="chevron-down"
+        onPress={() => setOpenSheet('variants')}
+      />
+    </ChipScroller>
+  );
+
+  return (
+    <>
+      <ExportPreview
+        tone="papers"
+        buildDocument={buildDocument}
+        exportWarnings={exportWarnings}
+        controls={controls}
+        topBarAction={
+          <IconAction
+            icon="options-outline"
+            label={t('layout.title')}
+            onPress={() => setOpenSheet('layout')}
+          />
+        }
+      />
+      {openSheet === 'layout' && (
+        <PaperLayoutSheet
+          layout={paper.layout}
+          onChange={changeLayout}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'variants' && (
+        <VariantSheet
+          variantCount={paper.variantCount}
+          variantIndex={variantIndex}
+          onChangeCount={(variantCount) => changePaper({ variantCount })}
+          onSelect={setSelectedVariantIndex}
+          onReshuffle={reshuffleVariants}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </>
+  );
+}
