@@ -1,1 +1,3 @@
-export {};
+jest.mock('@/components/dom/questionForm/FormView', () =>
+  jest.requireActual('@/test/fakes/FakeFormView'),
+);

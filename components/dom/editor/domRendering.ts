@@ -1,0 +1,77 @@
+/** How the schema's nodes and marks become DOM, in the editor and on the clipboard. */
+
+import { DOMSerializer, type DOMOutputSpec, type Node } from 'prosemirror-model';
+import type { MarkViewConstructor, NodeViewConstructor } from 'prosemirror-view';
+
+import { getPlainText } from '@/lib/richText/traversal';
+import type { MarkType, RichTextNode } from '@/lib/richText/types';
+
+type NodeName = Exclude<RichTextNode['type'], 'doc' | 'text'>;
+
+export const MARK_TAGS: Record<MarkType, string> = {
+  bold: 'strong',
+  italic: 'em',
+  underline: 'u',
+  subscript: 'sub',
+  superscript: 'sup',
+};
+
+/** The attributes from which `richTextParser` restores a node that HTML has no element for. */
+function describeNode(node: Node): Record<string, string> {
+  return { 'data-node': node.type.name, 'data-attrs': JSON.stringify(node.attrs) };
+}
+
+function renderTextBlock(tagName: string, { attrs }: Node): DOMOutputSpec {
+  return [tagName, { dir: attrs.direction, style: `text-align: ${attrs.align}` }, 0];
+}
+
+/** The text is what other apps receive when the node is copied. */
+function renderInlineAtom(node: Node): DOMOutputSpec {
+  return ['span', describeNode(node), getPlainText(node.toJSON())];
+}
+
+function renderBlockAtom(node: Node): DOMOutputSpec {
+  return ['div', describeNode(node)];
+}
+
+const NODE_RENDERERS: Record<NodeName, (node: Node) => DOMOutputSpec> = {
+  paragraph: (node) => renderTextBlock('p', node),
+  heading: (node) => renderTextBlock(`h${node.attrs.level}`, node),
+  orderedList: (node) => ['ol', { ...describeNode(node), start: node.attrs.start }, 0],
+  bulletList: () => ['ul', 0],
+  listItem: () => ['li', 0],
+  table: () => ['table', ['tbody', 0]],
+  tableRow: () => ['tr', 0],
+  tableCell: ({ attrs }) => ['td', { colspan: attrs.colspan, rowspan: attrs.rowspan }, 0],
+  answerSpace: renderBlockAtom,
+  pageBreak: renderBlockAtom,
+  columnBreak: renderBlockAtom,
+  sectionBreak: renderBlockAtom,
+  equation: renderInlineAtom,
+  figure: renderInlineAtom,
+  picture: renderInlineAtom,
+  blank: renderInlineAtom,
+  tab: renderInlineAtom,
+  hardBreak: () => ['br'],
+};
+
+export const richTextSerializer = new DOMSerializer(
+  NODE_RENDERERS,
+  Object.fromEntries(
+    Object.entries(MARK_TAGS).map(([name, tagName]) => [name, (): DOMOutputSpec => [tagName, 0]]),
+  ),
+);
+
+export const STATIC_NODE_VIEWS: Record<string, NodeViewConstructor> = Object.fromEntries(
+  Object.entries(NODE_RENDERERS).map(([name, renderNode]) => [
+    name,
+    (node: Node) => DOMSerializer.renderSpec(document, renderNode(node)),
+  ]),
+);
+
+export const MARK_VIEWS: Record<string, MarkViewConstructor> = Object.fromEntries(
+  Object.entries(MARK_TAGS).map(([name, tagName]) => [
+    name,
+    () => ({ dom: document.createElement(tagName) }),
+  ]),
+);

@@ -1,0 +1,60 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { useTone } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { iconSizes, palette, radii, sizes, space } from '@/constants/tokens';
+
+/** Ionicons, which the rest of the app uses, has no text formatting or table icons. */
+export type ToolbarIconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+export interface ToolbarButtonProps {
+  icon: ToolbarIconName;
+  label: string;
+  onPress: () => void;
+  /** When set, the button is a toggle. */
+  isActive?: boolean;
+  isDisabled?: boolean;
+}
+
+/** An icon above its label in an editor's toolbar. */
+export function ToolbarButton({
+  icon,
+  label,
+  onPress,
+  isActive,
+  isDisabled,
+}: ToolbarButtonProps): ReactNode {
+  const { accent, tint } = useTone();
+  const color = isActive ? accent : palette.text;
+
+  return (
+    <Touchable
+      role={isActive === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={isActive}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, isActive && { backgroundColor: tint }]}
+    >
+      <MaterialCommunityIcons name={icon} size={iconSizes.lg} color={color} aria-hidden />
+      <AppText size="caption" color={color} numberOfLines={1}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.xs,
+    borderRadius: radii.sm,
+  },
+});

@@ -1,0 +1,122 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EditorFooter } from '@/components/domain/editor/EditorFooter';
+import { EditorToolbar } from '@/components/domain/editor/EditorToolbar';
+import { FormEditor } from '@/components/domain/editor/FormEditor';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { Screen } from '@/components/ui/Screen';
+import { TopBar } from '@/components/ui/TopBar';
+import { useBackButton } from '@/hooks/app/useBackButton';
+import { useIsScreenActive } from '@/hooks/app/useIsScreenActive';
+import { useQuestionDraft } from '@/hooks/question/useQuestionDraft';
+import { useQuestionSubmit } from '@/hooks/question/useQuestionSubmit';
+import { hasError } from '@/lib/editor/question/answerRows';
+import type { QuestionAction, QuestionSheet } from '@/lib/editor/question/questionActions';
+import { getTextFieldId } from '@/lib/editor/question/questionFields';
+import { findOutlineNode } from '@/lib/editor/question/questionOutline';
+import { buildQuestionRows } from '@/lib/editor/question/questionRows';
+import { calculateQuestionMarks } from '@/lib/paper/marks';
+import { DEFAULT_PAPER_LAYOUT, type PaperLayout } from '@/lib/paper/paper';
+import type { Question } from '@/lib/paper/question';
+import { joinDetails } from '@/lib/paper/screenLabels';
+import type { SaveStatus } from '@/lib/storage/autosave';
+
+import { MarksBar } from './MarksBar';
+import { QuestionSheetView } from './QuestionSheetView';
+
+export interface QuestionFormProps {
+  title: string;
+  subtitle?: string;
+  /** A failed save is named beside the subtitle. */
+  saveStatus?: SaveStatus;
+  /** Read on mount only. */
+  initialQuestion: Question;
+  /** The layout of the question's paper. Without one, the form offers no page break. */
+  layout?: PaperLayout;
+  maxImageWidthPt: number;
+  /** Fields at the end of the settings sheet, and their summary on the form. */
+  extraSettings?: ReactNode;
+  extraSettingsSummary?: string;
+  /** Called after every edit, whether or not the question is complete. */
+  onChange: (question: Question) => void;
+  /** Offers "Save and add next". Receives the empty question that the form has moved on to. */
+  onAddNext?: (nextQuestion: Question) => void;
+  /** Called after Done, Close or Android's Back, with the question as it was left. */
+  onClose: (question: Question) => void;
+}
+
+/** The screen that edits one question with its parts and alternatives. */
+export function QuestionForm(props: QuestionFormProps): ReactNode {
+  const { title, subtitle = '', saveStatus, layout, maxImageWidthPt, onAddNext } = props;
+  const { labelLanguage, optionLabelStyle } = layout ?? DEFAULT_PAPER_LAYOUT;
+  const { t } = useTranslation(['editor', 'common']);
+  const editor = useQuestionDraft(props.initialQuestion, labelLanguage, props.onChange);
+  const { session, draft, activeQuestionId } = editor;
+  const { errors, failedSubmitCount, submitQuestion } = useQuestionSubmit(editor, props);
+  const [sheet, setSheet] = useState<QuestionSheet | null>(null);
+  useBackButton(() => submitQuestion('leave'), useIsScreenActive());
+
+  function runAction(action: QuestionAction): void {
+    switch (action.type) {
+      case 'openSheet':
+        session.sendCommand({ type: 'blur' });
+        editor.selectQuestion(action.sheet.questionId);
+        return setSheet(action.sheet);
+      case 'selectQuestion':
+        return editor.selectQuestion(action.questionId);
+      case 'insertBlank':
+        return session.runAction('insertBlank', getTextFieldId(action.questionId, 'stem'));
+      default:
+        return editor.applyEdit(action);
+    }
+  }
+
+  const rowContext = { errors, optionLabelStyle, activeQuestionId };
+  const rows = buildQuestionRows(draft, rowContext, props.extraSettingsSummary);
+  const activeNode = findOutlineNode(draft, activeQuestionId);
+  const footer = (
+    <EditorFooter>
+      <EditorToolbar session={session} maxImageWidthPt={maxImageWidthPt} />
+      <MarksBar
+        node={activeNode}
+        totalMarks={calculateQuestionMarks(draft)}
+        isInvalid={hasError(activeNode, 'invalidMarks', rowContext)}
+        onChange={(marks) =>
+          runAction({ type: 'setSettings', questionId: activeQuestionId, settings: { marks } })
+        }
+        submitLabel={onAddNext ? t('saveAndAddNext') : t('common:save')}
+        onSubmit={() => submitQuestion(onAddNext ? 'addNext' : 'done')}
+      />
+    </EditorFooter>
+  );
+
+  return (
+    <Screen tone="papers" footer={footer}>
+      <TopBar
+        title={title}
+        subtitle={joinDetails([saveStatus === 'failed' && t('common:saveStatus.failed'), subtitle])}
+        leaveIcon="close"
+        onLeave={() => submitQuestion('leave')}
+      >
+        <ChoiceChip label={t('common:done')} isSelected onPress={() => submitQuestion('done')} />
+      </TopBar>
+      <FormEditor
+        session={session}
+        layout={{ id: draft.id, rows, failedSubmitCount }}
+        maxImageWidthPt={maxImageWidthPt}
+        onAction={runAction}
+      />
+      {sheet && (
+        <QuestionSheetView
+          sheet={sheet}
+          draft={draft}
+          isInPaper={layout !== undefined}
+          extraSettings={props.extraSettings}
+          onAction={runAction}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuSheet } from '@/components/ui/MenuSheet';
+import type {
+  QuestionAction,
+  QuestionSettings,
+  QuestionSheet,
+} from '@/lib/editor/question/questionActions';
+import { findOutlineNode } from '@/lib/editor/question/questionOutline';
+import { QUESTION_TYPES, type Question } from '@/lib/paper/question';
+
+import { MatchPicker } from './MatchPicker';
+import { PartMenu } from './PartMenu';
+import { QuestionSettingsSheet } from './QuestionSettingsSheet';
+
+export interface QuestionSheetViewProps {
+  sheet: QuestionSheet;
+  draft: Question;
+  isInPaper: boolean;
+  /** Shown in the settings of the whole question, not in those of its parts. */
+  extraSettings: ReactNode;
+  onAction: (action: QuestionAction) => void;
+  onClose: () => void;
+}
+
+/** The sheet that a control of the question form has opened. */
+export function QuestionSheetView({
+  sheet,
+  draft,
+  isInPaper,
+  extraSettings,
+  onAction,
+  onClose,
+}: QuestionSheetViewProps): ReactNode {
+  const { t } = useTranslation(['editor', 'common']);
+  const { questionId } = sheet;
+  const node = findOutlineNode(draft, questionId);
+  const isRoot = questionId === draft.id;
+
+  function changeSettings(settings: QuestionSettings): void {
+    onAction({ type: 'setSettings', questionId, settings });
+  }
+
+  switch (sheet.name) {
+    case 'settings':
+      return (
+        <QuestionSettingsSheet
+          node={node}
+          showsPageBreak={isRoot && isInPaper}
+          onChange={changeSettings}
+          onClose={onClose}
+        >
+          {isRoot && extraSettings}
+        </QuestionSettingsSheet>
+      );
+    case 'menu':
+      return <PartMenu node={node} onAction={onAction} onClose={onClose} />;
+    case 'type':
+      return (
+        <MenuSheet
+          title={t('questionType')}
+          items={QUESTION_TYPES.map((type) => ({
+            label: t(`common:questionTypes.${type}`),
+            isChecked: type === node.question.type,
+            onPress: () => changeSettings({ type }),
+          }))}
+          onClose={onClose}
+        />
+      );
+    case 'match':
+      return (
+        <MatchPicker
+          question={node.question}
+          leftId={sheet.leftId}
+          onSelect={(rightId) =>
+            onAction({ type: 'setMatch', questionId, leftId: sheet.leftId, rightId })
+          }
+          onClose={onClose}
+        />
+      );
+  }
+}

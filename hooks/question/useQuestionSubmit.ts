@@ -1,0 +1,76 @@
+import { useState } from 'react';
+
+import { useAsyncAction } from '@/hooks/app/useAsyncAction';
+import { useServices } from '@/hooks/app/useServices';
+import { useStableCallback } from '@/hooks/app/useStableCallback';
+import type { Question } from '@/lib/paper/question';
+import { createFollowingQuestion, hasQuestionContent } from '@/lib/paper/questionEdits';
+import { validateQuestion, type QuestionError } from '@/lib/paper/questionValidation';
+
+import type { QuestionDraftEditor } from './useQuestionDraft';
+
+/** `leave` keeps an incomplete question as it is; the others validate it first. */
+export type SubmitIntent = 'leave' | 'done' | 'addNext';
+
+interface SubmitHandlers {
+  onClose: (question: Question) => void;
+  onAddNext?: (nextQuestion: Question) => void;
+}
+
+export interface QuestionSubmit {
+  /** Empty until a submit has failed; after that it follows each edit. */
+  errors: QuestionError[];
+  failedSubmitCount: number;
+  submitQuestion: (intent: SubmitIntent) => void;
+}
+
+/** Done, Close and "Save and add next". Each waits for the last keystroke to cross the bridge. */
+export function useQuestionSubmit(
+  editor: QuestionDraftEditor,
+  { onClose, onAddNext }: SubmitHandlers,
+): QuestionSubmit {
+  const { generateId, playHaptic } = useServices();
+  const [failedSubmitCount, setFailedSubmitCount] = useState(0);
+  const [hasAddedNext, setHasAddedNext] = useState(false);
+  // The screen takes taps during its exit animation, and a second close would leave the paper too.
+  const [isClosed, setIsClosed] = useState(false);
+
+  function showErrors(errors: QuestionError[]): void {
+    const marksError = errors.find(({ code }) => code === 'invalidMarks');
+    if (marksError) editor.selectQuestion(marksError.questionId);
+    setFailedSubmitCount((count) => count + 1);
+    playHaptic('error');
+  }
+
+  function addNextQuestion(question: Question): void {
+    const nextQuestion = createFollowingQuestion(question, generateId);
+    editor.openQuestion(nextQuestion);
+    setFailedSubmitCount(0);
+    setHasAddedNext(true);
+    onAddNext?.(nextQuestion);
+    playHaptic('success');
+  }
+
+  const completeSubmit = useStableCallback((intent: SubmitIntent) => {
+    if (isClosed) return;
+    const question = editor.getQuestion();
+    // Done on the empty form that "Save and add next" opened means that there is no next question.
+    const isUnusedForm = intent === 'done' && hasAddedNext && !hasQuestionContent(question);
+    const errors = intent === 'leave' || isUnusedForm ? [] : validateQuestion(question);
+    if (errors.length > 0) return showErrors(errors);
+    if (intent === 'addNext') return addNextQuestion(question);
+    setIsClosed(true);
+    onClose(question);
+  });
+
+  const submitAction = useAsyncAction(async (intent: SubmitIntent) => {
+    await (intent === 'addNext' ? editor.session.flushEdits() : editor.session.finishEditing());
+    completeSubmit(intent);
+  });
+
+  return {
+    errors: failedSubmitCount > 0 ? validateQuestion(editor.draft) : [],
+    failedSubmitCount,
+    submitQuestion: submitAction.run,
+  };
+}

@@ -1,0 +1,58 @@
+import { baseKeymap, chainCommands } from 'prosemirror-commands';
+import { history, redo, undo } from 'prosemirror-history';
+import { InputRule, inputRules, undoInputRule } from 'prosemirror-inputrules';
+import { keymap } from 'prosemirror-keymap';
+import { splitListItem } from 'prosemirror-schema-list';
+import { EditorState, Selection, type Command } from 'prosemirror-state';
+import { goToNextCell, tableEditing } from 'prosemirror-tables';
+
+import { proseMirrorSchema } from '@/lib/richText/schema';
+
+import type { EditorField } from './bridge';
+import { deleteAtomBackward, insertNode } from './commands/contentCommands';
+import { EDITOR_ACTIONS } from './editorActions';
+import { createFieldKindPlugin } from './fieldKind';
+
+const { blank, listItem } = proseMirrorSchema.nodes;
+
+/** Three underscores become a blank. */
+const blankInputRule = new InputRule(/___$/, (state, _match, start, end) =>
+  state.tr.replaceWith(start, end, blank.create()),
+);
+
+/** Creates a field's state with the caret at its end. Enter in a `line` field calls `onSubmit`. */
+export function createEditorState(
+  { kind, content }: Pick<EditorField, 'kind' | 'content'>,
+  onSubmit: () => void,
+): EditorState {
+  const doc = proseMirrorSchema.nodeFromJSON(content);
+  const submitField: Command = () => {
+    onSubmit();
+    return true;
+  };
+
+  return EditorState.create({
+    doc,
+    selection: Selection.atEnd(doc),
+    plugins: [
+      createFieldKindPlugin(kind),
+      history(),
+      inputRules({ rules: [blankInputRule] }),
+      keymap({
+        Enter: kind === 'line' ? submitField : splitListItem(listItem),
+        'Shift-Enter': insertNode({ type: 'hardBreak' }),
+        Backspace: chainCommands(undoInputRule, deleteAtomBackward),
+        Tab: goToNextCell(1),
+        'Shift-Tab': goToNextCell(-1),
+        'Mod-b': EDITOR_ACTIONS.bold.command,
+        'Mod-i': EDITOR_ACTIONS.italic.command,
+        'Mod-u': EDITOR_ACTIONS.underline.command,
+        'Mod-z': undo,
+        'Mod-y': redo,
+        'Shift-Mod-z': redo,
+      }),
+      keymap(baseKeymap),
+      tableEditing(),
+    ],
+  });
+}

@@ -1,0 +1,104 @@
+/** A draft is a question as the form holds it: with empty fields to type in that are not stored. */
+
+import type { GenerateId } from '@/lib/common/ids';
+import { getFilledOptions, type Question, type QuestionOption } from '@/lib/paper/question';
+import { mapQuestions } from '@/lib/paper/questionEdits';
+import { createRichText } from '@/lib/richText/builders';
+import { isRichTextEmpty } from '@/lib/richText/traversal';
+
+const INITIAL_OPTION_COUNT = 4;
+const INITIAL_PAIR_COUNT = 4;
+
+export type ItemListName = 'options' | 'matchLeftItems' | 'matchRightItems';
+
+function createEmptyItem(generateId: GenerateId): QuestionOption {
+  return { id: generateId(), content: createRichText() };
+}
+
+export function addItem(
+  question: Question,
+  listName: ItemListName,
+  generateId: GenerateId,
+): Question {
+  return { ...question, [listName]: [...question[listName], createEmptyItem(generateId)] };
+}
+
+export function addMatchPair(question: Question, generateId: GenerateId): Question {
+  const leftItem = createEmptyItem(generateId);
+  const rightItem = createEmptyItem(generateId);
+  return {
+    ...question,
+    matchLeftItems: [...question.matchLeftItems, leftItem],
+    matchRightItems: [...question.matchRightItems, rightItem],
+    matchKey: { ...question.matchKey, [leftItem.id]: rightItem.id },
+  };
+}
+
+/** Drops the pairs of `matchKey` whose items no longer exist. */
+function pruneMatchKey(question: Question): Question {
+  const itemIds = new Set(
+    [...question.matchLeftItems, ...question.matchRightItems].map(({ id }) => id),
+  );
+  const pairs = Object.entries(question.matchKey).filter((pair) =>
+    pair.every((id) => itemIds.has(id)),
+  );
+  return { ...question, matchKey: Object.fromEntries(pairs) };
+}
+
+export function removeListItem(
+  question: Question,
+  listName: ItemListName,
+  itemId: string,
+): Question {
+  return pruneMatchKey({
+    ...question,
+    [listName]: question[listName].filter(({ id }) => id !== itemId),
+    correctOptionId: question.correctOptionId === itemId ? null : question.correctOptionId,
+  });
+}
+
+/** Pairs `leftId` with `rightId`, or with nothing when that is `null`. */
+export function setMatch(question: Question, leftId: string, rightId: string | null): Question {
+  const { [leftId]: _previousRightId, ...otherPairs } = question.matchKey;
+  return {
+    ...question,
+    matchKey: rightId === null ? otherPairs : { ...otherPairs, [leftId]: rightId },
+  };
+}
+
+function addEmptyFields(question: Question, generateId: GenerateId): Question {
+  let draft: Question = { ...question, answerKey: question.answerKey ?? createRichText() };
+  if (draft.type === 'mcq' && draft.options.length === 0) {
+    while (draft.options.length < INITIAL_OPTION_COUNT)
+      draft = addItem(draft, 'options', generateId);
+  }
+  if (draft.type === 'match' && draft.matchLeftItems.length + draft.matchRightItems.length === 0) {
+    while (draft.matchLeftItems.length < INITIAL_PAIR_COUNT)
+      draft = addMatchPair(draft, generateId);
+  }
+  return draft;
+}
+
+/** Adds the empty key, options and match items that each part's type starts with. */
+export function convertToDraft(root: Question, generateId: GenerateId): Question {
+  return mapQuestions(root, (question) => addEmptyFields(question, generateId));
+}
+
+function removeEmptyFields(draft: Question): Question {
+  const { options, correctOptionId, answerKey } = draft;
+  return pruneMatchKey({
+    ...draft,
+    // An empty option that is marked as the answer stays, so that the teacher can correct it.
+    options: options.filter(
+      ({ id, content }) => id === correctOptionId || !isRichTextEmpty(content),
+    ),
+    matchLeftItems: getFilledOptions(draft.matchLeftItems),
+    matchRightItems: getFilledOptions(draft.matchRightItems),
+    answerKey: answerKey && !isRichTextEmpty(answerKey) ? answerKey : null,
+  });
+}
+
+/** Returns the question to store: `draft` without the fields that were left empty. */
+export function convertFromDraft(draft: Question): Question {
+  return mapQuestions(draft, removeEmptyFields);
+}

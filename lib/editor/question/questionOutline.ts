@@ -1,0 +1,61 @@
+import { i18n } from '@/lib/i18n';
+import { getChildQuestions, type Question } from '@/lib/paper/question';
+import { MAX_PART_DEPTH } from '@/lib/paper/questionEdits';
+import { formatPartLabel } from '@/lib/paper/screenLabels';
+
+/** A question, part or alternative with its position in the tree. */
+export interface OutlineNode {
+  question: Question;
+  /** "Part (ii)" or "Choice 2"; empty for the root. */
+  title: string;
+  /** The titles from the root down: "Part (c), Choice 2". */
+  path: string;
+  /** 1 inside a part and 2 inside a sub-part. */
+  partDepth: number;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** Prefixes `label` with the path of `node`, so that labels stay unique across parts. */
+export function qualifyLabel({ path }: OutlineNode, label: string): string {
+  return path ? `${path}, ${label}` : label;
+}
+
+export function createRootNode(question: Question): OutlineNode {
+  return { question, title: '', path: '', partDepth: 0, isFirst: true, isLast: true };
+}
+
+export function listChildNodes(parent: OutlineNode): OutlineNode[] {
+  const isAlternative = parent.question.alternatives.length > 0;
+  return getChildQuestions(parent.question).map((question, index, siblings) => {
+    const title = isAlternative
+      ? i18n.t('editor:structure.alternativeTitle', { number: index + 1 })
+      : i18n.t('editor:structure.partTitle', { label: formatPartLabel(index, parent.partDepth) });
+    return {
+      question,
+      title,
+      path: qualifyLabel(parent, title),
+      partDepth: parent.partDepth + (isAlternative ? 0 : 1),
+      isFirst: index === 0,
+      isLast: index === siblings.length - 1,
+    };
+  });
+}
+
+function flattenNode(node: OutlineNode): OutlineNode[] {
+  return [node, ...listChildNodes(node).flatMap(flattenNode)];
+}
+
+/** Falls back to the root when `questionId` has been removed. */
+export function findOutlineNode(root: Question, questionId: string): OutlineNode {
+  const rootNode = createRootNode(root);
+  return flattenNode(rootNode).find(({ question }) => question.id === questionId) ?? rootNode;
+}
+
+export function canAddPart({ question, partDepth }: OutlineNode): boolean {
+  return question.alternatives.length === 0 && partDepth < MAX_PART_DEPTH;
+}
+
+export function getAddPartLabel({ partDepth }: OutlineNode): string {
+  return i18n.t(partDepth === 0 ? 'editor:structure.addPart' : 'editor:structure.addSubPart');
+}

@@ -1,0 +1,39 @@
+import { i18n } from '@/lib/i18n';
+import { isOptionOrderLocked } from '@/lib/paper/optionOrder';
+import { getChildQuestions, type Question } from '@/lib/paper/question';
+import { joinDetails } from '@/lib/paper/screenLabels';
+import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
+
+/** About two A4 pages. */
+export const MAX_ANSWER_LINE_COUNT = 60;
+
+const t = i18n.getFixedT(null, 'editor');
+
+export function countAnswerLines({ heightPt }: Question['answerSpace']): number {
+  return Math.max(1, Math.round(heightPt / ANSWER_LINE_HEIGHT_PT));
+}
+
+function summarizeAnswerSpace({ answerSpace }: Question): string {
+  if (answerSpace.style === 'none') return t('settings.answerSpaceSummary.none');
+  return t(`settings.answerSpaceSummary.${answerSpace.style}`, {
+    count: countAnswerLines(answerSpace),
+  });
+}
+
+function summarizeAttemptCount({ attemptCount }: Question): string {
+  return attemptCount === null
+    ? t('settings.attemptAllSummary')
+    : t('settings.attemptSummary', { count: attemptCount });
+}
+
+/** Summarises the settings sheet in one line: "3 answer lines · New page". */
+export function summarizeSettings(question: Question, extraSummary: string): string {
+  const isLeaf = getChildQuestions(question).length === 0;
+  return joinDetails([
+    isLeaf && summarizeAnswerSpace(question),
+    isLeaf && question.type === 'mcq' && isOptionOrderLocked(question) && t('settings.lockSummary'),
+    question.parts.length > 0 && summarizeAttemptCount(question),
+    question.hasPageBreakBefore && t('settings.pageBreakSummary'),
+    extraSummary,
+  ]);
+}

@@ -1,0 +1,66 @@
+import type { GenerateId } from '@/lib/common/ids';
+import { calculateQuestionNumbers, getSectionQuestions, type Paper } from '@/lib/paper/paper';
+import {
+  findItem,
+  findSection,
+  removeItem,
+  upsertItem,
+  type ItemLocation,
+} from '@/lib/paper/paperEdits';
+import { createEmptyQuestion, type Question } from '@/lib/paper/question';
+import { createFollowingQuestion, hasQuestionContent } from '@/lib/paper/questionEdits';
+
+/** The id in the route of a question that is not in the paper yet. */
+export const NEW_QUESTION_ID = 'new';
+
+/** The question that the form has open and its location in the paper. */
+export interface QuestionTarget extends ItemLocation {
+  question: Question;
+  isNew: boolean;
+}
+
+export interface QuestionRouteParameters {
+  questionId: string;
+  /** The section at whose end a new question goes. */
+  sectionId?: string;
+}
+
+/** Returns `null` when the paper has no such question or section. */
+export function findQuestionTarget(
+  paper: Paper,
+  { questionId, sectionId = '' }: QuestionRouteParameters,
+  generateId: GenerateId,
+): QuestionTarget | null {
+  if (questionId !== NEW_QUESTION_ID) {
+    const found = findItem(paper, questionId);
+    if (found?.item.kind !== 'question') return null;
+    return { question: found.item, sectionId: found.sectionId, index: found.index, isNew: false };
+  }
+
+  const section = findSection(paper, sectionId);
+  if (!section) return null;
+  const lastQuestion = getSectionQuestions(section).at(-1);
+  const question = lastQuestion
+    ? createFollowingQuestion(lastQuestion, generateId)
+    : createEmptyQuestion(generateId, section.questionDefaults);
+  return { question, sectionId, index: section.items.length, isNew: true };
+}
+
+/** A new question is in the paper only while something is typed in it. */
+export function storeQuestion(
+  paper: Paper,
+  { question, sectionId, index, isNew }: QuestionTarget,
+): Paper {
+  return isNew && !hasQuestionContent(question)
+    ? removeItem(paper, question.id)
+    : upsertItem(paper, sectionId, question, index);
+}
+
+/** The number that the target has, or will have once it is stored. */
+export function calculateTargetNumber(
+  paper: Paper,
+  { sectionId, question, index }: QuestionTarget,
+): number | undefined {
+  const { sections } = upsertItem(paper, sectionId, question, index);
+  return calculateQuestionNumbers(sections).get(question.id);
+}

@@ -1,0 +1,155 @@
+/** Immutable edits of a question's tree of parts and alternatives. */
+
+import type { GenerateId } from '@/lib/common/ids';
+import { createRichText } from '@/lib/richText/builders';
+import { isRichTextEmpty } from '@/lib/richText/traversal';
+
+import { calculateQuestionMarks } from './marks';
+import {
+  createEmptyQuestion,
+  flattenQuestion,
+  getChildQuestions,
+  getFilledOptions,
+  type Question,
+} from './question';
+
+/** Parts (a) may have sub-parts (i), and no further level. */
+export const MAX_PART_DEPTH = 2;
+
+/** True when anything is typed in `question`, including in fields that its type hides. */
+export function hasQuestionContent(question: Question): boolean {
+  return flattenQuestion(question).some(
+    ({ stem, answerKey, options, matchLeftItems, matchRightItems }) =>
+      !isRichTextEmpty(stem) ||
+      (answerKey !== null && !isRichTextEmpty(answerKey)) ||
+      getFilledOptions([...options, ...matchLeftItems, ...matchRightItems]).length > 0,
+  );
+}
+
+export function findQuestion(root: Question, questionId: string): Question | undefined {
+  return flattenQuestion(root).find(({ id }) => id === questionId);
+}
+
+export function findParentQuestion(root: Question, questionId: string): Question | undefined {
+  return flattenQuestion(root).find((parent) =>
+    getChildQuestions(parent).some(({ id }) => id === questionId),
+  );
+}
+
+/** Returns `question`, or for a group its first descendant that has a type and marks of its own. */
+export function getFirstLeaf(question: Question): Question {
+  const [firstChild] = getChildQuestions(question);
+  return firstChild ? getFirstLeaf(firstChild) : question;
+}
+
+function replaceChildren(question: Question, children: Question[]): Question {
+  return { ...question, [question.alternatives.length > 0 ? 'alternatives' : 'parts']: children };
+}
+
+/** Applies `transform` to `root` and to each descendant, children first. */
+export function mapQuestions(
+  root: Question,
+  transform: (question: Question) => Question,
+): Question {
+  const children = getChildQuestions(root).map((child) => mapQuestions(child, transform));
+  return transform(replaceChildren(root, children));
+}
+
+export function updateQuestion(
+  root: Question,
+  questionId: string,
+  updater: (question: Question) => Question,
+): Question {
+  return mapQuestions(root, (question) =>
+    question.id === questionId ? updater(question) : question,
+  );
+}
+
+/** Creates an empty question with the type, marks and answer space of `previous`. */
+export function createFollowingQuestion(previous: Question, generateId: GenerateId): Question {
+  const { type, answerSpace } = getFirstLeaf(previous);
+  const marks = calculateQuestionMarks(previous);
+  return createEmptyQuestion(generateId, { type, answerSpace, ...(marks > 0 && { marks }) });
+}
+
+/** The fields that tie `question` to its position, and so stay when its content moves. */
+function pickIdentity({
+  id,
+  hasPageBreakBefore,
+  bankQuestionId,
+}: Question): Pick<Question, 'id' | 'hasPageBreakBefore' | 'bankQuestionId'> {
+  return { id, hasPageBreakBefore, bankQuestionId };
+}
+
+/** Splits `question` into an empty group with its identity and a child with its content. */
+function splitQuestion(
+  question: Question,
+  generateId: GenerateId,
+): { group: Question; child: Question } {
+  const emptyQuestion = createFollowingQuestion(question, generateId);
+  return {
+    group: { ...emptyQuestion, ...pickIdentity(question) },
+    child: { ...question, ...pickIdentity(emptyQuestion) },
+  };
+}
+
+/** The first part takes over the type, marks, options and key; the stem stays as the lead-in. */
+export function addPart(question: Question, generateId: GenerateId): Question {
+  const lastPart = question.parts.at(-1);
+  if (lastPart)
+    return {
+      ...question,
+      parts: [...question.parts, createFollowingQuestion(lastPart, generateId)],
+    };
+  const { group, child } = splitQuestion(question, generateId);
+  return { ...group, stem: question.stem, parts: [{ ...child, stem: createRichText() }] };
+}
+
+function appendAlternative(question: Question, generateId: GenerateId): Question {
+  const alternative = createFollowingQuestion(question, generateId);
+  if (question.alternatives.length > 0)
+    return { ...question, alternatives: [...question.alternatives, alternative] };
+  const { group, child } = splitQuestion(question, generateId);
+  return { ...group, alternatives: [child, alternative] };
+}
+
+/** Adds an alternative with equal marks. One that is added to an alternative joins its group. */
+export function addAlternative(
+  root: Question,
+  questionId: string,
+  generateId: GenerateId,
+): Question {
+  const parent = findParentQuestion(root, questionId);
+  const targetId = parent && parent.alternatives.length > 0 ? parent.id : questionId;
+  return updateQuestion(root, targetId, (question) => appendAlternative(question, generateId));
+}
+
+/** Replaces `group` by its only remaining alternative, keeping any lead-in above that stem. */
+function unwrapAlternative(group: Question, alternative: Question): Question {
+  const stems = [group.stem, alternative.stem].filter((stem) => !isRichTextEmpty(stem));
+  const stem = createRichText(stems.flatMap(({ content }) => content));
+  return { ...alternative, ...pickIdentity(group), stem };
+}
+
+export function removeChildQuestion(root: Question, questionId: string): Question {
+  return mapQuestions(root, (parent) => {
+    const children = getChildQuestions(parent).filter(({ id }) => id !== questionId);
+    if (children.length === getChildQuestions(parent).length) return parent;
+    const [firstChild] = children;
+    if (!firstChild) return { ...replaceChildren(parent, []), attemptCount: null };
+    if (parent.alternatives.length > 0 && children.length === 1)
+      return unwrapAlternative(parent, firstChild);
+    return replaceChildren(parent, children);
+  });
+}
+
+/** Swaps a part or alternative with its sibling above (-1) or below (1). */
+export function moveChildQuestion(root: Question, questionId: string, step: -1 | 1): Question {
+  return mapQuestions(root, (parent) => {
+    const children = [...getChildQuestions(parent)];
+    const index = children.findIndex(({ id }) => id === questionId);
+    if (index < 0 || !children[index + step]) return parent;
+    children.splice(index + step, 0, ...children.splice(index, 1));
+    return replaceChildren(parent, children);
+  });
+}
