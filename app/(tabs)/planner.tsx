@@ -1,14 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui/Screen';
-import { TabTitleBar } from '@/components/ui/TabTitleBar';
+import { PlannerPanel } from '@/components/panels/planner/PlannerPanel';
 
 export default function PlannerRoute(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Screen tone="planner" isTab>
-      <TabTitleBar title={t('tabs.planner')} />
-    </Screen>
-  );
+  return <PlannerPanel />;
 }

@@ -1,14 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui/Screen';
-import { TabTitleBar } from '@/components/ui/TabTitleBar';
+import { SyllabusPanel } from '@/components/panels/syllabus/SyllabusPanel';
 
 export default function SyllabusRoute(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Screen tone="syllabus" isTab>
-      <TabTitleBar title={t('tabs.syllabus')} />
-    </Screen>
-  );
+  return <SyllabusPanel />;
 }

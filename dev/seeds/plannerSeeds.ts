@@ -1,3 +1,11 @@
+import { writeLargePlanner } from './planner/largePlanner';
+import { writeSamplePlanner, writeSixDayPlanner } from './planner/samplePlanner';
 import type { SeedWriters } from './seed';
 
-export const plannerSeeds: SeedWriters = {};
+/** `planning` is the syllabus and planner of `sample` without the other features' records. */
+export const plannerSeeds: SeedWriters = {
+  sample: writeSamplePlanner,
+  planning: writeSamplePlanner,
+  'six-day-week': writeSixDayPlanner,
+  large: writeLargePlanner,
+};

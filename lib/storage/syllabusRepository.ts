@@ -1,9 +1,23 @@
+import { z } from 'zod';
+
 import type { GenerateId } from '@/lib/common/ids';
 import type { NodeFields, SubtreeDraft, SyllabusNode } from '@/lib/syllabus/syllabusNode';
-import { buildSyllabusTree, type SyllabusTree } from '@/lib/syllabus/syllabusTree';
+import {
+  buildSyllabusTree,
+  copySubtree,
+  getChildren,
+  type SyllabusTree,
+} from '@/lib/syllabus/syllabusTree';
 
 import type { DatabaseReader, SqlValue, Transaction } from './database';
 import { insertRows } from './insertRows';
+import type { SettingDefinition } from './settingRepository';
+
+export const EXPANDED_NODE_IDS: SettingDefinition<string[]> = {
+  key: 'syllabus.expandedNodeIds',
+  schema: z.array(z.string()),
+  defaultValue: [],
+};
 
 const NODE_COLUMNS = 'id, parent_id AS parentId, level, name, planned_periods AS plannedPeriods';
 
@@ -14,6 +28,17 @@ export async function readSyllabusTree(reader: DatabaseReader): Promise<Syllabus
       [],
     ),
   );
+}
+
+function listChildNodes(reader: DatabaseReader, parentId: string | null): Promise<SyllabusNode[]> {
+  return reader.getAllAsync<SyllabusNode>(
+    `SELECT ${NODE_COLUMNS} FROM syllabus_nodes WHERE parent_id IS ? ORDER BY sort_index`,
+    [parentId],
+  );
+}
+
+export function listRootNodes(reader: DatabaseReader): Promise<SyllabusNode[]> {
+  return listChildNodes(reader, null);
 }
 
 /** Returns the nodes from the root down to `nodeId`, or none when it does not exist. */
@@ -76,12 +101,41 @@ export async function updateNode(
 }
 
 /** Stores the order of one parent's children. `siblingIds` lists all of them. */
-export async function reorderNodes(transaction: Transaction, siblingIds: string[]): Promise<void> {
+async function reorderNodes(transaction: Transaction, siblingIds: string[]): Promise<void> {
   await transaction.runAsync(
     `UPDATE syllabus_nodes SET sort_index = sibling.key
      FROM json_each(?) sibling WHERE syllabus_nodes.id = sibling.value`,
     [JSON.stringify(siblingIds)],
   );
+}
+
+/** Copies `node` and its descendants, without links or plans, to the position after it. */
+export async function duplicateNode(
+  transaction: Transaction,
+  node: SyllabusNode,
+  copyName: string,
+  generateId: GenerateId,
+): Promise<void> {
+  const tree = await readSyllabusTree(transaction);
+  const draft = { ...copySubtree(tree, node), name: copyName };
+  const copyIds = await insertSubtrees(transaction, node.parentId, [draft], generateId);
+  const siblingIds = getChildren(tree, node.parentId).flatMap(({ id }) =>
+    id === node.id ? [id, ...copyIds] : id,
+  );
+  await reorderNodes(transaction, siblingIds);
+}
+
+/** Moves `node` by `offset` positions among its siblings, stopping at either end. */
+export async function moveNode(
+  transaction: Transaction,
+  node: SyllabusNode,
+  offset: number,
+): Promise<void> {
+  const siblingIds = (await listChildNodes(transaction, node.parentId)).map(({ id }) => id);
+  const index = siblingIds.indexOf(node.id);
+  siblingIds.splice(index, 1);
+  siblingIds.splice(Math.max(0, index + offset), 0, node.id);
+  await reorderNodes(transaction, siblingIds);
 }
 
 /** Deletes the subtree and its links. Lesson plans and every linked record are kept. */

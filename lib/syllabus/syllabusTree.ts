@@ -1,4 +1,9 @@
-import type { SubtreeDraft, SyllabusNode } from './syllabusNode';
+import {
+  getChildLevels,
+  type SubtreeDraft,
+  type SyllabusLevel,
+  type SyllabusNode,
+} from './syllabusNode';
 import { createTextMatcher } from './textMatcher';
 
 export interface SyllabusTree {
@@ -45,6 +50,20 @@ export function countDescendants(tree: SyllabusTree, nodeId: string): number {
   return getChildren(tree, nodeId).reduce(
     (count, child) => count + 1 + countDescendants(tree, child.id),
     0,
+  );
+}
+
+/** Returns the level of the last child of `parent`, or else the level directly below it. */
+export function suggestChildLevel(tree: SyllabusTree, parent: SyllabusNode | null): SyllabusLevel {
+  const lastChild = getChildren(tree, parent?.id ?? null).at(-1);
+  return lastChild?.level ?? getChildLevels(parent?.level ?? null)[0] ?? 'topic';
+}
+
+/** Lists the levels that are below the parent of `node` and above all of its children. */
+export function listAllowedLevels(tree: SyllabusTree, node: SyllabusNode): SyllabusLevel[] {
+  const parent = getNodePath(tree, node.parentId).at(-1);
+  return getChildLevels(parent?.level ?? null).filter((level) =>
+    getChildren(tree, node.id).every((child) => getChildLevels(level).includes(child.level)),
   );
 }
 

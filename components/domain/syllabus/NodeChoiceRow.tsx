@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { CaptionedText } from '@/components/ui/CaptionedText';
 import { Icon } from '@/components/ui/Icon';
 import { useTone } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
@@ -46,14 +46,11 @@ export function NodeChoiceRow({
         onPress={() => onSelect(node.id)}
         style={styles.choice}
       >
-        <View style={styles.texts}>
-          <AppText weight={node.level === 'topic' ? 'regular' : 'medium'} numberOfLines={2}>
-            {node.name}
-          </AppText>
-          <AppText size="caption" color={palette.muted}>
-            {t(`levels.${node.level}`)}
-          </AppText>
-        </View>
+        <CaptionedText
+          text={node.name}
+          weight={node.level === 'topic' ? 'regular' : 'medium'}
+          caption={t(`levels.${node.level}`)}
+        />
         <Icon
           name={isSelected ? ICONS[role].selected : ICONS[role].unselected}
           size="lg"
@@ -74,5 +71,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingRight: space.md,
   },
-  texts: { flex: 1 },
 });

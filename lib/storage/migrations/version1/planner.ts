@@ -58,7 +58,7 @@ CREATE TABLE scheduled_lessons (
   status TEXT NOT NULL CHECK (status IN ('planned', 'taught', 'cancelled')),
   taught_at INTEGER
 );
-CREATE INDEX scheduled_lessons_by_date ON scheduled_lessons (date);
-CREATE INDEX scheduled_lessons_by_plan ON scheduled_lessons (plan_id, group_id, status);
+CREATE INDEX scheduled_lessons_by_slot ON scheduled_lessons (date, period_id);
+CREATE INDEX scheduled_lessons_by_plan ON scheduled_lessons (plan_id, status, group_id);
 CREATE INDEX scheduled_lessons_by_period ON scheduled_lessons (period_id);
 `;

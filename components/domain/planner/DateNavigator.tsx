@@ -1,0 +1,86 @@
+import dayjs from 'dayjs';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { DateTimePrompt } from '@/components/ui/DateTimePrompt';
+import { IconAction } from '@/components/ui/IconAction';
+import { Touchable } from '@/components/ui/Touchable';
+import { sizes, space } from '@/constants/tokens';
+import type { DateSelection } from '@/hooks/planner/usePlannerWeek';
+import { formatLocalDate } from '@/lib/common/dates';
+import { addDays, DAYS_PER_WEEK, findWorkingDate } from '@/lib/planner/calendar';
+import { formatDateRange } from '@/lib/planner/labels';
+import type { PlannerWeek } from '@/lib/planner/plannerWeek';
+
+export interface DateNavigatorProps {
+  unit: 'week' | 'day';
+  week: PlannerWeek;
+  selection: DateSelection;
+}
+
+/** Steps through weeks or working days. Its title opens a date picker. */
+export function DateNavigator({ unit, week, selection }: DateNavigatorProps): ReactNode {
+  const { t } = useTranslation(['planner', 'common']);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { now, date, selectDate } = selection;
+  const { workingDays } = week.setup;
+  const visibleDates = unit === 'week' ? week.dates : [week.focusDate];
+  const dateRange = formatDateRange(visibleDates, now.date);
+  const title =
+    unit === 'week' ? dateRange : `${dayjs(week.focusDate).format('dddd')} ${dateRange}`;
+
+  function stepDate(direction: 1 | -1): void {
+    const dayCount = direction * (unit === 'week' ? DAYS_PER_WEEK : 1);
+    const nextDate = addDays(findWorkingDate(date, workingDays), dayCount);
+    selectDate(findWorkingDate(nextDate, workingDays, direction));
+  }
+
+  return (
+    <View style={styles.bar}>
+      <IconAction
+        icon="chevron-back"
+        label={t(`navigation.${unit}.previous`)}
+        onPress={() => stepDate(-1)}
+      />
+      <Touchable
+        accessibilityHint={t('navigation.goToDate')}
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.title}
+      >
+        <AppText size="large" weight="medium" align="center" aria-live="polite">
+          {title}
+        </AppText>
+      </Touchable>
+      {!visibleDates.includes(findWorkingDate(now.date, workingDays)) && (
+        <ActionButton
+          label={t('common:today')}
+          variant="text"
+          isCompact
+          onPress={() => selectDate(null)}
+        />
+      )}
+      <IconAction
+        icon="chevron-forward"
+        label={t(`navigation.${unit}.next`)}
+        onPress={() => stepDate(1)}
+      />
+      {isPickerOpen && (
+        <DateTimePrompt
+          title={t('navigation.goToDate')}
+          mode="date"
+          initialValue={dayjs(week.focusDate).toDate()}
+          onConfirm={(value) => selectDate(formatLocalDate(value))}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
+  title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { palette } from '@/constants/tokens';
+import { formatPlanCounts, joinDetails } from '@/lib/planner/labels';
+import { searchLessonPlans, type LessonPlanSummary } from '@/lib/planner/lessonPlan';
+
+const MAX_ROW_COUNT = 20;
+const MIN_SEARCHABLE_COUNT = 6;
+
+export interface LessonPlanChoicesProps {
+  plans: LessonPlanSummary[];
+  onSelect: (planId: string) => void;
+}
+
+/** The latest lesson plans as rows of a sheet, with a search for the others. */
+export function LessonPlanChoices({ plans, onSelect }: LessonPlanChoicesProps): ReactNode {
+  const { t } = useTranslation(['planner', 'common']);
+  const [query, setQuery] = useState('');
+  const matches = searchLessonPlans(plans, query);
+
+  if (plans.length === 0) return <AppText color={palette.muted}>{t('add.noPlans')}</AppText>;
+  return (
+    <>
+      {plans.length >= MIN_SEARCHABLE_COUNT && (
+        <SearchField label={t('plans.search')} value={query} onChangeText={setQuery} />
+      )}
+      <View>
+        {matches.slice(0, MAX_ROW_COUNT).map((plan) => (
+          <ListRow
+            key={plan.id}
+            icon="reader-outline"
+            label={plan.title}
+            description={joinDetails([
+              plan.topicName !== plan.title && plan.topicName,
+              formatPlanCounts(plan),
+            ])}
+            onPress={() => onSelect(plan.id)}
+          />
+        ))}
+        {matches.length === 0 && (
+          <AppText color={palette.muted}>{t('common:search.noResultsTitle')}</AppText>
+        )}
+        {matches.length > MAX_ROW_COUNT && (
+          <AppText color={palette.muted}>
+            {t('add.morePlans', { count: matches.length - MAX_ROW_COUNT })}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { AsyncContent } from '@/components/ui/AsyncContent';
+import { CardList } from '@/components/ui/CardList';
+import { CardRow } from '@/components/ui/CardRow';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { Illustration } from '@/components/ui/Illustration';
+import { MessageView } from '@/components/ui/MessageView';
+import { NoResultsView } from '@/components/ui/NoResultsView';
+import { SearchField } from '@/components/ui/SearchField';
+import { palette, space } from '@/constants/tokens';
+import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
+import { formatPlanCounts } from '@/lib/planner/labels';
+import { searchLessonPlans, type LessonPlanSummary } from '@/lib/planner/lessonPlan';
+import { listLessonPlans } from '@/lib/storage/lessonPlanRepository';
+
+import { LessonPlanMenu } from './LessonPlanMenu';
+
+function openNewPlan(): void {
+  router.navigate('/lesson-plans/new');
+}
+
+/** The searchable list of every lesson plan. */
+export function LessonPlanList(): ReactNode {
+  const { t } = useTranslation('planner');
+  const plansQuery = useDatabaseQuery(listLessonPlans);
+  const [query, setQuery] = useState('');
+  const [menuPlan, setMenuPlan] = useState<LessonPlanSummary | null>(null);
+
+  function renderPlan({ item: plan }: { item: LessonPlanSummary }): ReactElement {
+    return (
+      <CardRow
+        title={plan.title}
+        subtitle={
+          plan.topicName === plan.title ? undefined : (plan.topicName ?? t('plans.noTopic'))
+        }
+        leading={<IconTile icon="reader" variant="tinted" />}
+        onPress={() => router.navigate(`/lesson-plans/${plan.id}`)}
+        onOpenMenu={() => setMenuPlan(plan)}
+      >
+        <AppText size="caption" color={palette.muted}>
+          {formatPlanCounts(plan)}
+        </AppText>
+      </CardRow>
+    );
+  }
+
+  function renderPlans(plans: LessonPlanSummary[]): ReactNode {
+    if (plans.length === 0) {
+      return (
+        <MessageView
+          illustration={<Illustration icon="bulb-outline" />}
+          title={t('plans.emptyTitle')}
+          message={t('plans.emptyMessage')}
+        >
+          <ActionButton label={t('plans.create')} icon="add" onPress={openNewPlan} />
+        </MessageView>
+      );
+    }
+    const matches = searchLessonPlans(plans, query);
+    return (
+      <>
+        <SearchField
+          label={t('plans.search')}
+          value={query}
+          onChangeText={setQuery}
+          style={styles.search}
+        />
+        {matches.length > 0 ? (
+          <CardList data={matches} keyExtractor={(plan) => plan.id} renderItem={renderPlan} />
+        ) : (
+          <NoResultsView onClear={() => setQuery('')} />
+        )}
+        <FloatingButton label={t('plans.create')} onPress={openNewPlan} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <AsyncContent source={plansQuery}>{renderPlans}</AsyncContent>
+      {menuPlan && <LessonPlanMenu plan={menuPlan} onClose={() => setMenuPlan(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: space.lg, marginTop: space.xs, marginBottom: space.sm },
+});

@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { useServices } from '@/hooks/app/useServices';
+import { useLessonActions } from '@/hooks/planner/useLessonActions';
+import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
+import { createLesson } from '@/lib/planner/lesson';
+import { findSlotGroup, type Slot } from '@/lib/planner/slot';
+import { listGroups } from '@/lib/storage/plannerSetupRepository';
+
+import { listNamedChoices } from './namedChoices';
+import { SlotPicker } from './SlotPicker';
+
+/** The choice that gives each lesson the group that the timetable has in its slot. */
+const TIMETABLE_GROUP = 'timetable';
+
+export interface SchedulePlanPickerProps {
+  planId: string;
+  planTitle: string;
+  onClose: () => void;
+}
+
+/** Schedules a stored lesson plan in the chosen slots, open while mounted. */
+export function SchedulePlanPicker({
+  planId,
+  planTitle,
+  onClose,
+}: SchedulePlanPickerProps): ReactNode {
+  const { t } = useTranslation('planner');
+  const { generateId } = useServices();
+  const { addLessons } = useLessonActions(onClose);
+  const [groupChoice, setGroupChoice] = useState<string | null>(TIMETABLE_GROUP);
+  const groupsQuery = useDatabaseQuery(listGroups);
+  const groups = groupsQuery.status === 'ready' ? groupsQuery.value : [];
+
+  function getGroupId(slot: Slot): string | null {
+    return groupChoice === TIMETABLE_GROUP
+      ? (findSlotGroup(groups, slot)?.id ?? null)
+      : groupChoice;
+  }
+
+  function scheduleSlots(slots: Slot[]): void {
+    void addLessons(
+      slots.map((slot) => createLesson(generateId(), slot, { planId, groupId: getGroupId(slot) })),
+    );
+  }
+
+  return (
+    <SlotPicker subtitle={planTitle} onSubmit={scheduleSlots} onClose={onClose}>
+      {groups.length > 0 && (
+        <ChipGroup<string | null>
+          layout="scroll"
+          label={t('add.group')}
+          choices={[
+            { value: TIMETABLE_GROUP, label: t('add.timetableGroup') },
+            ...listNamedChoices(groups),
+            { value: null, label: t('add.noGroup') },
+          ]}
+          value={groupChoice}
+          onChange={setGroupChoice}
+        />
+      )}
+    </SlotPicker>
+  );
+}

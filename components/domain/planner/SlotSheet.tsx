@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { useLessonActions } from '@/hooks/planner/useLessonActions';
+import type { LocalDateTime } from '@/lib/planner/calendar';
+import { hasTimetable } from '@/lib/planner/freeSlots';
+import { formatSlot } from '@/lib/planner/labels';
+import { getDisplayStatus, listSlotLessons, type PlacedLesson } from '@/lib/planner/lesson';
+import type { TeachingGroup } from '@/lib/planner/plannerSetup';
+import type { PlannerWeek } from '@/lib/planner/plannerWeek';
+import type { Slot } from '@/lib/planner/slot';
+
+import { AddLessonSheet } from './AddLessonSheet';
+import { LessonDetail } from './LessonDetail';
+import { ShiftLessonsSheet } from './ShiftLessonsSheet';
+import { SlotPicker } from './SlotPicker';
+
+type Step =
+  | { name: 'lessons' | 'add' }
+  | { name: 'move'; lesson: PlacedLesson }
+  | { name: 'shift'; lesson: PlacedLesson; group: TeachingGroup };
+
+export interface SlotSheetProps {
+  week: PlannerWeek;
+  slot: Slot;
+  now: LocalDateTime;
+  onClose: () => void;
+}
+
+/** The lessons of a slot and the steps that edit them. An empty slot starts at adding one. */
+export function SlotSheet({ week, slot, now, onClose }: SlotSheetProps): ReactNode {
+  const { t } = useTranslation('planner');
+  const { setup } = week;
+  const lessons = listSlotLessons(week.lessons, slot);
+  const [step, setStep] = useState<Step>({ name: lessons.length > 0 ? 'lessons' : 'add' });
+  const { applyMoves } = useLessonActions(onClose);
+  const showLessons = (): void => setStep({ name: 'lessons' });
+
+  function renderLesson(lesson: PlacedLesson): ReactNode {
+    const group = setup.groups.find(({ id }) => id === lesson.groupId);
+    const canShift = lesson.status === 'planned' && group && hasTimetable(setup, group);
+    return (
+      <LessonDetail
+        key={lesson.id}
+        lesson={lesson}
+        status={getDisplayStatus(lesson, setup.periods, now)}
+        onMove={() => setStep({ name: 'move', lesson })}
+        onShift={canShift ? () => setStep({ name: 'shift', lesson, group }) : undefined}
+        onClose={onClose}
+      />
+    );
+  }
+
+  switch (step.name) {
+    case 'add':
+      return <AddLessonSheet setup={setup} slot={slot} onClose={onClose} />;
+    case 'move':
+      return (
+        <SlotPicker
+          subtitle={step.lesson.title}
+          movedLesson={step.lesson}
+          onSubmit={([targetSlot]) => applyMoves([{ lesson: step.lesson, targetSlot }])}
+          onClose={showLessons}
+        />
+      );
+    case 'shift':
+      return (
+        <ShiftLessonsSheet
+          setup={setup}
+          group={step.group}
+          firstLesson={step.lesson}
+          onSubmit={applyMoves}
+          onClose={showLessons}
+        />
+      );
+    case 'lessons':
+      return (
+        <BottomSheet title={formatSlot(setup.periods, slot)} onClose={onClose}>
+          {lessons.some((lesson) => lesson.hasConflict) && (
+            <NoticeBanner tone="danger" message={t('lesson.conflictNotice')} />
+          )}
+          {lessons.map(renderLesson)}
+          <ActionButton
+            label={t('lesson.addAnother')}
+            icon="add"
+            variant="text"
+            isCompact
+            onPress={() => setStep({ name: 'add' })}
+          />
+        </BottomSheet>
+      );
+  }
+}

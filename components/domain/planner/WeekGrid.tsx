@@ -1,0 +1,49 @@
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+
+import type { LocalDateTime } from '@/lib/planner/calendar';
+import type { PlannerWeek } from '@/lib/planner/plannerWeek';
+import { isSameSlot, type Slot } from '@/lib/planner/slot';
+
+import { useCellLineLength } from './gridMetrics';
+import { PeriodGrid } from './PeriodGrid';
+import { SlotCell } from './SlotCell';
+
+export interface WeekGridProps {
+  week: PlannerWeek;
+  now: LocalDateTime;
+  /** When set, every slot is a checkbox. */
+  selectedSlots?: Slot[];
+  onPressSlot: (slot: Slot) => void;
+}
+
+/** One week's lessons, by day and period. */
+export function WeekGrid({ week, now, selectedSlots, onPressSlot }: WeekGridProps): ReactNode {
+  const lineLength = useCellLineLength(week.dates.length);
+  const columns = week.dates.map((date) => ({
+    value: date,
+    weekdayLabel: dayjs(date).format('ddd'),
+    dayLabel: dayjs(date).format('D'),
+    isHighlighted: date === now.date,
+  }));
+
+  return (
+    <PeriodGrid
+      columns={columns}
+      periods={week.setup.periods}
+      renderCell={(date, period) => {
+        const slot = { date, periodId: period.id };
+        return (
+          <SlotCell
+            week={week}
+            slot={slot}
+            now={now}
+            lineLength={lineLength}
+            isChecked={selectedSlots?.some((selectedSlot) => isSameSlot(selectedSlot, slot))}
+            onPress={() => onPressSlot(slot)}
+          />
+        );
+      }}
+    />
+  );
+}

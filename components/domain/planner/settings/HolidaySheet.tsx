@@ -1,0 +1,109 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DiscardGuard } from '@/components/domain/planner/DiscardGuard';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { TextField } from '@/components/ui/TextField';
+import { space } from '@/constants/tokens';
+import { showUndoToast } from '@/hooks/app/toastStore';
+import { useTransactionAction } from '@/hooks/storage/useTransactionAction';
+import { useWorkspace } from '@/hooks/storage/useWorkspace';
+import type { Holiday } from '@/lib/planner/plannerSetup';
+import { deleteHoliday, writeHoliday } from '@/lib/storage/plannerSetupRepository';
+
+export interface HolidaySheetProps {
+  initialHoliday: Holiday;
+  isStored: boolean;
+  onClose: () => void;
+}
+
+/** Adds, edits or deletes a holiday of one day or more. Open while mounted. */
+export function HolidaySheet({ initialHoliday, isStored, onClose }: HolidaySheetProps): ReactNode {
+  const { t } = useTranslation(['planner', 'common']);
+  const { database } = useWorkspace();
+  const [holiday, setHoliday] = useState(initialHoliday);
+  const isEndBeforeStart = holiday.endDate < holiday.startDate;
+  const saveHoliday = useTransactionAction(
+    (transaction) =>
+      writeHoliday(transaction, { ...holiday, name: holiday.name.trim() || t('holiday') }),
+    onClose,
+  );
+  const removeHoliday = useTransactionAction(
+    (transaction) => deleteHoliday(transaction, holiday.id),
+    () => {
+      onClose();
+      showUndoToast(t('holidays.deleted', { name: initialHoliday.name }), () =>
+        database.runTransaction((transaction) => writeHoliday(transaction, initialHoliday)),
+      );
+    },
+  );
+
+  function changeStartDate(startDate: string): void {
+    const isSingleDay = holiday.startDate === holiday.endDate;
+    setHoliday({ ...holiday, startDate, endDate: isSingleDay ? startDate : holiday.endDate });
+  }
+
+  const footer = (
+    <>
+      <ActionButton
+        label={t('common:save')}
+        isDisabled={isEndBeforeStart}
+        onPress={saveHoliday.run}
+      />
+      {isStored && (
+        <ActionButton
+          label={t('common:delete')}
+          variant="text"
+          tone="danger"
+          isCompact
+          onPress={removeHoliday.run}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <DiscardGuard hasChanges={holiday !== initialHoliday} onClose={onClose}>
+      {(requestClose) => (
+        <BottomSheet
+          title={t(isStored ? 'holidays.edit' : 'holidays.add')}
+          onClose={requestClose}
+          footer={footer}
+        >
+          <TextField
+            label={t('holidays.name')}
+            placeholder={t('holiday')}
+            returnKeyType="done"
+            value={holiday.name}
+            onChangeText={(name) => setHoliday({ ...holiday, name })}
+          />
+          <View style={styles.dates}>
+            <DateTimeField
+              mode="date"
+              label={t('holidays.startDate')}
+              value={holiday.startDate}
+              onChange={changeStartDate}
+              style={styles.date}
+            />
+            <DateTimeField
+              mode="date"
+              label={t('holidays.endDate')}
+              value={holiday.endDate}
+              error={isEndBeforeStart ? t('holidays.endBeforeStart') : undefined}
+              onChange={(endDate) => setHoliday({ ...holiday, endDate })}
+              style={styles.date}
+            />
+          </View>
+        </BottomSheet>
+      )}
+    </DiscardGuard>
+  );
+}
+
+const styles = StyleSheet.create({
+  dates: { flexDirection: 'row', gap: space.sm },
+  date: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { IconAction } from '@/components/ui/IconAction';
+import { palette, space } from '@/constants/tokens';
+import { validatePeriod } from '@/lib/planner/periods';
+import { getPeriodNumber, type Period } from '@/lib/planner/plannerSetup';
+
+export interface PeriodFieldsProps {
+  period: Period;
+  /** All periods, including `period`. */
+  periods: Period[];
+  onChange: (periods: Period[]) => void;
+}
+
+/** The start and end of one period, each with its error. */
+export function PeriodFields({ period, periods, onChange }: PeriodFieldsProps): ReactNode {
+  const { t } = useTranslation('planner');
+  const number = getPeriodNumber(periods, period.id);
+  const errors = validatePeriod(period, periods);
+
+  return (
+    <View style={styles.row}>
+      {(['startTime', 'endTime'] as const).map((field) => (
+        <DateTimeField
+          key={field}
+          mode="time"
+          label={t(`periods.${field}`, { number })}
+          value={period[field]}
+          error={errors?.[field]}
+          onChange={(time) =>
+            onChange(
+              periods.map((other) => (other === period ? { ...period, [field]: time } : other)),
+            )
+          }
+          style={styles.field}
+        />
+      ))}
+      <View style={styles.remove}>
+        <IconAction
+          icon="trash-outline"
+          size="md"
+          color={palette.muted}
+          label={t('periods.remove', { number })}
+          isDisabled={periods.length === 1}
+          onPress={() => onChange(periods.filter((other) => other !== period))}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  field: { flex: 1 },
+  remove: { marginTop: space.xl, marginLeft: -space.xs, marginRight: -space.md },
+});

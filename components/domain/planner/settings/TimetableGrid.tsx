@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GridCell } from '@/components/domain/planner/GridCell';
+import { useCellLineLength } from '@/components/domain/planner/gridMetrics';
+import { GridText } from '@/components/domain/planner/GridText';
+import { PeriodGrid } from '@/components/domain/planner/PeriodGrid';
+import { toggleItem } from '@/lib/common/toggleItem';
+import { listWeekdays } from '@/lib/planner/calendar';
+import { formatWeekday, joinDetails } from '@/lib/planner/labels';
+import {
+  findTimetableGroup,
+  getPeriodNumber,
+  isSameTimetableSlot,
+  type Period,
+  type PlannerSetup,
+  type TeachingGroup,
+  type TimetableSlot,
+} from '@/lib/planner/plannerSetup';
+
+export interface TimetableGridProps {
+  setup: PlannerSetup;
+  group: TeachingGroup;
+  onChange: (slots: TimetableSlot[]) => void;
+}
+
+/** Chooses the weekly slots of `group`, with those of the other groups shown. */
+export function TimetableGrid({ setup, group, onChange }: TimetableGridProps): ReactNode {
+  const { t } = useTranslation('planner');
+  const weekdays = listWeekdays(setup.weekStart).filter((weekday) =>
+    setup.workingDays.includes(weekday),
+  );
+  const otherGroups = setup.groups.filter(({ id }) => id !== group.id);
+  const lineLength = useCellLineLength(weekdays.length);
+
+  function renderCell(weekday: number, period: Period): ReactNode {
+    const slot = { weekday, periodId: period.id };
+    const otherGroup = findTimetableGroup(otherGroups, slot);
+    const slotLabel = t('slot', {
+      date: formatWeekday(weekday, 'dddd'),
+      number: getPeriodNumber(setup.periods, period.id),
+    });
+    return (
+      <GridCell
+        label={joinDetails([slotLabel, otherGroup?.name], ', ')}
+        tone={otherGroup && 'neutral'}
+        isChecked={group.slots.some((groupSlot) => isSameTimetableSlot(groupSlot, slot))}
+        onPress={() => onChange(toggleItem(group.slots, slot, isSameTimetableSlot))}
+      >
+        {otherGroup && <GridText text={otherGroup.name} lineLength={lineLength} />}
+      </GridCell>
+    );
+  }
+
+  return (
+    <PeriodGrid
+      columns={weekdays.map((value) => ({ value, weekdayLabel: formatWeekday(value) }))}
+      periods={setup.periods}
+      renderCell={renderCell}
+    />
+  );
+}

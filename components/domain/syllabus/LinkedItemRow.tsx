@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconAction } from '@/components/ui/IconAction';
+import { ListRow } from '@/components/ui/ListRow';
+import { palette, space } from '@/constants/tokens';
+import { showUndoToast } from '@/hooks/app/toastStore';
+import { useServices } from '@/hooks/app/useServices';
+import { useTransactionAction } from '@/hooks/storage/useTransactionAction';
+import { useWorkspace } from '@/hooks/storage/useWorkspace';
+import { formatRelativeDate } from '@/lib/common/dates';
+import { joinDetails } from '@/lib/planner/labels';
+import { deleteLink, insertLink, type LinkedItem } from '@/lib/storage/syllabusLinkRepository';
+
+const TARGET_KINDS = {
+  paper: { icon: 'newspaper-outline', routePrefix: '/papers/' },
+  document: { icon: 'document-text-outline', routePrefix: '/documents/' },
+  resource: { icon: 'document-attach-outline', routePrefix: '/reader?resourceId=' },
+} as const;
+
+export interface LinkedItemRowProps {
+  nodeId: string;
+  item: LinkedItem;
+}
+
+/** A paper, document or file that is linked to `nodeId`. It opens on a tap, and can be unlinked. */
+export function LinkedItemRow({ nodeId, item }: LinkedItemRowProps): ReactNode {
+  const { t } = useTranslation(['syllabus', 'common']);
+  const { getCurrentTime } = useServices();
+  const { database } = useWorkspace();
+  const { icon, routePrefix } = TARGET_KINDS[item.targetKind];
+  const name =
+    item.title ||
+    t(item.targetKind === 'paper' ? 'common:untitledPaper' : 'common:untitledDocument');
+  const unlinkItem = useTransactionAction(
+    (transaction) => deleteLink(transaction, nodeId, item),
+    () =>
+      showUndoToast(t('detail.unlinked', { name }), () =>
+        database.runTransaction((transaction) => insertLink(transaction, nodeId, item)),
+      ),
+  );
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.item}>
+        <ListRow
+          icon={icon}
+          label={name}
+          description={joinDetails([
+            t(`detail.kinds.${item.targetKind}`),
+            formatRelativeDate(item.updatedAt, getCurrentTime()),
+          ])}
+          onPress={() => router.navigate(routePrefix + item.targetId)}
+        />
+      </View>
+      <IconAction
+        icon="close-circle-outline"
+        size="md"
+        color={palette.muted}
+        label={t('detail.unlink', { name })}
+        onPress={unlinkItem.run}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  item: { flex: 1 },
+});

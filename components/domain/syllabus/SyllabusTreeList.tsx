@@ -1,0 +1,114 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CardList } from '@/components/ui/CardList';
+import { NoResultsView } from '@/components/ui/NoResultsView';
+import { palette, radii, space } from '@/constants/tokens';
+import { useExpandedNodeIds } from '@/hooks/syllabus/useExpandedNodeIds';
+import type { SyllabusOverview } from '@/lib/storage/progressRepository';
+import type { SyllabusNode } from '@/lib/syllabus/syllabusNode';
+import { listVisibleRows, type TreeRow } from '@/lib/syllabus/syllabusTree';
+
+import { ExpandToggle } from './ExpandToggle';
+import { NodeMenu } from './NodeMenu';
+import { NodeRow } from './NodeRow';
+import { ProgressGroupChips } from './ProgressGroupChips';
+import { ProgressSummaryCard } from './ProgressSummaryCard';
+
+export interface SyllabusTreeListProps {
+  overview: SyllabusOverview;
+  initialExpandedIds: string[];
+  query: string;
+  onClearQuery: () => void;
+}
+
+/** The summary card and the expandable tree. The rows under each root join into one card. */
+export function SyllabusTreeList({
+  overview,
+  initialExpandedIds,
+  query,
+  onClearQuery,
+}: SyllabusTreeListProps): ReactNode {
+  const { t } = useTranslation('syllabus');
+  const [expandedIds, toggleNode] = useExpandedNodeIds(initialExpandedIds);
+  const [menuNode, setMenuNode] = useState<SyllabusNode | null>(null);
+  const { tree, progress } = overview;
+  const rows = useMemo(() => listVisibleRows(tree, expandedIds, query), [tree, expandedIds, query]);
+  const summaryTitle = progress.roots.every(({ root }) => root.level === 'class')
+    ? t('summary.classCount', { count: progress.roots.length })
+    : t('summary.wholeSyllabus');
+
+  function renderRow({ item: row, index }: { item: TreeRow; index: number }): ReactElement {
+    const rootProgress = progress.roots.find(({ root }) => root.id === row.node.id);
+    const endsCard = (rows[index + 1]?.depth ?? 0) === 0;
+    return (
+      <View style={[styles.row, row.depth === 0 && styles.firstRow, endsCard && styles.lastRow]}>
+        {row.depth > 0 && <View style={styles.divider} />}
+        <NodeRow
+          node={row.node}
+          overview={overview}
+          onOpenMenu={setMenuNode}
+          leading={<ExpandToggle row={row} onToggle={toggleNode} />}
+        />
+        {rootProgress && row.isExpanded && (
+          <ProgressGroupChips rootProgress={rootProgress} style={styles.groups} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {rows.length === 0 ? (
+        <NoResultsView onClear={onClearQuery} />
+      ) : (
+        <CardList
+          data={rows}
+          keyExtractor={(row) => row.node.id}
+          renderItem={renderRow}
+          ItemSeparatorComponent={null}
+          ListHeaderComponent={
+            query.trim() === '' ? (
+              <ProgressSummaryCard title={summaryTitle} progress={progress.total} />
+            ) : null
+          }
+          ListHeaderComponentStyle={styles.summary}
+        />
+      )}
+      {menuNode && (
+        <NodeMenu
+          node={menuNode}
+          overview={overview}
+          onAddChild={expandedIds.includes(menuNode.id) ? undefined : () => toggleNode(menuNode.id)}
+          onClose={() => setMenuNode(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingBottom: space.md },
+  row: {
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    paddingTop: space.xs,
+  },
+  lastRow: {
+    marginBottom: space.md,
+    paddingBottom: space.xs,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.lg,
+    borderBottomRightRadius: radii.lg,
+  },
+  divider: { height: 1, marginHorizontal: space.lg, backgroundColor: palette.border },
+  groups: { paddingBottom: space.md },
+});

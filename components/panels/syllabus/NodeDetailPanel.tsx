@@ -1,0 +1,122 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AddNodeSheet } from '@/components/domain/syllabus/AddNodeSheet';
+import { NodeMaterials } from '@/components/domain/syllabus/NodeMaterials';
+import { NodeMenu } from '@/components/domain/syllabus/NodeMenu';
+import { NodeRow } from '@/components/domain/syllabus/NodeRow';
+import { ProgressGroupChips } from '@/components/domain/syllabus/ProgressGroupChips';
+import { ProgressSummaryCard } from '@/components/domain/syllabus/ProgressSummaryCard';
+import { SubtreeScheduleSheet } from '@/components/domain/syllabus/SubtreeScheduleSheet';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AsyncContent } from '@/components/ui/AsyncContent';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { IconAction } from '@/components/ui/IconAction';
+import { NotFoundView } from '@/components/ui/NotFoundView';
+import { Screen } from '@/components/ui/Screen';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { TopBar } from '@/components/ui/TopBar';
+import { space } from '@/constants/tokens';
+import { navigateBack } from '@/hooks/app/navigateBack';
+import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
+import { readSyllabusOverview } from '@/lib/storage/progressRepository';
+import { findRootProgress, getNodeProgress } from '@/lib/syllabus/progress';
+import type { SyllabusNode } from '@/lib/syllabus/syllabusNode';
+import {
+  formatNodePath,
+  getChildren,
+  getNodePath,
+  suggestChildLevel,
+} from '@/lib/syllabus/syllabusTree';
+
+export interface NodeDetailPanelProps {
+  nodeId: string;
+}
+
+/** One syllabus node: its progress, its children and everything linked to it. */
+export function NodeDetailPanel({ nodeId }: NodeDetailPanelProps): ReactNode {
+  const { t } = useTranslation(['syllabus', 'common']);
+  const overviewQuery = useDatabaseQuery(readSyllabusOverview);
+  const [overlay, setOverlay] = useState<'add' | 'schedule' | null>(null);
+  const [menuNode, setMenuNode] = useState<SyllabusNode | null>(null);
+  const overview = overviewQuery.status === 'ready' ? overviewQuery.value : null;
+  const node = overview?.tree.nodesById.get(nodeId);
+
+  if (!overview || !node) {
+    return (
+      <Screen tone="syllabus">
+        <TopBar title={t('common:tabs.syllabus')} />
+        <AsyncContent source={overviewQuery}>{() => <NotFoundView />}</AsyncContent>
+      </Screen>
+    );
+  }
+
+  const { tree, progress } = overview;
+  const rootProgress = findRootProgress(tree, progress, nodeId);
+  return (
+    <Screen
+      tone="syllabus"
+      footer={
+        <ActionButton
+          label={t(`scheduleLevel.${node.level}`)}
+          icon="calendar-outline"
+          onPress={() => setOverlay('schedule')}
+        />
+      }
+    >
+      <TopBar title={t(`levels.${node.level}`)}>
+        <IconAction
+          icon="ellipsis-horizontal"
+          label={t('common:moreActions')}
+          onPress={() => setMenuNode(node)}
+        />
+      </TopBar>
+      <FormScrollView>
+        <ProgressSummaryCard
+          title={node.name}
+          overline={formatNodePath(getNodePath(tree, node.parentId))}
+          progress={getNodeProgress(progress, nodeId)}
+        />
+        {rootProgress && <ProgressGroupChips rootProgress={rootProgress} style={styles.groups} />}
+        {node.level !== 'topic' && (
+          <SectionCard
+            title={t('detail.contents')}
+            emptyMessage={t('detail.noContents')}
+            action={{
+              label: t(`addLevel.${suggestChildLevel(tree, node)}`),
+              icon: 'add',
+              onPress: () => setOverlay('add'),
+            }}
+          >
+            {getChildren(tree, nodeId).map((child) => (
+              <View key={child.id} style={styles.child}>
+                <NodeRow node={child} overview={overview} onOpenMenu={setMenuNode} />
+              </View>
+            ))}
+          </SectionCard>
+        )}
+        <NodeMaterials nodeId={nodeId} />
+      </FormScrollView>
+      {overlay === 'add' && (
+        <AddNodeSheet tree={tree} parent={node} onClose={() => setOverlay(null)} />
+      )}
+      {overlay === 'schedule' && (
+        <SubtreeScheduleSheet node={node} overview={overview} onClose={() => setOverlay(null)} />
+      )}
+      {menuNode && (
+        <NodeMenu
+          node={menuNode}
+          overview={overview}
+          onDeleted={menuNode.id === nodeId ? navigateBack : undefined}
+          onClose={() => setMenuNode(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  groups: { marginHorizontal: -space.lg },
+  child: { marginRight: -space.lg },
+});

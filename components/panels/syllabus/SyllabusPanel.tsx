@@ -1,0 +1,125 @@
+import { router } from 'expo-router';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AdBanner } from '@/components/domain/ads/AdBanner';
+import { AddNodeSheet } from '@/components/domain/syllabus/AddNodeSheet';
+import { SyllabusTreeList } from '@/components/domain/syllabus/SyllabusTreeList';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AsyncContent } from '@/components/ui/AsyncContent';
+import { IconAction } from '@/components/ui/IconAction';
+import { Illustration } from '@/components/ui/Illustration';
+import { MenuSheet } from '@/components/ui/MenuSheet';
+import { MessageView } from '@/components/ui/MessageView';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { TabTitleBar } from '@/components/ui/TabTitleBar';
+import { space } from '@/constants/tokens';
+import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
+import type { DatabaseReader } from '@/lib/storage/database';
+import { readSyllabusOverview, type SyllabusOverview } from '@/lib/storage/progressRepository';
+import { readSetting } from '@/lib/storage/settingRepository';
+import { EXPANDED_NODE_IDS } from '@/lib/storage/syllabusRepository';
+
+async function readTabContent(
+  reader: DatabaseReader,
+): Promise<{ overview: SyllabusOverview; initialExpandedIds: string[] }> {
+  return {
+    overview: await readSyllabusOverview(reader),
+    initialExpandedIds: await readSetting(reader, EXPANDED_NODE_IDS),
+  };
+}
+
+/** The Syllabus tab. */
+export function SyllabusPanel(): ReactNode {
+  const { t } = useTranslation(['syllabus', 'common']);
+  const contentQuery = useDatabaseQuery(readTabContent);
+  const [overlay, setOverlay] = useState<'add' | 'menu' | null>(null);
+  // `null` while the search box is hidden.
+  const [query, setQuery] = useState<string | null>(null);
+  const deferredQuery = useDeferredValue(query ?? '');
+  const tree = contentQuery.status === 'ready' ? contentQuery.value.overview.tree : null;
+  const hasNodes = tree !== null && tree.nodesById.size > 0;
+
+  return (
+    <Screen tone="syllabus" isTab>
+      <TabTitleBar title={t('common:tabs.syllabus')}>
+        {hasNodes && (
+          <>
+            <IconAction
+              icon={query === null ? 'search' : 'close'}
+              label={t(query === null ? 'search' : 'closeSearch')}
+              onPress={() => setQuery(query === null ? '' : null)}
+            />
+            <IconAction icon="add" label={t('addLevel.class')} onPress={() => setOverlay('add')} />
+          </>
+        )}
+        <IconAction
+          icon="ellipsis-horizontal"
+          label={t('common:moreActions')}
+          onPress={() => setOverlay('menu')}
+        />
+      </TabTitleBar>
+      {hasNodes && query !== null && (
+        <SearchField
+          label={t('search')}
+          value={query}
+          onChangeText={setQuery}
+          autoFocus
+          style={styles.search}
+        />
+      )}
+      <AsyncContent source={contentQuery}>
+        {(content) =>
+          hasNodes ? (
+            <SyllabusTreeList
+              {...content}
+              query={deferredQuery}
+              onClearQuery={() => setQuery('')}
+            />
+          ) : (
+            <MessageView
+              illustration={<Illustration icon="library-outline" />}
+              title={t('empty.title')}
+              message={t('empty.message')}
+            >
+              <ActionButton
+                label={t('addLevel.class')}
+                icon="add"
+                onPress={() => setOverlay('add')}
+              />
+            </MessageView>
+          )
+        }
+      </AsyncContent>
+      {overlay === 'add' && tree && (
+        <AddNodeSheet tree={tree} parent={null} onClose={() => setOverlay(null)} />
+      )}
+      {overlay === 'menu' && (
+        <MenuSheet
+          title={t('common:tabs.syllabus')}
+          items={[
+            {
+              icon: 'stats-chart-outline',
+              label: t('coverage.menuLabel'),
+              isDisabled: !hasNodes,
+              onPress: () => router.navigate('/syllabus/coverage'),
+            },
+            {
+              icon: 'attach',
+              label: t('files.title'),
+              onPress: () => router.navigate('/syllabus/files'),
+            },
+          ]}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+      <AdBanner />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: space.lg, marginBottom: space.sm },
+});

@@ -1,0 +1,83 @@
+import { tapButton } from '@/dev/browser/appPage';
+import { openAppMidweek, tapChoice } from '@/dev/browser/plannerPage';
+
+import type { ScreenshotScenarios } from './scenario';
+
+export const scenarios: ScreenshotScenarios = {
+  empty: async (page, captureScreenshot) => {
+    await openAppMidweek(page, { path: '/planner' });
+    await page.getByText('No lessons this week').waitFor();
+    await captureScreenshot('planner-week-empty');
+    await tapButton(page, /^Thu 14 Jan, period 1/);
+    await captureScreenshot('planner-quick-entry');
+    await tapButton(page, 'Close');
+    await tapChoice(page, 'Unplaced');
+    await captureScreenshot('planner-unplaced-empty');
+    await tapChoice(page, 'Lesson plans');
+    await captureScreenshot('planner-plans-empty');
+    await tapButton(page, 'New lesson plan');
+    await tapButton(page, 'Save');
+    await captureScreenshot('lesson-plan-errors');
+    await tapButton(page, 'Back');
+    await tapButton(page, 'Planner settings');
+    await captureScreenshot('planner-settings-empty');
+  },
+
+  lessons: async (page, captureScreenshot) => {
+    await openAppMidweek(page, { path: '/planner', seed: 'planning' });
+    await page.getByText('11 – 15 January').waitFor();
+    await captureScreenshot('planner-week');
+    await tapButton(page, /^Thu 14 Jan, period 2/);
+    await captureScreenshot('planner-conflict');
+    await tapButton(page, 'Close');
+    await tapButton(page, /^Wed 13 Jan, period 3/);
+    await captureScreenshot('planner-lesson');
+    await tapButton(page, 'Push back');
+    await captureScreenshot('planner-push-back');
+    await tapButton(page, 'Close');
+    await tapButton(page, 'Add another lesson');
+    await captureScreenshot('planner-add-lesson');
+    await tapButton(page, 'Close');
+    await tapChoice(page, 'Day');
+    await captureScreenshot('planner-day');
+    await tapChoice(page, 'Unplaced 1');
+    await captureScreenshot('planner-unplaced');
+    await tapChoice(page, 'Lesson plans');
+    await captureScreenshot('planner-plans');
+    await tapButton(page, /^Factorising/);
+    await page.getByText('Scheduled lessons').waitFor();
+    await captureScreenshot('lesson-plan-form');
+    await tapButton(page, /^Syllabus topic/);
+    await captureScreenshot('lesson-plan-topic-picker');
+    await tapButton(page, 'Close');
+    await tapButton(page, 'More actions');
+    await captureScreenshot('lesson-plan-menu');
+    await tapButton(page, 'Schedule');
+    await tapChoice(page, /^Fri 15 Jan, period 1/, 'checkbox');
+    await tapButton(page, 'Next week');
+    await tapChoice(page, /^Mon 18 Jan, period 1/, 'checkbox');
+    await captureScreenshot('lesson-plan-slot-picker');
+  },
+
+  settings: async (page, captureScreenshot) => {
+    await openAppMidweek(page, { path: '/planner', seed: 'six-day-week' });
+    await page.getByText('11 – 16 January').waitFor();
+    await captureScreenshot('planner-week-six-days');
+    await tapButton(page, 'Planner settings');
+    await captureScreenshot('planner-settings');
+    await tapChoice(page, 'Friday', 'checkbox');
+    await captureScreenshot('planner-remove-day');
+    await tapButton(page, 'Cancel');
+    await tapButton(page, '10 A Maths');
+    await captureScreenshot('planner-group');
+    await tapButton(page, 'Close');
+    await tapButton(page, 'Sports day');
+    await captureScreenshot('planner-holiday');
+    await tapButton(page, 'Close');
+    await tapButton(page, 'Edit periods');
+    await tapButton(page, /^Period 2 starts/);
+    await page.locator('input[type=time]').fill('08:30');
+    await tapButton(page, 'Done');
+    await captureScreenshot('planner-periods-overlap');
+  },
+};

@@ -1,0 +1,62 @@
+import { tapButton } from '@/dev/browser/appPage';
+import { openAppMidweek } from '@/dev/browser/plannerPage';
+
+import type { ScreenshotScenarios } from './scenario';
+
+export const scenarios: ScreenshotScenarios = {
+  empty: async (page, captureScreenshot) => {
+    await openAppMidweek(page, { path: '/syllabus' });
+    await page.getByText('No syllabus yet').waitFor();
+    await captureScreenshot('syllabus-empty');
+    await tapButton(page, 'More actions');
+    await tapButton(page, 'Attached files');
+    await captureScreenshot('syllabus-files-empty');
+    await tapButton(page, 'Back to syllabus');
+    await tapButton(page, 'Add class');
+    await page.getByRole('textbox', { name: 'Planned periods' }).fill('2.5');
+    await tapButton(page, 'Save');
+    await captureScreenshot('syllabus-form-errors');
+    await page.getByRole('textbox', { name: 'Planned periods' }).fill('40');
+    await page
+      .getByRole('textbox', { name: 'Name' })
+      .fill('Class 11 science stream, evening batch for the engineering entrance examination');
+    await tapButton(page, 'Save');
+    await captureScreenshot('syllabus-long-name');
+    await tapButton(page, /^Class 11/);
+    await captureScreenshot('syllabus-node-empty');
+    await tapButton(page, 'Schedule this class');
+    await captureScreenshot('syllabus-schedule-no-timetable');
+  },
+
+  tree: async (page, captureScreenshot) => {
+    await openAppMidweek(page, { path: '/syllabus', seed: 'sample' });
+    await page.getByText('2 classes').waitFor();
+    await captureScreenshot('syllabus-tree');
+    await tapButton(page, 'More actions for Algebra');
+    await captureScreenshot('syllabus-node-menu');
+    await tapButton(page, 'Delete');
+    await captureScreenshot('syllabus-delete');
+    await tapButton(page, 'Cancel');
+    await tapButton(page, /^Quadratic equations/);
+    await page.getByText('Papers and documents').waitFor();
+    await captureScreenshot('syllabus-node');
+    await tapButton(page, 'Back');
+    await tapButton(page, 'Search the syllabus');
+    await page.getByRole('searchbox').fill('calculus');
+    await captureScreenshot('syllabus-no-results');
+    await page.getByRole('searchbox').fill('tri');
+    await captureScreenshot('syllabus-search');
+    await tapButton(page, 'More actions for Trigonometry');
+    await tapButton(page, 'Schedule this chapter');
+    await page.getByText('Schedule 12 lessons').waitFor();
+    await captureScreenshot('syllabus-schedule');
+    await tapButton(page, 'Close');
+    await tapButton(page, 'More actions');
+    await tapButton(page, 'Attached files');
+    await captureScreenshot('syllabus-files');
+    await tapButton(page, 'More actions for Factorising notes.txt');
+    await tapButton(page, 'Link to syllabus');
+    await page.getByRole('checkbox').first().waitFor();
+    await captureScreenshot('syllabus-link-sheet');
+  },
+};

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+
+import { showErrorToast } from '@/hooks/app/toastStore';
+import { useWorkspace } from '@/hooks/storage/useWorkspace';
+import { toggleItem } from '@/lib/common/toggleItem';
+import { writeSetting } from '@/lib/storage/settingRepository';
+import { EXPANDED_NODE_IDS } from '@/lib/storage/syllabusRepository';
+
+/** Holds the expanded nodes of the Syllabus tab and stores them for the next launch. */
+export function useExpandedNodeIds(initialIds: string[]): [string[], (nodeId: string) => void] {
+  const { database } = useWorkspace();
+  const [expandedIds, setExpandedIds] = useState(initialIds);
+
+  function toggleNode(nodeId: string): void {
+    const nextIds = toggleItem(expandedIds, nodeId);
+    setExpandedIds(nextIds);
+    database
+      .runTransaction((transaction) => writeSetting(transaction, EXPANDED_NODE_IDS, nextIds), {
+        isSilent: true,
+      })
+      .catch(showErrorToast);
+  }
+
+  return [expandedIds, toggleNode];
+}

@@ -1,0 +1,87 @@
+import dayjs from 'dayjs';
+
+import { i18n } from '@/lib/i18n';
+
+import type { DisplayStatus, LessonSummary } from './lesson';
+import type { LessonPlanSummary } from './lessonPlan';
+import { getPeriodNumber, type Period } from './plannerSetup';
+import type { Slot } from './slot';
+
+/** Joins the parts of a caption, leaving out the absent ones. */
+export function joinDetails(
+  details: (string | null | undefined | false)[],
+  separator = ' · ',
+): string {
+  return details.filter(Boolean).join(separator);
+}
+
+/** Formats `08:00` as `8:00`. */
+export function formatTime(time: string): string {
+  return time.replace(/^0/, '');
+}
+
+export function formatPeriodTimes({ startTime, endTime }: Period): string {
+  return `${formatTime(startTime)} – ${formatTime(endTime)}`;
+}
+
+export function formatWeekday(weekday: number, format: 'ddd' | 'dddd' = 'ddd'): string {
+  return dayjs(0).day(weekday).format(format);
+}
+
+export function formatShortDate(date: string): string {
+  return dayjs(date).format('ddd D MMM');
+}
+
+export function formatTimestamp(timestamp: number): string {
+  return dayjs(timestamp).format('D MMM, H:mm');
+}
+
+/** Formats the span of the ascending `dates`. The year is left out when it is that of `today`. */
+export function formatDateRange(dates: string[], today?: string): string {
+  const start = dayjs(dates[0]);
+  const end = dayjs(dates.at(-1));
+  if (!start.isSame(end, 'year'))
+    return `${start.format('D MMM YYYY')} – ${end.format('D MMM YYYY')}`;
+  const yearFormat = today !== undefined && end.isSame(today, 'year') ? '' : ' YYYY';
+  if (!start.isSame(end, 'month'))
+    return `${start.format('D MMM')} – ${end.format(`D MMM${yearFormat}`)}`;
+  const endText = end.format(`D MMMM${yearFormat}`);
+  return start.isSame(end, 'day') ? endText : `${start.format('D')} – ${endText}`;
+}
+
+export function formatSlot(periods: Period[], { date, periodId }: Slot): string {
+  return i18n.t('planner:slot', {
+    date: formatShortDate(date),
+    number: getPeriodNumber(periods, periodId),
+  });
+}
+
+/** Describes a lesson for screen readers. */
+export function describeLesson(lesson: LessonSummary, status: DisplayStatus): string {
+  return joinDetails(
+    [
+      lesson.title,
+      lesson.groupName,
+      i18n.t(`planner:status.${status}`),
+      lesson.hasConflict && i18n.t('planner:conflict'),
+    ],
+    ', ',
+  );
+}
+
+/** Names the lesson's group, and its topic unless the title repeats it. */
+export function formatLessonDetails({ title, groupName, topicName }: LessonSummary): string {
+  return joinDetails([groupName, topicName !== title && topicName]);
+}
+
+export function formatPlanCounts({
+  plannedPeriods,
+  plannedLessonCount,
+  taughtLessonCount,
+}: LessonPlanSummary): string {
+  return joinDetails([
+    i18n.t('planner:periodCount', { count: plannedPeriods }),
+    taughtLessonCount > 0 && i18n.t('planner:plans.taughtCount', { count: taughtLessonCount }),
+    plannedLessonCount > 0 && i18n.t('planner:plans.scheduledCount', { count: plannedLessonCount }),
+  ]);
+}

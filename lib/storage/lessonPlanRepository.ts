@@ -1,0 +1,87 @@
+import { getPlanTitle, type LessonPlan, type LessonPlanSummary } from '@/lib/planner/lessonPlan';
+import type { LessonPlanContext } from '@/lib/planner/lessonPlanDocument';
+
+import type { DatabaseReader, Transaction } from './database';
+import { listPlanLessons } from './lessonRepository';
+import { listPeriods } from './plannerSetupRepository';
+import type { RecordKind } from './recordStore';
+import { readNodePath } from './syllabusRepository';
+import { upsertRow } from './upsertRow';
+
+export function readLessonPlan(reader: DatabaseReader, planId: string): Promise<LessonPlan | null> {
+  return reader.getFirstAsync<LessonPlan>(
+    `SELECT id, node_id AS nodeId, title, objectives, activities, materials, homework,
+       planned_periods AS plannedPeriods, updated_at AS updatedAt
+     FROM lesson_plans WHERE id = ? AND deleted_at IS NULL`,
+    [planId],
+  );
+}
+
+export async function writeLessonPlan(transaction: Transaction, plan: LessonPlan): Promise<void> {
+  // A retried autosave can run after the plan's node was deleted.
+  const node = (await readNodePath(transaction, plan.nodeId)).at(-1);
+  await upsertRow(transaction, 'lesson_plans', {
+    id: plan.id,
+    node_id: node?.id ?? null,
+    title: plan.title,
+    planned_periods: plan.plannedPeriods,
+    updated_at: plan.updatedAt,
+    objectives: plan.objectives,
+    activities: plan.activities,
+    materials: plan.materials,
+    homework: plan.homework,
+  });
+}
+
+export const LESSON_PLAN_RECORD: RecordKind<LessonPlan> = {
+  name: 'lessonPlan',
+  read: readLessonPlan,
+  write: writeLessonPlan,
+};
+
+/** Lists the plans of `nodeId`, or all plans when it is omitted, with the latest edit first. */
+export async function listLessonPlans(
+  reader: DatabaseReader,
+  nodeId?: string,
+): Promise<LessonPlanSummary[]> {
+  const countSql = 'SELECT count(*) FROM scheduled_lessons WHERE plan_id = lesson_plans.id';
+  const rows = await reader.getAllAsync<LessonPlanSummary>(
+    `SELECT lesson_plans.id, title, lesson_plans.planned_periods AS plannedPeriods,
+       node.name AS topicName,
+       (${countSql} AND status = 'planned') AS plannedLessonCount,
+       (${countSql} AND status = 'taught') AS taughtLessonCount
+     FROM lesson_plans LEFT JOIN syllabus_nodes node ON node.id = node_id
+     WHERE deleted_at IS NULL ${nodeId === undefined ? '' : 'AND node_id = ?'}
+     ORDER BY updated_at DESC, lesson_plans.rowid`,
+    nodeId === undefined ? [] : [nodeId],
+  );
+  return rows.map((row) => ({ ...row, title: getPlanTitle(row.title, row.topicName) }));
+}
+
+export async function readLessonPlanContext(
+  reader: DatabaseReader,
+  planId: string,
+  nodeId: string | null,
+): Promise<LessonPlanContext> {
+  return {
+    topicPath: await readNodePath(reader, nodeId),
+    lessons: await listPlanLessons(reader, planId),
+    periods: await listPeriods(reader),
+  };
+}
+
+/** Deletes the plan and its planned lessons. Taught and cancelled lessons stay on the planner. */
+export async function deleteLessonPlan(
+  transaction: Transaction,
+  planId: string,
+  timestamp: number,
+): Promise<void> {
+  await transaction.runAsync('UPDATE lesson_plans SET deleted_at = ? WHERE id = ?', [
+    timestamp,
+    planId,
+  ]);
+  await transaction.runAsync(
+    "DELETE FROM scheduled_lessons WHERE plan_id = ? AND status = 'planned'",
+    [planId],
+  );
+}

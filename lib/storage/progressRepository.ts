@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import {
+  calculateProgress,
+  type ProgressSource,
+  type SyllabusProgress,
+  type TaughtCount,
+} from '@/lib/syllabus/progress';
+import type { SyllabusTree } from '@/lib/syllabus/syllabusTree';
+
+import type { DatabaseReader, Transaction } from './database';
+import { listGroups } from './plannerSetupRepository';
+import { readSetting, writeSetting, type SettingDefinition } from './settingRepository';
+import { countLinksByNode } from './syllabusLinkRepository';
+import { readSyllabusTree } from './syllabusRepository';
+
+/** The group whose progress each root shows, by root id. */
+const PROGRESS_GROUPS: SettingDefinition<Record<string, string>> = {
+  key: 'syllabus.progressGroups',
+  schema: z.record(z.string(), z.string()),
+  defaultValue: {},
+};
+
+export interface SyllabusOverview {
+  tree: SyllabusTree;
+  progress: SyllabusProgress;
+  linkCountsByNodeId: ReadonlyMap<string, number>;
+}
+
+export async function readProgressSource(reader: DatabaseReader): Promise<ProgressSource> {
+  return {
+    tree: await readSyllabusTree(reader),
+    groups: await listGroups(reader),
+    taughtCounts: await reader.getAllAsync<TaughtCount>(
+      `SELECT node_id AS nodeId, group_id AS groupId, count(*) AS lessonCount
+       FROM scheduled_lessons JOIN lesson_plans ON lesson_plans.id = plan_id
+       WHERE status = 'taught' AND node_id IS NOT NULL
+       GROUP BY node_id, group_id`,
+      [],
+    ),
+  };
+}
+
+export async function readSyllabusOverview(reader: DatabaseReader): Promise<SyllabusOverview> {
+  const source = await readProgressSource(reader);
+  return {
+    tree: source.tree,
+    progress: calculateProgress(source, await readSetting(reader, PROGRESS_GROUPS)),
+    linkCountsByNodeId: await countLinksByNode(reader),
+  };
+}
+
+export async function selectProgressGroup(
+  transaction: Transaction,
+  rootId: string,
+  groupId: string,
+): Promise<void> {
+  const groupIdsByRootId = await readSetting(transaction, PROGRESS_GROUPS);
+  await writeSetting(transaction, PROGRESS_GROUPS, { ...groupIdsByRootId, [rootId]: groupId });
+}
