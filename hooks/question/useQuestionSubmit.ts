@@ -54,8 +54,9 @@ export function useQuestionSubmit(
   const completeSubmit = useStableCallback((intent: SubmitIntent) => {
     if (isClosed) return;
     const question = editor.getQuestion();
-    // Done on the empty form that "Save and add next" opened means that there is no next question.
-    const isUnusedForm = intent === 'done' && hasAddedNext && !hasQuestionContent(question);
+    // On the empty form that "Save and add next" opened, Done leaves and a second tap does nothing.
+    const isUnusedForm = hasAddedNext && !hasQuestionContent(question);
+    if (isUnusedForm && intent === 'addNext') return;
     const errors = intent === 'leave' || isUnusedForm ? [] : validateQuestion(question);
     if (errors.length > 0) return showErrors(errors);
     if (intent === 'addNext') return addNextQuestion(question);
@@ -64,7 +65,10 @@ export function useQuestionSubmit(
   });
 
   const submitAction = useAsyncAction(async (intent: SubmitIntent) => {
-    await (intent === 'addNext' ? editor.session.flushEdits() : editor.session.finishEditing());
+    const { session } = editor;
+    // The marks input is about to be replaced, and would take the keyboard with it.
+    if (intent === 'addNext') session.showKeyboard();
+    await (intent === 'addNext' ? session.flushEdits() : session.finishEditing());
     completeSubmit(intent);
   });
 

@@ -106,6 +106,11 @@ export class EditorSession {
     this.sendPendingFocus();
   }
 
+  /** Gives the WebView the native focus, which another input may hold, and opens the keyboard. */
+  showKeyboard(): void {
+    this.connection?.showKeyboard();
+  }
+
   runAction(action: EditorAction, fieldId?: string): void {
     this.sendFocusingCommand({ type: 'runAction', action, fieldId });
   }
@@ -205,7 +210,7 @@ export class EditorSession {
   }
 
   private sendFocusingCommand(command: EditorCommand): void {
-    this.connection?.showKeyboard();
+    this.showKeyboard();
     this.sendCommand(command);
   }
 }

@@ -15,7 +15,7 @@ import { decorateListLabels } from './listDecorations';
 /** ProseMirror defers reading some DOM changes by 20 ms, such as those that end a composition. */
 const DOM_READ_DELAY_MS = 30;
 /** The space kept around the caret when it is scrolled into view. */
-const CARET_MARGIN_PX = 20;
+const CARET_MARGIN_PX = 32;
 
 export interface FieldDescription {
   label: string;
@@ -58,7 +58,6 @@ function getAttributes(
     'aria-multiline': String(!isLine),
     'aria-invalid': String(isInvalid),
     'data-empty': String(isEmpty),
-    enterkeyhint: 'enter',
   };
 }
 

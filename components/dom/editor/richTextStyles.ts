@@ -1,7 +1,7 @@
 import { palette, radii, space, textSizes, tones } from '@/constants/tokens';
 import { getFontStack } from '@/lib/pagination/fonts';
 
-export const SYSTEM_FONT_STACK = 'system-ui, -apple-system, Roboto, sans-serif';
+export const SYSTEM_FONT_STACK = '-apple-system, Roboto, system-ui, sans-serif';
 
 /** The styles of every `DomFieldView`. An ancestor sets the font size, `--accent` and `--tint`. */
 export const RICH_TEXT_CSS = `

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { MouseEvent, ReactNode } from 'react';
 
 import type { FormControl } from '@/lib/editor/formLayout';
 
@@ -14,6 +14,11 @@ export interface FormButtonProps {
 export function FormButton({ control, className, children }: FormButtonProps): ReactNode {
   const { onAction } = useFormContext();
 
+  function handleClick({ detail: tapCount }: MouseEvent): void {
+    // The second tap of a double tap could land on the row that has replaced a removed one.
+    if (tapCount <= 1) onAction(control.action);
+  }
+
   return (
     <button
       type="button"
@@ -22,7 +27,7 @@ export function FormButton({ control, className, children }: FormButtonProps): R
       aria-checked={control.isChecked}
       className={`form-button ${className}`}
       onMouseDown={(event) => event.preventDefault()}
-      onClick={() => onAction(control.action)}
+      onClick={handleClick}
     >
       {children ?? control.text}
     </button>

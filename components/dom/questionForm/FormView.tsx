@@ -1,7 +1,7 @@
 'use dom';
 
 import type { DOMProps } from 'expo/dom';
-import { useState, type CSSProperties, type ReactNode, type Ref } from 'react';
+import { useState, type CSSProperties, type MouseEvent, type ReactNode, type Ref } from 'react';
 
 import type { DomFieldView } from '@/components/dom/editor/domFieldView';
 import { RICH_TEXT_CSS } from '@/components/dom/editor/richTextStyles';
@@ -51,6 +51,12 @@ export default function FormView({
     if (view?.editorView.hasFocus()) view.revealSelection();
   }
 
+  /** iOS has no Back button to close the keyboard with. */
+  function blurOnBackgroundTap({ target }: MouseEvent): void {
+    if (target instanceof Element && !target.closest('.form-field, .form-button'))
+      host.getActiveView()?.blur();
+  }
+
   useCommandListener(ref, runCommand, () => onEvent({ type: 'ready' }));
 
   const variables = {
@@ -61,7 +67,7 @@ export default function FormView({
   };
 
   return (
-    <div className="form-view" style={variables as CSSProperties}>
+    <div className="form-view" style={variables as CSSProperties} onClick={blurOnBackgroundTap}>
       <style>{RICH_TEXT_CSS + FORM_CSS}</style>
       <FormContext
         value={{ fieldViews, onAction: (action) => onEvent({ type: 'controlPressed', action }) }}

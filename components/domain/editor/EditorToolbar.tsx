@@ -33,7 +33,7 @@ export const EditorToolbar = memo(function EditorToolbar({
     <ToolbarRow isDense>
       <InsertButtons session={session} />
       <ToolbarButton
-        icon="format-letter-case"
+        icon="text-outline"
         label={t('tools.format')}
         onPress={() => setIsFormatting(true)}
       />

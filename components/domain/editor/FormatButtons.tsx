@@ -5,7 +5,8 @@ import { useStore } from 'zustand';
 import type { EditorAction } from '@/lib/editor/editorActions';
 import type { EditorSession } from '@/lib/editor/editorSession';
 
-import { ToolbarButton, type ToolbarIconName } from './ToolbarButton';
+import { ToolbarButton } from './ToolbarButton';
+import type { MaterialIconName } from './ToolbarIcon';
 
 const TOGGLE_ICONS = {
   bold: 'format-bold',
@@ -33,7 +34,7 @@ const ACTION_ICONS = {
   deleteColumn: 'table-column-remove',
   deleteTable: 'table-remove',
   exitTable: 'table-arrow-down',
-} as const satisfies Partial<Record<EditorAction, ToolbarIconName>>;
+} as const satisfies Partial<Record<EditorAction, MaterialIconName>>;
 
 export type FormatAction = keyof typeof ACTION_ICONS;
 
@@ -50,7 +51,7 @@ export function FormatButtons({ session, actions }: FormatButtonsProps): ReactNo
   return actions.map((action) => (
     <ToolbarButton
       key={action}
-      icon={ACTION_ICONS[action]}
+      icon={{ material: ACTION_ICONS[action] }}
       label={t(`actions.${action}`)}
       isActive={action in TOGGLE_ICONS ? activeActions.includes(action) : undefined}
       isDisabled={!enabledActions.includes(action)}

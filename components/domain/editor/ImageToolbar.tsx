@@ -43,14 +43,14 @@ export function ImageToolbar({ session, image, maxWidthPt }: ImageToolbarProps):
     <ToolbarRow leading={deselectButton}>
       {image.type === 'figure' ? (
         <ToolbarButton
-          icon="pencil-outline"
+          icon="create-outline"
           label={t('common:edit')}
           onPress={() => session.openTool({ name: 'figure', node: image })}
         />
       ) : (
         <>
           <ToolbarButton
-            icon="arrow-collapse"
+            icon="remove-circle-outline"
             label={t('image.smaller')}
             isDisabled={percent <= WIDTH_STEP_PERCENT}
             onPress={() => stepWidth(-1)}
@@ -64,7 +64,7 @@ export function ImageToolbar({ session, image, maxWidthPt }: ImageToolbarProps):
             </AppText>
           </View>
           <ToolbarButton
-            icon="arrow-expand"
+            icon="add-circle-outline"
             label={t('image.larger')}
             isDisabled={percent >= 100}
             onPress={() => stepWidth(1)}
@@ -72,7 +72,7 @@ export function ImageToolbar({ session, image, maxWidthPt }: ImageToolbarProps):
         </>
       )}
       <ToolbarButton
-        icon="trash-can-outline"
+        icon="trash-outline"
         label={t('image.remove')}
         onPress={() => session.runAction('deleteSelection')}
       />

@@ -4,13 +4,13 @@ import { useStore } from 'zustand';
 
 import type { EditorSession, InsertTool } from '@/lib/editor/editorSession';
 
-import { ToolbarButton, type ToolbarIconName } from './ToolbarButton';
+import { ToolbarButton, type ToolbarButtonProps } from './ToolbarButton';
 
-const TOOLS: { name: InsertTool['name']; icon: ToolbarIconName }[] = [
-  { name: 'equation', icon: 'square-root' },
-  { name: 'figure', icon: 'shape-outline' },
+const TOOLS: { name: InsertTool['name']; icon: ToolbarButtonProps['icon'] }[] = [
+  { name: 'equation', icon: 'equation' },
+  { name: 'figure', icon: 'shapes-outline' },
   { name: 'picture', icon: 'image-outline' },
-  { name: 'ocr', icon: 'text-recognition' },
+  { name: 'ocr', icon: 'scan-outline' },
 ];
 
 export interface InsertButtonsProps {

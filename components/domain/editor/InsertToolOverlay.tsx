@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { FigureStudio } from '@/components/domain/figure/FigureStudio';
 import { EquationEditor } from '@/components/domain/math/EquationEditor';
 import { TextScanner } from '@/components/domain/ocr/TextScanner';
 import { PicturePicker } from '@/components/domain/picture/PicturePicker';
@@ -29,6 +30,16 @@ export function InsertToolOverlay({ session, maxImageWidthPt }: InsertToolOverla
           initialEquation={tool.node?.type === 'equation' ? tool.node.attrs : null}
           onSubmit={(attrs) => insertNode({ type: 'equation', attrs })}
           onClose={() => session.closeTool({ type: 'runAction', action: 'collapseSelection' })}
+        />
+      );
+    case 'figure':
+      // Closing leaves a tapped figure selected, so the toolbar offers to remove it.
+      return (
+        <FigureStudio
+          initialFigure={tool.node?.type === 'figure' ? tool.node.attrs : null}
+          maxWidthPt={maxImageWidthPt}
+          onSubmit={(attrs) => insertNode({ type: 'figure', attrs })}
+          onClose={() => session.closeTool()}
         />
       );
     case 'picture':

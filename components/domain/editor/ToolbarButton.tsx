@@ -1,17 +1,15 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useTone } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { iconSizes, palette, radii, sizes, space } from '@/constants/tokens';
+import { palette, radii, sizes, space } from '@/constants/tokens';
 
-/** Ionicons, which the rest of the app uses, has no text formatting or table icons. */
-export type ToolbarIconName = keyof typeof MaterialCommunityIcons.glyphMap;
+import { ToolbarIcon, type ToolbarIconProps } from './ToolbarIcon';
 
 export interface ToolbarButtonProps {
-  icon: ToolbarIconName;
+  icon: ToolbarIconProps['icon'];
   label: string;
   onPress: () => void;
   /** When set, the button is a toggle. */
@@ -39,7 +37,7 @@ export function ToolbarButton({
       onPress={onPress}
       style={[styles.button, isActive && { backgroundColor: tint }]}
     >
-      <MaterialCommunityIcons name={icon} size={iconSizes.lg} color={color} aria-hidden />
+      <ToolbarIcon icon={icon} color={color} />
       <AppText size="caption" color={color} numberOfLines={1}>
         {label}
       </AppText>

@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { palette, sizes, space, tones } from '@/constants/tokens';
 import type { OutlineNode } from '@/lib/editor/question/questionOutline';
-import { formatMarksLabel } from '@/lib/paper/marksLabel';
+import { formatMarks } from '@/lib/paper/marks';
 
 import { MarksStepper } from './MarksStepper';
 
@@ -36,7 +36,7 @@ export function MarksBar({
     <View style={styles.bar}>
       {path !== '' && (
         <AppText size="caption" color={palette.muted} numberOfLines={1}>
-          {t('marks.forPart', { name: path, total: formatMarksLabel(totalMarks) })}
+          {t('marks.forPart', { name: path, total: formatMarks(totalMarks) })}
         </AppText>
       )}
       {path === '' && isInvalid && (

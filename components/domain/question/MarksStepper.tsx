@@ -67,6 +67,7 @@ export function MarksStepper({ initialMarks, isInvalid, onChange }: MarksStepper
           value={text}
           onChangeText={changeText}
           keyboardType="decimal-pad"
+          returnKeyType="done"
           selectTextOnFocus
           maxFontSizeMultiplier={MAX_STEPPER_FONT_SCALE}
           style={styles.input}

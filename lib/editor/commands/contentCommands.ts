@@ -9,12 +9,22 @@ import type { Alignment, ImageNode, InlineNode } from '@/lib/richText/types';
 
 const { figure, picture } = proseMirrorSchema.nodes;
 
-/** Replaces the selection with `node` and leaves the caret after it. */
-export function insertNode(node: InlineNode): Command {
+/**
+ * Inserts `inlineNode` and leaves the caret after it. It replaces selected text, or a selected node
+ * of its own type; it goes after a selected node of any other type.
+ */
+export function insertNode(inlineNode: InlineNode): Command {
   return (state, dispatch) => {
-    dispatch?.(
-      state.tr.replaceSelectionWith(proseMirrorSchema.nodeFromJSON(node), false).scrollIntoView(),
-    );
+    if (!dispatch) return true;
+    const { selection, tr: transaction } = state;
+    const node = proseMirrorSchema.nodeFromJSON(inlineNode);
+    if (selection instanceof NodeSelection) {
+      const isUnchanged = selection.node.hasMarkup(node.type, node.attrs, selection.node.marks);
+      if (isUnchanged) return collapseSelection(state, dispatch);
+      if (selection.node.type !== node.type)
+        transaction.setSelection(Selection.near(selection.$to));
+    }
+    dispatch(transaction.replaceSelectionWith(node, false).scrollIntoView());
     return true;
   };
 }

@@ -189,16 +189,17 @@ function buildBlankRows(node: OutlineNode): QuestionRow[] {
 
 function buildKeyRows(node: OutlineNode, keyKind: 'answer' | 'solution'): QuestionRow[] {
   const { id, type } = node.question;
-  return [
-    { type: 'caption', id: 'key', text: t(`key.${keyKind}Caption`) },
-    {
-      type: 'field',
-      id: getTextFieldId(id, 'answerKey'),
-      label: qualifyLabel(node, t(`key.${keyKind}`)),
-      placeholder: t(type === 'fillBlank' ? 'key.blankPlaceholder' : `key.${keyKind}Placeholder`),
-      size: type === 'long' ? 'paragraph' : 'line',
-    },
-  ];
+  const field: QuestionRow = {
+    type: 'field',
+    id: getTextFieldId(id, 'answerKey'),
+    label: qualifyLabel(node, t(`key.${keyKind}`)),
+    placeholder: t(type === 'fillBlank' ? 'key.blankPlaceholder' : `key.${keyKind}Placeholder`),
+    size: type === 'long' ? 'paragraph' : 'line',
+  };
+  // A part is drawn compactly: its placeholder does the caption's job.
+  if (node.path)
+    return [{ ...field, placeholder: t(`key.${keyKind}PartPlaceholder`), size: 'line' }];
+  return [{ type: 'caption', id: 'key', text: t(`key.${keyKind}Caption`) }, field];
 }
 
 export function buildAnswerRows(node: OutlineNode, context: RowContext): QuestionRow[] {

@@ -3,6 +3,7 @@
 import type { GenerateId } from '@/lib/common/ids';
 import { getFilledOptions, type Question, type QuestionOption } from '@/lib/paper/question';
 import { mapQuestions } from '@/lib/paper/questionEdits';
+import { MIN_ITEM_COUNT } from '@/lib/paper/questionValidation';
 import { createRichText } from '@/lib/richText/builders';
 import { isRichTextEmpty } from '@/lib/richText/traversal';
 
@@ -66,17 +67,35 @@ export function setMatch(question: Question, leftId: string, rightId: string | n
   };
 }
 
+function padItems(
+  items: QuestionOption[],
+  count: number,
+  generateId: GenerateId,
+): QuestionOption[] {
+  return Array.from({ length: count }, (_, index) => items[index] ?? createEmptyItem(generateId));
+}
+
+/** Brings both lists to one length, and pairs each row that gains an item. */
+function padMatchLists(question: Question, generateId: GenerateId): Question {
+  const counts = [question.matchLeftItems.length, question.matchRightItems.length];
+  const completeRowCount = Math.min(...counts);
+  if (completeRowCount >= MIN_ITEM_COUNT) return question;
+
+  const rowCount = Math.max(...counts, INITIAL_PAIR_COUNT);
+  const matchLeftItems = padItems(question.matchLeftItems, rowCount, generateId);
+  const matchRightItems = padItems(question.matchRightItems, rowCount, generateId);
+  const newPairs = matchLeftItems
+    .map(({ id }, index) => [id, matchRightItems[index]?.id])
+    .slice(completeRowCount);
+  const matchKey = { ...Object.fromEntries(newPairs), ...question.matchKey };
+  return { ...question, matchLeftItems, matchRightItems, matchKey };
+}
+
 function addEmptyFields(question: Question, generateId: GenerateId): Question {
-  let draft: Question = { ...question, answerKey: question.answerKey ?? createRichText() };
-  if (draft.type === 'mcq' && draft.options.length === 0) {
-    while (draft.options.length < INITIAL_OPTION_COUNT)
-      draft = addItem(draft, 'options', generateId);
-  }
-  if (draft.type === 'match' && draft.matchLeftItems.length + draft.matchRightItems.length === 0) {
-    while (draft.matchLeftItems.length < INITIAL_PAIR_COUNT)
-      draft = addMatchPair(draft, generateId);
-  }
-  return draft;
+  const draft = { ...question, answerKey: question.answerKey ?? createRichText() };
+  if (draft.type === 'mcq' && draft.options.length < MIN_ITEM_COUNT)
+    return { ...draft, options: padItems(draft.options, INITIAL_OPTION_COUNT, generateId) };
+  return draft.type === 'match' ? padMatchLists(draft, generateId) : draft;
 }
 
 /** Adds the empty key, options and match items that each part's type starts with. */
