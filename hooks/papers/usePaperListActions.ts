@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast, showUndoToast } from '@/hooks/app/toastStore';
+import { showToast } from '@/hooks/app/toastStore';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
+import { useRecordDeletion } from '@/hooks/storage/useRecordDeletion';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import { copyPaper } from '@/lib/paper/copies';
 import type { Paper } from '@/lib/paper/paper';
@@ -13,7 +14,6 @@ import {
   listPaperSummaries,
   PAPER_RECORD,
   setPaperDeletedAt,
-  writePaper,
   writePaperCopy,
 } from '@/lib/storage/paperRepository';
 import { getUnsavedRecords } from '@/lib/storage/unsavedRecords';
@@ -45,7 +45,8 @@ export function usePaperListActions(): PaperListActions {
   const { t } = useTranslation('papers');
   const { generateId, getCurrentTime } = useServices();
   const workspace = useWorkspace();
-  const { database, recordStore, autosave } = workspace;
+  const { database, recordStore } = workspace;
+  const deletePaper = useRecordDeletion(PAPER_RECORD, setPaperDeletedAt, t('list.deleted'));
 
   const createAction = useAsyncAction(async (templateName: TemplateName) => {
     const lastPaper = await loadLastPaper(workspace);
@@ -63,24 +64,11 @@ export function usePaperListActions(): PaperListActions {
     showToast(t('list.duplicated'), { label: t('list.open'), onPress: () => openPaper(copy.id) });
   });
 
-  const deleteAction = useAsyncAction(async (paperId: string) => {
-    await autosave.flush();
-    await database.runTransaction(async (transaction) => {
-      // After a failed flush, a new paper has no row to mark as deleted.
-      const unsavedPaper = recordStore.getLoadedRecord(PAPER_RECORD, paperId);
-      if (unsavedPaper) await writePaper(transaction, unsavedPaper);
-      await setPaperDeletedAt(transaction, paperId, getCurrentTime());
-    });
-    showUndoToast(t('list.deleted'), () =>
-      database.runTransaction((transaction) => setPaperDeletedAt(transaction, paperId, null)),
-    );
-  });
-
   return {
     createPaper: createAction.run,
     renamePaper: (paperId, customTitle) =>
       recordStore.updateRecord(PAPER_RECORD, paperId, (paper) => ({ ...paper, customTitle })),
     duplicatePaper: duplicateAction.run,
-    deletePaper: deleteAction.run,
+    deletePaper,
   };
 }

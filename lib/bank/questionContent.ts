@@ -1,11 +1,10 @@
+import { hashText } from '@/lib/common/hashText';
 import { copyQuestion } from '@/lib/paper/copies';
 import { getChildQuestions, questionSchema, type Question } from '@/lib/paper/question';
 import { getPlainText, isRichTextEmpty } from '@/lib/richText/traversal';
 import type { RichText } from '@/lib/richText/types';
 
 import { detachQuestion, type BankEntry } from './bankEntry';
-
-const HASH_MULTIPLIER = 31;
 
 /** The stems, options and match items that a pupil sees, including those of parts and choices. */
 function listPrintedTexts(question: Question): RichText[] {
@@ -43,12 +42,7 @@ export function hasSameContent(left: Question, right: Question): boolean {
 
 /** A 32-bit hash that is equal for questions with the same content. */
 export function calculateContentHash(question: Question): number {
-  const json = serializeContent(question);
-  let hash = 0;
-  for (let index = 0; index < json.length; index++) {
-    hash = (Math.imul(hash, HASH_MULTIPLIER) + json.charCodeAt(index)) | 0;
-  }
-  return hash;
+  return hashText(serializeContent(question));
 }
 
 /** True when `question` was saved as `entry`, was inserted from it, or has the same content. */

@@ -1,8 +1,8 @@
 import { normalizeSearchText } from '@/lib/storage/textSearch';
 
+import { formatClassLabel } from './classLabel';
 import { calculatePaperMarks } from './marks';
 import { getPaperQuestions, getPaperTitle, type Paper } from './paper';
-import { formatClassLabel } from './screenLabels';
 
 /** What the Papers list shows and searches. */
 export interface PaperSummary extends Pick<

@@ -15,12 +15,6 @@ export function getPaperName(paper: Paper): string {
   return getPaperTitle(paper) || i18n.t('untitledPaper');
 }
 
-/** Prefixes a bare class name such as "10 A" or "XII" with "Class". */
-export function formatClassLabel(className: string): string {
-  const name = className.trim();
-  return /^(\d|[IVX]+\b)/.test(name) ? i18n.t('papers:details.numberedClass', { name }) : name;
-}
-
 /** The title of `section` for a screen or message; untitled sections are named by position. */
 export function getSectionName(section: Section, sectionIndex: number): string {
   return section.title.trim() || i18n.t('papers:section.untitled', { number: sectionIndex + 1 });

@@ -5,7 +5,12 @@ import {
   type BankLabels,
 } from '@/lib/bank/bankEntry';
 import { calculateContentHash, getQuestionText, hasSameContent } from '@/lib/bank/questionContent';
-import { getChildQuestions, type Question, type QuestionType } from '@/lib/paper/question';
+import {
+  flattenQuestion,
+  getChildQuestions,
+  type Question,
+  type QuestionType,
+} from '@/lib/paper/question';
 
 import type { DatabaseReader, SqlValue, Transaction } from './database';
 import { parseJsonColumn, tryParseJsonColumn } from './jsonColumn';
@@ -29,8 +34,8 @@ export async function readBankEntry(
 }
 
 function listLeafTypes(question: Question): QuestionType[] {
-  const children = getChildQuestions(question);
-  return children.length > 0 ? children.flatMap(listLeafTypes) : [question.type];
+  const leaves = flattenQuestion(question).filter((node) => getChildQuestions(node).length === 0);
+  return [...new Set(leaves.map((leaf) => leaf.type))];
 }
 
 /** The columns that store `entry`. `used_count` and `deleted_at` are written separately. */
@@ -38,7 +43,7 @@ export function buildBankRow(entry: BankEntry): { id: string } & Record<string, 
   const { question, tags } = entry;
   return {
     id: entry.id,
-    types: [...new Set(listLeafTypes(question))].join(' '),
+    types: listLeafTypes(question).join(' '),
     syllabus_node_id: entry.syllabusNodeId,
     content_hash: calculateContentHash(question),
     created_at: entry.createdAt,
@@ -86,8 +91,19 @@ export async function findBankEntry(
   );
 }
 
+/** Removes the entry for good, which frees its id. An unreadable entry is kept under a new id. */
 export async function purgeBankEntry(transaction: Transaction, entryId: string): Promise<void> {
-  await transaction.runAsync('DELETE FROM bank_questions WHERE id = ?', [entryId]);
+  const row = await transaction.getFirstAsync<{ content: string }>(
+    'SELECT content FROM bank_questions WHERE id = ?',
+    [entryId],
+  );
+  if (!row) return;
+  await transaction.runAsync(
+    tryParseJsonColumn(bankEntrySchema, row.content)
+      ? 'DELETE FROM bank_questions WHERE id = ?'
+      : 'UPDATE bank_questions SET id = hex(randomblob(16)) WHERE id = ?',
+    [entryId],
+  );
 }
 
 /** Stores `question` as a new entry under its own id, unless another entry has its content. */

@@ -1,3 +1,4 @@
+import type { BankEntry } from '@/lib/bank/bankEntry';
 import type { QuestionType } from '@/lib/paper/question';
 
 import type { DatabaseReader } from './database';
@@ -22,8 +23,7 @@ export interface BankSearchRow {
   content: string;
 }
 
-/** Returns the newest `limit` entries that match `filter`. */
-export function searchBank(
+function searchStoredEntries(
   reader: DatabaseReader,
   { query, type, syllabusNodeId }: BankFilter,
   limit: number,
@@ -53,10 +53,48 @@ export function searchBank(
   );
 }
 
-export async function countBankEntries(reader: DatabaseReader): Promise<number> {
+async function findUnstoredEntries(
+  reader: DatabaseReader,
+  entries: BankEntry[],
+): Promise<BankEntry[]> {
+  const rows = await Promise.all(
+    entries.map(({ id }) =>
+      reader.getFirstAsync('SELECT id FROM bank_questions WHERE id = ?', [id]),
+    ),
+  );
+  return entries.filter((_entry, index) => rows[index] === null);
+}
+
+/**
+ * Returns the newest `limit` entries that match `filter`, with the content of `unsavedEntries`.
+ * Those that have never been stored come first, whatever the filter.
+ */
+export async function searchBank(
+  reader: DatabaseReader,
+  filter: BankFilter,
+  limit: number,
+  unsavedEntries: BankEntry[] = [],
+): Promise<BankSearchRow[]> {
+  const unstoredEntries = await findUnstoredEntries(reader, unsavedEntries);
+  const rows = [
+    ...unstoredEntries.map(({ id }) => ({ id, usedCount: 0, topicName: null, content: '' })),
+    ...(await searchStoredEntries(reader, filter, limit)),
+  ];
+  // Keyed by id, because an entry's autosave can commit between the two reads.
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return [...rowsById.values()].map((row) => {
+    const unsavedEntry = unsavedEntries.find(({ id }) => id === row.id);
+    return unsavedEntry ? { ...row, content: JSON.stringify(unsavedEntry) } : row;
+  });
+}
+
+export async function countBankEntries(
+  reader: DatabaseReader,
+  unsavedEntries: BankEntry[] = [],
+): Promise<number> {
   const row = await reader.getFirstAsync<{ entryCount: number }>(
     'SELECT COUNT(*) AS entryCount FROM bank_questions WHERE deleted_at IS NULL',
     [],
   );
-  return row?.entryCount ?? 0;
+  return (row?.entryCount ?? 0) + (await findUnstoredEntries(reader, unsavedEntries)).length;
 }

@@ -17,15 +17,16 @@ import { MessageView } from '@/components/ui/MessageView';
 import { Screen } from '@/components/ui/Screen';
 import { TabTitleBar } from '@/components/ui/TabTitleBar';
 import { usePaperListActions } from '@/hooks/papers/usePaperListActions';
-import { usePaperSummaries } from '@/hooks/papers/usePaperSummaries';
+import { useRecordListQuery } from '@/hooks/storage/useRecordListQuery';
 import type { PaperSummary } from '@/lib/paper/paperSummary';
+import { listPaperSummaries, PAPER_RECORD } from '@/lib/storage/paperRepository';
 
 type ListSheet = { kind: 'create' } | { kind: 'menu' | 'rename'; summary: PaperSummary };
 
 /** The Papers tab. */
 export function PapersPanel(): ReactNode {
   const { t } = useTranslation(['papers', 'common', 'bank']);
-  const summariesQuery = usePaperSummaries();
+  const summariesQuery = useRecordListQuery(PAPER_RECORD, listPaperSummaries);
   const { createPaper, renamePaper, duplicatePaper, deletePaper } = usePaperListActions();
   const [sheet, setSheet] = useState<ListSheet | null>(null);
   const closeSheet = (): void => setSheet(null);

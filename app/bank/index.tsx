@@ -1,0 +1,1 @@
+export { BankPanel as default } from '@/components/panels/bank/BankPanel';

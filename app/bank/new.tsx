@@ -1,0 +1,1 @@
+export { NewBankEntryPanel as default } from '@/components/panels/bank/NewBankEntryPanel';

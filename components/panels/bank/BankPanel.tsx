@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AdBanner } from '@/components/domain/ads/AdBanner';
+import { BankBrowser } from '@/components/domain/bank/BankBrowser';
+import { BankEntryCard } from '@/components/domain/bank/BankEntryCard';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AsyncContent } from '@/components/ui/AsyncContent';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { Illustration } from '@/components/ui/Illustration';
+import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
+import { MessageView } from '@/components/ui/MessageView';
+import { Screen } from '@/components/ui/Screen';
+import { TopBar } from '@/components/ui/TopBar';
+import { useBankSearch } from '@/hooks/bank/useBankSearch';
+import { useRecordDeletion } from '@/hooks/storage/useRecordDeletion';
+import { BANK_RECORD, setBankEntryDeletedAt } from '@/lib/storage/bankRepository';
+
+function openEntry(entryId: string): void {
+  router.navigate({ pathname: '/bank/[entryId]', params: { entryId } });
+}
+
+function openNewEntry(): void {
+  router.navigate('/bank/new');
+}
+
+/** The question bank: search, add, edit and delete entries. */
+export function BankPanel(): ReactNode {
+  const { t } = useTranslation(['bank', 'common']);
+  const search = useBankSearch();
+  const [menuEntryId, setMenuEntryId] = useState<string | null>(null);
+  const entryCount = search.entryCount.status === 'ready' ? search.entryCount.value : 0;
+  const deleteEntry = useRecordDeletion(BANK_RECORD, setBankEntryDeletedAt, t('deleted'));
+
+  const buildMenuItems = (entryId: string): MenuItem[] => [
+    { label: t('common:edit'), icon: 'pencil-outline', onPress: () => openEntry(entryId) },
+    {
+      label: t('common:delete'),
+      description: t('deleteHint'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => deleteEntry(entryId),
+    },
+  ];
+
+  return (
+    <Screen tone="papers">
+      <TopBar
+        title={t('title')}
+        subtitle={entryCount > 0 ? t('common:questionCount', { count: entryCount }) : undefined}
+      />
+      {entryCount > 0 ? (
+        <View style={styles.content}>
+          <BankBrowser
+            search={search}
+            renderRow={(row) => (
+              <BankEntryCard
+                row={row}
+                onPress={() => openEntry(row.id)}
+                onOpenMenu={() => setMenuEntryId(row.id)}
+              />
+            )}
+          />
+          <FloatingButton label={t('addQuestion')} onPress={openNewEntry} />
+        </View>
+      ) : (
+        <AsyncContent source={search.entryCount}>
+          {() => (
+            <MessageView
+              illustration={<Illustration icon="albums-outline" />}
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+            >
+              <ActionButton icon="add" label={t('addQuestion')} onPress={openNewEntry} />
+            </MessageView>
+          )}
+        </AsyncContent>
+      )}
+      <AdBanner />
+      {menuEntryId !== null && (
+        <MenuSheet
+          title={t('entryTitle')}
+          items={buildMenuItems(menuEntryId)}
+          onClose={() => setMenuEntryId(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});
