@@ -5,6 +5,7 @@ import {
   getCyclicPairs,
   getObjects,
   hasEndpoints,
+  replaceObject,
   type Constraint,
   type Figure,
   type FigureObject,
@@ -58,14 +59,19 @@ export class FigureBuilder {
     });
   }
 
-  /** Reuses the line that already joins the two points, if any. */
+  /** If a line already joins the two points, applies the style to that line instead. */
   addLine(
     pointIds: [number, number],
     { label = '', ...style }: StyleOptions<'line'> & { label?: string } = {},
   ): number {
     const lines = getObjects(this.figure, 'line');
     const existingLine = lines.find((line) => hasEndpoints(line, pointIds));
-    if (existingLine) return existingLine.id;
+    const isDirected = style.extent === 'ray' || style.arrowheads === 'end';
+    if (existingLine && (!isDirected || existingLine.pointIds[0] === pointIds[0])) {
+      const mergedStyle = { ...existingLine.style, ...style };
+      this.figure = replaceObject(this.figure, { ...existingLine, style: mergedStyle });
+      return existingLine.id;
+    }
     return this.addObject({
       kind: 'line',
       pointIds,

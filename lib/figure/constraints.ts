@@ -1,4 +1,4 @@
-import { evaluateCurve, projectOntoCurve, resolveCurve, type Curve } from './curves';
+import { evaluateCurve, includesCurve, projectOntoCurve, resolveCurve, type Curve } from './curves';
 import {
   createPointLookup,
   getConstraintCurves,
@@ -16,14 +16,8 @@ export function getNormalDirection({ from, to }: Curve): number {
   return getDirection(from, to) + Math.PI / 2;
 }
 
-/** A segment, a ray and a line through the same two points count as one curve. */
 export function isConstrainedTo(constraint: Constraint, curve: CurveReference): boolean {
-  return getConstraintCurves(constraint).some(
-    ({ type, fromId, toId }) =>
-      fromId === curve.fromId &&
-      toId === curve.toId &&
-      (type === 'circle') === (curve.type === 'circle'),
-  );
+  return includesCurve(getConstraintCurves(constraint), curve);
 }
 
 /** Returns the position that `constraint` gives a point, if it has a solution. */

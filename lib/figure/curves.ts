@@ -45,6 +45,16 @@ export function isCircle(curve: Curve): boolean {
   return curve.reference.type === 'circle';
 }
 
+/** A segment, a ray and a line through the same two points count as one curve. */
+export function includesCurve(curves: CurveReference[], curve: CurveReference): boolean {
+  return curves.some(
+    ({ type, fromId, toId }) =>
+      fromId === curve.fromId &&
+      toId === curve.toId &&
+      (type === 'circle') === (curve.type === 'circle'),
+  );
+}
+
 /** Returns the curves along which `object` is drawn. */
 export function getCurveReferences(object: FigureObject): CurveReference[] {
   if (object.kind !== 'line' && object.kind !== 'circle' && object.kind !== 'arc') return [];

@@ -1,7 +1,7 @@
 /** A figure as stored. Shapes refer to their points by id, so shapes that meet share a point. */
 import { z } from 'zod';
 
-import type { Vector } from './vector';
+import { EPSILON, getDistance, type Vector } from './vector';
 
 /** The grid spacing in figure units, and the length of one step on the axes. */
 export const GRID_SIZE = 20;
@@ -149,6 +149,10 @@ export function getObjects<Kind extends ObjectKind>(figure: Figure, kind: Kind):
 
 export function findObject(figure: Figure, objectId: number | null): FigureObject | undefined {
   return figure.objects.find((object) => object.id === objectId);
+}
+
+export function findPointAt(figure: Figure, position: Vector): PointObject | undefined {
+  return getObjects(figure, 'point').find(({ coords }) => getDistance(coords, position) < EPSILON);
 }
 
 export function replaceObject(figure: Figure, replacement: FigureObject): Figure {

@@ -68,8 +68,10 @@ const SHAPE_TEMPLATES = {
     const upper = addFullLine(addVertex(2, 4, dot), addVertex(12, 4, dot), 1);
     const lower = addFullLine(addVertex(2, 9, dot), addVertex(12, 9, dot), 1);
     const curve = addFullLine(addVertex(10, 2, HIDDEN_POINT), addVertex(4, 11, HIDDEN_POINT), 0);
-    builder.addPoint({ type: 'intersection', curve, otherCurve: upper, branch: 0 }, { label: 'P' });
-    builder.addPoint({ type: 'intersection', curve, otherCurve: lower, branch: 0 }, { label: 'Q' });
+    for (const [label, otherCurve] of Object.entries({ P: upper, Q: lower })) {
+      const options = { label, isStandalone: true };
+      builder.addPoint({ type: 'intersection', curve, otherCurve, branch: 0 }, options);
+    }
   },
 } satisfies Record<string, ShapeTemplate>;
 

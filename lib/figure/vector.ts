@@ -52,9 +52,10 @@ export function normalizeAngle(angle: number): number {
   return ((angle % FULL_TURN) + FULL_TURN) % FULL_TURN;
 }
 
-/** Returns the signed angle of the shorter rotation from one direction to another. */
+/** Returns the shorter rotation from one direction to another; a half turn is positive. */
 export function getRotation(fromDirection: number, toDirection: number): number {
-  return normalizeAngle(toDirection - fromDirection + Math.PI) - Math.PI;
+  const rotation = normalizeAngle(toDirection - fromDirection);
+  return rotation > Math.PI + EPSILON ? rotation - FULL_TURN : rotation;
 }
 
 export function convertToDegrees(radians: number): number {

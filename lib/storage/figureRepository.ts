@@ -1,7 +1,7 @@
 import { figureSchema, type Figure } from '@/lib/figure/figure';
 
 import type { DatabaseReader, Transaction } from './database';
-import { parseJsonColumn } from './jsonColumn';
+import { tryParseJsonColumn } from './jsonColumn';
 import { upsertRow } from './upsertRow';
 
 export interface FigureRecord extends Figure {
@@ -10,12 +10,13 @@ export interface FigureRecord extends Figure {
   widthPt: number;
 }
 
+/** Returns `null` for a missing or unreadable figure, so that the text around it still opens. */
 export async function readFigure(reader: DatabaseReader, figureId: string): Promise<Figure | null> {
   const row = await reader.getFirstAsync<{ content: string }>(
     'SELECT content FROM figures WHERE id = ?',
     [figureId],
   );
-  return row && parseJsonColumn(figureSchema, row.content, `Figure ${figureId}`);
+  return row && tryParseJsonColumn(figureSchema, row.content);
 }
 
 /** Several nodes may refer to one figure, so an edit must be written under a new id. */

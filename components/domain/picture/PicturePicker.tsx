@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { ListRow } from '@/components/ui/ListRow';
@@ -33,13 +33,13 @@ export function PicturePicker({
   onClose,
 }: PicturePickerProps): ReactNode {
   const { t } = useTranslation('figure');
-  const { fileStore, generateId, pickGalleryImage, takePhoto } = useServices();
+  const { fileStore, generateId, openAppSettings, pickGalleryImage, takePhoto } = useServices();
   const [pickResult, setPickResult] = useState<SourceImage | 'denied' | 'failed' | null>(null);
   const pickAction = useAsyncAction(
     async (pickImage: PictureServices['takePhoto']) => setPickResult(await pickImage()),
     () => setPickResult('failed'),
   );
-  const settingsAction = useAsyncAction(() => Linking.openSettings());
+  const settingsAction = useAsyncAction(openAppSettings);
 
   async function storePicture(image: TransformedImage, mimeType: string): Promise<void> {
     const filePath = `pictures/${generateId()}.${choosePictureFormat(mimeType)}`;

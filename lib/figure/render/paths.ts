@@ -1,6 +1,8 @@
 import type {
   PaintStyle,
+  PointMode,
   SkCanvas,
+  SkPaint,
   SkPath,
   SkPathBuilder,
   StrokeCap,
@@ -13,6 +15,7 @@ import { convertToDegrees, FULL_TURN, type Vector } from '@/lib/figure/vector';
 
 // lib/ imports only Skia's types, which the compiler checks these enum values against.
 const STROKE_STYLE: PaintStyle.Stroke = 1;
+const POINTS_MODE: PointMode.Points = 0;
 const ROUND_CAP: StrokeCap.Round = 1;
 const ROUND_JOIN: StrokeJoin.Round = 1;
 
@@ -46,14 +49,7 @@ export function buildSkiaPath(skia: SkiaApi, paths: StrokePath[]): SkPath {
   return skiaPath;
 }
 
-/** Draws all of `paths` with one draw call. */
-export function drawPaths(
-  skia: SkiaApi,
-  canvas: SkCanvas,
-  paths: StrokePath[],
-  { color, opacity = 1, strokeWidth, dashIntervals }: PathStyle,
-): void {
-  if (paths.length === 0) return;
+function createPaint(skia: SkiaApi, { color, opacity = 1, strokeWidth }: PathStyle): SkPaint {
   const paint = skia.Paint();
   paint.setAntiAlias(true);
   paint.setColor(skia.Color(color));
@@ -64,12 +60,35 @@ export function drawPaths(
     paint.setStrokeCap(ROUND_CAP);
     paint.setStrokeJoin(ROUND_JOIN);
   }
-  const dashEffect = dashIntervals && skia.PathEffect.MakeDash(dashIntervals, 0);
-  if (dashEffect) paint.setPathEffect(dashEffect);
+  return paint;
+}
 
+/** Draws all of `paths` with one draw call. */
+export function drawPaths(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  paths: StrokePath[],
+  style: PathStyle,
+): void {
+  if (paths.length === 0) return;
+  const paint = createPaint(skia, style);
+  const dashEffect = style.dashIntervals && skia.PathEffect.MakeDash(style.dashIntervals, 0);
+  if (dashEffect) paint.setPathEffect(dashEffect);
   const skiaPath = buildSkiaPath(skia, paths);
   canvas.drawPath(skiaPath, paint);
   skiaPath.dispose();
   dashEffect?.dispose();
+  paint.dispose();
+}
+
+/** Draws a dot as wide as the stroke at each of `centers`, which must not be empty. */
+export function drawDots(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  centers: Vector[],
+  style: PathStyle,
+): void {
+  const paint = createPaint(skia, style);
+  canvas.drawPoints(POINTS_MODE, centers, paint);
   paint.dispose();
 }

@@ -3,11 +3,9 @@ import type { Figure } from '@/lib/figure/figure';
 import { buildScene } from '@/lib/figure/scene/buildScene';
 import { getSceneBounds, type MeasureLabel, type Scene } from '@/lib/figure/scene/scene';
 import type { Bounds } from '@/lib/figure/vector';
-import { POINTS_PER_MM } from '@/lib/page/pageSetup';
 import { fitSize } from '@/lib/picture/cropRegion';
 import type { PrintedSize } from '@/lib/picture/pictureSize';
 
-export const MIN_FIGURE_WIDTH_PT = 20 * POINTS_PER_MM;
 export const MIN_LABEL_SIZE_PT = 8;
 
 const MAX_LABEL_SIZE_PT = 11;

@@ -16,6 +16,7 @@ import {
 } from '@/lib/figure/figure';
 import {
   EPSILON,
+  findMinimum,
   getCentroid,
   getDirection,
   interpolatePosition,

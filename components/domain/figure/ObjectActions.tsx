@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { ChipScroller } from '@/components/ui/ChipScroller';
+import type { StudioStore } from '@/hooks/figure/studioStore';
+import type { FigureObject } from '@/lib/figure/figure';
+import { isShapeMovable } from '@/lib/figure/studio/dragging';
+import type { Hit } from '@/lib/figure/studio/hitTesting';
+import { nudgeSelection, updateObject } from '@/lib/figure/studio/studioCommands';
+import { showSheet } from '@/lib/figure/studio/studioState';
+import { listStyleToggles } from '@/lib/figure/studio/styleToggles';
+
+import { NudgePad } from './NudgePad';
+import { StudioChip } from './StudioChip';
+
+export interface ObjectActionsProps {
+  store: StudioStore;
+  object: FigureObject;
+}
+
+/** The label, notation and move actions of the selected object. */
+export function ObjectActions({ store, object }: ObjectActionsProps): ReactNode {
+  const { t } = useTranslation('figure');
+  const hasAxes = useStore(store, (state) => state.figure.axes !== null);
+  const [nudgedPart, setNudgedPart] = useState<Hit['part'] | null>(null);
+  const hasLabel = 'label' in object && object.label !== '';
+
+  if (nudgedPart) {
+    return (
+      <NudgePad
+        onNudge={(direction) => store.dispatch(nudgeSelection, nudgedPart, direction)}
+        onClose={() => setNudgedPart(null)}
+      />
+    );
+  }
+  return (
+    <ChipScroller>
+      {object.kind === 'graph' && (
+        <StudioChip
+          icon="analytics-outline"
+          label={t('selection.editGraph')}
+          onPress={() => store.dispatch(showSheet, { kind: 'graph', objectId: object.id })}
+        />
+      )}
+      {'label' in object && (
+        <StudioChip
+          icon="pencil-outline"
+          label={t(hasLabel ? 'selection.editLabel' : 'selection.addLabel')}
+          onPress={() => store.dispatch(showSheet, { kind: 'label', objectId: object.id })}
+        />
+      )}
+      {listStyleToggles(object, hasAxes).map(({ property, name, isOn, toggledObject }) => (
+        <StudioChip
+          key={property}
+          role={isOn === undefined ? 'button' : 'checkbox'}
+          label={t(`styles.${name}`)}
+          isOn={isOn}
+          onPress={() => store.dispatch(updateObject, toggledObject)}
+        />
+      ))}
+      {object.kind === 'point' && object.constraint && (
+        <StudioChip
+          icon="unlink-outline"
+          label={t('selection.detach')}
+          onPress={() => store.dispatch(updateObject, { ...object, constraint: null })}
+        />
+      )}
+      {isShapeMovable(object) && (
+        <StudioChip
+          icon="move-outline"
+          label={t('selection.move.object')}
+          onPress={() => setNudgedPart('object')}
+        />
+      )}
+      {hasLabel && (
+        <StudioChip label={t('selection.move.label')} onPress={() => setNudgedPart('label')} />
+      )}
+    </ChipScroller>
+  );
+}

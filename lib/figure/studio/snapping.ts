@@ -1,0 +1,160 @@
+import {
+  evaluateCurve,
+  getCurveReferences,
+  getDistanceToArc,
+  getDistanceToSegment,
+  getNearestParameter,
+  getParameterRange,
+  isCircle,
+  resolveArc,
+  resolveCurve,
+  type Curve,
+} from '@/lib/figure/curves';
+import {
+  createCoordsLookup,
+  getObjects,
+  type Constraint,
+  type Figure,
+  type PointObject,
+} from '@/lib/figure/figure';
+import { intersectCurves } from '@/lib/figure/intersections';
+import { EPSILON, findMinimum, getDistance, type Vector } from '@/lib/figure/vector';
+
+import { getGridSpacing, roundToGrid } from './viewport';
+
+export const POINT_TOLERANCE_DP = 16;
+
+const UNSNAPPED_POINT_TOLERANCE_DP = 8;
+const CURVE_TOLERANCE_DP = 12;
+const CIRCLE_ANGLE_STEP = Math.PI / 12;
+/** Bounds the pairs tested where many curves pass under the finger. */
+const MAX_NEARBY_CURVE_COUNT = 8;
+
+/** A curve together with the part of it that is drawn. */
+export interface DrawnCurve extends Curve {
+  getDistance(position: Vector): number;
+}
+
+export interface SnapSources {
+  points: PointObject[];
+  curves: DrawnCurve[];
+}
+
+export interface SnapOptions {
+  zoom: number;
+  /** While off, only a touch right on a point joins it. */
+  isSnapEnabled: boolean;
+}
+
+export type SnapTarget = { position: Vector } & (
+  | { kind: 'point'; pointId: number }
+  | { kind: 'intersection' | 'midpoint' | 'line' | 'circle'; constraint: Constraint }
+  | { kind: 'free' }
+);
+
+/** Lists what a touch can snap to, without the points in `excludedIds` and their curves. */
+export function collectSnapSources(figure: Figure, excludedIds = new Set<number>()): SnapSources {
+  const getCoords = createCoordsLookup(figure);
+  const curves = figure.objects.flatMap((object) =>
+    getCurveReferences(object)
+      .filter(({ fromId, toId }) => !excludedIds.has(fromId) && !excludedIds.has(toId))
+      .map((reference): DrawnCurve => {
+        const curve = resolveCurve(reference, getCoords);
+        if (isCircle(curve) && (object.kind === 'circle' || object.kind === 'arc')) {
+          const arc = resolveArc(object, getCoords);
+          return { ...curve, getDistance: (position) => getDistanceToArc(arc, position) };
+        }
+        const [startParameter, endParameter] = getParameterRange(curve);
+        const start = evaluateCurve(curve, startParameter);
+        const end = evaluateCurve(curve, endParameter);
+        return { ...curve, getDistance: (position) => getDistanceToSegment(start, end, position) };
+      }),
+  );
+  return { points: getObjects(figure, 'point').filter(({ id }) => !excludedIds.has(id)), curves };
+}
+
+/** Returns the curves within `tolerance` of `position`, nearest first. */
+export function findNearbyCurves(
+  curves: DrawnCurve[],
+  position: Vector,
+  tolerance: number,
+): DrawnCurve[] {
+  return curves
+    .filter((curve) => curve.getDistance(position) <= tolerance)
+    .sort((first, second) => first.getDistance(position) - second.getDistance(position))
+    .slice(0, MAX_NEARBY_CURVE_COUNT);
+}
+
+/** Lists the positions at which the drawn parts of two of `curves` cross. */
+export function listIntersections(curves: DrawnCurve[]): SnapTarget[] {
+  const targets: SnapTarget[] = [];
+  for (const [index, first] of curves.entries()) {
+    for (const second of curves.slice(index + 1)) {
+      for (const [branch, position] of intersectCurves(first, second).entries()) {
+        if (first.getDistance(position) + second.getDistance(position) > EPSILON) continue;
+        const references = { curve: first.reference, otherCurve: second.reference };
+        const constraint: Constraint = { type: 'intersection', ...references, branch };
+        targets.push({ kind: 'intersection', position, constraint });
+      }
+    }
+  }
+  return targets;
+}
+
+export function createPointTarget({ id, coords }: PointObject): SnapTarget {
+  return { kind: 'point', pointId: id, position: coords };
+}
+
+export function createCurveTarget(curve: Curve, parameter: number): SnapTarget {
+  const lineKind = parameter === 0.5 ? 'midpoint' : 'line';
+  return {
+    kind: isCircle(curve) ? 'circle' : lineKind,
+    position: evaluateCurve(curve, parameter),
+    constraint: { type: 'onCurve', curve: curve.reference, parameter },
+  };
+}
+
+/** Prefers a multiple of 15° on a circle, and the midpoint or a grid position on a line. */
+export function snapToCurve(curve: Curve, position: Vector, options: SnapOptions): SnapTarget {
+  const parameter = getNearestParameter(curve, position);
+  if (!options.isSnapEnabled) return createCurveTarget(curve, parameter);
+  if (isCircle(curve)) {
+    return createCurveTarget(curve, Math.round(parameter / CIRCLE_ANGLE_STEP) * CIRCLE_ANGLE_STEP);
+  }
+  const midpointDistance = Math.abs(parameter - 0.5) * getDistance(curve.from, curve.to);
+  if (midpointDistance <= CURVE_TOLERANCE_DP / options.zoom) return createCurveTarget(curve, 0.5);
+  const gridPosition = roundToGrid(position, getGridSpacing(options.zoom));
+  return createCurveTarget(curve, getNearestParameter(curve, gridPosition));
+}
+
+export function snapToGrid(position: Vector, { zoom, isSnapEnabled }: SnapOptions): Vector {
+  return isSnapEnabled ? roundToGrid(position, getGridSpacing(zoom)) : position;
+}
+
+/** Snaps to the first within reach of: a point, an intersection, a curve, the grid. */
+export function findSnapTarget(
+  { points, curves }: SnapSources,
+  position: Vector,
+  options: SnapOptions,
+): SnapTarget {
+  const { zoom, isSnapEnabled } = options;
+  const pointTolerance = (isSnapEnabled ? POINT_TOLERANCE_DP : UNSNAPPED_POINT_TOLERANCE_DP) / zoom;
+  const findPoint = (center: Vector, tolerance: number): PointObject | undefined =>
+    findMinimum(points, ({ coords }) => getDistance(coords, center), tolerance);
+  const point = findPoint(position, pointTolerance);
+  if (point) return createPointTarget(point);
+  if (!isSnapEnabled) return { kind: 'free', position };
+
+  const curveTolerance = CURVE_TOLERANCE_DP / zoom;
+  const nearbyCurves = findNearbyCurves(curves, position, curveTolerance);
+  const intersection = findMinimum(
+    listIntersections(nearbyCurves),
+    (candidate) => getDistance(candidate.position, position),
+    curveTolerance,
+  );
+  const curveTarget = nearbyCurves[0] && snapToCurve(nearbyCurves[0], position, options);
+  const gridTarget: SnapTarget = { kind: 'free', position: snapToGrid(position, options) };
+  const target = intersection ?? curveTarget ?? gridTarget;
+  const coincidentPoint = findPoint(target.position, EPSILON);
+  return coincidentPoint ? createPointTarget(coincidentPoint) : target;
+}
