@@ -49,7 +49,6 @@ export function replaceTerms(
   terms: string[],
   cursorIndex = terms.length,
 ): CalculatorState {
-  if (buildSource(terms).length > MAX_EXPRESSION_LENGTH) return state;
   return { ...state, terms, cursorIndex, status: 'editing' };
 }
 
@@ -77,6 +76,8 @@ export function insertTerm(state: CalculatorState, term: string): CalculatorStat
   if (state.status === 'evaluated') {
     return insertTerm(replaceTerms(state, takesLeftOperand ? [ANSWER_TERM] : []), term);
   }
+
+  if (buildSource([...state.terms, term]).length >= MAX_EXPRESSION_LENGTH) return state;
 
   const previousTerm = state.terms[state.cursorIndex - 1] ?? '(';
   const followsInfix = INFIX_PATTERN.test(previousTerm);

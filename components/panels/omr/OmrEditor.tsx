@@ -29,8 +29,8 @@ export function OmrEditor({ initialTemplate }: OmrEditorProps): ReactNode {
   const { recordStore } = useWorkspace();
   const { record, saveStatus } = useEditableRecord(OMR_TEMPLATE_RECORD, initialTemplate.id);
   const [validityByField, setValidityByField] = useState<Record<string, boolean>>({});
-  const template = (record.status === 'ready' && record.value) || initialTemplate;
-  const isDraft = record.status === 'ready' && record.value === null;
+  const storedTemplate = record.status === 'ready' ? record.value : undefined;
+  const template = storedTemplate ?? initialTemplate;
   const pagePosition = t('omr.pagePosition', { pageCount: chooseOmrGrid(template).pageCount });
 
   function saveFields(fields: Partial<OmrTemplate>): void {
@@ -54,10 +54,14 @@ export function OmrEditor({ initialTemplate }: OmrEditorProps): ReactNode {
       <TopBar
         title={t('omr.editorTitle')}
         subtitle={
-          isDraft ? pagePosition : `${pagePosition} · ${t(`common:saveStatus.${saveStatus}`)}`
+          !storedTemplate
+            ? pagePosition
+            : `${pagePosition} · ${t(`common:saveStatus.${saveStatus}`)}`
         }
       >
-        {isDraft && <ChoiceChip label={t('common:save')} onPress={() => saveFields({})} />}
+        {storedTemplate === null && (
+          <ChoiceChip label={t('common:save')} onPress={() => saveFields({})} />
+        )}
       </TopBar>
       <OmrPreview template={template} />
       <OmrForm

@@ -41,7 +41,7 @@ export function ToolsPanel(): ReactNode {
           tone="papers"
           title={t('reader.title')}
           subtitle={t('reader.description')}
-          onPress={() => router.navigate('/reader')}
+          onPress={() => router.navigate('/files')}
         />
         <ToolCard
           icon="scan"

@@ -1,1 +1,21 @@
-export {};
+import type { PdfTextBridge } from '@/lib/reader/pdfText';
+
+/** Reads a file from `encodeFakePdf` over the text extractor's bridge. */
+jest.mock('@/components/dom/reader/PdfTextDom', () => {
+  const { useEffect, useState } = jest.requireActual('react');
+  const { decodeFakePdf } = jest.requireActual('@/test/fakes/pdf');
+
+  async function runExtraction({ readSource, readRange, reportPageTexts }: PdfTextBridge) {
+    const { sizeBytes, password } = await readSource();
+    const pdf = decodeFakePdf(Buffer.from(await readRange(0, sizeBytes), 'base64'));
+    await reportPageTexts(pdf.password === password ? pdf.pageTexts : null);
+  }
+
+  function PdfTextDom(props: PdfTextBridge) {
+    const [bridge] = useState(props);
+    useEffect(() => void runExtraction(bridge).catch(() => bridge.reportPageTexts(null)), [bridge]);
+    return null;
+  }
+
+  return { __esModule: true, default: PdfTextDom };
+});

@@ -1,0 +1,1 @@
+export { RecentFilesPanel as default } from '@/components/panels/reader/RecentFilesPanel';

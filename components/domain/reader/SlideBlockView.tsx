@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { palette, space } from '@/constants/tokens';
+import type { SlideBlock, SlideTable } from '@/lib/reader/slide';
+
+import { SlidePictureView } from './SlidePictureView';
+
+const TABLE_COLUMN_WIDTH = 97;
+
+export interface SlideBlockViewProps {
+  block: SlideBlock;
+}
+
+function renderTableRow(cells: SlideTable['rows'][number], rowIndex: number): ReactNode {
+  return (
+    <View key={rowIndex} style={[styles.row, rowIndex === 0 && styles.firstRow]}>
+      {cells.map(({ text, columnSpan }, index) => (
+        <AppText key={index} style={[styles.cell, { width: columnSpan * TABLE_COLUMN_WIDTH }]}>
+          {text}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+/** A title, paragraph, table or picture of a slide. */
+export function SlideBlockView({ block }: SlideBlockViewProps): ReactNode {
+  const { t } = useTranslation('reader');
+
+  switch (block.kind) {
+    case 'title':
+      return (
+        <AppText role="heading" selectable size="title" weight="medium">
+          {block.text}
+        </AppText>
+      );
+    case 'paragraph':
+      return (
+        <View style={[styles.row, { paddingLeft: block.indentLevel * space.lg }]}>
+          {block.marker !== '' && <AppText style={styles.marker}>{block.marker}</AppText>}
+          <AppText selectable style={styles.text}>
+            {block.text}
+          </AppText>
+        </View>
+      );
+    case 'table':
+      return (
+        <ScrollView horizontal tabIndex={0}>
+          <View style={styles.table}>{block.rows.map(renderTableRow)}</View>
+        </ScrollView>
+      );
+    case 'picture':
+      return <SlidePictureView picture={block} />;
+    case 'unsupported':
+      return (
+        <NoticeBanner tone="neutral" icon="shapes-outline" message={t('slides.unsupported')} />
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  marker: { paddingRight: space.sm, color: palette.muted },
+  text: { flex: 1 },
+  table: { borderTopWidth: 1, borderLeftWidth: 1, borderColor: palette.insetStrong },
+  firstRow: { backgroundColor: palette.background },
+  cell: {
+    padding: space.sm,
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: palette.insetStrong,
+  },
+});
