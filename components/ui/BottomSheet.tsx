@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, radii, sizes, space } from '@/constants/tokens';
@@ -26,6 +26,7 @@ export function BottomSheet({ title, onClose, children, footer }: BottomSheetPro
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardInsetView style={[styles.container, { paddingTop: insets.top + space.xl }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
             <AppText
@@ -54,7 +55,7 @@ export function BottomSheet({ title, onClose, children, footer }: BottomSheetPro
 }
 
 const styles = StyleSheet.create({
-  container: { justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+  container: { justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -1,5 +1,5 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -9,7 +9,7 @@ import { useBackButton } from '@/hooks/app/useBackButton';
 
 export interface OverlayProps {
   label: string;
-  /** Called by Android's Back, the screen reader's escape gesture and a tap on the backdrop. */
+  /** Called by Android's Back and the screen reader's escape gesture. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -33,14 +33,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
         aria-hidden={isCovered}
         onAccessibilityEscape={onClose}
         entering={FadeIn.duration(durationsMs.transition)}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-        />
         {children}
       </Animated.View>
     </Portal>
