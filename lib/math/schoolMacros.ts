@@ -101,6 +101,8 @@ function expandToken(reader: LatexReader, isTextMode: boolean): string {
 
   const definition = findDefinition(token);
   if (definition === undefined) return token;
+  // As in LaTeX, the space that ends a command's name is not printed.
+  reader.readWhitespace();
   const readArgument = (): string => expandSource(reader.readArgument(), false);
   const values: Record<string, string> = {
     '#1': definition.includes('#') || token === '\\color' ? readArgument() : '',

@@ -12,13 +12,21 @@ import { MAX_KEY_FONT_SCALE } from './KeyFaceView';
 
 export interface ControlKeysProps {
   height: number;
+  /** Leaves only undo and redo available. */
+  isDisabled: boolean;
   canUndo: boolean;
   canRedo: boolean;
   onCommand: (command: EquationCommand) => void;
 }
 
 /** The keyboard's bottom row: history, caret movement and backspace. */
-export function ControlKeys({ height, canUndo, canRedo, onCommand }: ControlKeysProps): ReactNode {
+export function ControlKeys({
+  height,
+  isDisabled,
+  canUndo,
+  canRedo,
+  onCommand,
+}: ControlKeysProps): ReactNode {
   const { t } = useTranslation(['math', 'common']);
 
   return (
@@ -40,6 +48,7 @@ export function ControlKeys({ height, canUndo, canRedo, onCommand }: ControlKeys
           label={t(`controls.${direction}`)}
           variant="shaded"
           isRepeating
+          disabled={isDisabled}
           onPress={() => onCommand({ type: 'moveCaret', direction })}
         >
           <Icon name={direction === 'left' ? 'chevron-back' : 'chevron-forward'} size="lg" />
@@ -63,6 +72,7 @@ export function ControlKeys({ height, canUndo, canRedo, onCommand }: ControlKeys
         label={t('controls.backspace')}
         variant="shaded"
         isRepeating
+        disabled={isDisabled}
         onPress={() => onCommand({ type: 'deleteBackward' })}
       >
         <Icon name="backspace-outline" size="lg" />

@@ -75,7 +75,11 @@ export function EquationEditor({
             />
           </View>
         </TopBar>
-        <PreviewCard editor={editor} isKeyboardShown={!isLatexFieldOpen} />
+        <PreviewCard
+          editor={editor}
+          isKeyboardShown={!isLatexFieldOpen}
+          onEditSource={() => setIsLatexFieldOpen(true)}
+        />
         <View style={styles.options}>
           <ChipScroller>
             <ChoiceChip

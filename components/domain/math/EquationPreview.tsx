@@ -4,11 +4,11 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useTone } from '@/components/ui/theme';
 import { palette, space } from '@/constants/tokens';
-import { clamp } from '@/lib/common/numbers';
 import { getCaretKey } from '@/lib/math/expression/caret';
 import type { Caret } from '@/lib/math/expression/types';
 import {
   findNearestCaret,
+  fitPreview,
   type CaretBox,
   type PreviewLayout,
 } from '@/lib/math/keyboard/previewLayout';
@@ -16,11 +16,6 @@ import {
 import { BlinkingCaret } from './BlinkingCaret';
 import { CaretScrollView } from './CaretScrollView';
 import { EquationSvg } from './EquationSvg';
-
-/** The equation shrinks to fit between these sizes. Past the smaller one it scrolls. */
-const MAX_FONT_SIZE = 32;
-const MIN_FONT_SIZE = 21;
-const PADDING = { horizontal: space.lg, vertical: space.sm };
 
 export interface EquationPreviewProps {
   latex: string;
@@ -45,18 +40,7 @@ export function EquationPreview({
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const touchPointRef = useRef({ x: 0, y: 0 });
 
-  const { widthEm, heightEm } = layout.rendering;
-  const fittingFontSize = Math.min(
-    (viewport.width - 2 * PADDING.horizontal) / widthEm,
-    (viewport.height - 2 * PADDING.vertical) / heightEm,
-  );
-  const fontSize = clamp(Math.floor(fittingFontSize), MIN_FONT_SIZE, MAX_FONT_SIZE);
-  const width = Math.max(viewport.width, widthEm * fontSize + 2 * PADDING.horizontal);
-  const height = Math.max(viewport.height, heightEm * fontSize + 2 * PADDING.vertical);
-  const origin = {
-    left: (width - widthEm * fontSize) / 2,
-    top: (height - heightEm * fontSize) / 2,
-  };
+  const { fontSize, width, height, origin } = fitPreview(layout.rendering, viewport);
 
   function getFrame(box: CaretBox): Record<'left' | 'top' | 'width' | 'height', number> {
     return {

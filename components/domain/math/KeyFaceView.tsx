@@ -23,6 +23,11 @@ export interface KeyFaceViewProps {
   color: string;
 }
 
+function chooseTextSize(text: string): keyof typeof textSizes {
+  if (text.length === 1) return 'title';
+  return text.length <= 4 ? 'body' : 'caption';
+}
+
 /** What a key shows. */
 export function KeyFaceView({ face, color }: KeyFaceViewProps): ReactNode {
   if (face.type === 'shift') return <Icon name="arrow-up" color={color} />;
@@ -37,7 +42,7 @@ export function KeyFaceView({ face, color }: KeyFaceViewProps): ReactNode {
   }
   return (
     <AppText
-      size={face.type === 'text' && face.text.length > 1 ? 'body' : 'title'}
+      size={face.type === 'text' ? chooseTextSize(face.text) : 'title'}
       color={color}
       maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}
       style={face.type !== 'text' && styles[face.type]}

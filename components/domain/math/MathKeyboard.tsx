@@ -3,23 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { TextPrompt } from '@/components/ui/TextPrompt';
 import { palette, sizes, space } from '@/constants/tokens';
 import { clamp } from '@/lib/common/numbers';
-import { KEY_TABS, type KeyTab } from '@/lib/math/keyboard/keyLayout';
+import type { KeyTab } from '@/lib/math/keyboard/keyLayout';
 import type { MatrixEnvironment } from '@/lib/math/keyboard/templates';
 
 import { ControlKeys, type ControlKeysProps } from './ControlKeys';
 import { KeyGrid, type KeyGridProps } from './KeyGrid';
+import { KeyTabs } from './KeyTabs';
 import { MatrixPicker } from './MatrixPicker';
 
 const MAX_ROW_HEIGHT = 56;
 const ROW_SHARE_OF_SAFE_HEIGHT = 0.064;
 
-export interface MathKeyboardProps extends Omit<ControlKeysProps, 'height'> {
-  isDisabled: boolean;
-}
+export type MathKeyboardProps = Omit<ControlKeysProps, 'height'>;
 
 /** The tabs and keys, with the sheets that some keys open. `onCommand` must be stable. */
 export const MathKeyboard = memo(function MathKeyboard({
@@ -57,16 +55,16 @@ export const MathKeyboard = memo(function MathKeyboard({
   const insetStyle = { marginBottom: -insets.bottom, paddingBottom: insets.bottom };
   return (
     <View style={[styles.keyboard, insetStyle]}>
-      <ChipGroup
-        layout="scroll"
-        label={t('tabs.label')}
-        choices={KEY_TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
+      <KeyTabs selectedTab={tab} onSelect={setTab} />
       <View style={styles.keys}>
         <KeyGrid tab={tab} rowHeight={rowHeight} isDisabled={isDisabled} onAction={handleAction} />
-        <ControlKeys height={rowHeight} canUndo={canUndo} canRedo={canRedo} onCommand={onCommand} />
+        <ControlKeys
+          height={rowHeight}
+          isDisabled={isDisabled}
+          canUndo={canUndo}
+          canRedo={canRedo}
+          onCommand={onCommand}
+        />
       </View>
       {matrixEnvironment && (
         <MatrixPicker
@@ -90,10 +88,10 @@ export const MathKeyboard = memo(function MathKeyboard({
 
 const styles = StyleSheet.create({
   keyboard: {
-    paddingTop: space.sm,
+    paddingTop: space.xs,
     borderTopWidth: 1,
     borderTopColor: palette.border,
     backgroundColor: palette.inset,
   },
-  keys: { padding: space.xs },
+  keys: { padding: space.xs, paddingTop: space.xxs },
 });

@@ -15,15 +15,23 @@ import { UnsupportedSource } from './UnsupportedSource';
 export interface PreviewCardProps {
   editor: EquationEditorModel;
   isKeyboardShown: boolean;
+  onEditSource: () => void;
 }
 
 /** The editor's work area: the live preview or the unsupported source, and a line of guidance. */
-export function PreviewCard({ editor, isKeyboardShown }: PreviewCardProps): ReactNode {
+export function PreviewCard({
+  editor,
+  isKeyboardShown,
+  onEditSource,
+}: PreviewCardProps): ReactNode {
   const { t } = useTranslation('math');
   const { draft, notice } = editor.state;
 
-  function renderEquation(): ReactNode {
-    if (!editor.layout || !draft.expression) return <UnsupportedSource latex={draft.latex} />;
+  function renderPreview(): ReactNode {
+    if (!editor.layout || !draft.expression) {
+      const onEdit = isKeyboardShown ? onEditSource : undefined;
+      return <UnsupportedSource latex={draft.latex} onEdit={onEdit} />;
+    }
     return (
       <EquationPreview
         latex={draft.latex}
@@ -37,7 +45,7 @@ export function PreviewCard({ editor, isKeyboardShown }: PreviewCardProps): Reac
 
   return (
     <View style={styles.card}>
-      <AsyncContent source={editor.engine}>{renderEquation}</AsyncContent>
+      <AsyncContent source={editor.engine}>{renderPreview}</AsyncContent>
       {notice && (
         <AppText
           role="alert"

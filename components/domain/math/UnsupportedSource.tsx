@@ -9,16 +9,18 @@ import { findExceededLimit, LATEX_LIMITS } from '@/lib/math/latexLimits';
 
 export interface UnsupportedSourceProps {
   latex: string;
+  onEdit?: () => void;
 }
 
 /** LaTeX that cannot be drawn, as raw text under the reason. */
-export function UnsupportedSource({ latex }: UnsupportedSourceProps): ReactNode {
-  const { t } = useTranslation('math');
+export function UnsupportedSource({ latex, onEdit }: UnsupportedSourceProps): ReactNode {
+  const { t } = useTranslation(['math', 'common']);
 
   return (
     <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
       <NoticeBanner
         message={t(`notices.${findExceededLimit(latex) ?? 'unsupported'}`, LATEX_LIMITS)}
+        action={onEdit && { label: t('common:edit'), onPress: onEdit }}
       />
       <AppText size="large" align="center" numberOfLines={12} style={styles.source}>
         {latex}

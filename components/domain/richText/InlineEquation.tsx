@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { EquationSvg } from '@/components/domain/math/EquationSvg';
 import { Icon } from '@/components/ui/Icon';
@@ -49,17 +49,18 @@ export function InlineEquation({
   }
 
   const emSize = Math.min(fontSize, maxWidth / rendering.widthEm);
-  const size = { width: rendering.widthEm * emSize, height: rendering.heightEm * emSize };
+  const gap = isOnOwnLine ? space.xs : 1;
+  // A view with no child in the flow has its bottom edge as its baseline, in Yoga as in CSS. So
+  // the view ends at the equation's baseline, and the artwork overflows into its bottom margin.
+  const frame: ViewStyle = {
+    width: isOnOwnLine ? '100%' : rendering.widthEm * emSize,
+    height: Math.max(rendering.heightEm - rendering.depthEm, 0) * emSize,
+    marginTop: gap,
+    marginBottom: rendering.depthEm * emSize + gap,
+  };
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={latex}
-      style={[styles.equation, size, isOnOwnLine && styles.ownLine]}
-    >
-      {/* A view's baseline is the bottom edge of its first child in the flow. */}
-      <View style={{ height: size.height - rendering.depthEm * emSize }} />
-      <View style={[StyleSheet.absoluteFill, styles.artwork]}>
+    <View accessible role="img" aria-label={latex} style={frame}>
+      <View style={styles.artwork}>
         <EquationSvg rendering={rendering} fontSize={emSize} color={color} />
       </View>
     </View>
@@ -67,9 +68,13 @@ export function InlineEquation({
 }
 
 const styles = StyleSheet.create({
-  equation: { marginVertical: 1, pointerEvents: 'box-only' },
-  ownLine: { width: '100%', marginVertical: space.xs },
-  artwork: { alignItems: 'center' },
+  artwork: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   placeholder: { borderRadius: space.xs, backgroundColor: palette.inset },
   unsupported: { maxWidth: '100%', backgroundColor: tones.warning.tint },
 });

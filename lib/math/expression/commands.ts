@@ -20,14 +20,28 @@ export const OPTIONAL_SLOT_COMMANDS = createCommandSet(
   'sqrt xrightarrow xleftarrow xrightleftharpoons',
 );
 
-/** Each forms one atom with its argument, which is not ordinary maths. */
-export const ONE_ARGUMENT_ATOM_COMMANDS = createCommandSet(
+const ONE_ARGUMENT_ATOM_COMMANDS = createCommandSet(
   `text textrm textbf textit textsf texttt textnormal mbox hbox fbox operatorname ce pu si unit num
-  ang color hspace phantom hphantom vphantom mathop mathrel mathbin mathord mathfrak mathscr mathtt
-  substack not big Big bigg Bigg bigl bigr Bigl Bigr biggl biggr Biggl Biggr`,
+  ang color hspace mspace phantom hphantom vphantom smash llap rlap mathop mathrel mathbin mathord
+  mathopen mathclose mathpunct mathinner mathfrak mathscr mathtt mathds pmb substack not acute grave
+  breve check mathring dddot vv wideparen underparen underleftarrow underrightarrow ensuremath mod
+  pod big Big bigg Bigg bigl bigr Bigl Bigr biggl biggr Biggl Biggr bigm Bigm`,
 );
 
-export const TWO_ARGUMENT_ATOM_COMMANDS = createCommandSet('SI qty textcolor');
+/** Each of these commands forms one atom with this many arguments. */
+export const ATOM_ARGUMENT_COUNTS = new Map<string, number>([
+  ...[...ONE_ARGUMENT_ATOM_COMMANDS].map((command) => [command, 1] as const),
+  ['\\SI', 2],
+  ['\\qty', 2],
+  ['\\textcolor', 2],
+  ['\\rule', 2],
+  ['\\sideset', 3],
+  ['\\mathchoice', 4],
+  ['\\genfrac', 6],
+]);
+
+/** Each forms one atom with a length that needs no braces, as in `\kern 2pt`. */
+export const LENGTH_COMMANDS = createCommandSet('kern mkern hskip mskip');
 
 /** Each takes its whole group as operands. */
 export const INFIX_COMMANDS = createCommandSet('over choose atop brace brack');

@@ -10,7 +10,7 @@ const OPERATORS = new Set([
     \geqslant \ne \neq \approx \equiv \propto \sim \cong \ncong \parallel \nparallel \perp \mid
     \in \notin \subset \subseteq \nsubseteq \supset \cup \cap \setminus \to \rightarrow \Rightarrow
     \Leftrightarrow \implies \iff \rightleftharpoons \therefore \because \forall \exists \quad
-    \qquad \displaystyle`.split(/\s+/),
+    \qquad \; \displaystyle`.split(/\s+/),
 ]);
 const LIMIT_OPERATOR = /^\\(i{1,3}nt|oint|sum|prod|lim|bigcup|bigcap)(?![a-zA-Z])/;
 

@@ -1,28 +1,29 @@
 import { joinLatex, LatexReader } from '@/lib/math/latexReader';
 
 import {
+  ATOM_ARGUMENT_COUNTS,
   FRACTION_COMMANDS,
   INFIX_COMMANDS,
-  ONE_ARGUMENT_ATOM_COMMANDS,
+  LENGTH_COMMANDS,
   ONE_SLOT_COMMANDS,
   OPTIONAL_SLOT_COMMANDS,
-  TWO_ARGUMENT_ATOM_COMMANDS,
   TWO_SLOT_COMMANDS,
 } from './commands';
 import { createAtom, EMPTY_BASE, getAtomLatex, getSlots } from './nodes';
 import { serializeLatex } from './serializeLatex';
 import type { Atom, MathNode, Row, Structure } from './types';
 
+const LENGTH_END = /(\d\s*[a-z]{2}|\})$/;
 const STYLED_LETTER = /^\\math(rm|bb)\{[a-zA-Z]\}$/;
 const ENVIRONMENT_WITH_COLUMN_ARGUMENT = /^(array|subarray|align(ed)?at\*?)$/;
 
 function parseAtom(reader: LatexReader, token: string): Atom {
   const start = reader.position - 1;
-  if (ONE_ARGUMENT_ATOM_COMMANDS.has(token)) {
-    if (reader.peekToken() === '*') reader.readToken();
-    reader.readArgument();
-  } else if (TWO_ARGUMENT_ATOM_COMMANDS.has(token)) {
-    reader.readArgument();
+  const argumentCount = ATOM_ARGUMENT_COUNTS.get(token) ?? 0;
+  if (argumentCount > 0 && reader.peekToken() === '*') reader.readToken();
+  if (token === '\\rule' || token === '\\smash') reader.readOptionalArgument();
+  for (let index = 0; index < argumentCount; index++) reader.readArgument();
+  while (LENGTH_COMMANDS.has(token) && !LENGTH_END.test(reader.getSourceFrom(start))) {
     reader.readArgument();
   }
   const latex = reader.getSourceFrom(start);

@@ -34,7 +34,7 @@ export const NAMED_KEYS = {
   equals: { latex: '=', faceText: '=' },
   point: { latex: '.', faceText: '.' },
   comma: { latex: ',', faceText: ',' },
-  space: { latex: '\\ ', faceText: '␣' },
+  space: { latex: '\\;', faceText: '␣' },
   plusMinus: { latex: '\\pm' },
   minusPlus: { latex: '\\mp' },
   less: { latex: '<' },
@@ -150,5 +150,5 @@ export const NAMED_KEYS = {
   precipitate: { latex: '\\downarrow' },
   isotope: { latex: '{}^{}_{}', faceLatex: '{}^A_Z\\square' },
   powerOfTen: { latex: '\\times10^{}', faceLatex: '{\\times}10^n' },
-  celsius: { latex: '^{\\circ}\\mathrm{C}', faceText: '°C' },
+  celsius: { latex: '{}^{\\circ}\\mathrm{C}', faceText: '°C' },
 } satisfies Record<string, NamedKey>;

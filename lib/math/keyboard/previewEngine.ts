@@ -24,7 +24,8 @@ const SLOT_PLACEHOLDER = '\\phantom{\\rule[-0.12em]{0.9em}{0.92em}}';
 const SLOT_INSET_EM = 0.08;
 const CARET_ASCENT_EM = 0.78;
 const CARET_DESCENT_EM = 0.14;
-const CARET_GAP_EM = 0.04;
+/** The wider gap tells a caret after a root from one at the end of its slot. */
+const CARET_GAPS_EM = { afterAtom: 0.04, afterStructure: 0.16 };
 
 type MarkerKind = 'row' | 'node' | 'slot';
 
@@ -59,13 +60,15 @@ function markRow(root: Row, path: PathStep[]): string {
 /** Returns the right edge of the nodes before the caret. Stacked scripts end at the wider one. */
 function measurePrecedingEdge(root: Row, caret: Caret, boxes: Map<string, MarkedBox>): number {
   const { path, index } = caret;
-  const baseIndex = findScriptsStart(getRow(root, path), index) - 1;
+  const row = getRow(root, path);
+  const gap = CARET_GAPS_EM[row[index - 1]?.type === 'atom' ? 'afterAtom' : 'afterStructure'];
+  const baseIndex = findScriptsStart(row, index) - 1;
   let edge = boxes.get(getMarkerName('row', path))?.left ?? 0;
   for (let nodeIndex = Math.max(baseIndex, 0); nodeIndex < index; nodeIndex++) {
     const box =
       boxes.get(getMarkerName('node', path, nodeIndex)) ??
       boxes.get(getMarkerName('row', [...path, { nodeIndex, slotIndex: 0 }]));
-    if (box) edge = Math.max(edge, box.right + CARET_GAP_EM);
+    if (box) edge = Math.max(edge, box.right + gap);
   }
   return edge;
 }

@@ -1,9 +1,17 @@
+import { space } from '@/constants/tokens';
+import { clamp } from '@/lib/common/numbers';
 import type { Caret } from '@/lib/math/expression/types';
 import type { Bounds } from '@/lib/math/rendering/transform';
 import type { RenderedEquation } from '@/lib/richText/assets';
 
 /** An empty slot also takes taps that are this much nearer to another position. */
 const EMPTY_SLOT_PRIORITY_EM = 0.25;
+/** The equation shrinks to fit between these sizes. Past the smaller one it scrolls. */
+const MAX_FONT_SIZE = 32;
+const MIN_FONT_SIZE = 21;
+/** Android draws an SVG into one bitmap and crashes on a very large one. In square points. */
+const MAX_ARTWORK_AREA = 600_000;
+const PADDING = { horizontal: space.lg, vertical: space.sm };
 
 /** In em from the preview's top left corner. Only an empty slot has a width. */
 export interface CaretBox extends Bounds {
@@ -16,6 +24,33 @@ export interface CaretBox extends Bounds {
 export interface PreviewLayout {
   rendering: RenderedEquation;
   caretBoxes: CaretBox[];
+}
+
+/** The scrollable area, in points, with the equation centred in it at `origin`. */
+export interface PreviewCanvas {
+  fontSize: number;
+  width: number;
+  height: number;
+  origin: { left: number; top: number };
+}
+
+export function fitPreview(
+  { widthEm, heightEm }: RenderedEquation,
+  viewport: { width: number; height: number },
+): PreviewCanvas {
+  const fittingFontSize = Math.min(
+    (viewport.width - 2 * PADDING.horizontal) / widthEm,
+    (viewport.height - 2 * PADDING.vertical) / heightEm,
+  );
+  const fontSize = Math.min(
+    clamp(Math.floor(fittingFontSize), MIN_FONT_SIZE, MAX_FONT_SIZE),
+    Math.sqrt(MAX_ARTWORK_AREA / (widthEm * heightEm)),
+  );
+  const width = Math.max(viewport.width, widthEm * fontSize + 2 * PADDING.horizontal);
+  const height = Math.max(viewport.height, heightEm * fontSize + 2 * PADDING.vertical);
+  const left = (width - widthEm * fontSize) / 2;
+  const top = (height - heightEm * fontSize) / 2;
+  return { fontSize, width, height, origin: { left, top } };
 }
 
 function measureDistance(box: CaretBox, x: number, y: number): number {

@@ -1,0 +1,65 @@
+import { expect, test } from '@playwright/test';
+
+import { openApp, tapButton } from '@/dev/browser/appPage';
+import {
+  getEquationPreview,
+  openMathKeyboard,
+  openSeededEquation,
+  tapKeys,
+} from '@/dev/browser/mathKeyboard';
+
+test('a tap in the preview moves the caret there', async ({ page }) => {
+  await openMathKeyboard(page);
+  await tapKeys(page, '1, 2, 3, 4');
+
+  await getEquationPreview(page).tap();
+  await tapKeys(page, 'Plus');
+
+  await expect(getEquationPreview(page)).toHaveAccessibleName('Equation: 12+34');
+});
+
+test('the preview scrolls to follow the caret', async ({ page }) => {
+  await openSeededEquation(page, 'wide');
+  await getEquationPreview(page).waitFor();
+
+  await tapKeys(page, 'Plus, Square root');
+
+  await expect(page.getByRole('radio', { name: 'Empty box 1' })).toBeInViewport({ ratio: 0.99 });
+});
+
+test('typing continues right after an inserted equation', async ({ page }) => {
+  await openSeededEquation(page, 'unsupported');
+
+  await tapButton(page, 'Insert');
+  const stem = page.getByRole('textbox', { name: 'Question', exact: true });
+  await expect(stem).toBeFocused();
+  await page.keyboard.type(' now');
+
+  await expect(stem).toHaveText(/H-O-H\} now\.$/);
+});
+
+test.describe('a list row', () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { path: '/papers/equations', seed: 'equations' });
+    await page.getByRole('img', { name: /sin/ }).locator('svg').waitFor();
+  });
+
+  test('sets an equation on the baseline of its text', async ({ page }) => {
+    const equation = page.getByRole('img', { name: /sin/ });
+
+    const baselineOffset = await equation.evaluate((element) => {
+      // An empty inline block has no height and sits on the baseline.
+      const probe = document.createElement('span');
+      probe.style.display = 'inline-block';
+      element.previousElementSibling!.append(probe);
+      return element.querySelector('svg')!.getScreenCTM()!.f - probe.getBoundingClientRect().top;
+    });
+
+    expect(Math.abs(baselineOffset)).toBeLessThan(1);
+  });
+
+  test('cuts a long stem with an ellipsis', async ({ page }) => {
+    await expect(page.getByText('…', { exact: true })).toBeVisible();
+    await expect(page.getByText('holds.')).toBeHidden();
+  });
+});

@@ -1,0 +1,42 @@
+import { parseLatex } from '@/lib/math/expression/parseLatex';
+import { layoutExpression, openLatex } from '@/lib/math/keyboard/previewEngine';
+import { findNearestCaret } from '@/lib/math/keyboard/previewLayout';
+
+test('a tap below the fraction bar selects the denominator', () => {
+  const layout = layoutExpression(parseLatex('\\frac{123}{}'));
+  const { widthEm, heightEm } = layout.rendering;
+
+  expect(findNearestCaret(layout, widthEm / 2, heightEm)).toEqual({
+    path: [{ nodeIndex: 0, slotIndex: 1 }],
+    index: 0,
+  });
+});
+
+test('a tap between two digits puts the caret there', () => {
+  const layout = layoutExpression(parseLatex('1234'));
+
+  expect(findNearestCaret(layout, layout.rendering.widthEm / 2, 0)).toEqual({ path: [], index: 2 });
+});
+
+test('a tap past the end leaves the last structure', () => {
+  const layout = layoutExpression(parseLatex('\\sqrt{x}'));
+
+  expect(findNearestCaret(layout, 5, 0.5)).toEqual({ path: [], index: 1 });
+});
+
+test('valid LaTeX that the parser cannot split opens as one unit', () => {
+  expect(openLatex('\\root 3 \\of x')).toEqual([{ type: 'atom', latex: '{\\root 3 \\of x}' }]);
+});
+
+test.each(['\\acute{a}', '\\genfrac(){0pt}{}{a}{b}', '\\rule[1pt]{1em}{1pt}', '\\kern 2pt'])(
+  'the symbols around %s stay editable',
+  (latex) => {
+    expect(openLatex(`1${latex}+`)).toEqual(
+      ['1', latex, '+'].map((atomLatex) => ({ type: 'atom', latex: atomLatex })),
+    );
+  },
+);
+
+test('unsupported LaTeX has no tree', () => {
+  expect(openLatex('\\href{javascript:x}{y}')).toBeNull();
+});
