@@ -6,23 +6,13 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { SegmentedField } from '@/components/ui/SegmentedField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { space } from '@/constants/tokens';
-import {
-  createUniformMargins,
-  DEFAULT_PAGE_SETUP,
-  PAGE_SIZES,
-  PRINT_FONTS,
-  type PageSetup,
-} from '@/lib/page/pageSetup';
+import { PAGE_SIZES, PRINT_FONTS, type PageSetup } from '@/lib/page/pageSetup';
+import { MARGIN_PRESET_NAMES, MARGIN_PRESETS } from '@/lib/paper/marginPresets';
 import { LABEL_LANGUAGES, OPTION_LABEL_STYLES, type PaperLayout } from '@/lib/paper/paper';
 import { formatBracketedLabel } from '@/lib/paper/print/itemLabels';
 
 const COLUMN_COUNTS = [1, 2] as const;
 const FONT_SIZES_PT = [9, 10, 11, 12, 14, 16];
-const MARGINS = [
-  { name: 'narrow', marginPt: 36 },
-  { name: 'normal', marginPt: DEFAULT_PAGE_SETUP.marginsPt.left },
-  { name: 'wide', marginPt: 72 },
-] as const;
 
 export interface PaperLayoutSheetProps {
   layout: PaperLayout;
@@ -34,6 +24,9 @@ export interface PaperLayoutSheetProps {
 export function PaperLayoutSheet({ layout, onChange, onClose }: PaperLayoutSheetProps): ReactNode {
   const { t } = useTranslation('paperPreview', { keyPrefix: 'layout' });
   const { pageSetup } = layout;
+  const marginPresetName =
+    MARGIN_PRESET_NAMES.find((name) => MARGIN_PRESETS[name].left === pageSetup.marginsPt.left) ??
+    'normal';
 
   function changePageSetup(changes: Partial<PageSetup>): void {
     onChange({ pageSetup: { ...pageSetup, ...changes } });
@@ -81,12 +74,9 @@ export function PaperLayoutSheet({ layout, onChange, onClose }: PaperLayoutSheet
       />
       <SegmentedField
         label={t('margins')}
-        choices={MARGINS.map(({ name, marginPt }) => ({
-          value: marginPt,
-          label: t(`marginSizes.${name}`),
-        }))}
-        value={pageSetup.marginsPt.left}
-        onChange={(marginPt) => changePageSetup({ marginsPt: createUniformMargins(marginPt) })}
+        choices={MARGIN_PRESET_NAMES.map((value) => ({ value, label: t(`marginSizes.${value}`) }))}
+        value={marginPresetName}
+        onChange={(name) => changePageSetup({ marginsPt: MARGIN_PRESETS[name] })}
       />
       <SegmentedField
         label={t('optionLabels')}

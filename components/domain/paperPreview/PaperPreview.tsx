@@ -1,10 +1,12 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ExportPreview } from '@/components/domain/preview/ExportPreview';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { IconAction } from '@/components/ui/IconAction';
+import { space } from '@/constants/tokens';
 import { showUndoToast } from '@/hooks/app/toastStore';
 import { useServices } from '@/hooks/app/useServices';
 import type { MeasureWidths } from '@/lib/pagination/measureWidths';
@@ -60,29 +62,31 @@ export function PaperPreview({ paper, onUpdate }: PaperPreviewProps): ReactNode 
   }
 
   const controls = (
-    <ChipScroller>
-      <ChoiceChip
-        role="radio"
-        label={t('paper')}
-        isSelected={!showsAnswerKey}
-        onPress={() => setShowsAnswerKey(false)}
-      />
-      <ChoiceChip
-        role="radio"
-        label={t('answerKey')}
-        isSelected={showsAnswerKey}
-        onPress={() => setShowsAnswerKey(true)}
-      />
-      <ChoiceChip
-        label={
-          paper.variantCount > 1
-            ? t('sets.name', { letter: formatVariantLetter(variantIndex) })
-            : t('sets.title')
-        }
-        trailingIcon="chevron-down"
-        onPress={() => setOpenSheet('variants')}
-      />
-    </ChipScroller>
+    <View style={styles.controls}>
+      <ChipScroller>
+        <ChoiceChip
+          role="radio"
+          label={t('paper')}
+          isSelected={!showsAnswerKey}
+          onPress={() => setShowsAnswerKey(false)}
+        />
+        <ChoiceChip
+          role="radio"
+          label={t('answerKey')}
+          isSelected={showsAnswerKey}
+          onPress={() => setShowsAnswerKey(true)}
+        />
+        <ChoiceChip
+          label={
+            paper.variantCount > 1
+              ? t('sets.name', { letter: formatVariantLetter(variantIndex) })
+              : t('sets.title')
+          }
+          trailingIcon="chevron-down"
+          onPress={() => setOpenSheet('variants')}
+        />
+      </ChipScroller>
+    </View>
   );
 
   return (
@@ -120,3 +124,7 @@ export function PaperPreview({ paper, onUpdate }: PaperPreviewProps): ReactNode 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { marginBottom: space.sm },
+});

@@ -45,13 +45,13 @@ function createCaseStudySection(builder: SamplePaperBuilder): Section {
       ],
     ),
     builder.createParts(
-      'On a town map in kilometres, the school is at $S(1,\\ 2)$, the library at $L(7,\\ 10)$ and the clinic at $C(7,\\ 2)$.',
+      'On a town map in kilometres, the school is at $S(1,2)$, the library at $L(7,10)$ and the clinic at $C(7,2)$.',
       [
         builder.createWritten(1, 'How far is the library from the school?', '10 km'),
         builder.createWritten(
           1,
           'A bus stop is midway between the school and the library. Find its coordinates.',
-          '$(4,\\ 6)$',
+          '$(4,6)$',
         ),
         builder.createAlternatives(
           builder.createWritten(
@@ -62,7 +62,7 @@ function createCaseStudySection(builder: SamplePaperBuilder): Section {
           builder.createWritten(
             2,
             'Find the point on the $x$-axis that is equally far from the school and the library.',
-            '$(12,\\ 0)$',
+            '$(12,0)$',
           ),
         ),
       ],

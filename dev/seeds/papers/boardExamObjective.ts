@@ -43,7 +43,7 @@ export function createObjectiveSection(builder: SamplePaperBuilder): Section {
       2,
     ),
     builder.createMcq(
-      'The distance between the points $(-2,\\ 3)$ and $(4,\\ -5)$ is',
+      'The distance between the points $(-2,3)$ and $(4,-5)$ is',
       ['8 units', '10 units', '$2\\sqrt{2}$ units', '14 units'],
       1,
     ),
@@ -53,8 +53,8 @@ export function createObjectiveSection(builder: SamplePaperBuilder): Section {
       0,
     ),
     builder.createMcq(
-      'The midpoint of the segment joining $(5,\\ -1)$ and $(-3,\\ 7)$ is',
-      ['$(4,\\ -4)$', '$(2,\\ 6)$', '$(3,\\ 1)$', '$(1,\\ 3)$'],
+      'The midpoint of the segment joining $(5,-1)$ and $(-3,7)$ is',
+      ['$(4,-4)$', '$(2,6)$', '$(3,1)$', '$(1,3)$'],
       3,
     ),
     builder.createMcq(
@@ -62,7 +62,7 @@ export function createObjectiveSection(builder: SamplePaperBuilder): Section {
         'The graph of $y=p(x)$ is shown below. The zeroes of $p(x)$ are',
         centerFigure(SAMPLE_FIGURES.parabola),
       ],
-      ['$1,\\ -3$', '$-1,\\ 3$', '$0,\\ -3$', '$1,\\ -4$'],
+      ['$1,-3$', '$-1,3$', '$0,-3$', '$1,-4$'],
       1,
     ),
     builder.createMcq(

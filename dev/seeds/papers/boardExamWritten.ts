@@ -44,8 +44,8 @@ export function createTwoMarkSection(builder: SamplePaperBuilder): Section {
     ),
     builder.createWritten(
       2,
-      'Find the point that divides the segment from $(-4,\\ 1)$ to $(6,\\ 11)$ internally in the ratio 3 : 2.',
-      '$(2,\\ 7)$',
+      'Find the point that divides the segment from $(-4,1)$ to $(6,11)$ internally in the ratio $3:2$.',
+      '$(2,7)$',
     ),
   ]);
 }

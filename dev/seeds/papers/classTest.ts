@@ -19,7 +19,7 @@ export function createClassTest(): Paper {
       builder.createSection('Section A', 'Choose the correct option.', [
         builder.createMcq(
           'The roots of $x^2-7x+12=0$ are',
-          ['$3,\\ 4$', '$-3,\\ 4$', '$2,\\ 6$', '$-2,\\ -6$'],
+          ['$3,4$', '$-3,4$', '$2,6$', '$-2,-6$'],
           0,
         ),
         builder.createMcq(

@@ -1,5 +1,6 @@
 import { shuffleWithSeed } from '@/lib/common/seededShuffle';
-import { createUniformMargins, DEFAULT_PAGE_SETUP } from '@/lib/page/pageSetup';
+import { DEFAULT_PAGE_SETUP } from '@/lib/page/pageSetup';
+import { MARGIN_PRESETS } from '@/lib/paper/marginPresets';
 import { DEFAULT_PAPER_LAYOUT, type Paper } from '@/lib/paper/paper';
 import type { Question } from '@/lib/paper/question';
 import { formatListNumber } from '@/lib/richText/listLabels';
@@ -114,7 +115,7 @@ export function createCoachingTest(): Paper {
       ...DEFAULT_PAPER_LAYOUT,
       columnCount: 2,
       optionLabelStyle: 'lowerAlpha',
-      pageSetup: { ...DEFAULT_PAGE_SETUP, fontSizePt: 10, marginsPt: createUniformMargins(36) },
+      pageSetup: { ...DEFAULT_PAGE_SETUP, fontSizePt: 10, marginsPt: MARGIN_PRESETS.narrow },
     },
     instructions: createNumberedText([
       'Each question has exactly one correct option.',

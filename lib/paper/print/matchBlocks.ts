@@ -17,21 +17,18 @@ export interface MatchColumns {
 
 /**
  * Returns the columns as printed. The right one is shuffled from the question's id, so it is the
- * same on every print, and fewer than half of the rows face their own answer.
+ * same on every print, and most items leave the row in which they were typed. The key plays no
+ * part, because a teacher may add it after printing the paper.
  */
 export function arrangeMatchColumns(question: Question): MatchColumns {
   const leftItems = getFilledOptions(question.matchLeftItems);
   const typedRightItems = getFilledOptions(question.matchRightItems);
-  // Without a key, the item that was typed in the same row is the likely answer.
-  const answerIds = leftItems.map(
-    ({ id }, index) => question.matchKey[id] ?? typedRightItems[index]?.id,
-  );
 
   let rightItems = typedRightItems;
   for (let attempt = 0; attempt < MAX_SHUFFLE_ATTEMPT_COUNT; attempt++) {
     rightItems = shuffleWithSeed(typedRightItems, `${question.id}:${attempt}`);
-    const revealedCount = rightItems.filter(({ id }, index) => id === answerIds[index]).length;
-    if (revealedCount < leftItems.length / 2) break;
+    const unmovedCount = rightItems.filter((item, index) => item === typedRightItems[index]).length;
+    if (unmovedCount < rightItems.length / 2) break;
   }
   return { leftItems, rightItems };
 }
