@@ -1,6 +1,6 @@
 /** How rich text is expressed in Word. The exporter writes these and the importer reads them. */
 import type { PrintFont } from '@/lib/page/pageSetup';
-import type { AnswerSpaceStyle, NumberStyle } from '@/lib/richText/types';
+import type { AnswerSpaceStyle, EquationNode, InlineNode, NumberStyle } from '@/lib/richText/types';
 
 /** Word keeps a style's name when it saves a file, but may change its id. */
 export const STYLE_NAMES = {
@@ -10,6 +10,8 @@ export const STYLE_NAMES = {
   latexSource: 'LaTeX Source',
   /** A paragraph that only ends a table or section, or carries a break. */
   spacer: 'Layout Spacer',
+  /** The rest of a paragraph that was split at a display equation. */
+  continuation: 'Paragraph Continued',
   /** An indented paragraph that is not part of the list above it. */
   indentedText: 'Body Text Indent',
 } as const;
@@ -51,3 +53,9 @@ export const UNDERSCORE_WIDTHS_EM: Record<PrintFont, number> = { serif: 0.5, san
 
 /** Stands where Word or LibreOffice needs some text and none should show. */
 export const ZERO_WIDTH_SPACE = '\u200B';
+
+export function isDisplayEquation(
+  node: InlineNode | undefined,
+): node is EquationNode & { attrs: { isDisplay: true } } {
+  return node?.type === 'equation' && node.attrs.isDisplay;
+}

@@ -1,4 +1,4 @@
-import { findChild, findChildren, type XmlElement } from '@/lib/office/xml';
+import { findChild, findChildren, findDescendants, type XmlElement } from '@/lib/office/xml';
 
 import {
   convertFunctionName,
@@ -15,6 +15,8 @@ import {
   SYMBOL_COMMANDS,
 } from './symbols';
 
+/** Brackets around other content keep their natural size. */
+const TALL_CONTENT_PATTERN = /\\(?:frac|binom|begin|sqrt|sum|prod|[io]*int|big|lim|over|under)/;
 const SINGLE_SYMBOL_PATTERN = /^(?:.|\\[a-zA-Z]+)$/u;
 /** A word of several letters, bare or in a font command. */
 const LEADING_WORD_PATTERN =
@@ -88,6 +90,12 @@ function convertLargeOperator(element: XmlElement): string {
   return joinParts([operator + convertScripts(element), convertArgument(element)]);
 }
 
+/** Columns that are set right and then left hold the two sides of aligned equations. */
+function isAlignedMatrix(matrix: XmlElement): boolean {
+  const [first, second] = findDescendants(findChild(matrix, 'm:mPr'), 'm:mcJc');
+  return first?.attributes['m:val'] === 'right' && second?.attributes['m:val'] === 'left';
+}
+
 /** Converts a matrix (`m:m`) or an equation array (`m:eqArr`). */
 function convertRows(element: XmlElement, environment?: string): string {
   const rows =
@@ -133,14 +141,19 @@ function convertDelimited(element: XmlElement): string {
   }
 
   const separator = readDelimiter(element, 'sepChr', '|').replace('|', '∣');
-  return joinParts([
-    convertDelimiter('\\left', opening),
-    ...items.flatMap((item, index) => [
+  const content = joinParts(
+    items.flatMap((item, index) => [
       index > 0 ? convertSymbol(separator) : '',
       convertContent(item),
     ]),
-    convertDelimiter('\\right', closing),
-  ]);
+  );
+  return TALL_CONTENT_PATTERN.test(content) || pair.includes('|')
+    ? joinParts([
+        convertDelimiter('\\left', opening),
+        content,
+        convertDelimiter('\\right', closing),
+      ])
+    : joinParts([convertSymbol(opening), content, convertSymbol(closing)]);
 }
 
 function convertFunction(element: XmlElement): string {
@@ -210,7 +223,7 @@ const STRUCTURE_CONVERTERS: Record<string, ((element: XmlElement) => string) | u
   'm:rad': convertRadical,
   'm:nary': convertLargeOperator,
   'm:d': convertDelimited,
-  'm:m': (element) => convertRows(element, 'matrix'),
+  'm:m': (element) => convertRows(element, isAlignedMatrix(element) ? 'aligned' : 'matrix'),
   'm:eqArr': convertRows,
   'm:func': convertFunction,
   'm:limLow': convertLimit,

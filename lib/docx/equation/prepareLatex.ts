@@ -7,37 +7,65 @@ import { ZERO_WIDTH_SPACE } from '../conventions';
 /** Text arguments, environment heads and sized delimiters are single tokens. */
 const TOKEN_PATTERN =
   /\\(?:text[a-z]*|mbox|begin\{array\})\s*\{[^{}]*\}|\\(?:begin|end)\{[^{}]*\}|\\(?:left|right|middle|[bB]igg?[lrm]?)(?![a-zA-Z])\s*(?:\\[a-zA-Z]+|\\?.)|\\[a-zA-Z]+|\\?[^]/gu;
-const SCOPE_START_PATTERN = /^(?:[{(]|\\\{|\\begin\{|\\left(?![a-zA-Z]))/;
-const SCOPE_END_PATTERN = /^(?:[})]|\\\}|\\end\{|\\right(?![a-zA-Z]))/;
+const GROUP_START_PATTERN = /^(?:\{|\\begin\{|\\left(?![a-zA-Z]))/;
+const GROUP_END_PATTERN = /^(?:\}|\\end\{|\\right(?![a-zA-Z]))/;
+const OPENING_BRACKETS = ['(', '[', '\\{'];
+const CLOSING_BRACKETS = [')', ']', '\\}'];
+const UNPAIRED_FORMS = new Map([
+  ['|', '\\mid'],
+  ...[...'()[]'].map((bracket): [string, string] => [bracket, `\\text{${bracket}}`]),
+]);
 const CELL_SEPARATOR_PATTERN = /^(?:&|\\\\)$/;
 const BINARY_OPERATOR_PATTERN =
-  /^(?:[=<>*/]|\\(?:times|div|cdot|ast|circ|[lg]eq?|neq?|approx|equiv|sim|propto|in|notin|cup|cap|su[bp]set(?:eq)?|perp|parallel|mid|to|rightarrow))$/;
+  /^(?:[=<>*/]|\\(?:times|div|cdot|ast|circ|[lg]eq?|neq?|approx|equiv|sim|propto|in|notin|cup|cap|su[bp]set(?:eq)?|perp|parallel|mid))$/;
 const SIGN_PATTERN = /^(?:[+-]|\\pm|\\mp)$/;
 
 function isOperator(token: string): boolean {
   return BINARY_OPERATOR_PATTERN.test(token) || SIGN_PATTERN.test(token);
 }
 
-/** LibreOffice reads a bare bar as "or". A pair becomes delimiters, and a single bar `\mid`. */
-function pairBars(tokens: string[]): string[] {
-  const result = [...tokens];
-  const outerScopes: number[][] = [];
+/** A bar closes an open bar when it follows an operand, as the last two in `|x-|y||` do. */
+function closesBar(tokens: string[], openIndex: number | undefined, index: number): boolean {
+  if (openIndex === undefined || tokens[openIndex] !== '|') return false;
+  return openIndex < index - 1 && !isOperator(tokens[index - 1] ?? '');
+}
+
+/**
+ * Turns bare delimiters that LibreOffice cannot parse into `\left` and `\right`: bars, mixed pairs
+ * such as `[0,1)`, and pairs that carry a script. An unpaired delimiter becomes a plain symbol.
+ */
+function pairDelimiters(tokens: string[]): string[] {
+  const result = tokens.map((token) => UNPAIRED_FORMS.get(token) ?? token);
+  const outerGroups: number[][] = [];
   let openIndexes: number[] = [];
+
+  /** Pairs the delimiter at `openIndexes[stackIndex]` with the one at `closeIndex`. */
+  function closePair(stackIndex: number, closeIndex: number): void {
+    const [openIndex = 0] = openIndexes.splice(stackIndex);
+    const [opening = '', closing = '', next = ''] = [openIndex, closeIndex, closeIndex + 1].map(
+      (index) => tokens[index],
+    );
+    const isPlain =
+      CLOSING_BRACKETS[OPENING_BRACKETS.indexOf(opening)] === closing && !/[_^]/.test(next);
+    result[openIndex] = isPlain ? opening : `\\left${opening}`;
+    result[closeIndex] = isPlain ? closing : `\\right${closing}`;
+  }
+
   tokens.forEach((token, index) => {
-    if (SCOPE_START_PATTERN.test(token)) {
-      outerScopes.push(openIndexes);
+    if (GROUP_START_PATTERN.test(token)) {
+      outerGroups.push(openIndexes);
       openIndexes = [];
-    } else if (SCOPE_END_PATTERN.test(token)) {
-      openIndexes = outerScopes.pop() ?? [];
+    } else if (GROUP_END_PATTERN.test(token)) {
+      openIndexes = outerGroups.pop() ?? [];
     } else if (CELL_SEPARATOR_PATTERN.test(token)) {
       openIndexes = [];
-    } else if (token === '|') {
-      const followsOperand =
-        openIndexes.at(-1) !== index - 1 && !isOperator(tokens[index - 1] ?? '');
-      const openIndex = followsOperand ? openIndexes.pop() : undefined;
-      if (openIndex === undefined) openIndexes.push(index);
-      else result[openIndex] = '\\left|';
-      result[index] = openIndex === undefined ? '\\mid' : '\\right|';
+    } else if (CLOSING_BRACKETS.includes(token)) {
+      const stackIndex = openIndexes.findLastIndex((openIndex) => tokens[openIndex] !== '|');
+      if (stackIndex >= 0) closePair(stackIndex, index);
+    } else if (token === '|' && closesBar(tokens, openIndexes.at(-1), index)) {
+      closePair(openIndexes.length - 1, index);
+    } else if (token === '|' || OPENING_BRACKETS.includes(token)) {
+      openIndexes.push(index);
     }
   });
   return result;
@@ -50,21 +78,37 @@ function addEmptyOperands(tokens: string[]): string[] {
     const previous = tokens[index - 1] ?? '{';
     const next = tokens[index + 1] ?? '}';
     const isScript = previous === '^' || previous === '_';
-    const isFirst = SCOPE_START_PATTERN.test(previous) || CELL_SEPARATOR_PATTERN.test(previous);
-    const isLast = SCOPE_END_PATTERN.test(next) || CELL_SEPARATOR_PATTERN.test(next);
+    const isFirst =
+      GROUP_START_PATTERN.test(previous) ||
+      OPENING_BRACKETS.includes(previous) ||
+      CELL_SEPARATOR_PATTERN.test(previous);
+    const isLast =
+      GROUP_END_PATTERN.test(next) ||
+      CLOSING_BRACKETS.includes(next) ||
+      CELL_SEPARATOR_PATTERN.test(next);
     const left = (isScript || isFirst) && !SIGN_PATTERN.test(token) ? ZERO_WIDTH_SPACE : '';
     const right = isScript || isLast ? ZERO_WIDTH_SPACE : '';
     return isScript ? `{${left}${token}${right}}` : left + token + right;
   });
 }
 
-export function prepareLatex(latex: string): string {
-  const source = expandSchoolMacros(latex).replace(
-    /\^\s*(?:\\circ(?![a-zA-Z])|\{\s*\\circ\s*\})/g,
-    '°',
+function replaceNotation(latex: string): string {
+  return (
+    latex
+      .replace(/\^\s*(?:\\circ(?![a-zA-Z])|\{\s*\\circ\s*\})/g, '°')
+      // LibreOffice draws the alignment points of an equation array as "∧".
+      .replace(/\\begin\{(?:aligned|align\*?|split)\}/g, '\\begin{array}{rlrlrl}')
+      .replace(/\\end\{(?:aligned|align\*?|split)\}/g, '\\end{array}')
   );
+}
+
+export function prepareLatex(latex: string): string {
+  const source = replaceNotation(expandSchoolMacros(latex));
   const matches = [...source.matchAll(TOKEN_PATTERN)].filter(([token]) => token.trim() !== '');
   const spaces = matches.map((match) => (/\s/.test(source.charAt(match.index - 1)) ? ' ' : ''));
-  const tokens = addEmptyOperands(pairBars(matches.map(([token]) => token)));
-  return joinLatex(tokens.map((token, index) => spaces[index] + token));
+  // The prime character is already raised. In a superscript it would be too small to see.
+  const tokens = matches.map(([token]) => (token === "'" ? '\\prime' : token));
+  return joinLatex(
+    addEmptyOperands(pairDelimiters(tokens)).map((token, index) => spaces[index] + token),
+  );
 }

@@ -45,7 +45,7 @@ export function convertBlock(
   switch (block.type) {
     case 'paragraph':
     case 'heading':
-      return [convertTextBlock(block, container, context, label)];
+      return convertTextBlock(block, container, context, label);
     case 'orderedList':
     case 'bulletList':
       return convertList(block, container, context);

@@ -18,6 +18,8 @@ import { buildStyles } from './styles';
 import { removeInvalidCharacters } from './xmlText';
 
 const AUTHOR_NAME = 'Chalkleaf';
+/** Word 2010 layout. In later modes LibreOffice hides marks that are tabbed into an end indent. */
+const COMPATIBILITY_VERSION = 14;
 /** The share of an export that precedes packing. */
 const CONVERSION_SHARE = 0.5;
 
@@ -74,6 +76,7 @@ export async function exportDocx(
     title: removeInvalidCharacters(printable.title),
     creator: AUTHOR_NAME,
     lastModifiedBy: AUTHOR_NAME,
+    compatibility: { version: COMPATIBILITY_VERSION },
     defaultTabStop: convertToTwips(DEFAULT_TAB_WIDTH_PT),
     styles: buildStyles(pageSetup),
     numbering: { config: listRegistry.definitions },

@@ -9,11 +9,12 @@ import {
 } from 'docx';
 
 import { i18n } from '@/lib/i18n';
-import { PIXELS_PER_POINT } from '@/lib/page/pageSetup';
-import { getImageKey, type RichTextAssets } from '@/lib/richText/assets';
+import { PAGE_DIMENSIONS, PIXELS_PER_POINT } from '@/lib/page/pageSetup';
+import { getImageKey } from '@/lib/richText/assets';
 import type { ImageAttrs, ImageNode } from '@/lib/richText/types';
 
 import { EMU_PER_POINT } from '../units';
+import type { ExportContext } from './exportContext';
 
 const WRAP_GAP_EMU = { side: 8 * EMU_PER_POINT, bottom: 4 * EMU_PER_POINT };
 
@@ -49,10 +50,16 @@ export function createImageRun(
 export function convertImage(
   node: ImageNode,
   maxWidthPt: number,
-  assets: RichTextAssets,
+  { assets, pageSetup: { pageSize, marginsPt } }: ExportContext,
 ): ParagraphChild {
   const asset = assets.images[getImageKey(node)];
   if (asset?.status !== 'loaded') return new TextRun(i18n.t('missingImage', { ns: 'docx' }));
   const type = asset.mimeType === 'image/png' ? 'png' : 'jpg';
-  return createImageRun({ type, data: fromBase64(asset.base64) }, node.attrs, maxWidthPt);
+  const maxHeightPt = PAGE_DIMENSIONS[pageSize].heightPt - marginsPt.top - marginsPt.bottom;
+  const widthAtMaxHeightPt = (maxHeightPt * node.attrs.widthPt) / node.attrs.heightPt;
+  return createImageRun(
+    { type, data: fromBase64(asset.base64) },
+    node.attrs,
+    Math.min(maxWidthPt, widthAtMaxHeightPt),
+  );
 }

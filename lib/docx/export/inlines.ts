@@ -52,7 +52,7 @@ export function convertInline(
       return [convertEquation(node, maxWidthPt, context)];
     case 'figure':
     case 'picture':
-      return [convertImage(node, maxWidthPt, context.assets)];
+      return [convertImage(node, maxWidthPt, context)];
     case 'blank':
       return [convertBlank(node, context.pageSetup)];
     case 'hardBreak':

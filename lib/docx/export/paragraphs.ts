@@ -6,14 +6,15 @@ import type { InlineNode, ParagraphAttrs, TabStop, TextBlockNode } from '@/lib/r
 
 import { LIST_CONTINUATION_STYLE_NAMES, STYLE_NAMES, ZERO_WIDTH_SPACE } from '../conventions';
 import { convertToTwips } from '../units';
+import { splitAtDisplayEquations } from './displayEquations';
 import type { BlockContainer, ExportContext } from './exportContext';
 import { convertInline } from './inlines';
 import type { NumberingReference } from './listRegistry';
 import { getStyleId, SOLID_BORDER } from './styles';
 import { isRightToLeftBlock } from './textDirection';
 
-/** In a right-to-left paragraph, Word reads `right` as the end of the line. */
 const ALIGNMENTS = { start: undefined, center: 'center', end: 'right', justify: 'both' } as const;
+const RTL_ALIGNMENTS = { ...ALIGNMENTS, end: 'left' } as const;
 const PARAGRAPH_BORDER = { ...SOLID_BORDER, space: BORDER_PADDING_PT };
 
 /** The label that hangs before the first paragraph of a list item. */
@@ -81,23 +82,23 @@ function keepEquationInline(content: InlineNode[]): InlineNode[] {
   return isAlone ? [...content, createText(ZERO_WIDTH_SPACE)] : content;
 }
 
-export function convertTextBlock(
+function createWordParagraph(
   node: TextBlockNode,
   container: BlockContainer,
   context: ExportContext,
-  label?: ListLabel,
+  { label, styleName }: { label?: ListLabel; styleName?: string },
 ): Paragraph {
   const { attrs, content = [] } = node;
   const { listIndentPt } = container;
+  const isRightToLeft = isRightToLeftBlock(node);
   const lineWidthPt = container.widthPt - listIndentPt - attrs.indentPt - attrs.endIndentPt;
-  const styleName = label ? undefined : chooseStyleName(node, container.listDepth);
   const tabStops = [...(label ? buildLabelTabStops(attrs, listIndentPt) : []), ...attrs.tabStops];
 
   return new Paragraph({
     style: styleName && getStyleId(styleName),
     numbering: label?.numbering,
-    alignment: ALIGNMENTS[attrs.align],
-    bidirectional: attrs.direction === 'ltr' ? false : isRightToLeftBlock(node) || undefined,
+    alignment: (isRightToLeft ? RTL_ALIGNMENTS : ALIGNMENTS)[attrs.align],
+    bidirectional: attrs.direction === 'ltr' ? false : isRightToLeft || undefined,
     indent: buildIndent(attrs, listIndentPt, label),
     spacing: buildSpacing(attrs),
     border: buildBorder(attrs),
@@ -111,4 +112,25 @@ export function convertTextBlock(
       convertInline(inline, lineWidthPt, context),
     ),
   });
+}
+
+export function convertTextBlock(
+  node: TextBlockNode,
+  container: BlockContainer,
+  context: ExportContext,
+  label?: ListLabel,
+): Paragraph[] {
+  const segments =
+    node.type === 'paragraph' ? splitAtDisplayEquations(node, !!label, context.assets) : [node];
+  const firstOptions = label
+    ? { label }
+    : { styleName: chooseStyleName(node, container.listDepth) };
+  return segments.map((segment, index) =>
+    createWordParagraph(
+      segment,
+      container,
+      context,
+      index === 0 ? firstOptions : { styleName: STYLE_NAMES.continuation },
+    ),
+  );
 }

@@ -65,7 +65,9 @@ function buildHeadingStyle(level: 1 | 2 | 3, fontSizePt: number): IBaseParagraph
 export function buildStyles({ font, fontSizePt }: PageSetup): IStylesOptions {
   const fontName = FONT_NAMES[font];
   const derivedStyles = [
-    ...[STYLE_NAMES.indentedText, ...LIST_CONTINUATION_STYLE_NAMES].map(defineStyle),
+    ...[STYLE_NAMES.indentedText, STYLE_NAMES.continuation, ...LIST_CONTINUATION_STYLE_NAMES].map(
+      defineStyle,
+    ),
     {
       ...defineStyle(STYLE_NAMES.spacer),
       run: { size: convertToHalfPoints(1) },

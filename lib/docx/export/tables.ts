@@ -70,7 +70,8 @@ export function convertTable(
   const horizontal = convertToTwips(TABLE_CELL_PADDING_PT.horizontal);
   const vertical = convertToTwips(TABLE_CELL_PADDING_PT.vertical);
 
-  return createFixedTable(columnWidthsPt, listIndentPt, {
+  // Word 2010 layout measures the indent to the first cell's text, not to its border.
+  return createFixedTable(columnWidthsPt, listIndentPt + TABLE_CELL_PADDING_PT.horizontal, {
     borders: hasBorders ? buildAllBorders(SOLID_BORDER) : TableBorders.NONE,
     margins: { left: horizontal, right: horizontal, top: vertical, bottom: vertical },
     rows: rows.map((cells, rowIndex) => {

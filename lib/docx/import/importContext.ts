@@ -23,6 +23,8 @@ export interface FlatBlock<Node extends TopLevelNode = TopLevelNode> {
   listEntry?: ListEntry;
   /** The number of lists around the block, when its style states it. */
   listDepth?: number;
+  /** Set on the rest of a paragraph that the exporter split at a display equation. */
+  isContinuation?: boolean;
 }
 
 /** What mammoth drops. `paragraph` and `table` markers describe the element that follows them. */

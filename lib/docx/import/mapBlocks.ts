@@ -12,7 +12,7 @@ import type {
 
 import { addLoss, type FlatBlock, type Marker, type PartContext } from './importContext';
 import type { MammothElement, MammothTable } from './mammothTree';
-import { mapParagraph } from './mapParagraph';
+import { appendBlock, mapParagraph } from './mapParagraph';
 import { isBlockNode, nestLists } from './nestLists';
 
 /** Returns the content of `node` on one line, with a tab between table cells. */
@@ -51,7 +51,11 @@ function mapCellContent(elements: MammothElement[], context: PartContext): Block
   const blocks = mapBlocks(elements, context).flatMap((block) =>
     convertToCellContent(block, context),
   );
-  return nestLists(blocks).filter(isBlockNode);
+  const content = nestLists(blocks).filter(isBlockNode);
+  const lastBlock = content.at(-1);
+  // The cell's padding replaces this space, so the default loses nothing.
+  if (lastBlock?.type === 'paragraph') lastBlock.attrs.spaceAfterPt = null;
+  return content;
 }
 
 function mapTable(table: MammothTable, attrs: TableAttrs, context: PartContext): TableNode {
@@ -83,7 +87,9 @@ export function mapBlocks(elements: MammothElement[], context: PartContext): Fla
       marker = context.markers[Number(element.name)];
       if (marker?.kind === 'block') blocks.push(marker.block);
     } else if (element.type === 'paragraph' && marker?.kind === 'paragraph') {
-      blocks.push(...mapParagraph(element.children, marker.block, context.markers));
+      for (const block of mapParagraph(element.children, marker.block, context.markers)) {
+        appendBlock(blocks, block);
+      }
     } else if (element.type === 'table' && marker?.kind === 'table') {
       blocks.push({ node: mapTable(element, marker.attrs, context), indentPt: marker.indentPt });
     }

@@ -1,6 +1,7 @@
 import { createText } from '@/lib/richText/builders';
 import type { ForcedBreakNode, InlineNode, MarkType, TextBlockNode } from '@/lib/richText/types';
 
+import { isDisplayEquation } from '../conventions';
 import type { FlatBlock, Marker } from './importContext';
 import type { MammothElement, MammothRun } from './mammothTree';
 
@@ -54,13 +55,15 @@ function mapInline(
   }
 }
 
-/** Word splits text into runs at every edit and spelling mark. */
+/** Joins text that Word split into runs, and drops its line breaks around a display equation. */
 function appendInline(content: InlineNode[], node: InlineNode): void {
   const last = content.at(-1);
   const isSameFormat = JSON.stringify(last?.marks) === JSON.stringify(node.marks);
   if (last?.type === 'text' && node.type === 'text' && isSameFormat) {
     content[content.length - 1] = { ...last, text: last.text + node.text };
-  } else {
+  } else if (last?.type === 'hardBreak' && isDisplayEquation(node)) {
+    content[content.length - 1] = node;
+  } else if (node.type !== 'hardBreak' || !isDisplayEquation(last)) {
     content.push(node);
   }
 }
@@ -96,4 +99,22 @@ export function mapParagraph(
   }
   finishBlock();
   return blocks.length > 0 ? blocks : [format];
+}
+
+/** Appends `block`, or rejoins it to the paragraph from which the exporter split it. */
+export function appendBlock(blocks: FlatBlock[], block: FlatBlock): void {
+  const head = blocks.at(-1)?.node;
+  const tail = block.node;
+  if (
+    block.isContinuation &&
+    head?.type === 'paragraph' &&
+    tail.type === 'paragraph' &&
+    [head.content?.at(-1), tail.content?.[0]].some(isDisplayEquation)
+  ) {
+    const { spaceAfterPt, keepWithNext, hasBottomBorder } = tail.attrs;
+    head.attrs = { ...head.attrs, spaceAfterPt, keepWithNext, hasBottomBorder };
+    head.content = [...(head.content ?? []), ...(tail.content ?? [])];
+  } else {
+    blocks.push(block);
+  }
 }

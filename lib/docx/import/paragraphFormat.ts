@@ -167,7 +167,12 @@ export function readParagraphFormat(
     const node = headingLevel
       ? createHeading(headingLevel, prefix, attrs)
       : createParagraph(prefix, attrs);
-    return { node, indentPt, listDepth: findListDepth(style) };
+    return {
+      node,
+      indentPt,
+      listDepth: findListDepth(style),
+      isContinuation: hasStyleName(style, STYLE_NAMES.continuation),
+    };
   }
 
   const { textIndentPt, attrs: itemAttrs } = splitListIndent(attrs, item);

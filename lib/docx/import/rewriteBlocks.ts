@@ -79,8 +79,15 @@ function rewriteRow(row: XmlElement, context: PartContext): string {
   return cells.length > 0 ? `<w:tr>${cells.join('')}</w:tr>` : '';
 }
 
-function rewriteTable(table: XmlElement, context: PartContext): string {
-  const marker = readTableMarker(table, context);
+/** The spacer that the exporter puts after a table says whether it is kept with the next block. */
+function isKeptSpacer(element: XmlElement | undefined, { styleSheet }: PartContext): boolean {
+  const direct = findChild(element, 'w:pPr');
+  const style = styleSheet.getParagraphStyle(readValue(findChild(direct, 'w:pStyle')));
+  return hasStyleName(style, STYLE_NAMES.spacer) && isEnabled(findChild(direct, 'w:keepNext'));
+}
+
+function rewriteTable(table: XmlElement, keepWithNext: boolean, context: PartContext): string {
+  const marker = readTableMarker(table, keepWithNext, context);
   if (marker.kind !== 'table') return writeMarker(context, marker);
   const rows = unwrapContent(table, context)
     .filter(({ name }) => name === 'w:tr')
@@ -99,14 +106,14 @@ function writeSectionEnd(section: XmlElement | undefined, context: PartContext):
 /** Rewrites the blocks in `parent` as XML for mammoth, with markers for what it would drop. */
 export function rewriteBlocks(parent: XmlElement, context: PartContext): string {
   const isBody = parent.name === 'w:body';
-  const blocks = unwrapContent(parent, context).map((element) => {
+  const blocks = unwrapContent(parent, context).map((element, index, elements) => {
     switch (element.name) {
       case 'w:p': {
         const section = isBody ? findChild(element, 'w:pPr', 'w:sectPr') : undefined;
         return rewriteParagraph(element, context) + writeSectionEnd(section, context);
       }
       case 'w:tbl':
-        return rewriteTable(element, context);
+        return rewriteTable(element, isKeptSpacer(elements[index + 1], context), context);
       case 'm:oMath':
       case 'm:oMathPara':
         return rewriteParagraph({ ...element, children: [element] }, context);

@@ -77,7 +77,7 @@ function createNoteNumber(
   { noteReferences }: PartContext,
 ): InlineNode {
   const number = noteReferences.filter((note) => note.kind === kind).length + 1;
-  const label = formatListNumber(number, kind === 'footnote' ? 'decimal' : 'lowerRoman');
+  const label = `[${formatListNumber(number, kind === 'footnote' ? 'decimal' : 'lowerRoman')}]`;
   noteReferences.push({ kind, id: reference.attributes['w:id'], label });
   return createText(label, 'superscript');
 }

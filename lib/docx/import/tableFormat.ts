@@ -14,6 +14,7 @@ function hasVisibleBorder(borders: XmlElement | undefined): boolean {
 function readAnswerSpace(
   table: XmlElement,
   tableStyle: ResolvedStyle,
+  keepWithNext: boolean,
 ): AnswerSpaceNode | undefined {
   const style = ANSWER_SPACE_STYLES.find((name) =>
     hasStyleName(tableStyle, ANSWER_SPACE_STYLE_NAMES[name]),
@@ -27,7 +28,7 @@ function readAnswerSpace(
   );
   return {
     type: 'answerSpace',
-    attrs: { style, heightPt: Math.round(heightPt), keepWithNext: false },
+    attrs: { style, heightPt: Math.round(heightPt), keepWithNext },
   };
 }
 
@@ -36,12 +37,16 @@ function hasRunContent(run: XmlElement): boolean {
 }
 
 /** Returns the format of a `w:tbl`, or the answer space that it stands for. */
-export function readTableMarker(table: XmlElement, context: ImportContext): Marker {
+export function readTableMarker(
+  table: XmlElement,
+  keepWithNext: boolean,
+  context: ImportContext,
+): Marker {
   const direct = findChild(table, 'w:tblPr');
   const style = context.styleSheet.getStyle(readValue(findChild(direct, 'w:tblStyle')));
   const properties = mergeProperties(applyStyles({}, style.chain, 'w:tblPr'), direct);
   const indentPt = parseLengthPt(properties['w:tblInd']?.attributes['w:w']) ?? 0;
-  const answerSpace = readAnswerSpace(table, style);
+  const answerSpace = readAnswerSpace(table, style, keepWithNext);
   if (answerSpace) return { kind: 'block', block: { node: answerSpace, indentPt } };
 
   const rows = findDescendants(table, 'w:tr');
@@ -57,7 +62,7 @@ export function readTableMarker(table: XmlElement, context: ImportContext): Mark
       ({ attributes }) => parseLengthPt(attributes['w:w']) ?? 0,
     ),
     keepTogether: rows.every((row) => isEnabled(findChild(row, 'w:trPr', 'w:cantSplit'))),
-    keepWithNext: findDescendants(rows.at(-1), 'w:keepNext').some(isEnabled),
+    keepWithNext,
   };
   return { kind: 'table', attrs, indentPt };
 }
