@@ -1,5 +1,6 @@
 import { tapButton } from '@/dev/browser/appPage';
 import { openAppMidweek, tapChoice } from '@/dev/browser/plannerPage';
+import { readPreviewPageCount } from '@/dev/browser/previewPage';
 
 import type { ScreenshotScenarios } from './scenario';
 
@@ -57,6 +58,25 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Next week');
     await tapChoice(page, /^Mon 18 Jan, period 1/, 'checkbox');
     await captureScreenshot('lesson-plan-slot-picker');
+  },
+
+  exports: async (page, captureScreenshot) => {
+    await openAppMidweek(page, { path: '/planner', seed: 'six-day-week' });
+    await tapButton(page, 'Export this week');
+    await readPreviewPageCount(page);
+    await captureScreenshot('planner-week-preview');
+    await tapButton(page, 'Back');
+    await tapChoice(page, 'Lesson plans');
+    await tapButton(page, 'More actions for Factorising');
+    await tapButton(page, 'Export as PDF or Word');
+    await readPreviewPageCount(page);
+    await captureScreenshot('lesson-plan-preview');
+    await tapButton(page, 'Back');
+    await page.getByRole('tab', { name: 'Syllabus' }).tap();
+    await tapButton(page, 'More actions');
+    await tapButton(page, 'Coverage report');
+    await readPreviewPageCount(page);
+    await captureScreenshot('syllabus-coverage-preview');
   },
 
   settings: async (page, captureScreenshot) => {

@@ -19,6 +19,10 @@ export function getLocalDateTime(timestamp: number): LocalDateTime {
   return { date: formatLocalDate(timestamp), time: dayjs(timestamp).format('HH:mm') };
 }
 
+export function isLocalDate(text: string): boolean {
+  return dayjs(text).isValid() && formatLocalDate(text) === text;
+}
+
 export function addDays(date: string, dayCount: number): string {
   return formatLocalDate(dayjs(date).add(dayCount, 'day'));
 }

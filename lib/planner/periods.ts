@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import { i18n } from '@/lib/i18n';
 
-import { formatPeriodTimes } from './labels';
+import { formatTime } from './labels';
 import type { Period } from './plannerSetup';
 
 export const MAX_PERIOD_COUNT = 16;
@@ -32,7 +32,7 @@ export function validatePeriod(period: Period, periods: Period[]): PeriodErrors 
   return {
     startTime: i18n.t('planner:periods.overlap', {
       number: periods.indexOf(overlappedPeriod) + 1,
-      times: formatPeriodTimes(overlappedPeriod),
+      endTime: formatTime(overlappedPeriod.endTime),
     }),
   };
 }

@@ -39,21 +39,22 @@ export const LESSON_PLAN_RECORD: RecordKind<LessonPlan> = {
   write: writeLessonPlan,
 };
 
-/** Lists the plans of `nodeId`, or all plans when it is omitted, with the latest edit first. */
+/** Lists the plans of `nodeId` and its child topics, or else all plans, latest edit first. */
 export async function listLessonPlans(
   reader: DatabaseReader,
   nodeId?: string,
 ): Promise<LessonPlanSummary[]> {
   const countSql = 'SELECT count(*) FROM scheduled_lessons WHERE plan_id = lesson_plans.id';
+  const nodeConditionSql = "AND (node.id = ? OR (node.parent_id = ? AND node.level = 'topic'))";
   const rows = await reader.getAllAsync<LessonPlanSummary>(
     `SELECT lesson_plans.id, title, lesson_plans.planned_periods AS plannedPeriods,
        node.name AS topicName,
        (${countSql} AND status = 'planned') AS plannedLessonCount,
        (${countSql} AND status = 'taught') AS taughtLessonCount
      FROM lesson_plans LEFT JOIN syllabus_nodes node ON node.id = node_id
-     WHERE deleted_at IS NULL ${nodeId === undefined ? '' : 'AND node_id = ?'}
+     WHERE deleted_at IS NULL ${nodeId === undefined ? '' : nodeConditionSql}
      ORDER BY updated_at DESC, lesson_plans.rowid`,
-    nodeId === undefined ? [] : [nodeId],
+    nodeId === undefined ? [] : [nodeId, nodeId],
   );
   return rows.map((row) => ({ ...row, title: getPlanTitle(row.title, row.topicName) }));
 }

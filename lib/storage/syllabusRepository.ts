@@ -140,5 +140,16 @@ export async function moveNode(
 
 /** Deletes the subtree and its links. Lesson plans and every linked record are kept. */
 export async function deleteNode(transaction: Transaction, nodeId: string): Promise<void> {
+  // An untitled plan shows the name of its node, so it takes that name as its title.
+  await transaction.runAsync(
+    `WITH RECURSIVE subtree AS (
+       SELECT id, name FROM syllabus_nodes WHERE id = ?
+       UNION ALL
+       SELECT node.id, node.name FROM syllabus_nodes node JOIN subtree ON parent_id = subtree.id
+     )
+     UPDATE lesson_plans SET title = subtree.name
+     FROM subtree WHERE node_id = subtree.id AND trim(title) = ''`,
+    [nodeId],
+  );
   await transaction.runAsync('DELETE FROM syllabus_nodes WHERE id = ?', [nodeId]);
 }

@@ -40,7 +40,6 @@ export function GridCell({ label, tone, isChecked, onPress, children }: GridCell
 const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
-    minHeight: GRID.cellHeight,
     padding: GRID.cellPadding,
     borderRadius: radii.sm,
   },

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { palette, radii, space, tones } from '@/constants/tokens';
+import { palette, radii, sizes, space, tones } from '@/constants/tokens';
+import { clamp } from '@/lib/common/numbers';
 import { formatTime } from '@/lib/planner/labels';
 import type { Period } from '@/lib/planner/plannerSetup';
 
@@ -22,6 +23,9 @@ export interface PeriodGridProps<Value> {
   renderCell: (columnValue: Value, period: Period) => ReactNode;
 }
 
+/** Rows share this height, and grow when their text needs more. */
+const PREFERRED_GRID_HEIGHT = 420;
+const MAX_ROW_HEIGHT = 70;
 const HEADING_PROPS = {
   align: 'center',
   numberOfLines: 1,
@@ -34,6 +38,12 @@ export function PeriodGrid<Value extends string | number>({
   periods,
   renderCell,
 }: PeriodGridProps<Value>): ReactNode {
+  const rowHeight = clamp(
+    PREFERRED_GRID_HEIGHT / periods.length,
+    sizes.touchTarget,
+    MAX_ROW_HEIGHT,
+  );
+
   return (
     <View style={styles.grid}>
       <View style={styles.row}>
@@ -59,7 +69,7 @@ export function PeriodGrid<Value extends string | number>({
       </View>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.rows}>
         {periods.map((period, index) => (
-          <View key={period.id} style={styles.row}>
+          <View key={period.id} style={[styles.row, { minHeight: rowHeight }]}>
             <View style={styles.period}>
               <AppText {...HEADING_PROPS} weight="medium">
                 {index + 1}

@@ -8,7 +8,6 @@ export const GRID = {
   lineHeight: 14,
   iconSize: 12,
   maxFontScale: 1.15,
-  cellHeight: 64,
   cellPadding: space.xs,
   gap: 3,
   margin: space.xs,

@@ -10,14 +10,27 @@ import type { TreeRow } from '@/lib/syllabus/syllabusTree';
 export interface ExpandToggleProps {
   row: TreeRow;
   onToggle: (nodeId: string) => void;
+  /** When set, a row that could have children but has none offers to add one. */
+  onAddChild?: () => void;
 }
 
 /** The indent of a tree row, which expands or collapses the row when it has children. */
-export function ExpandToggle({ row, onToggle }: ExpandToggleProps): ReactNode {
+export function ExpandToggle({ row, onToggle, onAddChild }: ExpandToggleProps): ReactNode {
   const { t } = useTranslation('syllabus');
   const { node, depth, hasChildren, isExpanded } = row;
   const width = sizes.touchTarget + depth * space.md;
 
+  if (!hasChildren && onAddChild && node.level !== 'topic') {
+    return (
+      <Touchable
+        aria-label={t('addInside', { name: node.name })}
+        onPress={onAddChild}
+        style={[styles.toggle, { width }]}
+      >
+        <Icon name="add" color={palette.control} />
+      </Touchable>
+    );
+  }
   if (!hasChildren) return <View style={{ width }} />;
   return (
     <Touchable

@@ -20,15 +20,14 @@ import {
   suggestChildLevel,
 } from '@/lib/syllabus/syllabusTree';
 
-import { AddNodeSheet } from './AddNodeSheet';
 import { NodeFormSheet } from './NodeFormSheet';
 import { SubtreeScheduleSheet } from './SubtreeScheduleSheet';
 
 export interface NodeMenuProps {
   node: SyllabusNode;
   overview: SyllabusOverview;
-  /** Called when the form for a new child opens. */
-  onAddChild?: () => void;
+  /** Called after `onClose`, to open the form for a new child of `parent`. */
+  onAddChild: (parent: SyllabusNode) => void;
   onDeleted?: () => void;
   onClose: () => void;
 }
@@ -44,7 +43,7 @@ export function NodeMenu({
   const { t } = useTranslation(['syllabus', 'common']);
   const { generateId } = useServices();
   const { database } = useWorkspace();
-  const [step, setStep] = useState<'menu' | 'add' | 'edit' | 'schedule' | 'delete'>('menu');
+  const [step, setStep] = useState<'menu' | 'edit' | 'schedule' | 'delete'>('menu');
   const { tree } = overview;
   const { name } = node;
   const siblings = getChildren(tree, node.parentId);
@@ -63,13 +62,11 @@ export function NodeMenu({
   );
 
   function openAddForm(): void {
-    onAddChild?.();
-    setStep('add');
+    onClose();
+    onAddChild(node);
   }
 
   switch (step) {
-    case 'add':
-      return <AddNodeSheet tree={tree} parent={node} onClose={onClose} />;
     case 'edit':
       return (
         <NodeFormSheet

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { CaptionedText } from '@/components/ui/CaptionedText';
+import { Icon } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { Touchable } from '@/components/ui/Touchable';
@@ -30,17 +31,14 @@ export function NodeRow({ node, overview, onOpenMenu, leading }: NodeRowProps): 
   const percent = calculatePercent(progress);
   const linkCount = overview.linkCountsByNodeId.get(node.id) ?? 0;
   const group = overview.progress.roots.find(({ root }) => root.id === node.id)?.selectedGroup;
-  const details = [
-    group?.name ?? t(`levels.${node.level}`),
-    formatPeriodCounts(progress),
-    linkCount > 0 && t('linkCount', { count: linkCount }),
-  ];
+  const details = [group?.name ?? t(`levels.${node.level}`), formatPeriodCounts(progress)];
+  const linkLabel = linkCount > 0 && t('linkCount', { count: linkCount });
 
   return (
     <View style={styles.row}>
       {leading}
       <Touchable
-        aria-label={joinDetails([node.name, ...details, formatPercent(progress)], ', ')}
+        aria-label={joinDetails([node.name, ...details, formatPercent(progress), linkLabel], ', ')}
         onPress={() => router.navigate(`/syllabus/${node.id}`)}
         onLongPress={() => onOpenMenu(node)}
         style={styles.summary}
@@ -49,7 +47,16 @@ export function NodeRow({ node, overview, onOpenMenu, leading }: NodeRowProps): 
           text={node.name}
           weight={node.level === 'topic' ? 'regular' : 'medium'}
           caption={joinDetails(details)}
-        />
+        >
+          {linkLabel && (
+            <View style={styles.links}>
+              <Icon name="link-outline" size="sm" color={palette.muted} />
+              <AppText size="caption" color={palette.muted}>
+                {linkLabel}
+              </AppText>
+            </View>
+          )}
+        </CaptionedText>
         <View style={styles.progress}>
           <AppText size="caption" color={palette.muted} align="right">
             {formatPercent(progress)}
@@ -83,5 +90,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.sm,
   },
+  links: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   progress: { minWidth: sizes.touchTarget, gap: space.xxs },
 });

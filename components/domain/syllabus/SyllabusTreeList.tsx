@@ -10,6 +10,7 @@ import type { SyllabusOverview } from '@/lib/storage/progressRepository';
 import type { SyllabusNode } from '@/lib/syllabus/syllabusNode';
 import { listVisibleRows, type TreeRow } from '@/lib/syllabus/syllabusTree';
 
+import { AddNodeSheet } from './AddNodeSheet';
 import { ExpandToggle } from './ExpandToggle';
 import { NodeMenu } from './NodeMenu';
 import { NodeRow } from './NodeRow';
@@ -33,11 +34,18 @@ export function SyllabusTreeList({
   const { t } = useTranslation('syllabus');
   const [expandedIds, toggleNode] = useExpandedNodeIds(initialExpandedIds);
   const [menuNode, setMenuNode] = useState<SyllabusNode | null>(null);
+  const [parentOfNewNode, setParentOfNewNode] = useState<SyllabusNode | null>(null);
   const { tree, progress } = overview;
+  const isSearching = query.trim() !== '';
   const rows = useMemo(() => listVisibleRows(tree, expandedIds, query), [tree, expandedIds, query]);
   const summaryTitle = progress.roots.every(({ root }) => root.level === 'class')
     ? t('summary.classCount', { count: progress.roots.length })
     : t('summary.wholeSyllabus');
+
+  function openAddSheet(parent: SyllabusNode): void {
+    if (!expandedIds.includes(parent.id)) toggleNode(parent.id);
+    setParentOfNewNode(parent);
+  }
 
   function renderRow({ item: row, index }: { item: TreeRow; index: number }): ReactElement {
     const rootProgress = progress.roots.find(({ root }) => root.id === row.node.id);
@@ -49,7 +57,13 @@ export function SyllabusTreeList({
           node={row.node}
           overview={overview}
           onOpenMenu={setMenuNode}
-          leading={<ExpandToggle row={row} onToggle={toggleNode} />}
+          leading={
+            <ExpandToggle
+              row={row}
+              onToggle={toggleNode}
+              onAddChild={isSearching ? undefined : () => openAddSheet(row.node)}
+            />
+          }
         />
         {rootProgress && row.isExpanded && (
           <ProgressGroupChips rootProgress={rootProgress} style={styles.groups} />
@@ -69,18 +83,25 @@ export function SyllabusTreeList({
           renderItem={renderRow}
           ItemSeparatorComponent={null}
           ListHeaderComponent={
-            query.trim() === '' ? (
+            !isSearching ? (
               <ProgressSummaryCard title={summaryTitle} progress={progress.total} />
             ) : null
           }
           ListHeaderComponentStyle={styles.summary}
         />
       )}
+      {parentOfNewNode && (
+        <AddNodeSheet
+          tree={tree}
+          parent={parentOfNewNode}
+          onClose={() => setParentOfNewNode(null)}
+        />
+      )}
       {menuNode && (
         <NodeMenu
           node={menuNode}
           overview={overview}
-          onAddChild={expandedIds.includes(menuNode.id) ? undefined : () => toggleNode(menuNode.id)}
+          onAddChild={openAddSheet}
           onClose={() => setMenuNode(null)}
         />
       )}

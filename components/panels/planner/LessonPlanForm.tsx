@@ -61,6 +61,12 @@ export function LessonPlanForm({
     else if (await onSave()) onSaved();
   });
 
+  function openMenu(): void {
+    // The menu's actions refer to the stored row.
+    void onSave();
+    setOverlay('menu');
+  }
+
   const footer = (
     <View style={styles.actions}>
       <ActionButton
@@ -88,7 +94,7 @@ export function LessonPlanForm({
           icon="ellipsis-horizontal"
           label={t('common:moreActions')}
           isDisabled={saveStatus === null}
-          onPress={() => setOverlay('menu')}
+          onPress={openMenu}
         />
       </TopBar>
       <FormScrollView ref={scrollViewRef}>

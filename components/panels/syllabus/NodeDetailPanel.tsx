@@ -38,7 +38,8 @@ export interface NodeDetailPanelProps {
 export function NodeDetailPanel({ nodeId }: NodeDetailPanelProps): ReactNode {
   const { t } = useTranslation(['syllabus', 'common']);
   const overviewQuery = useDatabaseQuery(readSyllabusOverview);
-  const [overlay, setOverlay] = useState<'add' | 'schedule' | null>(null);
+  const [isScheduleOpen, setIsScheduleOpen] = useState(false);
+  const [parentOfNewNode, setParentOfNewNode] = useState<SyllabusNode | null>(null);
   const [menuNode, setMenuNode] = useState<SyllabusNode | null>(null);
   const overview = overviewQuery.status === 'ready' ? overviewQuery.value : null;
   const node = overview?.tree.nodesById.get(nodeId);
@@ -61,7 +62,7 @@ export function NodeDetailPanel({ nodeId }: NodeDetailPanelProps): ReactNode {
         <ActionButton
           label={t(`scheduleLevel.${node.level}`)}
           icon="calendar-outline"
-          onPress={() => setOverlay('schedule')}
+          onPress={() => setIsScheduleOpen(true)}
         />
       }
     >
@@ -86,7 +87,7 @@ export function NodeDetailPanel({ nodeId }: NodeDetailPanelProps): ReactNode {
             action={{
               label: t(`addLevel.${suggestChildLevel(tree, node)}`),
               icon: 'add',
-              onPress: () => setOverlay('add'),
+              onPress: () => setParentOfNewNode(node),
             }}
           >
             {getChildren(tree, nodeId).map((child) => (
@@ -98,16 +99,25 @@ export function NodeDetailPanel({ nodeId }: NodeDetailPanelProps): ReactNode {
         )}
         <NodeMaterials nodeId={nodeId} />
       </FormScrollView>
-      {overlay === 'add' && (
-        <AddNodeSheet tree={tree} parent={node} onClose={() => setOverlay(null)} />
+      {parentOfNewNode && (
+        <AddNodeSheet
+          tree={tree}
+          parent={parentOfNewNode}
+          onClose={() => setParentOfNewNode(null)}
+        />
       )}
-      {overlay === 'schedule' && (
-        <SubtreeScheduleSheet node={node} overview={overview} onClose={() => setOverlay(null)} />
+      {isScheduleOpen && (
+        <SubtreeScheduleSheet
+          node={node}
+          overview={overview}
+          onClose={() => setIsScheduleOpen(false)}
+        />
       )}
       {menuNode && (
         <NodeMenu
           node={menuNode}
           overview={overview}
+          onAddChild={setParentOfNewNode}
           onDeleted={menuNode.id === nodeId ? navigateBack : undefined}
           onClose={() => setMenuNode(null)}
         />

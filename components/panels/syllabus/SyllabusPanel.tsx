@@ -16,6 +16,8 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabTitleBar } from '@/components/ui/TabTitleBar';
 import { space } from '@/constants/tokens';
+import { useBackButton } from '@/hooks/app/useBackButton';
+import { useIsScreenActive } from '@/hooks/app/useIsScreenActive';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
 import type { DatabaseReader } from '@/lib/storage/database';
 import { readSyllabusOverview, type SyllabusOverview } from '@/lib/storage/progressRepository';
@@ -41,6 +43,8 @@ export function SyllabusPanel(): ReactNode {
   const deferredQuery = useDeferredValue(query ?? '');
   const tree = contentQuery.status === 'ready' ? contentQuery.value.overview.tree : null;
   const hasNodes = tree !== null && tree.nodesById.size > 0;
+  const isScreenActive = useIsScreenActive();
+  useBackButton(() => setQuery(null), isScreenActive && query !== null);
 
   return (
     <Screen tone="syllabus" isTab>

@@ -106,7 +106,8 @@ export async function writeSamplePlanner(
   { getCurrentTime }: SeedServices,
 ): Promise<void> {
   const { periods, workingDays, weekStart } = await readPlannerSetup(transaction);
-  const now = getLocalDateTime(getCurrentTime());
+  const timestamp = getCurrentTime();
+  const now = getLocalDateTime(timestamp);
   const monday = getWeekStartDate(findWorkingDate(now.date, workingDays), weekStart);
   const unmarkedLessonId = `${GROUP_9A.id}-6`;
   const courseLessons = [
@@ -128,7 +129,7 @@ export async function writeSamplePlanner(
   for (const fields of PLANS) {
     await writeLessonPlan(
       transaction,
-      createLessonPlan(`plan-${fields.nodeId}`, getCurrentTime(), fields),
+      createLessonPlan(`plan-${fields.nodeId}`, timestamp, fields),
     );
   }
   const holidayDate = addDays(monday, 8);
