@@ -6,6 +6,7 @@ import './domMocks/documents';
 import './domMocks/editor';
 import './domMocks/preview';
 import './domMocks/reader';
+import './loadByteCodecs';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
