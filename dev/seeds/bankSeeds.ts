@@ -95,7 +95,7 @@ export function writeGeneratedBank(transaction: Transaction, entryCount: number)
 }
 
 export const bankSeeds: SeedWriters = {
-  bank: (transaction) => writeSeedEntries(transaction, createSampleEntries()),
+  sample: (transaction) => writeSeedEntries(transaction, createSampleEntries()),
   large: (transaction) => writeGeneratedBank(transaction, LARGE_BANK_ENTRY_COUNT),
   ...outlineSeeds,
 };

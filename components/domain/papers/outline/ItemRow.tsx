@@ -5,6 +5,7 @@ import { QuestionDetails } from '@/components/domain/papers/QuestionDetails';
 import { QuestionExcerpt } from '@/components/domain/papers/QuestionExcerpt';
 import { RichTextView } from '@/components/domain/richText/RichTextView';
 import { AppText } from '@/components/ui/AppText';
+import type { DraggableRowProps } from '@/components/ui/DragList';
 import { Tag } from '@/components/ui/Tag';
 import { palette, tones } from '@/constants/tokens';
 import type { PaperEditor } from '@/hooks/papers/usePaperEditor';
@@ -12,7 +13,6 @@ import type { SectionItem } from '@/lib/paper/paper';
 import { formatItemName } from '@/lib/paper/screenLabels';
 import { describeQuestionWarnings } from '@/lib/paper/structureWarnings';
 
-import type { DraggableRowProps } from './DragList';
 import { OutlineRowFrame } from './OutlineRowFrame';
 
 const DIRECTIONS_LINE_COUNT = 3;

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { DraggableRowProps } from '@/components/ui/DragList';
 import { Icon } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Touchable } from '@/components/ui/Touchable';
 import { elevations, palette, radii, sizes, space, tones } from '@/constants/tokens';
 
-import type { DraggableRowProps } from './DragList';
 
 /** Consecutive rows draw one section's card between them. */
 export const cardSegmentStyle = {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
+import { DragList, type DraggableRowProps } from '@/components/ui/DragList';
 import { palette, radii, space } from '@/constants/tokens';
 import { useServices } from '@/hooks/app/useServices';
 import type { PaperEditor } from '@/hooks/papers/usePaperEditor';
@@ -12,7 +13,6 @@ import { insertSection } from '@/lib/paper/paperEdits';
 import { getSectionName } from '@/lib/paper/screenLabels';
 import { createNextSection } from '@/lib/paper/templates';
 
-import { DragList, type DraggableRowProps } from './DragList';
 import { ItemRow } from './ItemRow';
 import { PaperHeaderCard } from './PaperHeaderCard';
 import { SectionFooterRow } from './SectionFooterRow';

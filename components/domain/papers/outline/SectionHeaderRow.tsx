@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import type { DraggableRowProps } from '@/components/ui/DragList';
 import { Tag } from '@/components/ui/Tag';
 import { palette, space } from '@/constants/tokens';
 import type { PaperEditor } from '@/hooks/papers/usePaperEditor';
@@ -12,7 +13,6 @@ import { getSectionQuestions, type Section } from '@/lib/paper/paper';
 import { joinDetails } from '@/lib/paper/screenLabels';
 import { describeSectionWarnings } from '@/lib/paper/structureWarnings';
 
-import type { DraggableRowProps } from './DragList';
 import { OutlineRowFrame } from './OutlineRowFrame';
 
 export interface SectionHeaderRowProps extends DraggableRowProps, Pick<PaperEditor, 'openSheet'> {

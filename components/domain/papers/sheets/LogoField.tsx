@@ -56,6 +56,7 @@ export function LogoField({ logo, maxWidthPt, onChange }: LogoFieldProps): React
       </View>
       {isPickerOpen && (
         <PicturePicker
+          title={t('details.logo')}
           maxWidthPt={maxWidthPt}
           onSubmit={submitPicture}
           onClose={() => setIsPickerOpen(false)}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DateTimeField } from '@/components/ui/DateTimeField';
-import { NumberField } from '@/components/ui/NumberField';
+import { NumberField, type NumberFieldProps } from '@/components/ui/NumberField';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { space } from '@/constants/tokens';
 import type { PaperEditor } from '@/hooks/papers/usePaperEditor';
@@ -18,6 +18,7 @@ import { InstructionsField } from './InstructionsField';
 import { LogoField } from './LogoField';
 
 type TextFieldName = 'schoolName' | 'examTitle' | 'className' | 'subject';
+type NumberFieldName = 'durationMin' | 'targetMarks';
 
 export interface PaperDetailsSheetProps {
   editor: PaperEditor;
@@ -27,6 +28,8 @@ export interface PaperDetailsSheetProps {
 export function PaperDetailsSheet({ editor }: PaperDetailsSheetProps): ReactNode {
   const { t } = useTranslation(['papers', 'common']);
   const { paper, updatePaper, closeSheet } = editor;
+  const [initialPaper] = useState(paper);
+  const [invalidNames, setInvalidNames] = useState<NumberFieldName[]>([]);
   const headerWidthPt = calculateColumnWidthPt(paper.layout.pageSetup, 1);
 
   function setFields(fields: Partial<Paper>): void {
@@ -43,14 +46,40 @@ export function PaperDetailsSheet({ editor }: PaperDetailsSheetProps): ReactNode
     };
   }
 
+  function getNumberFieldProps(name: NumberFieldName, maximum: number): NumberFieldProps {
+    const otherNames = invalidNames.filter((invalidName) => invalidName !== name);
+    return {
+      label: t(`details.${name}`),
+      placeholder: t('details.optional'),
+      value: paper[name],
+      minimum: 1,
+      maximum,
+      onChange: (value) => setFields({ [name]: value }),
+      onClear: () => setFields({ [name]: null }),
+      onValidityChange: (isValid) => setInvalidNames(isValid ? otherNames : [...otherNames, name]),
+      style: styles.column,
+    };
+  }
+
+  function closeForm(): void {
+    // Typing the invalid duration 1500 has already stored its valid prefix, 150.
+    for (const name of invalidNames) setFields({ [name]: initialPaper[name] });
+    closeSheet();
+  }
+
   const footer = (
     <PaperTotalBar paper={paper}>
-      <ActionButton label={t('common:done')} onPress={closeSheet} style={styles.doneButton} />
+      <ActionButton
+        label={t('common:done')}
+        isDisabled={invalidNames.length > 0}
+        onPress={closeForm}
+        style={styles.doneButton}
+      />
     </PaperTotalBar>
   );
 
   return (
-    <BottomSheet title={t('details.title')} onClose={closeSheet} footer={footer}>
+    <BottomSheet title={t('details.title')} onClose={closeForm} footer={footer}>
       <TextField {...getTextFieldProps('schoolName')} />
       <TextField {...getTextFieldProps('examTitle')} />
       <View style={styles.row}>
@@ -58,27 +87,8 @@ export function PaperDetailsSheet({ editor }: PaperDetailsSheetProps): ReactNode
         <TextField {...getTextFieldProps('subject')} style={styles.column} />
       </View>
       <View style={styles.row}>
-        <NumberField
-          label={t('details.duration')}
-          placeholder={t('details.optional')}
-          value={paper.durationMin}
-          minimum={1}
-          maximum={MAX_DURATION_MIN}
-          isInteger
-          onChange={(durationMin) => setFields({ durationMin })}
-          onClear={() => setFields({ durationMin: null })}
-          style={styles.column}
-        />
-        <NumberField
-          label={t('details.targetMarks')}
-          placeholder={t('details.optional')}
-          value={paper.targetMarks}
-          minimum={1}
-          maximum={MAX_TARGET_MARKS}
-          onChange={(targetMarks) => setFields({ targetMarks })}
-          onClear={() => setFields({ targetMarks: null })}
-          style={styles.column}
-        />
+        <NumberField {...getNumberFieldProps('durationMin', MAX_DURATION_MIN)} isInteger />
+        <NumberField {...getNumberFieldProps('targetMarks', MAX_TARGET_MARKS)} />
       </View>
       <DateTimeField
         label={t('details.date')}
