@@ -1,7 +1,6 @@
 /** The rows that each question type adds below its stem. */
 
 import type { FieldRow, FormControl, FormRow } from '@/lib/editor/formLayout';
-import { i18n } from '@/lib/i18n';
 import type { QuestionOption } from '@/lib/paper/question';
 import {
   MIN_ITEM_COUNT,
@@ -12,12 +11,11 @@ import { formatListNumber } from '@/lib/richText/listLabels';
 import type { NumberStyle } from '@/lib/richText/types';
 
 import { isAssertionReason } from './assertionReason';
+import { t } from './formText';
 import type { QuestionAction } from './questionActions';
 import type { ItemListName } from './questionDraft';
 import { getItemFieldId, getTextFieldId } from './questionFields';
 import { qualifyLabel, type OutlineNode } from './questionOutline';
-
-const t = i18n.getFixedT(null, 'editor');
 
 export type QuestionRow = FormRow<QuestionAction>;
 

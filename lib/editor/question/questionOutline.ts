@@ -1,7 +1,8 @@
-import { i18n } from '@/lib/i18n';
 import { getChildQuestions, type Question } from '@/lib/paper/question';
 import { MAX_PART_DEPTH } from '@/lib/paper/questionEdits';
 import { formatPartLabel } from '@/lib/paper/screenLabels';
+
+import { t } from './formText';
 
 /** A question, part or alternative with its position in the tree. */
 export interface OutlineNode {
@@ -29,8 +30,8 @@ export function listChildNodes(parent: OutlineNode): OutlineNode[] {
   const isAlternative = parent.question.alternatives.length > 0;
   return getChildQuestions(parent.question).map((question, index, siblings) => {
     const title = isAlternative
-      ? i18n.t('editor:structure.alternativeTitle', { number: index + 1 })
-      : i18n.t('editor:structure.partTitle', { label: formatPartLabel(index, parent.partDepth) });
+      ? t('structure.alternativeTitle', { number: index + 1 })
+      : t('structure.partTitle', { label: formatPartLabel(index, parent.partDepth) });
     return {
       question,
       title,
@@ -57,5 +58,5 @@ export function canAddPart({ question, partDepth }: OutlineNode): boolean {
 }
 
 export function getAddPartLabel({ partDepth }: OutlineNode): string {
-  return i18n.t(partDepth === 0 ? 'editor:structure.addPart' : 'editor:structure.addSubPart');
+  return t(partDepth === 0 ? 'structure.addPart' : 'structure.addSubPart');
 }

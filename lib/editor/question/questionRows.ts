@@ -1,5 +1,4 @@
 import type { FormControl } from '@/lib/editor/formLayout';
-import { i18n } from '@/lib/i18n';
 import { calculateQuestionMarks } from '@/lib/paper/marks';
 import { formatMarksLabel } from '@/lib/paper/marksLabel';
 import { getChildQuestions, QUESTION_TYPES, type Question } from '@/lib/paper/question';
@@ -12,6 +11,7 @@ import {
   type QuestionRow,
   type RowContext,
 } from './answerRows';
+import { t } from './formText';
 import type { QuestionAction } from './questionActions';
 import { getTextFieldId } from './questionFields';
 import {
@@ -24,15 +24,13 @@ import {
 } from './questionOutline';
 import { summarizeSettings } from './questionSettings';
 
-const t = i18n.getFixedT(null, 'editor');
-
 function isGroup({ question }: OutlineNode): boolean {
   return getChildQuestions(question).length > 0;
 }
 
 function buildTypeRow({ id: questionId, type: currentType }: Question): QuestionRow {
   const controls = QUESTION_TYPES.map((type): FormControl<QuestionAction> => ({
-    text: i18n.t(`questionTypes.${type}`),
+    text: t(`common:questionTypes.${type}`),
     isChecked: type === currentType,
     action: { type: 'setSettings', questionId, settings: { type } },
   }));
@@ -73,7 +71,7 @@ function buildGroupRow(node: OutlineNode, context: RowContext): QuestionRow {
   if (hasError(node, 'invalidMarks', context))
     rows.unshift({ type: 'error', id: 'invalidMarks', text: t('errors.invalidMarks') });
   if (question.parts.length > 0) rows.push(buildStructureRow([createAddPartControl(node)]));
-  const typePicker = createControl(node, i18n.t(`questionTypes.${question.type}`), {
+  const typePicker = createControl(node, t(`common:questionTypes.${question.type}`), {
     type: 'openSheet',
     sheet: { name: 'type', questionId },
   });
@@ -90,7 +88,7 @@ function buildGroupRow(node: OutlineNode, context: RowContext): QuestionRow {
     }),
     picker: isGroup(node) ? undefined : typePicker,
     menu: {
-      text: i18n.t('moreActionsFor', { name: node.path }),
+      text: t('common:moreActionsFor', { name: node.path }),
       action: { type: 'openSheet', sheet: { name: 'menu', questionId } },
     },
     rows,

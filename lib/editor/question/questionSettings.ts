@@ -1,13 +1,12 @@
-import { i18n } from '@/lib/i18n';
 import { isOptionOrderLocked } from '@/lib/paper/optionOrder';
 import { getChildQuestions, type Question } from '@/lib/paper/question';
 import { joinDetails } from '@/lib/paper/screenLabels';
 import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
 
+import { t } from './formText';
+
 /** About two A4 pages. */
 export const MAX_ANSWER_LINE_COUNT = 60;
-
-const t = i18n.getFixedT(null, 'editor');
 
 export function countAnswerLines({ heightPt }: Question['answerSpace']): number {
   return Math.max(1, Math.round(heightPt / ANSWER_LINE_HEIGHT_PT));

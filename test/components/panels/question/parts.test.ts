@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import { createInlineRichText } from '@/lib/richText/builders';
+import { createQuestion } from '@/test/support/factories';
+import { chooseMenuItem } from '@/test/support/paperScreens';
+import { pressToastUndo, renderQuestion } from '@/test/support/questionForm';
+import { enterText, pressControl } from '@/test/support/renderApp';
+
+function createTwoPartQuestion() {
+  return createQuestion({ parts: [createQuestion(), createQuestion()] });
+}
+
+test('gives each part its own type, marks and key', async () => {
+  const { readSavedQuestions } = await renderQuestion(createQuestion());
+  await pressControl('Add part');
+  await enterText('Part (a), Answer', '7');
+  await enterText('Marks', '2');
+  await pressControl('Add part');
+  await pressControl('Part (b), Short');
+  await pressControl('Long', 'checkbox');
+  await enterText('Marks', '3');
+
+  const [{ parts }] = await readSavedQuestions();
+
+  expect(parts).toMatchObject([
+    { type: 'short', marks: 2, answerKey: createInlineRichText('7') },
+    { type: 'long', marks: 3, answerKey: null },
+  ]);
+});
+
+test('moves the typed question to the first choice of an OR', async () => {
+  await renderQuestion(createQuestion());
+
+  await pressControl('Add OR');
+
+  expect(screen.getByLabelText('Question')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Choice 1, Question')).toHaveDisplayValue('Define a prime number.');
+});
+
+test('flags alternatives of a part that have unequal marks', async () => {
+  await renderQuestion(createTwoPartQuestion());
+  await chooseMenuItem('Part (b)', 'Add OR');
+
+  await enterText('Marks', '3');
+
+  expect(screen.getByText(/unequal marks \(1, 3\)/)).toBeOnTheScreen();
+});
+
+test('offers no level below a sub-part', async () => {
+  await renderQuestion(createTwoPartQuestion());
+  await chooseMenuItem('Part (a)', 'Add sub-part');
+
+  await pressControl('More actions for Part (a), Part (i)');
+
+  expect(screen.queryByRole('button', { name: 'Add sub-part' })).toBeNull();
+});
+
+test('counts only the attempted parts in the total', async () => {
+  await renderQuestion(createTwoPartQuestion());
+  await pressControl('Question settings');
+
+  await pressControl('Pupils choose among the parts', 'switch');
+  await pressControl('Close');
+
+  expect(screen.getByText(/Question total: 1$/)).toBeOnTheScreen();
+});
+
+test('flags an attempt count above the number of parts', async () => {
+  await renderQuestion({ ...createTwoPartQuestion(), attemptCount: 5 });
+
+  expect(screen.getByText(/5.*only 2/)).toBeOnTheScreen();
+});
+
+test('restores a deleted part with Undo', async () => {
+  const question = createTwoPartQuestion();
+  const { readSavedQuestions } = await renderQuestion(question);
+  await chooseMenuItem('Part (a)', 'Delete');
+
+  await pressToastUndo();
+
+  expect(await readSavedQuestions()).toEqual([question]);
+});
+
+test('brings up the marks of the part in which they are invalid at Done', async () => {
+  await renderQuestion(createQuestion({ parts: [createQuestion(), createQuestion({ marks: 0 })] }));
+
+  await pressControl('Done');
+
+  expect(screen.getByText(/^Marks for Part \(b\)/)).toBeOnTheScreen();
+});

@@ -1,0 +1,128 @@
+import { screen } from '@testing-library/react-native';
+
+import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
+import { createBlank, createInlineRichText } from '@/lib/richText/builders';
+import { getPlainText } from '@/lib/richText/traversal';
+import { createOptions, createQuestion } from '@/test/support/factories';
+import { pressToastUndo, renderQuestion } from '@/test/support/questionForm';
+import { enterText, pressControl } from '@/test/support/renderApp';
+
+function createMcq() {
+  return createQuestion({ type: 'mcq', options: createOptions('4', '5', '6') });
+}
+
+test('stores the filled options of an MCQ and the marked answer', async () => {
+  const { readSavedQuestions } = await renderQuestion(createQuestion());
+  await pressControl('MCQ', 'radio');
+  await enterText('Option A', '4');
+  await enterText('Option C', '5');
+
+  await pressControl('C is the answer', 'radio');
+
+  const [{ options, correctOptionId }] = await readSavedQuestions();
+  expect(options.map(({ id, content }) => [getPlainText(content), id === correctOptionId])).toEqual(
+    [
+      ['4', false],
+      ['5', true],
+    ],
+  );
+});
+
+test('keeps the options through a change of type and back', async () => {
+  await renderQuestion(createMcq());
+
+  await pressControl('Long', 'radio');
+  await pressControl('MCQ', 'radio');
+
+  expect(screen.getByLabelText('Option B')).toHaveDisplayValue('5');
+});
+
+test('restores a removed option with Undo', async () => {
+  await renderQuestion(createMcq());
+  await pressControl('Remove Option B');
+
+  await pressToastUndo();
+
+  expect(screen.getByLabelText('Option B')).toHaveDisplayValue('5');
+});
+
+test('withdraws the Undo of a removal at the next edit', async () => {
+  await renderQuestion(createMcq());
+  await pressControl('Remove Option B');
+
+  await enterText('Option A', '40');
+
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('stores the key of a true/false question', async () => {
+  const { readSavedQuestions } = await renderQuestion(createQuestion({ type: 'trueFalse' }));
+
+  await pressControl('False', 'radio');
+
+  expect(await readSavedQuestions()).toMatchObject([{ trueFalseKey: false }]);
+});
+
+test('inserts a blank in the stem while the answer has the caret', async () => {
+  const { readSavedQuestions } = await renderQuestion(
+    createQuestion({ type: 'fillBlank', stem: createInlineRichText('2 + 2 = ') }),
+  );
+  await enterText('Answer', '4');
+
+  await pressControl('Insert blank');
+
+  expect(await readSavedQuestions()).toMatchObject([
+    {
+      stem: createInlineRichText(['2 + 2 = ', createBlank()]),
+      answerKey: createInlineRichText('4'),
+    },
+  ]);
+});
+
+test('matches the items of each row until another match is picked', async () => {
+  const { readSavedQuestions } = await renderQuestion(createQuestion({ type: 'match' }));
+  await enterText('Item 1', 'Force');
+  await enterText('Item 2', 'Work');
+  await enterText('Match A', 'newton');
+  await enterText('Match B', 'watt');
+  await enterText('Match C', 'joule');
+
+  await pressControl('Match for item 2: B');
+  await pressControl(/joule/, 'radio');
+
+  const [{ matchLeftItems, matchRightItems, matchKey }] = await readSavedQuestions();
+  expect(matchKey).toEqual({
+    [matchLeftItems[0].id]: matchRightItems[0].id,
+    [matchLeftItems[1].id]: matchRightItems[2].id,
+  });
+});
+
+test('turns the stem into an assertion with four locked options', async () => {
+  const { readSavedQuestions } = await renderQuestion(
+    createQuestion({ type: 'mcq', stem: createInlineRichText('2 is prime.') }),
+  );
+
+  await pressControl('Assertion–reason');
+
+  const [question] = await readSavedQuestions();
+  expect(getPlainText(question.stem)).toBe('Assertion (A): 2 is prime.\nReason (R): ');
+  expect([question.options.length, question.isOptionOrderLocked]).toEqual([4, true]);
+});
+
+test('stores the choices of the settings sheet', async () => {
+  const { readSavedQuestions } = await renderQuestion(createMcq());
+  await pressControl('Question settings');
+
+  await pressControl('Grid', 'radio');
+  await enterText('Height in lines', '8');
+  await pressControl('Lock option order', 'switch');
+  await pressControl('Page break before', 'switch');
+
+  expect(await readSavedQuestions()).toMatchObject([
+    {
+      answerSpace: { style: 'grid', heightPt: 8 * ANSWER_LINE_HEIGHT_PT },
+      isOptionOrderLocked: true,
+      hasPageBreakBefore: true,
+    },
+  ]);
+});
