@@ -80,13 +80,15 @@ export function insertTerm(state: CalculatorState, term: string): CalculatorStat
   if (buildSource([...state.terms, term]).length >= MAX_EXPRESSION_LENGTH) return state;
 
   const previousTerm = state.terms[state.cursorIndex - 1] ?? '(';
+  const followsDigit = DIGIT_PATTERN.test(previousTerm);
   const followsInfix = INFIX_PATTERN.test(previousTerm);
   if (term === SUBTRACTION_TERM && (followsInfix || /[(E−]$/.test(previousTerm))) {
     return spliceAtCursor(state, 0, NEGATION_TERM);
   }
   if (takesLeftOperand && state.terms.length === 0)
     return spliceAtCursor(state, 0, ANSWER_TERM, term);
-  if (term === 'E' && !DIGIT_PATTERN.test(previousTerm)) return spliceAtCursor(state, 0, '1', term);
+  if (term === '10^(' && followsDigit) return spliceAtCursor(state, 0, ' × ', term);
+  if (term === 'E' && !followsDigit) return spliceAtCursor(state, 0, '1', term);
   return spliceAtCursor(state, followsInfix && INFIX_PATTERN.test(term) ? 1 : 0, term);
 }
 
