@@ -18,7 +18,8 @@ window.inspectPages = inspectPages;
 window.showPages = async (printable, assets) => {
   const pages = await renderPages(printable, assets);
   document.body.innerHTML = `<div class="page-preview">${pages.pagesHtml}</div>`;
-  document.body.getBoundingClientRect();
+  // Lays out the first page. As in the preview, the others wait until they are scrolled to.
+  document.querySelector('.print-line')?.getBoundingClientRect();
   return pages;
 };
 

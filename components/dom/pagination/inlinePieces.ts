@@ -1,7 +1,7 @@
-/** A text node or an atom's element, with its offset in the block. */
+/** A text node, an atom or the list label, with its offset in the block. */
 export type InlinePiece =
   | { kind: 'text'; node: Text; offset: number }
-  | { kind: 'atom' | 'tab' | 'lineBreak' | 'float'; node: HTMLElement; offset: number };
+  | { kind: 'atom' | 'tab' | 'lineBreak' | 'float' | 'label'; node: HTMLElement; offset: number };
 
 let sharedRange: Range | undefined;
 
@@ -19,9 +19,14 @@ export function readPieceRectangles(piece: InlinePiece): DOMRect[] {
     : [piece.node.getBoundingClientRect()];
 }
 
-function getAtomKind({ tagName, classList }: Element): Exclude<InlinePiece['kind'], 'text'> | null {
+function getElementKind({
+  tagName,
+  classList,
+  dataset,
+}: HTMLElement): Exclude<InlinePiece['kind'], 'text'> | null {
   if (tagName === 'BR') return 'lineBreak';
   if (tagName !== 'SPAN') return null;
+  if ('label' in dataset) return 'label';
   if (classList.contains('print-float')) return 'float';
   return classList.contains('print-tab') ? 'tab' : 'atom';
 }
@@ -37,8 +42,8 @@ export function listInlinePieces(blockElement: HTMLElement): InlinePiece[] {
         pieces.push({ kind: 'text', node, offset });
         offset += node.length;
       } else if (node instanceof HTMLElement) {
-        const kind = getAtomKind(node);
-        if (kind) pieces.push({ kind, node, offset: offset++ });
+        const kind = getElementKind(node);
+        if (kind) pieces.push({ kind, node, offset: kind === 'label' ? offset : offset++ });
         else visitChildren(node);
       }
     }

@@ -93,7 +93,7 @@ function createTopLevelNode(random: RandomSource): TopLevelNode {
 export function createRandomDocument(seed: number): PrintableDocument {
   const random = new RandomSource(seed);
   return {
-    title: `Random ${seed}`,
+    title: `Random document ${seed}`,
     body: createRichText(random.createList(20, 30, () => createTopLevelNode(random))),
     pageSetup: {
       pageSize: random.pickItem(PAGE_SIZES),

@@ -3,6 +3,8 @@ import { BORDER_WIDTH_PT, FOOTER_FONT_SIZE_PT } from '@/lib/page/typography';
 import { getFontStack } from '@/lib/pagination/fonts';
 import type { Rectangle } from '@/lib/pagination/pageGeometry';
 
+const WORD_JOINER = '\u2060';
+
 /**
  * Styles the text of the measuring pass and of the pages alike. An atom is an inline block that
  * holds a line of its own, so its rectangle always spans the height of a line of plain text.
@@ -15,6 +17,7 @@ export const TEXT_CSS = `
 .print-text sup{top:-.48em}
 .print-block{margin:0;white-space:pre-wrap;overflow-wrap:break-word}
 .print-text [data-label]::before{content:attr(data-label);display:inline-block;box-sizing:border-box;min-width:var(--label-width);margin-inline-start:var(--label-margin);padding-inline-end:.25em;font-weight:var(--label-weight);white-space:pre;text-indent:0;text-align-last:start}
+.print-text span[data-label]::after{content:"${WORD_JOINER}"}
 .print-atom{display:inline-block;text-indent:0;text-align-last:center}
 .print-box{display:inline-block;box-sizing:border-box}
 .print-box>svg,.print-box>img{display:block;width:100%;height:100%;overflow:visible}

@@ -49,6 +49,7 @@ export function buildTextBlockHtml(
   });
   const lastNode = content?.findLast((node) => !getFloatSide(node));
   const emptyLastLine = !lastNode || lastNode.type === 'hardBreak' ? '<br>' : '';
+  const label = block.label ? `<span${formatLabelAttribute(block.label)}></span>` : '';
   const style = formatTextBlockStyle(block, format, true);
-  return `<p class="print-block" dir="${format.direction}" style="${style}"${formatLabelAttribute(block.label)}>${html}${emptyLastLine}</p>`;
+  return `<p class="print-block" dir="${format.direction}" style="${style}">${label}${html}${emptyLastLine}</p>`;
 }

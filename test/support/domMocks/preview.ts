@@ -1,8 +1,9 @@
 import type { PreviewBridge, PreviewCommand } from '@/lib/pagination/previewBridge';
+import type { RichTextAssets } from '@/lib/richText/assets';
 
 /**
- * Speaks the preview's bridge through JSON. It shows and prints the document's plain text, starts
- * a page at each page break, and gives every character a width of 6 pt.
+ * Speaks the preview's bridge through JSON. It shows the document's plain text, prints that text
+ * and the artwork, starts a page at each page break, and gives every character a width of 6 pt.
  */
 jest.mock('@/components/dom/preview/PreviewDom', () => {
   const { createElement, useEffect, useState } = jest.requireActual('react');
@@ -10,12 +11,25 @@ jest.mock('@/components/dom/preview/PreviewDom', () => {
   const { findNodes, getPlainText } = jest.requireActual('@/lib/richText/traversal');
   const serialize = (value: unknown) => JSON.parse(JSON.stringify(value));
 
+  function buildArtworkHtml({ equations, images }: RichTextAssets) {
+    return [
+      ...Object.values(equations).map((equation) =>
+        equation.status === 'rendered' ? equation.svg : '',
+      ),
+      ...Object.values(images).map((image) =>
+        image.status === 'loaded'
+          ? `<img src="data:${image.mimeType};base64,${image.base64}">`
+          : '',
+      ),
+    ].join('');
+  }
+
   function PreviewDom({ takeCommand, onEvent, dom }: PreviewBridge & { dom: object }) {
     const [text, setText] = useState('');
 
     useEffect(() => {
       let isMounted = true;
-      let shownLayout = { layoutId: -1, text: '' };
+      let shownLayout = { layoutId: -1, html: '' };
 
       function runCommand(command: PreviewCommand) {
         if (command.type === 'measureWidths') {
@@ -23,10 +37,14 @@ jest.mock('@/components/dom/preview/PreviewDom', () => {
         }
         if (command.type === 'createPrintHtml') {
           if (command.layoutId !== shownLayout.layoutId) throw new Error('The layout was replaced');
-          return shownLayout.text;
+          return shownLayout.html;
         }
-        shownLayout = { layoutId: command.layoutId, text: getPlainText(command.printable.body) };
-        setText(shownLayout.text);
+        const plainText = getPlainText(command.printable.body);
+        shownLayout = {
+          layoutId: command.layoutId,
+          html: plainText + buildArtworkHtml(command.assets),
+        };
+        setText(plainText);
         return { pageCount: findNodes(command.printable.body, 'pageBreak').length + 1 };
       }
 

@@ -1,0 +1,123 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { bundleLayoutEngine } from '@/dev/browser/layoutEngine';
+import type { PrintableDocument } from '@/lib/page/printableDocument';
+import {
+  createEquation,
+  createOrderedList,
+  createParagraph,
+  createText,
+} from '@/lib/richText/builders';
+import { createLayoutCases, getPrintedText, sortCharacters } from '@/test/support/layoutCases';
+import { createPrintable } from '@/test/support/pagination';
+import { renderAssets } from '@/test/support/renderAssets';
+
+import { PHONE_PIXEL_RATIO_OPTIONS } from './support/phonePixelRatio';
+
+const TAB = { type: 'tab' } as const;
+const MARGIN_PT = 50;
+const COLUMN_WIDTH_PT = 495;
+
+test.use(PHONE_PIXEL_RATIO_OPTIONS);
+
+test.beforeEach(async ({ page }) => {
+  await page.setContent('<!DOCTYPE html><body style="margin:0">');
+  await page.addScriptTag({ content: bundleLayoutEngine() });
+});
+
+/** Shows the pages and returns their print HTML. */
+function showPages(page: Page, printable: PrintableDocument) {
+  return page.evaluate(
+    async (json) => {
+      const pages = await window.showPages(
+        ...(JSON.parse(json) as Parameters<Window['showPages']>),
+      );
+      return pages.createPrintHtml();
+    },
+    JSON.stringify([printable, renderAssets(printable.body)]),
+  );
+}
+
+/** Locates the text node that equals `text`, in points from the column's left edge. */
+async function locateText(page: Page, text: string) {
+  const area = await page.evaluate((expectedText) => {
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.currentNode.nodeValue !== expectedText) {
+      if (!walker.nextNode()) throw new Error(`No text node equals "${expectedText}"`);
+    }
+    const range = document.createRange();
+    range.selectNode(walker.currentNode);
+    return range.getBoundingClientRect().toJSON();
+  }, text);
+  return {
+    left: area.left * 0.75 - MARGIN_PT,
+    right: area.right * 0.75 - MARGIN_PT,
+    top: area.top * 0.75,
+  };
+}
+
+test('no text is lost, and no line overflows, overlaps or leaves its page', async ({ page }) => {
+  for (const printable of createLayoutCases()) {
+    await showPages(page, printable);
+    const { text, faults } = await page.evaluate(() => window.inspectPages());
+
+    expect(faults, printable.title).toEqual([]);
+    expect(sortCharacters(text), printable.title).toBe(sortCharacters(getPrintedText(printable)));
+  }
+});
+
+test('tabs align text to left, centre and right stops', async ({ page }) => {
+  const paragraph = createParagraph(['A', TAB, 'Left', TAB, 'Centre', TAB, 'Right'], {
+    indentPt: 20,
+    tabStops: [
+      { positionPt: 100, align: 'left' },
+      { positionPt: 250, align: 'center' },
+      { positionPt: 400, align: 'right' },
+    ],
+  });
+  await showPages(page, createPrintable([paragraph]));
+  const center = await locateText(page, 'Centre');
+
+  expect((await locateText(page, 'Left')).left).toBeCloseTo(100, 0);
+  expect((center.left + center.right) / 2).toBeCloseTo(250, 0);
+  expect((await locateText(page, 'Right')).right).toBeCloseTo(400, 0);
+});
+
+test('marks sit at the column edge beside the last word, however full its line is', async ({
+  page,
+}) => {
+  for (let wordCount = 44; wordCount < 54; wordCount++) {
+    const paragraph = createParagraph(
+      [
+        createEquation('\\frac{1}{2}'),
+        ' i'.repeat(wordCount),
+        createText('end', 'italic'),
+        TAB,
+        '[5]',
+      ],
+      { endIndentPt: 36, tabStops: [{ positionPt: COLUMN_WIDTH_PT, align: 'right' }] },
+    );
+    await showPages(page, createPrintable([createOrderedList([[paragraph]])]));
+    const marks = await locateText(page, '[5]');
+
+    expect(marks.right).toBeCloseTo(COLUMN_WIDTH_PT, 0);
+    expect(marks.top).toBeCloseTo((await locateText(page, 'end')).top, 0);
+  }
+});
+
+test('a word wider than the column breaks between whole syllables', async ({ page }) => {
+  await showPages(page, createPrintable([createParagraph('कि😀'.repeat(100))]));
+  const lines = await page.locator('.print-line').allTextContents();
+
+  expect(lines.length).toBeGreaterThan(1);
+  expect(lines.filter((line) => !/^(कि|😀)+$/u.test(line))).toEqual([]);
+});
+
+test('the print HTML inlines only the faces that the text uses', async ({ page }) => {
+  const html = await showPages(page, createPrintable([createParagraph('Area क्षेत्रफल')]));
+
+  expect(html.match(/(?<=@font-face\{font-family:)\w+(?=[^}]*base64)/g)).toEqual([
+    'PrintSerif',
+    'PrintSerifDevanagari',
+  ]);
+});

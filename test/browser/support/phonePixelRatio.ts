@@ -1,0 +1,13 @@
+import { getChromiumLaunchOptions } from '@/dev/server/chromium';
+
+export const PHONE_PIXEL_RATIO = 2.625;
+
+/** Options for `test.use`. Playwright's emulated `deviceScaleFactor` does not affect layout. */
+export const PHONE_PIXEL_RATIO_OPTIONS = {
+  viewport: null,
+  isMobile: false,
+  launchOptions: getChromiumLaunchOptions([
+    `--force-device-scale-factor=${PHONE_PIXEL_RATIO}`,
+    '--window-size=412,915',
+  ]),
+};
