@@ -37,7 +37,9 @@ function createStudioGesture({ dispatch }: StudioStore): ComposedGesture {
     .runOnJS(true)
     .withTestId('studio-tap')
     .maxDuration(MAX_TAP_DURATION_MS)
-    .onStart(({ x, y }) => dispatch(handleTap, { x, y }));
+    .onEnd(({ x, y }, isCompleted) => {
+      if (isCompleted) dispatch(handleTap, { x, y });
+    });
   const twoFingerPan = Gesture.Pan()
     .runOnJS(true)
     .minPointers(2)

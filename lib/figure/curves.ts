@@ -45,6 +45,10 @@ export function isCircle(curve: Curve): boolean {
   return curve.reference.type === 'circle';
 }
 
+export function isOnCircle({ from, to }: Curve, position: Vector): boolean {
+  return Math.abs(getDistance(from, position) - getDistance(from, to)) < EPSILON;
+}
+
 /** A segment, a ray and a line through the same two points count as one curve. */
 export function includesCurve(curves: CurveReference[], curve: CurveReference): boolean {
   return curves.some(

@@ -25,7 +25,9 @@ export function createImageLoader(
 
   async function loadCached(node: ImageNode, load: () => Promise<ImageAsset>): Promise<ImageAsset> {
     const key = getImageKey(node);
-    const asset = assetsByKey.get(key) ?? (await enqueue(load));
+    // An earlier task in the queue may be loading the same image.
+    const asset =
+      assetsByKey.get(key) ?? (await enqueue(async () => assetsByKey.get(key) ?? load()));
     assetsByKey.delete(key);
     if (asset.status === 'loaded') assetsByKey.set(key, asset);
     const [oldestKey] = assetsByKey.keys();

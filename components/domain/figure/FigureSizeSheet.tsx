@@ -105,11 +105,10 @@ const styles = StyleSheet.create({
   page: {
     ...cardSurfaceStyle,
     alignSelf: 'center',
-    alignItems: 'center',
     gap: space.sm,
     padding: space.lg,
     borderRadius: radii.sm,
   },
   textLine: { height: space.xs, borderRadius: radii.full, backgroundColor: palette.insetStrong },
-  lastTextLine: { alignSelf: 'flex-start', width: '60%' },
+  lastTextLine: { width: '60%' },
 });

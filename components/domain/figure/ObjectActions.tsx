@@ -45,7 +45,7 @@ export function ObjectActions({ store, object }: ObjectActionsProps): ReactNode 
       )}
       {'label' in object && (
         <StudioChip
-          icon="pencil-outline"
+          icon="create-outline"
           label={t(hasLabel ? 'selection.editLabel' : 'selection.addLabel')}
           onPress={() => store.dispatch(showSheet, { kind: 'label', objectId: object.id })}
         />

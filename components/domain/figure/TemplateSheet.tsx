@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingVertical: space.sm,
   },
-  caption: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xxs },
+  caption: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xs },
 });

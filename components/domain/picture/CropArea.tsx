@@ -30,10 +30,11 @@ export interface CropAreaProps extends Pick<CropHandleProps, 'region' | 'onChang
 export function CropArea({ image, quarterTurnCount, region, onChange }: CropAreaProps): ReactNode {
   const { t } = useTranslation('figure');
   const [areaSize, setAreaSize] = useState<Size>({ width: 0, height: 0 });
-  const imageSize = fitSize(rotateSize(image, quarterTurnCount), {
+  const fittedSize = fitSize(rotateSize(image, quarterTurnCount), {
     width: Math.max(1, areaSize.width - 2 * CROP_MARGIN),
     height: Math.max(1, areaSize.height - 2 * CROP_MARGIN),
   });
+  const imageSize = { width: Math.ceil(fittedSize.width), height: Math.ceil(fittedSize.height) };
   const rotationStyle = { transform: [{ rotate: `${quarterTurnCount * 90}deg` }] };
   const maskStyle = {
     borderLeftWidth: region.left * imageSize.width,
@@ -77,7 +78,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: palette.text,
   },
-  imageFrame: { margin: CROP_MARGIN, alignItems: 'center', justifyContent: 'center' },
+  imageFrame: {
+    margin: CROP_MARGIN,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   image: { backgroundColor: palette.surface },
   mask: { borderColor: palette.text, opacity: 0.65 },
 });

@@ -18,6 +18,7 @@ import { FULL_REGION, rotateRegion } from '@/lib/picture/cropRegion';
 import { choosePictureFormat } from '@/lib/picture/pictureFormat';
 import { STORED_LONG_EDGE_PX } from '@/lib/picture/pictureSize';
 import type { SourceImage, TransformedImage } from '@/lib/services/pictureServices';
+import { isStorageFullError } from '@/lib/storage/errors';
 
 import { CropArea } from './CropArea';
 import { TrimSheet } from './TrimSheet';
@@ -42,7 +43,7 @@ export function ImageCropPanel({
   onSubmit,
   onClose,
 }: ImageCropPanelProps): ReactNode {
-  const { t } = useTranslation('figure');
+  const { t } = useTranslation(['figure', 'common']);
   const { transformImage } = useServices();
   const [region, setRegion] = useState(FULL_REGION);
   const [quarterTurnCount, setQuarterTurnCount] = useState(0);
@@ -54,6 +55,7 @@ export function ImageCropPanel({
       [transformImage, uri, format],
     ),
   );
+  const isStorageFull = preview.status === 'error' && isStorageFullError(preview.error);
   const submitAction = useAsyncAction(async () => {
     const transform = { quarterTurnCount, region, maxLongEdgePx: STORED_LONG_EDGE_PX, format };
     await onSubmit(await transformImage(uri, transform));
@@ -90,7 +92,10 @@ export function ImageCropPanel({
           )}
         </TopBar>
         {preview.status === 'loading' && <LoadingView message={t('crop.opening')} />}
-        {preview.status === 'error' && (
+        {isStorageFull && (
+          <ErrorView message={t('common:errors.storageFull')} onRetry={preview.reload} />
+        )}
+        {preview.status === 'error' && !isStorageFull && (
           <ErrorView title={t('crop.unreadableTitle')} message={t('crop.unreadableMessage')}>
             <ActionButton label={t('crop.chooseAnother')} onPress={onClose} />
           </ErrorView>

@@ -1,5 +1,5 @@
 import { clamp } from '@/lib/common/numbers';
-import { resolveAngle } from '@/lib/figure/curves';
+import { flattenArc, resolveAngle } from '@/lib/figure/curves';
 import type { ObjectOf } from '@/lib/figure/figure';
 import { getDistance, offsetPosition, ORIGIN } from '@/lib/figure/vector';
 
@@ -33,8 +33,14 @@ export function addAngleParts(context: SceneContext, angle: ObjectOf<'angle'>): 
     (isSquare ? SQUARE_SIDE_EM : getArcRadiusEm(sweep)) * scene.em,
     MAX_ARM_SHARE * shorterArmLength,
   );
-  const addMark = (path: StrokePath): void =>
-    void scene.strokes.push({ objectId: angle.id, style: 'thin', path });
+
+  function addMark(path: StrokePath): void {
+    scene.strokes.push({ objectId: angle.id, style: 'thin', path });
+    if (scene.regions.length === 0) return;
+    // Hatching inside a mark would hide it.
+    const outline = [center, ...(Array.isArray(path) ? path : flattenArc(path))];
+    scene.regions.push({ outline, shading: 'white' });
+  }
 
   if (isSquare) {
     const firstCorner = offsetPosition(center, startAngle, size);

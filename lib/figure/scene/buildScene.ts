@@ -67,7 +67,8 @@ function addPointParts(context: SceneContext, point: PointObject, labelDirection
   addLabel(context, { id, label: point.label + suffix, labelOffset }, coords, getOffset);
 }
 
-function addRegion(context: SceneContext, object: ObjectOf<'polygon' | 'circle' | 'arc'>): void {
+function addRegion(context: SceneContext, object: FigureObject): void {
+  if (object.kind !== 'polygon' && object.kind !== 'circle' && object.kind !== 'arc') return;
   const { shading } = object.style;
   if (shading === 'none') return;
   const outline = getOutline(object, context.getCoords);
@@ -78,11 +79,8 @@ function addShapeParts(context: SceneContext, object: FigureObject): void {
   switch (object.kind) {
     case 'line':
       return addLineParts(context, object);
-    case 'polygon':
-      return addRegion(context, object);
     case 'circle':
     case 'arc':
-      addRegion(context, object);
       return addArcParts(context, object);
     case 'angle':
       return addAngleParts(context, object);
@@ -99,6 +97,7 @@ export function buildScene(figure: Figure, em: number, measureLabel: MeasureLabe
   const context: SceneContext = {
     scene: { em, regions: [], strokes: [], arrowheads: [], markers: [], labels: [] },
     figure,
+    constrainedPoints: points.filter((point) => point.constraint),
     getCoords: createCoordsLookup(figure),
     measureLabel,
     centroid: getCentroid(points.map((point) => point.coords)),
@@ -106,6 +105,7 @@ export function buildScene(figure: Figure, em: number, measureLabel: MeasureLabe
   const getLabelDirection = createLabelDirectionLookup(context);
 
   if (figure.axes) addAxesParts(context, figure.axes);
+  for (const object of figure.objects) addRegion(context, object);
   for (const object of figure.objects) addShapeParts(context, object);
   for (const point of points) addPointParts(context, point, getLabelDirection(point));
   return context.scene;

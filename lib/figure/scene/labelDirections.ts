@@ -10,20 +10,15 @@ import {
 } from '@/lib/figure/figure';
 import { getGraphBranches } from '@/lib/figure/graphSampling';
 import { getSignedArea } from '@/lib/figure/polygons';
-import {
-  EPSILON,
-  findMinimum,
-  FULL_TURN,
-  getDirection,
-  getDistance,
-  normalizeAngle,
-} from '@/lib/figure/vector';
+import { EPSILON, FULL_TURN, getDirection, getDistance, normalizeAngle } from '@/lib/figure/vector';
 
 import type { SceneContext } from './scene';
 
 const [DOWN, LEFT, UP] = [Math.PI / 2, Math.PI, (3 * Math.PI) / 2];
 /** Among gaps that differ by less than about twice this angle, the outward one wins. */
 const OUTWARD_PREFERENCE = 0.2;
+/** Obstacles this close together leave no room for a label. */
+const OBSTACLE_SPACING = Math.PI / 4;
 
 /** Records that something is drawn from a point in `direction`. */
 type AddObstacle = (pointId: number, direction: number) => void;
@@ -34,14 +29,16 @@ function addPolygonInterior(pointIds: number[], getCoords: GetCoords, add: AddOb
   for (const [[previousId], [vertexId, nextId]] of getCyclicPairs(sides)) {
     const toNext = getDirection(getCoords(vertexId), getCoords(nextId));
     const toPrevious = getDirection(getCoords(vertexId), getCoords(previousId));
-    add(vertexId, toNext + normalizeAngle(toPrevious - toNext) / 3);
-    add(vertexId, toPrevious - normalizeAngle(toPrevious - toNext) / 3);
+    const interiorAngle = normalizeAngle(toPrevious - toNext);
+    for (let angle = OBSTACLE_SPACING; angle < interiorAngle; angle += OBSTACLE_SPACING) {
+      add(vertexId, toNext + angle);
+    }
   }
 }
 
 /** Returns obstacles that fill the half plane around `normal`. */
 function blockHalfPlane(normal: number): number[] {
-  return [-2, -1, 0, 1, 2].map((eighths) => normalizeAngle(normal + (eighths * FULL_TURN) / 8));
+  return [-2, -1, 0, 1, 2].map((index) => normalizeAngle(normal + index * OBSTACLE_SPACING));
 }
 
 /** Blocks the inside of a circle whose centre lies in direction `inward`. */
@@ -110,15 +107,21 @@ function getAxesObstacles({ figure }: SceneContext, { coords }: PointObject): nu
 }
 
 function findWidestGap(obstacles: number[], outward: number): number | undefined {
-  const sortedObstacles = [...obstacles].sort((first, second) => first - second);
-  const gaps = getCyclicPairs(sortedObstacles).map(([start, end], index) => {
-    const size = end - start + (index === obstacles.length - 1 ? FULL_TURN : 0);
-    return { size, direction: start + size / 2 };
-  });
-  return findMinimum(
-    gaps,
-    ({ size, direction }) => -size - OUTWARD_PREFERENCE * Math.cos(direction - outward),
-  )?.direction;
+  // This runs for every point on every drag step, and a typed array sorts without callbacks.
+  const sortedObstacles = new Float64Array(obstacles).sort();
+  let gapStart = (sortedObstacles[obstacles.length - 1] ?? 0) - FULL_TURN;
+  let bestDirection: number | undefined;
+  let bestScore = -Infinity;
+  for (const gapEnd of sortedObstacles) {
+    const direction = (gapStart + gapEnd) / 2;
+    const score = gapEnd - gapStart + OUTWARD_PREFERENCE * Math.cos(direction - outward);
+    if (score > bestScore) {
+      bestDirection = direction;
+      bestScore = score;
+    }
+    gapStart = gapEnd;
+  }
+  return bestDirection;
 }
 
 /** Returns a function that gives the direction in which a point's label is clear of the figure. */

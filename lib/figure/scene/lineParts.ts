@@ -7,13 +7,7 @@ import {
   resolveCurve,
   type Curve,
 } from '@/lib/figure/curves';
-import {
-  getCyclicPairs,
-  getObjects,
-  hasSide,
-  type Figure,
-  type ObjectOf,
-} from '@/lib/figure/figure';
+import { getCyclicPairs, hasSide, type ObjectOf, type PointObject } from '@/lib/figure/figure';
 import {
   EPSILON,
   findMinimum,
@@ -72,8 +66,8 @@ function listChevrons(count: number, center: Vector, direction: number, em: numb
 }
 
 /** Returns the middle of the longest part of `curve` that has no point and no ticks on it. */
-function findClearPosition(figure: Figure, curve: Curve, hasTicks: boolean): Vector {
-  const parameters = getObjects(figure, 'point')
+function findClearPosition(points: PointObject[], curve: Curve, hasTicks: boolean): Vector {
+  const parameters = points
     .filter(({ constraint }) => constraint && isConstrainedTo(constraint, curve.reference))
     .map(({ coords }) => clamp(projectOntoCurve(curve, coords), 0, 1))
     .concat(hasTicks ? [0, 0.5, 1] : [0, 1])
@@ -82,12 +76,16 @@ function findClearPosition(figure: Figure, curve: Curve, hasTicks: boolean): Vec
   return evaluateCurve(curve, (start + end) / 2);
 }
 
-function addMarks({ scene, figure }: SceneContext, line: ObjectOf<'line'>, curve: Curve): void {
+function addMarks(
+  { scene, constrainedPoints }: SceneContext,
+  line: ObjectOf<'line'>,
+  curve: Curve,
+): void {
   const { tickCount, parallelCount } = line.style;
   const direction = getDirection(curve.from, curve.to);
   const paths = listTicks(tickCount, evaluateCurve(curve, 0.5), direction, scene.em);
   if (parallelCount > 0) {
-    const center = findClearPosition(figure, curve, tickCount > 0);
+    const center = findClearPosition(constrainedPoints, curve, tickCount > 0);
     paths.push(...listChevrons(parallelCount, center, direction, scene.em));
   }
   for (const path of paths) scene.strokes.push({ objectId: line.id, style: 'thin', path });

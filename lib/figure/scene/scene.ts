@@ -1,6 +1,6 @@
 /** A scene is a figure reduced to strokes, fills and positioned labels, in figure units. */
 import { flattenArc, type Arc } from '@/lib/figure/curves';
-import type { Figure, GetCoords, Shading } from '@/lib/figure/figure';
+import type { Figure, GetCoords, PointObject, Shading } from '@/lib/figure/figure';
 import { getBounds, type Bounds, type Vector } from '@/lib/figure/vector';
 
 export const LABEL_HEIGHT_EM = 0.9;
@@ -42,6 +42,7 @@ export type MeasureLabel = (text: string) => number;
 export interface SceneContext {
   scene: Scene;
   figure: Figure;
+  constrainedPoints: PointObject[];
   getCoords: GetCoords;
   measureLabel: MeasureLabel;
   /** Labels prefer the side that faces away from here. */

@@ -1,6 +1,12 @@
 /** The drawing tools whose points are derived from shapes that already exist. */
 import { getNormalDirection } from '@/lib/figure/constraints';
-import { evaluateCurve, isCircle, projectOntoCurve, type Curve } from '@/lib/figure/curves';
+import {
+  evaluateCurve,
+  isCircle,
+  isOnCircle,
+  projectOntoCurve,
+  type Curve,
+} from '@/lib/figure/curves';
 import {
   createPointLookup,
   findPointAt,
@@ -18,17 +24,21 @@ import { findTangencyPoints } from '@/lib/figure/intersections';
 import { EPSILON, getDistance, type Vector } from '@/lib/figure/vector';
 
 import { findCorner } from './corners';
-import { collectSnapSources, findNearbyCurves, type SnapTarget } from './snapping';
+import {
+  collectSnapSources,
+  findNearbyCurves,
+  type SnapOptions,
+  type SnapTarget,
+} from './snapping';
 
 const CURVE_PICK_TOLERANCE_DP = 28;
 const NORMAL_LENGTH = 5 * GRID_SIZE;
 
 /** One input of a drawing tool. */
-export interface ToolInput {
+export interface ToolInput extends SnapOptions {
   target: SnapTarget;
   /** Where the finger was, before snapping. */
   touchPosition: Vector;
-  zoom: number;
 }
 
 export type ToolError = 'zeroSize' | 'noCorner' | 'noLine' | 'noCircle' | 'insideCircle';
@@ -112,8 +122,7 @@ export function addTangents(
   const circle = listTouchedCurves(builder, circleInput).find(isCircle);
   if (!circle) return 'noCircle';
   const curve = circle.reference;
-  const radius = getDistance(circle.from, circle.to);
-  if (Math.abs(getDistance(circle.from, target.position) - radius) < EPSILON) {
+  if (isOnCircle(circle, target.position)) {
     return addTangentAt(builder, curve.fromId, ensurePoint(builder, target, { marker: 'dot' }));
   }
   if (findTangencyPoints(circle, target.position).length === 0) return 'insideCircle';

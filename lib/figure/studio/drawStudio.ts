@@ -8,8 +8,8 @@ import { isPointHidden } from '@/lib/figure/FigureBuilder';
 import type { Graphics, SkiaApi } from '@/lib/figure/graphics';
 import { drawFigure } from '@/lib/figure/render/drawFigure';
 import { createCirclePath, drawDots, drawPaths, type PathStyle } from '@/lib/figure/render/paths';
-import type { Scene, StrokePath } from '@/lib/figure/scene/scene';
-import { getDistance, ORIGIN, type Vector } from '@/lib/figure/vector';
+import type { Scene, Stroke, StrokePath } from '@/lib/figure/scene/scene';
+import { getBounds, getDistance, ORIGIN, type Vector } from '@/lib/figure/vector';
 import type { Size } from '@/lib/picture/cropRegion';
 
 import type { StudioState } from './studioState';
@@ -93,6 +93,12 @@ function drawHandles({ draw, dp, accent }: Painter, figure: Figure): void {
   draw(rings, { color: accent, strokeWidth: SIZES_DP.guideWidth * dp });
 }
 
+function isTickOrGridLine({ style, path }: Stroke, em: number): boolean {
+  if (style !== 'thin' || !Array.isArray(path)) return style === 'grid';
+  const { width, height } = getBounds(path);
+  return path.length === 2 && Math.max(width, height) < em;
+}
+
 function drawSelection(painter: Painter, figure: Figure, scene: Scene, selectedId: number): void {
   const { draw, dp, accent } = painter;
   const object = findObject(figure, selectedId);
@@ -101,7 +107,7 @@ function drawSelection(painter: Painter, figure: Figure, scene: Scene, selectedI
   const halo = { color: accent, opacity: HALO_OPACITY };
   const outline = object ? getOutline(object, createCoordsLookup(figure)) : [];
   const strokes = scene.strokes
-    .filter(({ objectId, style }) => objectId === selectedId && style !== 'grid')
+    .filter((stroke) => stroke.objectId === selectedId && !isTickOrGridLine(stroke, scene.em))
     .map(({ path }) => path);
   if (outline.length > 0) draw([outline], { color: accent, opacity: FILL_OPACITY });
   if (object?.kind === 'polygon') strokes.push([...outline, ...outline.slice(0, 1)]);

@@ -1,6 +1,6 @@
+import { isOnCircle, type Curve } from '@/lib/figure/curves';
 import type { Figure, ObjectOf } from '@/lib/figure/figure';
 import { FigureBuilder, HIDDEN_POINT, type PointOptions } from '@/lib/figure/FigureBuilder';
-import { EPSILON, getDistance } from '@/lib/figure/vector';
 
 import {
   addCornerMark,
@@ -11,7 +11,7 @@ import {
   type ToolInput,
 } from './constructions';
 import { hasZeroSizeShape } from './shapeSize';
-import { snapToCurve } from './snapping';
+import { snapToCurve, type SnapTarget } from './snapping';
 
 const DOT: PointOptions = { marker: 'dot' };
 const CENTER: PointOptions = { marker: 'dot', label: 'O' };
@@ -48,6 +48,15 @@ function definePolygonTool(inputCount: number): ToolDefinition {
   };
 }
 
+/** An input that snapped to something off the circle gives the direction of the end. */
+function findArcEnd(circle: Curve, input: ToolInput): SnapTarget {
+  const { target, touchPosition, zoom } = input;
+  if (target.kind === 'free') return snapToCurve(circle, touchPosition, input);
+  return isOnCircle(circle, target.position)
+    ? target
+    : snapToCurve(circle, target.position, { zoom, isSnapEnabled: false });
+}
+
 function defineArcTool(closure: 'open' | 'sector'): ToolDefinition {
   return {
     inputCount: 3,
@@ -56,12 +65,7 @@ function defineArcTool(closure: 'open' | 'sector'): ToolDefinition {
       const toId = ensurePoint(builder, start);
       const reference = { type: 'circle', fromId, toId } as const;
       const circle = { reference, from: center.position, to: start.position };
-      const radius = getDistance(circle.from, circle.to);
-      const isOnCircle = Math.abs(getDistance(circle.from, end.target.position) - radius) < EPSILON;
-      const endTarget =
-        isOnCircle && end.target.kind !== 'free'
-          ? end.target
-          : snapToCurve(circle, end.target.position, { zoom: end.zoom, isSnapEnabled: false });
+      const endTarget = findArcEnd(circle, end);
       return builder.addArc([fromId, toId, ensurePoint(builder, endTarget)], { closure });
     },
   };

@@ -80,9 +80,11 @@ export function findNearbyCurves(
   tolerance: number,
 ): DrawnCurve[] {
   return curves
-    .filter((curve) => curve.getDistance(position) <= tolerance)
-    .sort((first, second) => first.getDistance(position) - second.getDistance(position))
-    .slice(0, MAX_NEARBY_CURVE_COUNT);
+    .map((curve) => ({ curve, distance: curve.getDistance(position) }))
+    .filter(({ distance }) => distance <= tolerance)
+    .sort((first, second) => first.distance - second.distance)
+    .slice(0, MAX_NEARBY_CURVE_COUNT)
+    .map(({ curve }) => curve);
 }
 
 /** Lists the positions at which the drawn parts of two of `curves` cross. */

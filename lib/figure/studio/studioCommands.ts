@@ -22,7 +22,6 @@ import {
   commitFigure,
   fitFigure,
   getScene,
-  getSnapOptions,
   selectObject,
   showSheet,
   type StudioState,
@@ -50,7 +49,11 @@ export function nudgeSelection(
   if (objectId === null) return state;
   const isGridStep = isSnapEnabled && part === 'object';
   const distance = isGridStep ? getGridSpacing(viewport.zoom) : FINE_NUDGE_DP / viewport.zoom;
-  const step = createDragStep(figure, getScene(state), { objectId, part }, getSnapOptions(state));
+  // On a large circle, one step would snap back to the angle at which it started.
+  const object = findObject(figure, objectId);
+  const isOnCurve = object?.kind === 'point' && object.constraint?.type === 'onCurve';
+  const options = { zoom: viewport.zoom, isSnapEnabled: isSnapEnabled && !isOnCurve };
+  const step = createDragStep(figure, getScene(state), { objectId, part }, options);
   return commitFigure(state, step?.(scaleVector(direction, distance))?.figure ?? figure);
 }
 

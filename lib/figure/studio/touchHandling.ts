@@ -37,8 +37,8 @@ function beginTouch(state: StudioState): StudioState {
 
 function readInput(state: StudioState, sources: SnapSources, canvasPosition: Vector): ToolInput {
   const touchPosition = convertToFigure(state.viewport, canvasPosition);
-  const target = findSnapTarget(sources, touchPosition, getSnapOptions(state));
-  return { target, touchPosition, zoom: state.viewport.zoom };
+  const options = getSnapOptions(state);
+  return { ...options, touchPosition, target: findSnapTarget(sources, touchPosition, options) };
 }
 
 export function canClosePolygon({ tool, inputs }: StudioState): boolean {

@@ -1,0 +1,199 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { FigureStudio } from '@/components/domain/figure/FigureStudio';
+import { createSampleFigure, SAMPLE_FIGURES, writeSampleFigures } from '@/dev/seeds/sampleFigures';
+import { getObjects } from '@/lib/figure/figure';
+import { POINTS_PER_CM } from '@/lib/figure/studio/widthChoices';
+import type { FigureNode } from '@/lib/richText/types';
+import { readFigure } from '@/lib/storage/figureRepository';
+import { advanceTime, enterText, pressControl, renderInApp } from '@/test/support/renderApp';
+import { fillStorage, freeStorage } from '@/test/support/storageFaults';
+
+const RIGHT_TRIANGLE = SAMPLE_FIGURES.rightTriangle.attrs;
+
+async function renderStudio(initialFigure: FigureNode['attrs'] | null = null, maxWidthPt = 450) {
+  const callbacks = { onSubmit: jest.fn(), onClose: jest.fn() };
+  const { database } = await renderInApp(
+    <FigureStudio initialFigure={initialFigure} maxWidthPt={maxWidthPt} {...callbacks} />,
+    { seed: writeSampleFigures },
+  );
+
+  async function saveFigure() {
+    await pressControl('Save');
+    await pressControl(/^(Insert|Update)$/);
+    const [attrs] = callbacks.onSubmit.mock.lastCall;
+    return { attrs, figure: (await readFigure(database, attrs.figureId))! };
+  }
+  return { ...callbacks, database, saveFigure };
+}
+
+async function tapCanvas(...positions: [x: number, y: number][]) {
+  for (const [x, y] of positions) {
+    act(() => fireGestureHandler(getByGestureTestId('studio-tap'), [{ x, y }]));
+  }
+  await advanceTime(0);
+}
+
+async function selectPart(name: string) {
+  await pressControl('Parts of the diagram');
+  await pressControl(name);
+}
+
+test('stores a polygon drawn by taps', async () => {
+  const { saveFigure } = await renderStudio();
+  await pressControl('Polygon', 'radio');
+  await tapCanvas([40, 40], [200, 40], [200, 160], [40, 120]);
+  await pressControl('Close polygon');
+
+  const { figure } = await saveFigure();
+
+  expect(getObjects(figure, 'point').map(({ label }) => label)).toEqual(['A', 'B', 'C', 'D']);
+});
+
+test('cannot save an empty figure', async () => {
+  await renderStudio();
+
+  expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('adds a template once for a double tap', async () => {
+  const { saveFigure } = await renderStudio();
+  await pressControl('Templates');
+  const tile = await screen.findByRole('button', { name: 'Rectangle' });
+
+  act(() => [tile, tile].forEach((target) => fireEvent.press(target)));
+
+  expect(getObjects((await saveFigure()).figure, 'polygon')).toHaveLength(1);
+});
+
+test('stores an edit under a new id, so copies of the figure do not change', async () => {
+  const { database, saveFigure } = await renderStudio(RIGHT_TRIANGLE);
+  await selectPart('Segment BC');
+  await pressControl('Dashed', 'checkbox');
+
+  const { figure } = await saveFigure();
+
+  expect(getObjects(figure, 'line')[0].style.isDashed).toBe(true);
+  expect(await readFigure(database, RIGHT_TRIANGLE.figureId)).toEqual(
+    createSampleFigure('rightTriangle'),
+  );
+});
+
+test('keeps the width and wrap of a reopened figure', async () => {
+  const { saveFigure } = await renderStudio({
+    ...RIGHT_TRIANGLE,
+    widthPt: 8 * POINTS_PER_CM,
+    wrap: 'right',
+  });
+
+  expect((await saveFigure()).attrs).toMatchObject({ widthPt: 8 * POINTS_PER_CM, wrap: 'right' });
+});
+
+test('clamps the width to a narrow column', async () => {
+  const { saveFigure } = await renderStudio(RIGHT_TRIANGLE, 100);
+
+  expect((await saveFigure()).attrs.widthPt).toBeLessThanOrEqual(100);
+});
+
+test('offers the measured value as the label of an angle', async () => {
+  const { saveFigure } = await renderStudio(RIGHT_TRIANGLE);
+  await selectPart('Angle ABC');
+  await pressControl('Add label');
+
+  await pressControl('Use measured 90°');
+
+  expect(getObjects((await saveFigure()).figure, 'angle')[0].label).toBe('90°');
+});
+
+test('inserts a symbol at the caret of a label', async () => {
+  const { saveFigure } = await renderStudio(RIGHT_TRIANGLE);
+  await selectPart('Segment BC');
+  await pressControl('Edit label');
+  const selection = { start: 1, end: 1 };
+  fireEvent(screen.getByLabelText('Label text'), 'selectionChange', { nativeEvent: { selection } });
+
+  await pressControl('Insert √');
+  await pressControl('Done');
+
+  expect(getObjects((await saveFigure()).figure, 'line')[0].label).toBe('1√2 m');
+});
+
+test.each([
+  ['x from', '5', /more than “from”/],
+  ['y step', '0', /more than 0/],
+  ['x step', '0,01', /Over 40 grid lines/],
+  ['y to', 'ten', /Enter a number/],
+])('refuses axes whose "%s" is %s', async (field, text, expectedMessage) => {
+  await renderStudio();
+  await pressControl('Axes', 'radio');
+
+  await enterText(field, text);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  expect(screen.getByRole('button', { name: 'Add axes' })).toBeDisabled();
+});
+
+test('plots a point and a graph on new axes', async () => {
+  const { saveFigure } = await renderStudio();
+  await pressControl('Axes', 'radio');
+  await pressControl('Add axes');
+  await pressControl('Plot point');
+  await enterText('x', '-1,5');
+  await enterText('y', '2');
+  await pressControl('Plot');
+  await pressControl('Graph');
+  await enterText('y =', 'y = x^2');
+  await pressControl('Draw graph');
+
+  expect((await saveFigure()).figure.objects).toMatchObject([
+    { kind: 'point', coords: { x: -30, y: -40 } },
+    { kind: 'graph', expression: 'x^2' },
+  ]);
+});
+
+test('asks before leaving with changes', async () => {
+  const { onClose } = await renderStudio(RIGHT_TRIANGLE);
+  await selectPart('Point A');
+  await pressControl('Delete');
+
+  await pressControl('Close');
+  expect(onClose).not.toHaveBeenCalled();
+
+  await pressControl('Discard');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('leaves at once when every change has been undone', async () => {
+  const { onClose } = await renderStudio(RIGHT_TRIANGLE);
+  await selectPart('Point A');
+  await pressControl('Delete');
+  await pressControl('Undo');
+
+  await pressControl('Close');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('keeps the drawing when storage is full, and saves it on a later try', async () => {
+  const { database, onSubmit } = await renderStudio(SAMPLE_FIGURES.tangents.attrs);
+  await pressControl('Templates');
+  await pressControl('Circle with tangents');
+  await pressControl('Save');
+  await fillStorage(database);
+
+  await pressControl('Update');
+  expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+
+  await freeStorage(database);
+  await pressControl('Update');
+  expect(onSubmit).toHaveBeenCalledTimes(1);
+});
+
+test('offers a new drawing in place of a missing one', async () => {
+  await renderStudio({ ...RIGHT_TRIANGLE, figureId: 'deleted' });
+
+  await pressControl('Draw a new diagram');
+
+  expect(await screen.findByRole('button', { name: 'Start from a template' })).toBeOnTheScreen();
+});

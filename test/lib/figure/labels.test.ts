@@ -1,0 +1,75 @@
+import { findUnusedLabel, normalizeLabel, splitLabelRuns } from '@/lib/figure/labelText';
+import { containsPosition } from '@/lib/figure/polygons';
+import { finishShape } from '@/lib/figure/studio/touchHandling';
+import { drawCircle, StudioDriver, type Position } from '@/test/support/studioDriver';
+
+test.each<[string, Position[]]>([
+  [
+    'a clockwise triangle',
+    [
+      [0, 0],
+      [200, 0],
+      [60, 140],
+    ],
+  ],
+  [
+    'an anticlockwise triangle',
+    [
+      [0, 0],
+      [60, 140],
+      [200, 0],
+    ],
+  ],
+  [
+    'a concave quadrilateral',
+    [
+      [0, 0],
+      [240, 120],
+      [0, 240],
+      [120, 120],
+    ],
+  ],
+])('sets the vertex labels outside %s', (_name, positions) => {
+  const studio = new StudioDriver().tapWith('polygon', ...positions).dispatch(finishShape);
+  const outline = positions.map(([x, y]) => ({ x, y }));
+
+  const insideLabels = [...'ABCD'.slice(0, positions.length)].filter((label) =>
+    containsPosition(outline, studio.getLabelCenter(label)),
+  );
+
+  expect(insideLabels).toEqual([]);
+});
+
+test('sets the label of a point on a circle outside the circle', () => {
+  const { x, y } = drawCircle().tapWith('point', [70, 70]).getLabelCenter('A');
+
+  expect(Math.hypot(x, y)).toBeGreaterThan(110);
+});
+
+test('continues with A₁ after Z', () => {
+  expect(findUnusedLabel(new Set('ABCDEFGHIJKLMNOPQRSTUVWXYZ'))).toBe('A₁');
+});
+
+test.each([
+  ['A_1', 'A₁'],
+  ['x^2 + y_12', 'x² + y₁₂'],
+  ['s^-1', 's⁻¹'],
+  ['x^1.5', 'x^1.5'],
+  ['  5 \n cm ', '5 cm'],
+])('normalises "%s" to "%s"', (text, expectedLabel) => {
+  expect(normalizeLabel(text)).toBe(expectedLabel);
+});
+
+test.each([
+  ['A₁', ['A']],
+  ['12 m', []],
+  ['h m', ['h']],
+  ['(2x + 5)°', ['x']],
+  ['AB = θ cm', ['AB', 'θ']],
+  ['Tower', []],
+  ['त्रिज्या r', ['r']],
+])('sets only the variables of "%s" in italics', (label, expectedRuns) => {
+  const italicRuns = splitLabelRuns(label).filter(({ isItalic }) => isItalic);
+
+  expect(italicRuns.map(({ text }) => text)).toEqual(expectedRuns);
+});
