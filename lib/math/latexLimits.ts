@@ -1,6 +1,7 @@
 import { getDepthChange, tokenizeLatex } from './latexReader';
 
-export const LATEX_LIMITS = { maxLength: 2000, maxDepth: 20 } as const;
+/** MathJax doubles its work for each arrow label nested in another, so the depth stays low. */
+export const LATEX_LIMITS = { maxLength: 2000, maxDepth: 12 } as const;
 
 export function findExceededLimit(latex: string): 'length' | 'depth' | null {
   if (latex.length > LATEX_LIMITS.maxLength) return 'length';

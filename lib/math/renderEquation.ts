@@ -10,7 +10,7 @@ const MAX_HEIGHT_EM = 60;
 /** Commands that make links, or leave definitions and labels behind in the shared engine. */
 const STATEFUL_COMMAND = /\\(mmlToken|DeclareMathOperator|label|ref|eqref|tag)(?![a-zA-Z])/;
 /** Input whose layout time the length limit does not bound. */
-const UNBOUNDED_INPUT = /(\\sideset[^]*){4}|at\*?\s*\}\s*(\[[^\]]*\]\s*)?\{\s*\d{3}/;
+const UNBOUNDED_INPUT = /(\\sideset[^]*){4}|align(ed)?at\*?\s*\}\s*(\[[^\]]*\]\s*)?\{\s*\d{3}/;
 /** Text style would shrink these below what survives a photocopier. */
 const STACKED_NOTATION = /\\(d?frac|binom|lim)(?![a-zA-Z])|\\(sum|prod|int)\s*[_^]/;
 

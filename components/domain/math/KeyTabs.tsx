@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { IconAction } from '@/components/ui/IconAction';
 import { useTone } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { palette, radii, sizes, space } from '@/constants/tokens';
@@ -19,6 +20,15 @@ export interface KeyTabsProps {
 export function KeyTabs({ selectedTab, onSelect }: KeyTabsProps): ReactNode {
   const { t } = useTranslation('math');
   const { accent } = useTone();
+
+  const isNarrow = useWindowDimensions().width < sizes.contentMaxWidth;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isAtEnd, setIsAtEnd] = useState(false);
+
+  function scrollToOtherEnd(): void {
+    if (isAtEnd) scrollViewRef.current?.scrollTo({ x: 0 });
+    else scrollViewRef.current?.scrollToEnd();
+  }
 
   function renderTab(tab: KeyTab): ReactNode {
     const isSelected = tab === selectedTab;
@@ -48,19 +58,31 @@ export function KeyTabs({ selectedTab, onSelect }: KeyTabsProps): ReactNode {
     <View role="radiogroup" aria-label={t('tabs.label')} style={styles.row}>
       {renderTab('basic')}
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.scrollingTabs}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
+          setIsAtEnd(contentOffset.x + layoutMeasurement.width >= contentSize.width - space.sm)
+        }
       >
         {KEY_TABS.filter((tab) => tab !== 'basic').map(renderTab)}
       </ScrollView>
+      {isNarrow && (
+        <IconAction
+          icon={isAtEnd ? 'chevron-back' : 'chevron-forward'}
+          label={t('tabs.more')}
+          size="md"
+          color={palette.muted}
+          onPress={scrollToOtherEnd}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingLeft: space.xs },
-  scrollingTabs: { paddingRight: space.xs },
   target: { height: sizes.touchTarget, paddingHorizontal: space.xxs, paddingVertical: space.xs },
   pill: {
     flex: 1,

@@ -75,6 +75,10 @@ test.each([
   expect(renderEquation(latex, false)).toEqual({ status: 'unsupported' });
 });
 
+test('the column limit of alignat does not apply to a fraction', () => {
+  expect(renderEquation('\\frac{u+at}{100}', false).status).toBe('rendered');
+});
+
 test('a failed equation does not affect the next one', () => {
   const expectedRendering = renderInline('\\begin{align}a&=b\\end{align}');
   renderEquation('\\begin{align}\\bf\\left(\\unknown', false);
