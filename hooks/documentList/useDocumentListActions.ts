@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast, showUndoToast } from '@/hooks/app/toastStore';
+import { showToast } from '@/hooks/app/toastStore';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
+import { useRecordDeletion } from '@/hooks/storage/useRecordDeletion';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import { createDocumentRecord } from '@/lib/document/document';
 import {
   DOCUMENT_RECORD,
   setDocumentDeletedAt,
-  writeDocument,
   writeDocumentCopy,
 } from '@/lib/storage/documentRepository';
 
@@ -25,6 +25,11 @@ export function useDocumentListActions(): DocumentListActions {
   const { t } = useTranslation(['docx', 'common']);
   const { generateId, getCurrentTime } = useServices();
   const { database, recordStore, autosave } = useWorkspace();
+  const deleteDocument = useRecordDeletion(
+    DOCUMENT_RECORD,
+    setDocumentDeletedAt,
+    t('list.deleted'),
+  );
 
   const createAction = useAsyncAction(async () => {
     const record = createDocumentRecord(generateId, getCurrentTime());
@@ -47,24 +52,11 @@ export function useDocumentListActions(): DocumentListActions {
     });
   });
 
-  const deleteAction = useAsyncAction(async (documentId: string) => {
-    await autosave.flush();
-    await database.runTransaction(async (transaction) => {
-      // After a failed flush, a new document has no row to mark as deleted.
-      const unsavedRecord = recordStore.getLoadedRecord(DOCUMENT_RECORD, documentId);
-      if (unsavedRecord) await writeDocument(transaction, unsavedRecord);
-      await setDocumentDeletedAt(transaction, documentId, getCurrentTime());
-    });
-    showUndoToast(t('list.deleted'), () =>
-      database.runTransaction((transaction) => setDocumentDeletedAt(transaction, documentId, null)),
-    );
-  });
-
   return {
     createDocument: createAction.run,
     renameDocument: (documentId, title) =>
       recordStore.updateRecord(DOCUMENT_RECORD, documentId, (record) => ({ ...record, title })),
     duplicateDocument: duplicateAction.run,
-    deleteDocument: deleteAction.run,
+    deleteDocument,
   };
 }

@@ -26,9 +26,10 @@ function buildExcerpt(body: RichText): string {
   let text = '';
   for (const node of body.content) {
     if (text.length >= EXCERPT_LENGTH) break;
-    text = (text + getExcerptText(node)).replace(/\s+/g, ' ').trimStart();
+    const line = getExcerptText(node).replace(/\s+/g, ' ').trim();
+    text = [text, line].filter(Boolean).join(/[.,:;?!।]$/.test(text) ? ' ' : ' · ');
   }
-  return [...text].slice(0, EXCERPT_LENGTH).join('').trimEnd();
+  return [...text].slice(0, EXCERPT_LENGTH).join('');
 }
 
 export function summarizeDocument({

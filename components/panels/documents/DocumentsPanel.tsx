@@ -16,9 +16,10 @@ import { TabTitleBar } from '@/components/ui/TabTitleBar';
 import { TextPrompt } from '@/components/ui/TextPrompt';
 import { openDocument, openDocumentPreview } from '@/hooks/documentList/documentNavigation';
 import { useDocumentListActions } from '@/hooks/documentList/useDocumentListActions';
-import { useDocumentSummaries } from '@/hooks/documentList/useDocumentSummaries';
 import { useDocxImport } from '@/hooks/docx/useDocxImport';
+import { useRecordListQuery } from '@/hooks/storage/useRecordListQuery';
 import type { DocumentSummary } from '@/lib/document/documentSummary';
+import { DOCUMENT_RECORD, listDocumentSummaries } from '@/lib/storage/documentRepository';
 
 interface ListSheet {
   kind: 'menu' | 'rename' | 'link';
@@ -28,7 +29,7 @@ interface ListSheet {
 /** The Documents tab. */
 export function DocumentsPanel(): ReactNode {
   const { t } = useTranslation(['docx', 'common']);
-  const summariesQuery = useDocumentSummaries();
+  const summariesQuery = useRecordListQuery(DOCUMENT_RECORD, listDocumentSummaries);
   const { createDocument, renameDocument, duplicateDocument, deleteDocument } =
     useDocumentListActions();
   const docxImport = useDocxImport(openDocument);

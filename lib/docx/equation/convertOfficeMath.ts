@@ -109,8 +109,9 @@ function convertRows(element: XmlElement, environment?: string): string {
   const body = rows.join(' \\\\ ');
   if (!environment && rows.length === 1 && !body.includes('&')) return body;
   const name = environment ?? (body.includes('&') ? 'aligned' : 'matrix');
-  // A leading bracket would be read as the environment's optional argument.
-  return `\\begin{${name}}${body.startsWith('[') ? '{}' : ''}${body}\\end{${name}}`;
+  // `aligned` would read a leading bracket as its optional argument.
+  const guard = name === 'aligned' && body.startsWith('[') ? '{}' : '';
+  return `\\begin{${name}}${guard}${body}\\end{${name}}`;
 }
 
 /** `\left` and `\right` take only stretchy delimiters, so any other is set at its own size. */

@@ -24,11 +24,13 @@ const TEXT_ESCAPES: Record<string, string | undefined> = {
 /** Zero-width spaces, invisible operators and Word's invisible grouping brackets. */
 const INVISIBLE_CHARACTERS = /[\u200B\u2060-\u2064〖〗]/g;
 /** LaTeX adds its own space around these. */
-const SPACED_OPERATOR = / *([=+<>−×÷≤≥≠-]) */g;
+const SPACED_OPERATOR = / ?([=+<>−×÷≤≥≠-]) ?/g;
 /** Latin words, words in scripts that the maths fonts lack, and single characters. */
 const TOKEN_PATTERN =
   /([A-Za-z]+)|([\u0400-\u1FFF\u3040-\u9FFF][\u0400-\u1FFF\u3040-\u9FFF ]*)|[^]/gu;
 
+/** LibreOffice saves function names as ordinary letters. These are unlikely to be products. */
+const UNSTYLED_FUNCTION_PATTERN = /^(?:sin|cos|tan|cot|sec|csc|cosec|log|ln|lim)$/;
 const DEGREE_SIGN = '^{\\circ}';
 
 /** Joins `parts`, with an empty group between two superscripts, which LaTeX would reject. */
@@ -79,7 +81,9 @@ export function convertMathRun(run: XmlElement, allowsAlignment: boolean): strin
   const tokens = [...text.replace(SPACED_OPERATOR, '$1').matchAll(TOKEN_PATTERN)];
   const parts = tokens.map(([token, latinWord, otherWord]) => {
     if (otherWord) return convertText(otherWord);
-    if (style === 'p' && FUNCTION_NAMES.has(token)) return convertFunctionName(token);
+    const isFunction =
+      UNSTYLED_FUNCTION_PATTERN.test(token) || (style === 'p' && FUNCTION_NAMES.has(token));
+    if (isFunction) return convertFunctionName(token);
     if (latinWord) return fontCommand ? `${fontCommand}{${latinWord}}` : latinWord;
     if (token === '&' && allowsAlignment) return token;
     if (token === '#' && allowsAlignment) return '\\qquad';

@@ -22,12 +22,13 @@ import { createSpacer } from './paragraphs';
 import { getStyleId, SOLID_BORDER } from './styles';
 
 const GRID_SQUARE_PT = 5 * POINTS_PER_MM;
-const RULING_BORDER: IBorderOptions = { style: 'single', size: 4, color: '808080' };
+const DOTTED_BORDER: IBorderOptions = { ...SOLID_BORDER, style: 'dotted' };
+const GRID_BORDER: IBorderOptions = { style: 'single', size: 4, color: '808080' };
 
 const ANSWER_SPACE_BORDERS: Record<AnswerSpaceStyle, ITableBordersOptions> = {
-  lines: { ...TableBorders.NONE, insideHorizontal: RULING_BORDER, bottom: RULING_BORDER },
+  lines: { ...TableBorders.NONE, insideHorizontal: DOTTED_BORDER, bottom: DOTTED_BORDER },
   blank: TableBorders.NONE,
-  grid: buildAllBorders(RULING_BORDER),
+  grid: buildAllBorders(GRID_BORDER),
 };
 
 type ConvertBlocks = (blocks: BlockNode[], container: BlockContainer) => (Paragraph | Table)[];
