@@ -1,7 +1,7 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { durationsMs, palette } from '@/constants/tokens';
 import { useIsOverlayCovered } from '@/hooks/app/overlayStore';
@@ -23,6 +23,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const isCovered = useIsOverlayCovered();
   useBackButton(onClose);
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, { duration: durationsMs.transition })), [opacity]);
 
   return (
     <Portal>
@@ -32,8 +34,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
         aria-modal={!isCovered}
         aria-hidden={isCovered}
         onAccessibilityEscape={onClose}
-        entering={FadeIn.duration(durationsMs.transition)}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
+        style={[StyleSheet.absoluteFill, styles.backdrop, { opacity }]}
       >
         {children}
       </Animated.View>

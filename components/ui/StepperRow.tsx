@@ -81,6 +81,8 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget + space.lg,
     minHeight: sizes.touchTarget,
     padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     textAlign: 'center',
     fontSize: textSizes.large.fontSize,
     fontWeight: fontWeights.medium,

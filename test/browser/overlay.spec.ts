@@ -11,3 +11,13 @@ test('a tap on the backdrop closes a sheet', async ({ page }) => {
 
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('a text prompt opens with its field focused', async ({ page }) => {
+  await openApp(page, { seed: 'sample' });
+  await tapButton(page, 'More actions for Pre-Board Examination');
+
+  await tapButton(page, 'Rename');
+
+  await expect(page.getByRole('dialog')).toHaveCSS('opacity', '1');
+  await expect(page.getByRole('textbox')).toBeFocused();
+});
