@@ -8,7 +8,6 @@ import {
   type ReactNode,
 } from 'react';
 
-import { loadPdfJs } from '@/components/dom/reader/loadPdfJs';
 import { palette, space } from '@/constants/tokens';
 import { clamp } from '@/lib/common/numbers';
 import { MAX_PDF_SCALE, type PdfViewProps } from '@/lib/services/toolServices';
@@ -17,7 +16,10 @@ import { BrowserPdfPage } from './BrowserPdfPage';
 import { browserFileStore } from './fileStore';
 
 async function openPdf(uri: string, password?: string): Promise<PDFDocumentProxy> {
-  const [{ getDocument }, data] = await Promise.all([loadPdfJs(), browserFileStore.readBytes(uri)]);
+  const [{ getDocument }, data] = await Promise.all([
+    import('@/components/dom/reader/pdfJs'),
+    browserFileStore.readBytes(uri),
+  ]);
   return getDocument({ data, password, isEvalSupported: false }).promise;
 }
 

@@ -23,7 +23,7 @@ function countConsistentLines(lines: string[], delimiter: string): number {
 function chooseDelimiter(text: string): string {
   const lines = text
     .slice(0, SAMPLE_LENGTH)
-    .replace(/(^|[,;\t\r\n])("[^"]*")+/g, '$1""')
+    .replace(/(^|[,;\t\r\n]) *("[^"]*")+/g, '$1""')
     .split(LINE_END)
     .filter((line) => line.trim() !== '');
   const commaScore = countConsistentLines(lines, ',');
@@ -32,6 +32,15 @@ function chooseDelimiter(text: string): string {
   const requiredScore = Math.max(commaScore, lines.length > 2 ? 2 : 1);
   if (countConsistentLines(lines, '\t') >= Math.max(requiredScore, semicolonScore)) return '\t';
   return semicolonScore >= requiredScore ? ';' : ',';
+}
+
+/** In a typed `a, "b, c"`, the space would keep the quotes from holding the field together. */
+function trimQuotedFields(text: string, delimiter: string): string {
+  const boundary = `[${delimiter}\\r\\n]`;
+  return text.replace(
+    new RegExp(`(^|${boundary}) *((?:"[^"]*")+) *(?=${boundary}|$)`, 'g'),
+    '$1$2',
+  );
 }
 
 /** An unclosed quote would silently turn the rest of the file into one cell. */
@@ -54,8 +63,8 @@ function splitIntoChunks(text: string, delimiter: string): string[] {
 
 /** Reads delimited text. Every cell stays as it was typed. */
 export function readCsv(fileText: string): Sheet {
-  const text = fileText.replace(DELIMITER_DECLARATION, '');
-  const delimiter = DELIMITER_DECLARATION.exec(fileText)?.[1] ?? chooseDelimiter(text);
+  const delimiter = DELIMITER_DECLARATION.exec(fileText)?.[1] ?? chooseDelimiter(fileText);
+  const text = trimQuotedFields(fileText.replace(DELIMITER_DECLARATION, ''), delimiter);
   assertQuotesClosed(text, delimiter);
   const chunks = splitIntoChunks(text, delimiter);
   assertSheetSize(chunks.length * RECORDS_PER_CHUNK, 0);

@@ -1,5 +1,5 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { CFB, read, type WorkSheet } from 'xlsx';
+import { CFB, read, type WorkBook, type WorkSheet } from 'xlsx';
 
 import { openOfficeArchive, type OfficeArchive } from '@/lib/office/archive';
 import { FileFormatError } from '@/lib/office/fileFormatError';
@@ -16,6 +16,9 @@ const SHARED_PART_PATTERN =
 
 /** Splits a worksheet between numbered rows into worksheets of about `chunkLength` characters. */
 function splitWorksheetXml(xml: string, chunkLength: number): string[] {
+  if (!xml.trimEnd().endsWith('worksheet>')) {
+    throw new FileFormatError('corrupt', 'The worksheet element is not closed');
+  }
   const rowStart = /<(\w+:)?row\s[^>]*\br="/g;
   const dataStartIndex = xml.search(rowStart);
   const dataEndIndex = xml.lastIndexOf('</', xml.lastIndexOf('sheetData>'));
@@ -23,7 +26,8 @@ function splitWorksheetXml(xml: string, chunkLength: number): string[] {
 
   const chunks: string[] = [];
   for (let startIndex = dataStartIndex; startIndex < dataEndIndex;) {
-    rowStart.lastIndex = startIndex + chunkLength;
+    // A short first chunk brings the first rows sooner.
+    rowStart.lastIndex = startIndex + (chunks.length === 0 ? MIN_CHUNK_LENGTH : chunkLength);
     const endIndex = rowStart.exec(xml)?.index ?? dataEndIndex;
     chunks.push(
       xml.slice(0, dataStartIndex) + xml.slice(startIndex, endIndex) + xml.slice(dataEndIndex),
@@ -48,21 +52,31 @@ async function readSharedParts(
 }
 
 /** xlsx gets an uncompressed copy, as its own unzipping has no size limit and checks no CRC. */
+function parseParts(parts: Map<string, Uint8Array>, sheetIndex: number): WorkBook {
+  const container = CFB.utils.cfb_new();
+  parts.forEach((content, path) => CFB.utils.cfb_add(container, path, content));
+  try {
+    return read(CFB.write(container, { fileType: 'zip', type: 'array' }), {
+      type: 'array',
+      sheets: sheetIndex,
+      dense: true,
+      cellFormula: false,
+      cellHTML: false,
+      cellNF: true,
+    });
+  } catch (cause) {
+    throw new FileFormatError('corrupt', `The workbook cannot be parsed: ${String(cause)}`, {
+      cause,
+    });
+  }
+}
+
 function parseWorksheet(
   parts: Map<string, Uint8Array>,
   sheetIndex: number,
   locale?: string,
 ): WorkSheet {
-  const container = CFB.utils.cfb_new();
-  parts.forEach((content, path) => CFB.utils.cfb_add(container, path, content));
-  const workbook = read(CFB.write(container, { fileType: 'zip', type: 'array' }), {
-    type: 'array',
-    sheets: sheetIndex,
-    dense: true,
-    cellFormula: false,
-    cellHTML: false,
-    cellNF: true,
-  });
+  const workbook = parseParts(parts, sheetIndex);
   const [worksheet] = Object.values(workbook.Sheets);
   if (!worksheet) throw new FileFormatError('corrupt', `Sheet ${sheetIndex} cannot be parsed`);
   applyNumberFormats(worksheet, { locale, usesDate1904: workbook.Workbook?.WBProps?.date1904 });
@@ -91,8 +105,10 @@ export async function readWorkbook(bytes: Uint8Array, locale?: string): Promise<
 
   return sheetList.children.flatMap(({ attributes }, sheetIndex) => {
     const { name = '', state = 'visible' } = attributes;
+    if (state !== 'visible') return [];
     const part = relationships.find(({ id }) => id === attributes['r:id']);
-    if (state !== 'visible' || part?.type !== 'worksheet') return [];
+    if (!part) throw new FileFormatError('corrupt', `Sheet "${name}" has no part`);
+    if (part.type !== 'worksheet') return [];
     return {
       name,
       readFirstRows: async () => parseNextChunk(await createChunkParsers(part.path, sheetIndex)),

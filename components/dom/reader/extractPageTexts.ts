@@ -2,7 +2,7 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import { extractPageText, type PdfTextBridge } from '@/lib/reader/pdfText';
 
-import { loadPdfJs } from './loadPdfJs';
+import { getDocument, PDFDataRangeTransport } from './pdfJs';
 
 const RANGE_SIZE_BYTES = 256 * 1024;
 const PAGES_PER_REPORT = 5;
@@ -11,8 +11,8 @@ const PAGES_PER_REPORT = 5;
 export async function extractPageTexts(
   bridge: Omit<PdfTextBridge, 'reportPageTexts'>,
 ): Promise<string[]> {
-  const [pdfJs, { sizeBytes, password }] = await Promise.all([loadPdfJs(), bridge.readSource()]);
-  const range = new pdfJs.PDFDataRangeTransport(sizeBytes, null);
+  const { sizeBytes, password } = await bridge.readSource();
+  const range = new PDFDataRangeTransport(sizeBytes, null);
   // The transport has no way to report a failed read, and pdf.js would wait for ever.
   const readFailure = new Promise<never>((_resolve, reject) => {
     range.requestDataRange = (startOffset, endOffset) =>
@@ -21,7 +21,7 @@ export async function extractPageTexts(
         .then((base64) => range.onDataRange(startOffset, fromBase64(base64)))
         .catch(reject);
   });
-  const loadingTask = pdfJs.getDocument({
+  const loadingTask = getDocument({
     range,
     password,
     rangeChunkSize: RANGE_SIZE_BYTES,

@@ -1,15 +1,16 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { useState, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import PdfTextDom from '@/components/dom/reader/PdfTextDom';
 import { AppText } from '@/components/ui/AppText';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { palette, space } from '@/constants/tokens';
 import { useServices } from '@/hooks/app/useServices';
 import type { PickedFile } from '@/lib/services/coreServices';
+
+const PdfTextDom = lazy(() => import('@/components/dom/reader/PdfTextDom'));
 
 export interface PdfTextLoaderProps {
   file: PickedFile;
@@ -39,20 +40,22 @@ export function PdfTextLoader({ file, password, onLoad }: PdfTextLoaderProps): R
       </AppText>
       <ProgressMeter label={t('pdf.extracting')} fraction={progress} style={styles.meter} />
       <View aria-hidden style={styles.webView}>
-        <PdfTextDom
-          readSource={async () => ({ sizeBytes: file.sizeBytes, password })}
-          readRange={async (startOffset, endOffset) =>
-            toBase64(await readFileRange(file.uri, startOffset, endOffset))
-          }
-          reportProgress={async (fraction) => setProgress(fraction)}
-          reportPageTexts={async (pageTexts) => (pageTexts ? onLoad(pageTexts) : reportFailure())}
-          dom={{
-            useExpoDOMWebView: false,
-            onContentProcessDidTerminate: reportFailure,
-            onRenderProcessGone: reportFailure,
-            onError: reportFailure,
-          }}
-        />
+        <Suspense>
+          <PdfTextDom
+            readSource={async () => ({ sizeBytes: file.sizeBytes, password })}
+            readRange={async (startOffset, endOffset) =>
+              toBase64(await readFileRange(file.uri, startOffset, endOffset))
+            }
+            reportProgress={async (fraction) => setProgress(fraction)}
+            reportPageTexts={async (pageTexts) => (pageTexts ? onLoad(pageTexts) : reportFailure())}
+            dom={{
+              useExpoDOMWebView: false,
+              onContentProcessDidTerminate: reportFailure,
+              onRenderProcessGone: reportFailure,
+              onError: reportFailure,
+            }}
+          />
+        </Suspense>
       </View>
     </View>
   );

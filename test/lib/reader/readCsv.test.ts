@@ -49,6 +49,7 @@ test.each([
       ['1', '2'],
     ],
   ],
+  ['a space before a quoted cell', 'a, "b, c"', [['a', 'b, c']]],
   ['a declared delimiter', 'sep=;\na,b;c', [['a,b', 'c']]],
   [
     'a first cell named ID',

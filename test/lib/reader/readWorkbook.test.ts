@@ -1,3 +1,5 @@
+import JSZip from 'jszip';
+
 import { readAllRows } from '@/dev/cli/describeFile';
 import { createPresentation, createWorkbook } from '@/dev/files/sampleOfficeFiles';
 import { createMarkRows } from '@/dev/files/sampleTexts';
@@ -58,6 +60,16 @@ test('leaves out hidden sheets', async () => {
   );
 
   expect(await Promise.all(sheets.map(readAllRows))).toEqual([[['shown']]]);
+});
+
+test('refuses a worksheet that was cut short', async () => {
+  const path = 'xl/worksheets/sheet1.xml';
+  const zip = await JSZip.loadAsync(createWorkbook({ Marks: createMarkRows(10) }));
+  zip.file(path, (await zip.file(path).async('string')).slice(0, -500));
+
+  const [sheet] = await readWorkbook(await zip.generateAsync({ type: 'uint8array' }));
+
+  await expect(sheet.readFirstRows()).rejects.toMatchObject({ code: 'corrupt' });
 });
 
 test('refuses a presentation that is named as a workbook', async () => {

@@ -1,5 +1,4 @@
 import type { PdfTextBridge } from '@/lib/reader/pdfText';
-import '@/test/support/loadByteCodecs';
 
 /** Reads a file from `encodeFakePdf` over the text extractor's bridge. */
 jest.mock('@/components/dom/reader/PdfTextDom', () => {
