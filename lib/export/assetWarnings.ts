@@ -26,6 +26,7 @@ function describeMissingImage(
   return nearbyText
     ? i18n.t(`warnings.missingImageNearText.${type}`, {
         ns: 'preview',
+        imageNumber,
         text: shortenText(nearbyText),
       })
     : i18n.t(`warnings.missingImage.${type}`, { ns: 'preview', imageNumber });

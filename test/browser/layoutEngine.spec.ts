@@ -3,6 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { bundleLayoutEngine } from '@/dev/browser/layoutEngine';
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import {
+  createBlank,
   createEquation,
   createOrderedList,
   createParagraph,
@@ -103,6 +104,15 @@ test('marks sit at the column edge beside the last word, however full its line i
     expect(marks.right).toBeCloseTo(COLUMN_WIDTH_PT, 0);
     expect(marks.top).toBeCloseTo((await locateText(page, 'end')).top, 0);
   }
+});
+
+test('a full stop stays on the line of the blank before it', async ({ page }) => {
+  const paragraphs = Array.from({ length: 20 }, (_, index) =>
+    createParagraph(['It is ', createBlank(COLUMN_WIDTH_PT - 35 + index), '.']),
+  );
+  await showPages(page, createPrintable(paragraphs));
+
+  await expect(page.locator('.print-line:has(.print-blank)', { hasText: '.' })).toHaveCount(20);
 });
 
 test('a word wider than the column breaks between whole syllables', async ({ page }) => {

@@ -14,9 +14,9 @@ export function readTextRectangles(node: Text, from = 0, to = node.length): DOMR
 }
 
 export function readPieceRectangles(piece: InlinePiece): DOMRect[] {
-  return piece.kind === 'text'
-    ? Array.from(readTextRectangles(piece.node))
-    : [piece.node.getBoundingClientRect()];
+  if (piece.kind === 'text') return Array.from(readTextRectangles(piece.node));
+  // A label's word joiner can wrap, which adds a rectangle on the next line.
+  return [piece.node.getClientRects()[0] ?? piece.node.getBoundingClientRect()];
 }
 
 function getElementKind({
@@ -25,7 +25,7 @@ function getElementKind({
   dataset,
 }: HTMLElement): Exclude<InlinePiece['kind'], 'text'> | null {
   if (tagName === 'BR') return 'lineBreak';
-  if (tagName !== 'SPAN') return null;
+  if (tagName !== 'SPAN' || classList.contains('print-joined')) return null;
   if ('label' in dataset) return 'label';
   if (classList.contains('print-float')) return 'float';
   return classList.contains('print-tab') ? 'tab' : 'atom';

@@ -1,4 +1,4 @@
-import { formatPixels } from '@/lib/pagination/html/css';
+import { formatTabStyle } from '@/lib/pagination/html/css';
 import { calculateTabAdvance, type TabAdvance } from '@/lib/pagination/tabStops';
 
 import { readPieceRectangles } from './inlinePieces';
@@ -37,10 +37,8 @@ function measureTab({ mounted, pieceIndex, element }: MountedTab): TabAdvance {
 
 function applyAdvance({ mounted, element, offset }: MountedTab, advance: TabAdvance): void {
   const { block, metrics } = mounted;
-  const width = Math.max(0, advance.width);
-  element.style.width = formatPixels(width);
-  element.style.marginInlineEnd = formatPixels(advance.width - width);
-  metrics.tabWidthsByOffset[offset] = width;
+  element.style.cssText = formatTabStyle(advance.width);
+  metrics.tabWidthsByOffset[offset] = advance.width;
   if (advance.gutterOverhang !== null) {
     const endIndent = block.containerWidth - metrics.format.startIndent - metrics.format.width;
     metrics.gutter = { tabOffset: offset, overhang: Math.min(advance.gutterOverhang, endIndent) };

@@ -66,7 +66,8 @@ function getCacheKey(
   { containerWidth, listIndent, label }: TextBlock,
   floats: FloatArea[],
 ): string {
-  return JSON.stringify([containerWidth, listIndent, label, floats]);
+  const surroundings = label || floats.length > 0 ? JSON.stringify([label, floats]) : '';
+  return `${containerWidth} ${listIndent} ${surroundings}`;
 }
 
 /**

@@ -6,7 +6,7 @@ import type { RenderContext } from '@/lib/pagination/textMetrics';
 import { getEquationKey, getImageKey, type RenderedEquation } from '@/lib/richText/assets';
 import type { EquationNode, ImageNode, InlineNode, TextNode } from '@/lib/richText/types';
 
-import { formatPixels, formatSizeStyle, roundLength } from './css';
+import { formatPixels, formatSizeStyle, formatTabStyle, roundLength } from './css';
 
 export interface InlineContext extends RenderContext {
   format: Pick<TextFormat, 'fontSize' | 'width' | 'firstLineIndent'>;
@@ -44,6 +44,11 @@ function wrapAtom(kind: string, content: string, style = ''): string {
   return `<span class="print-atom print-${kind}" style="${style}">${content}</span>`;
 }
 
+/** Keeps a comma or full stop after the atom from starting a line. */
+function joinToNextCharacter(atomHtml: string): string {
+  return `<span class="print-joined">${atomHtml}</span>`;
+}
+
 /** Browsers snap an SVG to whole pixels, so an inner one holds the exact size and baseline. */
 function buildEquationBox(
   { svg, widthEm, heightEm, depthEm }: RenderedEquation,
@@ -69,7 +74,9 @@ function buildEquationHtml({ attrs }: EquationNode, context: InlineContext): str
   }
   const box = buildEquationBox(rendering, context);
   const displayStyle = `width:${maxWidth};padding:${DISPLAY_EQUATION_PADDING}px 0`;
-  return wrapAtom('equation', box, attrs.isDisplay ? displayStyle : '');
+  return attrs.isDisplay
+    ? wrapAtom('equation', box, displayStyle)
+    : joinToNextCharacter(wrapAtom('equation', box));
 }
 
 function buildImageArtwork(node: ImageNode, { assets }: InlineContext): string {
@@ -106,12 +113,14 @@ export function buildAtomHtml(
       return buildImageHtml(node, context);
     case 'blank': {
       const width = Math.min(convertToPixels(node.attrs.widthPt), getMaxWidth(context));
-      return wrapAtom('blank', buildBox(`width:${formatPixels(width)}`));
+      return joinToNextCharacter(wrapAtom('blank', buildBox(`width:${formatPixels(width)}`)));
     }
-    case 'tab': {
-      const width = context.tabWidthsByOffset?.[offset] ?? 0;
-      return wrapAtom('tab', buildBox(''), `width:${formatPixels(width)}`);
-    }
+    case 'tab':
+      return wrapAtom(
+        'tab',
+        buildBox(''),
+        formatTabStyle(context.tabWidthsByOffset?.[offset] ?? 0),
+      );
     case 'hardBreak':
       return '<br>';
   }

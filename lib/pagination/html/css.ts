@@ -17,7 +17,7 @@ export const TEXT_CSS = `
 .print-text sup{top:-.48em}
 .print-block{margin:0;white-space:pre-wrap;overflow-wrap:break-word}
 .print-text [data-label]::before{content:attr(data-label);display:inline-block;box-sizing:border-box;min-width:var(--label-width);margin-inline-start:var(--label-margin);padding-inline-end:.25em;font-weight:var(--label-weight);white-space:pre;text-indent:0;text-align-last:start}
-.print-text span[data-label]::after{content:"${WORD_JOINER}"}
+.print-block :is([data-label],.print-joined)::after{content:"${WORD_JOINER}"}
 .print-atom{display:inline-block;text-indent:0;text-align-last:center}
 .print-box{display:inline-block;box-sizing:border-box}
 .print-box>svg,.print-box>img{display:block;width:100%;height:100%;overflow:visible}
@@ -62,6 +62,12 @@ export function formatSizeStyle(width: number, height: number): string {
 
 export function formatAreaStyle({ left, top, width, height }: Rectangle): string {
   return `left:${formatPixels(left)};top:${formatPixels(top)};${formatSizeStyle(width, height)}`;
+}
+
+export function formatTabStyle(width: number): string {
+  return width < 0
+    ? `width:0;margin-inline-end:${formatPixels(width)}`
+    : `width:${formatPixels(width)}`;
 }
 
 /** The inline style of a `.print-text` element. */

@@ -133,7 +133,7 @@ describe('warnings', () => {
     await renderPreview({ buildDocument: createBuilder(['Label the cell.', MISSING_PICTURE]) });
     await pressControl('Share');
 
-    expect(screen.getByText(/picture near “Label the cell.” is missing/)).toBeOnTheScreen();
+    expect(screen.getByText(/Picture 1, near “Label the cell.”, is missing/)).toBeOnTheScreen();
   });
 
   test('shows what Word approximates', async () => {
