@@ -59,6 +59,30 @@ export async function listLessonPlans(
   return rows.map((row) => ({ ...row, title: getPlanTitle(row.title, row.topicName) }));
 }
 
+/** Lists all plans, starting with `unsavedPlans`, whose latest edits are only in memory. */
+export async function listCurrentLessonPlans(
+  reader: DatabaseReader,
+  unsavedPlans: LessonPlan[],
+): Promise<LessonPlanSummary[]> {
+  const storedSummaries = await listLessonPlans(reader);
+  const unsavedSummaries: LessonPlanSummary[] = [];
+  for (const { id, nodeId, title, plannedPeriods } of unsavedPlans) {
+    const topicName = (await readNodePath(reader, nodeId)).at(-1)?.name ?? null;
+    const { plannedLessonCount = 0, taughtLessonCount = 0 } =
+      storedSummaries.find((summary) => summary.id === id) ?? {};
+    unsavedSummaries.push({
+      id,
+      title: getPlanTitle(title, topicName),
+      plannedPeriods,
+      topicName,
+      plannedLessonCount,
+      taughtLessonCount,
+    });
+  }
+  const unsavedIds = new Set(unsavedPlans.map((plan) => plan.id));
+  return [...unsavedSummaries, ...storedSummaries.filter(({ id }) => !unsavedIds.has(id))];
+}
+
 export async function readLessonPlanContext(
   reader: DatabaseReader,
   planId: string,

@@ -32,10 +32,11 @@ export async function readProgressSource(reader: DatabaseReader): Promise<Progre
     tree: await readSyllabusTree(reader),
     groups: await listGroups(reader),
     taughtCounts: await reader.getAllAsync<TaughtCount>(
-      `SELECT node_id AS nodeId, group_id AS groupId, count(*) AS lessonCount
-       FROM scheduled_lessons JOIN lesson_plans ON lesson_plans.id = plan_id
-       WHERE status = 'taught' AND node_id IS NOT NULL
-       GROUP BY node_id, group_id`,
+      // Grouping in the order of the plan index needs neither a sort nor the lesson rows.
+      `SELECT node_id AS nodeId, group_id AS groupId, lessonCount
+       FROM (SELECT plan_id, group_id, count(*) AS lessonCount FROM scheduled_lessons
+             WHERE status = 'taught' GROUP BY plan_id, status, group_id)
+       JOIN lesson_plans ON id = plan_id WHERE node_id IS NOT NULL`,
       [],
     ),
   };

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { hideToast } from '@/hooks/app/toastStore';
 import type { Slot } from '@/lib/planner/slot';
@@ -16,11 +16,11 @@ export function CalendarView({ unit, week, selection }: CalendarViewProps): Reac
   const [openSlot, setOpenSlot] = useState<Slot | null>(null);
   const { now } = selection;
 
-  function showSlot(slot: Slot): void {
+  const showSlot = useCallback((slot: Slot) => {
     // The Undo toast of the previous edit would cover the sheet's buttons.
     hideToast();
     setOpenSlot(slot);
-  }
+  }, []);
 
   return (
     <>

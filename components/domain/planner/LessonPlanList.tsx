@@ -14,11 +14,12 @@ import { Illustration } from '@/components/ui/Illustration';
 import { MessageView } from '@/components/ui/MessageView';
 import { NoResultsView } from '@/components/ui/NoResultsView';
 import { SearchField } from '@/components/ui/SearchField';
+import { useScrollReset } from '@/components/ui/useScrollReset';
 import { palette, space } from '@/constants/tokens';
-import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
+import { useRecordListQuery } from '@/hooks/storage/useRecordListQuery';
 import { formatPlanCounts } from '@/lib/planner/labels';
 import { searchLessonPlans, type LessonPlanSummary } from '@/lib/planner/lessonPlan';
-import { listLessonPlans } from '@/lib/storage/lessonPlanRepository';
+import { LESSON_PLAN_RECORD, listCurrentLessonPlans } from '@/lib/storage/lessonPlanRepository';
 
 import { LessonPlanMenu } from './LessonPlanMenu';
 
@@ -29,8 +30,9 @@ function openNewPlan(): void {
 /** The searchable list of every lesson plan. */
 export function LessonPlanList(): ReactNode {
   const { t } = useTranslation('planner');
-  const plansQuery = useDatabaseQuery(listLessonPlans);
+  const plansQuery = useRecordListQuery(LESSON_PLAN_RECORD, listCurrentLessonPlans);
   const [query, setQuery] = useState('');
+  const listRef = useScrollReset<LessonPlanSummary>(query);
   const [menuPlan, setMenuPlan] = useState<LessonPlanSummary | null>(null);
 
   function renderPlan({ item: plan }: { item: LessonPlanSummary }): ReactElement {
@@ -73,7 +75,12 @@ export function LessonPlanList(): ReactNode {
           style={styles.search}
         />
         {matches.length > 0 ? (
-          <CardList data={matches} keyExtractor={(plan) => plan.id} renderItem={renderPlan} />
+          <CardList
+            ref={listRef}
+            data={matches}
+            keyExtractor={(plan) => plan.id}
+            renderItem={renderPlan}
+          />
         ) : (
           <NoResultsView onClear={() => setQuery('')} />
         )}

@@ -38,10 +38,10 @@ export function UnplacedLessonList({ onShowWeek }: UnplacedLessonListProps): Rea
         <CaptionedText
           text={title}
           size="large"
-          caption={joinDetails([
-            groupName,
-            t('unplaced.previousDate', { date: formatShortDate(date) }),
-          ])}
+          caption={joinDetails(
+            [groupName, t('unplaced.previousDate', { date: formatShortDate(date) })],
+            '\n',
+          )}
         >
           <LessonTags status={status} hasConflict={false} />
         </CaptionedText>

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { LocalDateTime } from '@/lib/planner/calendar';
 import type { PlannerWeek } from '@/lib/planner/plannerWeek';
@@ -18,7 +18,12 @@ export interface WeekGridProps {
 }
 
 /** One week's lessons, by day and period. */
-export function WeekGrid({ week, now, selectedSlots, onPressSlot }: WeekGridProps): ReactNode {
+export const WeekGrid = memo(function WeekGrid({
+  week,
+  now,
+  selectedSlots,
+  onPressSlot,
+}: WeekGridProps): ReactNode {
   const lineLength = useCellLineLength(week.dates.length);
   const columns = week.dates.map((date) => ({
     value: date,
@@ -46,4 +51,4 @@ export function WeekGrid({ week, now, selectedSlots, onPressSlot }: WeekGridProp
       }}
     />
   );
-}
+});

@@ -8,10 +8,10 @@ export const GRID = {
   lineHeight: 14,
   iconSize: 12,
   maxFontScale: 1.15,
-  cellPadding: space.xs,
-  gap: 3,
-  margin: space.xs,
-  periodColumnWidth: 34,
+  cellPadding: 3,
+  gap: space.xxs,
+  margin: 3,
+  periodColumnWidth: 32,
 } as const;
 
 const AVERAGE_CHARACTER_WIDTH_EM = 0.5;

@@ -7,9 +7,15 @@ import { Illustration } from '@/components/ui/Illustration';
 import { MessageView } from '@/components/ui/MessageView';
 import { NoResultsView } from '@/components/ui/NoResultsView';
 import { SearchField } from '@/components/ui/SearchField';
+import { useScrollReset } from '@/components/ui/useScrollReset';
 import { space } from '@/constants/tokens';
 import { toggleItem } from '@/lib/common/toggleItem';
-import { getNodePath, listVisibleRows, type SyllabusTree } from '@/lib/syllabus/syllabusTree';
+import {
+  getNodePath,
+  listVisibleRows,
+  type SyllabusTree,
+  type TreeRow,
+} from '@/lib/syllabus/syllabusTree';
 
 import { NodeChoiceRow, type NodeChoiceRowProps } from './NodeChoiceRow';
 
@@ -35,6 +41,7 @@ export function NodeChoiceList({
 }: NodeChoiceListProps): ReactNode {
   const { t } = useTranslation('syllabus');
   const [query, setQuery] = useState('');
+  const listRef = useScrollReset<TreeRow>(query);
   const [expandedIds, setExpandedIds] = useState(() => getInitialExpandedIds(tree, selectedIds));
   const rows = useMemo(() => listVisibleRows(tree, expandedIds, query), [tree, expandedIds, query]);
 
@@ -59,6 +66,7 @@ export function NodeChoiceList({
         <NoResultsView onClear={() => setQuery('')} />
       ) : (
         <CardList
+          ref={listRef}
           data={rows}
           keyExtractor={(row) => row.node.id}
           ItemSeparatorComponent={null}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardList } from '@/components/ui/CardList';
 import { NoResultsView } from '@/components/ui/NoResultsView';
+import { useScrollReset } from '@/components/ui/useScrollReset';
 import { palette, radii, space } from '@/constants/tokens';
 import { useExpandedNodeIds } from '@/hooks/syllabus/useExpandedNodeIds';
 import type { SyllabusOverview } from '@/lib/storage/progressRepository';
@@ -33,6 +34,7 @@ export function SyllabusTreeList({
 }: SyllabusTreeListProps): ReactNode {
   const { t } = useTranslation('syllabus');
   const [expandedIds, toggleNode] = useExpandedNodeIds(initialExpandedIds);
+  const listRef = useScrollReset<TreeRow>(query);
   const [menuNode, setMenuNode] = useState<SyllabusNode | null>(null);
   const [parentOfNewNode, setParentOfNewNode] = useState<SyllabusNode | null>(null);
   const { tree, progress } = overview;
@@ -78,6 +80,7 @@ export function SyllabusTreeList({
         <NoResultsView onClear={onClearQuery} />
       ) : (
         <CardList
+          ref={listRef}
           data={rows}
           keyExtractor={(row) => row.node.id}
           renderItem={renderRow}

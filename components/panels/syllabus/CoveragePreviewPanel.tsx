@@ -1,9 +1,11 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { listNamedChoices } from '@/components/domain/planner/namedChoices';
 import { ExportPreview } from '@/components/domain/preview/ExportPreview';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { space } from '@/constants/tokens';
 import { useServices } from '@/hooks/app/useServices';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
@@ -30,17 +32,23 @@ export function CoveragePreviewPanel(): ReactNode {
   );
 
   const controls = rootsQuery.status === 'ready' && rootsQuery.value.length > 1 && (
-    <ChipGroup<string | null>
-      layout="scroll"
-      label={t('levels.class')}
-      choices={[
-        { value: null, label: t('coverage.allClasses') },
-        ...listNamedChoices(rootsQuery.value),
-      ]}
-      value={rootId}
-      onChange={setRootId}
-    />
+    <View style={styles.controls}>
+      <ChipGroup<string | null>
+        layout="scroll"
+        label={t('levels.class')}
+        choices={[
+          { value: null, label: t('coverage.allClasses') },
+          ...listNamedChoices(rootsQuery.value),
+        ]}
+        value={rootId}
+        onChange={setRootId}
+      />
+    </View>
   );
 
   return <ExportPreview tone="syllabus" buildDocument={buildDocument} controls={controls} />;
 }
+
+const styles = StyleSheet.create({
+  controls: { paddingBottom: space.sm },
+});

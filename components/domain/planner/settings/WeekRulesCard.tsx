@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
 import { FieldFrame } from '@/components/ui/FieldFrame';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { space } from '@/constants/tokens';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
@@ -60,14 +60,13 @@ export function WeekRulesCard({ workingDays, weekStart }: WeekRulesCardProps): R
           ))}
         </View>
       </FieldFrame>
-      <FieldFrame label={t('settings.weekStart')}>
-        <SegmentedControl
-          label={t('settings.weekStart')}
-          choices={WEEK_START_DAYS.map((value) => ({ value, label: formatWeekday(value, 'dddd') }))}
-          value={weekStart}
-          onChange={saveWeekStart.run}
-        />
-      </FieldFrame>
+      <SegmentedField
+        label={t('settings.weekStart')}
+        choices={WEEK_START_DAYS.map((value) => ({ value, label: formatWeekday(value, 'dddd') }))}
+        value={weekStart}
+        onChange={saveWeekStart.run}
+      />
+
       {removal && (
         <ConfirmPrompt
           title={t('settings.removeDayTitle', { day: formatWeekday(removal.weekday, 'dddd') })}

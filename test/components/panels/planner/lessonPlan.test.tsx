@@ -72,6 +72,19 @@ test('keeps the text on the form when storage is full', async () => {
   expect(screen.getByLabelText('Activities').props.value).toBe(longText);
 });
 
+test('lists a new plan that could not be saved', async () => {
+  const { database } = await renderPlanning('/planner');
+  await pressLabel('Lesson plans');
+  await pressLabel('New lesson plan');
+  await fillStorage(database);
+  await enterText('Activities', 'Draw and measure. '.repeat(2000));
+
+  await pressLabel('Back');
+
+  expect(await listLessonPlans(database)).toEqual([]);
+  expect(await screen.findByText('Untitled lesson plan')).toBeOnTheScreen();
+});
+
 test('schedules a new plan in several slots across weeks', async () => {
   await renderPlanning('/lesson-plans/new?nodeId=Factorising', { nodes: NODE_CHAIN });
 
