@@ -1,3 +1,4 @@
+import { getStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
@@ -36,6 +37,7 @@ export function createDeviceCoreServices(): CoreServices {
     openSqliteConnection: () => openDatabaseAsync(DATABASE_NAME),
     fileStore: deviceFileStore,
     pickFile,
+    readClipboardText: () => getStringAsync(),
     dateTimePicker: {
       presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
       Picker: SystemDateTimePicker,

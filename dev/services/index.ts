@@ -15,6 +15,7 @@ export function createBrowserServices(): Services {
     openSqliteConnection: () => openDatabaseAsync('chalkleaf.db'),
     fileStore: browserFileStore,
     pickFile: pickBrowserFile,
+    readClipboardText: () => navigator.clipboard.readText(),
     dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },
     playHaptic: () => undefined,
     getCurrentTime: () => Date.now(),

@@ -28,6 +28,8 @@ export interface CoreServices {
   fileStore: FileStore;
   /** Resolves to `null` when the teacher cancels. Without `mimeTypes`, offers every file. */
   pickFile(mimeTypes?: string[]): Promise<PickedFile | null>;
+  /** Empty when the clipboard holds no text or the teacher refuses access. */
+  readClipboardText(): Promise<string>;
   dateTimePicker: {
     /** A `dialog` opens when mounted and reports once; an `inline` view reports every change. */
     presentation: 'dialog' | 'inline';

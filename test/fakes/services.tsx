@@ -25,6 +25,7 @@ export function createFakeServices() {
     openSqliteConnection: jest.fn(async () => connection),
     fileStore,
     pickFile: jest.fn().mockResolvedValue(null),
+    readClipboardText: jest.fn().mockResolvedValue(''),
     dateTimePicker: { presentation: 'inline' as const, Picker: FakeDateTimePicker },
     playHaptic: jest.fn(),
     getCurrentTime: jest.fn(() => TEST_TIME),
