@@ -88,6 +88,7 @@ function readDrawingPicture(
   if (['rot', 'flipH', 'flipV'].some((attribute) => readInteger(transform, attribute))) {
     addLoss(context, 'pictureTransform');
   }
+  if (findChild(frame, 'wp:wrapNone')) addLoss(context, 'picturePosition');
   const extent = findChild(frame, 'wp:extent') ?? findChild(transform, 'a:ext');
   const widthPt = normalizeSize((readInteger(extent, 'cx') ?? 0) / EMU_PER_POINT);
   const heightPt = normalizeSize((readInteger(extent, 'cy') ?? 0) / EMU_PER_POINT);

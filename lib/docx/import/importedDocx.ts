@@ -25,13 +25,14 @@ export const LOSS_KINDS = [
   'note',
   'nestedTable',
   'hyperlink',
+  'picturePosition',
   'pictureTransform',
   'numberFormat',
   'columnLayout',
   'pageLayout',
   'font',
   'textAppearance',
-  'tableShading',
+  'tableStyle',
 ] as const;
 export type LossKind = (typeof LOSS_KINDS)[number];
 

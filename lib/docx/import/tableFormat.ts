@@ -51,8 +51,9 @@ export function readTableMarker(
 
   const rows = findDescendants(table, 'w:tr');
   const cellFormats = findDescendants(table, 'w:tc').map((cell) => findChild(cell, 'w:tcPr'));
-  if (cellFormats.some((format) => hasShading(findChild(format, 'w:shd')))) {
-    addLoss(context, 'tableShading');
+  const hasStyledRows = style.chain.some((definition) => findChild(definition, 'w:tblStylePr'));
+  if (hasStyledRows || cellFormats.some((format) => hasShading(findChild(format, 'w:shd')))) {
+    addLoss(context, 'tableStyle');
   }
   const attrs = {
     hasBorders:

@@ -1,4 +1,10 @@
-import { importBodyXml, writeParagraph, writePicture, writeRun } from '@/test/support/docxFiles';
+import {
+  importBodyXml,
+  PNG_MEDIA,
+  writeParagraph,
+  writePicture,
+  writeRun,
+} from '@/test/support/docxFiles';
 
 function writeDrawing(graphicXml: string, uri = '') {
   return `<w:drawing><wp:anchor><a:graphic><a:graphicData uri="${uri}">${graphicXml}</a:graphicData></a:graphic></wp:anchor></w:drawing>`;
@@ -123,4 +129,21 @@ test.each([
   ],
 ])('reports %s', async (_, kind, xml) => {
   expect((await importBodyXml(`<w:sectPr>${xml}</w:sectPr>`)).losses).toEqual([{ kind, count: 1 }]);
+});
+
+test('reports a picture that lay over the text', async () => {
+  const picture = writePicture('photo.png', { anchorXml: '<wp:wrapNone/>' });
+
+  const { losses } = await importBodyXml(writeParagraph(picture), { media: PNG_MEDIA });
+
+  expect(losses).toEqual([{ kind: 'picturePosition', count: 1 }]);
+});
+
+test('reports a table whose style formats its header row', async () => {
+  const styles = '<w:style w:styleId="T"><w:tblStylePr w:type="firstRow"/></w:style>';
+  const table = '<w:tbl><w:tblPr><w:tblStyle w:val="T"/></w:tblPr><w:tr><w:tc/></w:tr></w:tbl>';
+
+  const { losses } = await importBodyXml(table, { parts: { styles } });
+
+  expect(losses).toEqual([{ kind: 'tableStyle', count: 1 }]);
 });
