@@ -18,15 +18,23 @@ test('opens scanned text as a new document', async () => {
   expect(getPlainText(record.body)).toBe(RECOGNIZED_TEXT);
 });
 
-test.each(Object.entries({ '/tools': 1, '/files': 1, '/omr': 1, '/omr/new': 0, '/calculator': 0 }))(
-  '%s shows %i ad banners while online',
-  async (path, expectedCount) => {
-    const services = createFakeServices();
-    services.setOnline(true);
+test.each(
+  Object.entries({
+    '/': 1,
+    '/syllabus': 1,
+    '/documents': 1,
+    '/tools': 1,
+    '/files': 1,
+    '/omr': 1,
+    '/omr/new': 0,
+    '/calculator': 0,
+  }),
+)('%s shows %i ad banners while online', async (path, expectedCount) => {
+  const services = createFakeServices();
+  services.setOnline(true);
 
-    await renderApp({ path, services });
-    await screen.findAllByRole('heading');
+  await renderApp({ path, services });
+  await screen.findAllByRole('heading');
 
-    expect(screen.queryAllByLabelText('Advertisement')).toHaveLength(expectedCount);
-  },
-);
+  expect(screen.queryAllByLabelText('Advertisement')).toHaveLength(expectedCount);
+});
