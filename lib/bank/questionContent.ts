@@ -1,20 +1,44 @@
 import { hashText } from '@/lib/common/hashText';
 import { copyQuestion } from '@/lib/paper/copies';
-import { getChildQuestions, questionSchema, type Question } from '@/lib/paper/question';
-import { getPlainText, isRichTextEmpty } from '@/lib/richText/traversal';
+import {
+  getChildQuestions,
+  getFilledOptions,
+  questionSchema,
+  type Question,
+} from '@/lib/paper/question';
+import { createInlineRichText } from '@/lib/richText/builders';
+import { formatListNumber } from '@/lib/richText/listLabels';
+import { findNodes, getPlainText, isRichTextEmpty } from '@/lib/richText/traversal';
 import type { RichText } from '@/lib/richText/types';
 
 import { detachQuestion, type BankEntry } from './bankEntry';
 
-/** The stems, options and match items that a pupil sees, including those of parts and choices. */
-function listPrintedTexts(question: Question): RichText[] {
-  const children = getChildQuestions(question);
-  if (children.length > 0) return [question.stem, ...children.flatMap(listPrintedTexts)];
+/** The options or match items of a single question that its type prints. */
+function listPrintedOptions(question: Question): RichText[] {
   const options = [
     ...(question.type === 'mcq' ? question.options : []),
     ...(question.type === 'match' ? [...question.matchLeftItems, ...question.matchRightItems] : []),
   ];
-  return [question.stem, ...options.map((option) => option.content)];
+  const isGroup = getChildQuestions(question).length > 0;
+  return isGroup ? [] : getFilledOptions(options).map((option) => option.content);
+}
+
+/** Joins the options or match items into one lettered paragraph; `null` when there are none. */
+export function joinOptions(question: Question): RichText | null {
+  const inlineNodes = listPrintedOptions(question).flatMap((content, index) => [
+    `(${formatListNumber(index + 1, 'upperAlpha')}) `,
+    ...findNodes(content, 'paragraph').flatMap((paragraph) => [...(paragraph.content ?? []), ' ']),
+  ]);
+  return inlineNodes.length > 0 ? createInlineRichText(inlineNodes) : null;
+}
+
+/** The stems, options and match items that a pupil sees, including those of parts and choices. */
+function listPrintedTexts(question: Question): RichText[] {
+  return [
+    question.stem,
+    ...listPrintedOptions(question),
+    ...getChildQuestions(question).flatMap(listPrintedTexts),
+  ];
 }
 
 export function getQuestionText(question: Question): string {

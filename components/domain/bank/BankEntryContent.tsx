@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { QuestionDetails } from '@/components/domain/papers/QuestionDetails';
 import { QuestionExcerpt } from '@/components/domain/papers/QuestionExcerpt';
+import { RichTextView } from '@/components/domain/richText/RichTextView';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Tag } from '@/components/ui/Tag';
-import { space } from '@/constants/tokens';
+import { palette, space } from '@/constants/tokens';
 import type { BankEntry } from '@/lib/bank/bankEntry';
+import { joinOptions } from '@/lib/bank/questionContent';
 import type { BankSearchRow } from '@/lib/storage/bankSearch';
 
 export interface BankEntryContentProps extends Pick<BankSearchRow, 'usedCount' | 'topicName'> {
@@ -28,18 +30,22 @@ export const BankEntryContent = memo(function BankEntryContent({
     return (
       <NoticeBanner tone="danger" icon="warning" message={t('damaged')} style={styles.banner} />
     );
+  const options = joinOptions(entry.question);
   const hasTags = isInPaper || topicName !== null || entry.tags.length > 0;
 
   return (
     <View style={styles.content}>
       <QuestionExcerpt question={entry.question} />
+      {options && (
+        <RichTextView richText={options} numberOfLines={2} size="body" color={palette.muted} />
+      )}
       <QuestionDetails
         question={entry.question}
         extraDetail={t('usedCount', { count: usedCount })}
       />
       {hasTags && (
         <View style={styles.tags}>
-          {isInPaper && <Tag tone="success" icon="checkmark" label={t('picker.inPaper')} />}
+          {isInPaper && <Tag icon="checkmark" label={t('picker.inPaper')} />}
           {topicName !== null && <Tag tone="syllabus" label={topicName} />}
           {entry.tags.map((tag) => (
             <Tag key={tag} tone="neutral" label={tag} />

@@ -1,4 +1,4 @@
-import { createBankEntry, parseTags } from '@/lib/bank/bankEntry';
+import { copyBankQuestion, createBankEntry, parseTags } from '@/lib/bank/bankEntry';
 import { hasSameContent } from '@/lib/bank/questionContent';
 import { copyQuestion } from '@/lib/paper/copies';
 import { createOptions, createQuestion, generateTestId } from '@/test/support/factories';
@@ -14,6 +14,12 @@ test('leaves a page break out of the entry', () => {
   const entry = createBankEntry(createQuestion({ hasPageBreakBefore: true }), 0);
 
   expect(entry.question.hasPageBreakBefore).toBe(false);
+});
+
+test('an inserted copy records its entry', () => {
+  const entry = createBankEntry(mcq, 0);
+
+  expect(copyBankQuestion(entry, generateTestId).bankQuestionId).toBe(entry.id);
 });
 
 test('a copy has the same content despite its new ids', () => {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
+import { openPaperAsDocument } from '@/hooks/document/openPaperAsDocument';
 import type { PaperEditor } from '@/hooks/papers/usePaperEditor';
 import { getPaperQuestions } from '@/lib/paper/paper';
 import { getPaperName } from '@/lib/paper/screenLabels';
@@ -42,6 +43,12 @@ export function PaperMenu({ editor }: PaperMenuProps): ReactNode {
       label: t('editor.answerSheet'),
       icon: 'radio-button-on-outline',
       onPress: () => router.navigate({ pathname: '/omr/new', params: { paperId: paper.id } }),
+    },
+    {
+      label: t('editor.openAsDocument'),
+      description: t('editor.openAsDocumentHint'),
+      icon: 'document-text-outline',
+      onPress: () => openPaperAsDocument(paper.id),
     },
   ];
 

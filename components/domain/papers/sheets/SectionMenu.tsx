@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { useServices } from '@/hooks/app/useServices';
+import { openNewQuestion } from '@/hooks/papers/paperNavigation';
 import type { PaperEditor } from '@/hooks/papers/usePaperEditor';
 import { createEmptyDirections } from '@/lib/paper/paper';
 import { findSection } from '@/lib/paper/paperEdits';
@@ -27,6 +28,16 @@ export function SectionMenu({ editor, sectionId }: SectionMenuProps): ReactNode 
       label: t('section.edit'),
       icon: 'pencil-outline',
       onPress: () => openSheet({ kind: 'sectionForm', sectionId }),
+    },
+    {
+      label: t('editor.addQuestion'),
+      icon: 'add',
+      onPress: () => openNewQuestion(paper.id, sectionId),
+    },
+    {
+      label: t('editor.fromBank'),
+      icon: 'albums-outline',
+      onPress: () => openSheet({ kind: 'bankPicker', sectionId }),
     },
     {
       label: t('directions.add'),

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { writeBankQuestions } from '@/test/support/bank';
+import { createOptions } from '@/test/support/factories';
 import { createTextQuestion, formatOutline, parseOutline } from '@/test/support/outline';
 import { chooseMenuItem, renderPaperEditor } from '@/test/support/paperScreens';
 import { enterText, pressControl } from '@/test/support/renderApp';
@@ -23,6 +24,13 @@ test('says how to fill an empty bank', async () => {
   await openPicker([]);
 
   expect(await screen.findByText(/Turn on “Save to bank”/)).toBeOnTheScreen();
+});
+
+test('shows the options of an MCQ', async () => {
+  const options = createOptions('Iron', 'Neon', '');
+  await openPicker([createTextQuestion('Which is a gas?', { type: 'mcq', options })]);
+
+  expect(await screen.findByText('(A) Iron (B) Neon')).toBeOnTheScreen();
 });
 
 test('sums the selection and shows the total that the paper would have', async () => {

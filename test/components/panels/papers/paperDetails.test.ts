@@ -146,3 +146,11 @@ test('links the paper to the syllabus', async () => {
 
   expect(await listLinkedItems(database, 'geometry')).toMatchObject([{ targetId: paper.id }]);
 });
+
+test.each(['Preview', 'Export'])('%s opens the preview', async (buttonName) => {
+  await renderPaperEditor(paper);
+
+  await pressControl(buttonName);
+
+  expect(await screen.findByRole('heading', { name: 'Preview' })).toBeOnTheScreen();
+});
