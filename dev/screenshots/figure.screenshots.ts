@@ -1,4 +1,4 @@
-import { tapButton } from '@/dev/browser/appPage';
+import { openApp, tapButton } from '@/dev/browser/appPage';
 import {
   chooseTemplate,
   dragOnCanvas,
@@ -83,6 +83,12 @@ export const scenarios: ScreenshotScenarios = {
     await getField(page, 'y =').fill('tan x');
     await tapButton(page, 'Draw graph');
     await captureScreenshot('studio-graph');
+  },
+  'missing figure': async (page, captureScreenshot) => {
+    await openApp(page, { path: '/papers/geometry/questions/geometry-1', seed: 'missing-figures' });
+    await tapButton(page, 'Edit diagram');
+    await page.getByRole('button', { name: 'Draw a new diagram' }).waitFor();
+    await captureScreenshot('studio-missing');
   },
   picture: async (page, captureScreenshot) => {
     await openQuestionForm(page);

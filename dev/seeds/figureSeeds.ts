@@ -79,6 +79,9 @@ export const figureSeeds: SeedWriters = {
     await writeSampleFigures(transaction);
     await writePaper(transaction, createGeometryPaper(getCurrentTime()));
   },
+  /** The geometry paper without the records of its figures. */
+  'missing-figures': (transaction, { getCurrentTime }) =>
+    writePaper(transaction, createGeometryPaper(getCurrentTime())),
   /** Ten photos at the stored size. Every fifth is a PNG, as a screenshot of a photo would be. */
   async photos(transaction, { fileStore, getCurrentTime }) {
     const size = { width: STORED_LONG_EDGE_PX, height: STORED_LONG_EDGE_PX / PHOTO_ASPECT_RATIO };

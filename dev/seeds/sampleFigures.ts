@@ -25,7 +25,7 @@ export const SAMPLE_FIGURES = {
   /** AB ∥ CD, cut at P and Q, with angle APQ = 55° and angle PQD = x. */
   parallelLines: createNode('parallel-lines', 170, 151),
   /** y = p(x) = x² − 2x − 3, with its zeroes at A and B. */
-  parabola: createNode('parabola', 170, 206),
+  parabola: createNode('parabola', 200, 244),
   /** From −5 to 5, with P at −3 and Q at 2.5. */
   numberLine: createNode('number-line', 260, 38),
 };

@@ -45,6 +45,7 @@ function createStudioGesture({ dispatch }: StudioStore): ComposedGesture {
     .minPointers(2)
     .minDistance(0)
     .averageTouches(true)
+    .onStart(() => dispatch(panCanvas, { x: 0, y: 0 }))
     .onChange(({ changeX, changeY }) => dispatch(panCanvas, { x: changeX, y: changeY }));
   const pinch = Gesture.Pinch()
     .runOnJS(true)

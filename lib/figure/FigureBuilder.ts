@@ -81,6 +81,7 @@ export class FigureBuilder {
         extent: 'segment',
         arrowheads: 'none',
         isDashed: false,
+        isThick: false,
         tickCount: 0,
         parallelCount: 0,
         ...style,

@@ -56,6 +56,8 @@ const objectSchema = z.discriminatedUnion('kind', [
       extent: z.enum(LINE_EXTENTS),
       arrowheads: z.enum(ARROWHEADS),
       isDashed,
+      /** For an interval on a number line. */
+      isThick: z.boolean(),
       tickCount: z.literal(MARK_COUNTS),
       parallelCount: z.literal(MARK_COUNTS),
     }),

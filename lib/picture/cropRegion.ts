@@ -12,7 +12,7 @@ export interface Size {
 }
 
 export const FULL_REGION: CropRegion = { left: 0, top: 0, right: 1, bottom: 1 };
-export const MIN_CROP_FRACTION = 0.05;
+const MIN_CROP_FRACTION = 0.05;
 
 /** Returns the largest size with the aspect ratio of `size` that fits in `container`. */
 export function fitSize(size: Size, container: Size): Size {

@@ -2,14 +2,9 @@ import { convertRegionToPixels, FULL_REGION, rotateSize } from '@/lib/picture/cr
 import { encodeBitmap } from '@/lib/picture/encodeBitmap';
 import { limitLongEdge } from '@/lib/picture/pictureSize';
 import type { ImageTransform } from '@/lib/services/pictureServices';
+import { loadTestGraphics } from '@/test/support/testGraphics';
 
 import type { FakeFileStore } from './fileStore';
-
-/** Imported on first use, because most tests draw nothing. */
-async function loadGraphics() {
-  const { loadNodeGraphics } = await import('@/dev/node/nodeGraphics');
-  return loadNodeGraphics();
-}
 
 /** Encodes a white picture of the given size. */
 export async function createImageBytes(
@@ -17,7 +12,7 @@ export async function createImageBytes(
   height: number,
   format: ImageTransform['format'] = 'jpeg',
 ) {
-  const { skia } = await loadGraphics();
+  const { skia } = await loadTestGraphics();
   const base64 = encodeBitmap(skia, { width, height }, format, () => undefined);
   return new Uint8Array(Buffer.from(base64, 'base64'));
 }
@@ -35,7 +30,7 @@ export function createFakePictureServices(fileStore: FakeFileStore) {
 
   async function transformImage(uri: string, transform: ImageTransform) {
     const { quarterTurnCount = 0, region = FULL_REGION, maxLongEdgePx, format } = transform;
-    const { skia } = await loadGraphics();
+    const { skia } = await loadTestGraphics();
     const data = skia.Data.fromBytes(await fileStore.readBytes(uri));
     const image = skia.Image.MakeImageFromEncoded(data);
     if (!image) throw new Error(`Could not load the image: ${uri}`);
@@ -55,6 +50,6 @@ export function createFakePictureServices(fileStore: FakeFileStore) {
     pickGalleryImage: jest.fn().mockResolvedValue(null),
     takePhoto: jest.fn().mockResolvedValue(null),
     transformImage: jest.fn(transformImage),
-    loadGraphics: jest.fn(loadGraphics),
+    loadGraphics: jest.fn(loadTestGraphics),
   };
 }

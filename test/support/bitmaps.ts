@@ -1,12 +1,13 @@
-import { loadNodeGraphics } from '@/dev/node/nodeGraphics';
 import { getBounds, type Vector } from '@/lib/figure/vector';
+
+import { loadTestGraphics } from './testGraphics';
 
 const RGBA_8888 = 4;
 const UNPREMULTIPLIED = 3;
 
 /** Decodes a PNG or JPEG to RGBA pixels. */
 export async function decodeBitmap(encoded: string | Uint8Array) {
-  const { skia } = await loadNodeGraphics();
+  const { skia } = await loadTestGraphics();
   const bytes = typeof encoded === 'string' ? Buffer.from(encoded, 'base64') : encoded;
   const image = skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(new Uint8Array(bytes)))!;
   const size = { width: image.width(), height: image.height() };

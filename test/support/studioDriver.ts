@@ -38,7 +38,9 @@ export class StudioDriver {
   }
 
   tap(...positions: Position[]) {
-    positions.forEach(([x, y]) => this.dispatch(handleTap, { x, y }));
+    positions.forEach(([x, y]) =>
+      this.dispatch(recordTouchDown, { x, y }).dispatch(handleTap, { x, y }),
+    );
     return this;
   }
 

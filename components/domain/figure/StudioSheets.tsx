@@ -115,7 +115,8 @@ export function StudioSheets({
         id: part.id,
         label: describeObject(figure, part),
       }));
-      if (axes) parts.unshift({ id: AXES_ID, label: t('tools.axes') });
+      if (axes) parts.push({ id: AXES_ID, label: t('tools.axes') });
+      parts.sort((first, second) => first.label.localeCompare(second.label));
       const items = parts.map(({ id, label }) => ({
         label,
         onPress: () => store.dispatch(selectObject, id),

@@ -10,6 +10,7 @@ import { buildSkiaPath, createCirclePath, drawPaths } from './paths';
 const INTERSECT_CLIP: ClipOp.Intersect = 1;
 
 const STROKE_WIDTHS_EM: Record<StrokeStyle, number> = {
+  thick: 0.24,
   solid: 0.1,
   dashed: 0.085,
   thin: 0.075,
@@ -96,6 +97,7 @@ export function drawFigure(graphics: Graphics, canvas: SkCanvas, scene: Scene): 
   drawStrokes(skia, canvas, scene, 'thin');
   drawStrokes(skia, canvas, scene, 'dashed');
   drawStrokes(skia, canvas, scene, 'solid');
+  drawStrokes(skia, canvas, scene, 'thick');
   drawPaths(skia, canvas, scene.arrowheads, { color: 'black' });
   drawMarkers(skia, canvas, scene);
   for (const label of scene.labels) drawLabel(graphics, canvas, label);

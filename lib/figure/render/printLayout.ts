@@ -6,7 +6,7 @@ import type { Bounds } from '@/lib/figure/vector';
 import { fitSize } from '@/lib/picture/cropRegion';
 import type { PrintedSize } from '@/lib/picture/pictureSize';
 
-export const MIN_LABEL_SIZE_PT = 8;
+const MIN_LABEL_SIZE_PT = 8;
 
 const MAX_LABEL_SIZE_PT = 11;
 /** Between those limits, the long edge of a figure measures this many em. */

@@ -3,6 +3,7 @@ import { convertToPosition, formatAxisValue } from '@/lib/figure/axes';
 import { AXES_ID, GRID_SIZE, type Axes } from '@/lib/figure/figure';
 import { EPSILON, offsetPosition, type Vector } from '@/lib/figure/vector';
 
+import { avoidGraphs } from './avoidGraphs';
 import { addLabel, offsetFromPoint } from './labelParts';
 import { addArrowhead } from './lineParts';
 import { LABEL_HEIGHT_EM, type SceneContext, type StrokeStyle } from './scene';
@@ -87,6 +88,7 @@ function addAxis(context: SceneContext, axes: Axes, axis: AxisLayout): void {
   addLabel(context, { id: AXES_ID, label: axis.name }, endTip, offsetFromPoint(direction));
 }
 
+/** Must run before anything else adds a label to the scene. */
 export function addAxesParts(context: SceneContext, axes: Axes): void {
   const { xMin, xMax, yMin, yMax, isNumberLine } = axes;
   const locate = (xValue: number, yValue: number): Vector =>
@@ -123,4 +125,5 @@ export function addAxesParts(context: SceneContext, axes: Axes): void {
     if (axes.showsNumbers) addNumbers(context, axis, hasOrigin);
   }
   if (hasOrigin) addNumber(context, 'O', locate(0, 0), (3 * Math.PI) / 4);
+  context.scene.labels = avoidGraphs(context.figure, context.scene.labels);
 }

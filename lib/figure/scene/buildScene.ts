@@ -15,7 +15,14 @@ import {
   type PointObject,
 } from '@/lib/figure/figure';
 import { getGraphBranches } from '@/lib/figure/graphSampling';
-import { EPSILON, getCentroid, getDistance, offsetPosition, ORIGIN } from '@/lib/figure/vector';
+import {
+  EPSILON,
+  findMinimum,
+  getCentroid,
+  getDistance,
+  offsetPosition,
+  ORIGIN,
+} from '@/lib/figure/vector';
 
 import { addAngleParts } from './angleParts';
 import { addAxesParts } from './axesParts';
@@ -41,8 +48,9 @@ function addGraphParts(context: SceneContext, graph: ObjectOf<'graph'>): void {
   const branches = getGraphBranches(graph, context.figure.axes);
   const style = graph.style.isDashed ? 'dashed' : 'solid';
   for (const path of branches) context.scene.strokes.push({ objectId: graph.id, style, path });
-  const end = branches.at(-1)?.at(-1);
-  if (end) addLabel(context, graph, end, offsetFromPoint(((end.y > 0 ? 1 : -1) * Math.PI) / 3));
+  // Of equally high samples, the rightmost carries the label.
+  const highestSample = findMinimum(branches.flat().reverse(), ({ y }) => y);
+  if (highestSample) addLabel(context, graph, highestSample, offsetFromPoint(-Math.PI / 4));
 }
 
 /** Produces a side, dashed, to the foot of a perpendicular that falls outside it. */

@@ -111,16 +111,17 @@ function getOutwardNormal(
 
 export function addLineParts(context: SceneContext, line: ObjectOf<'line'>): void {
   const { scene, getCoords } = context;
-  const { extent, arrowheads, isDashed, tickCount, parallelCount } = line.style;
+  const { extent, arrowheads, isDashed, isThick, tickCount, parallelCount } = line.style;
   const [fromId, toId] = line.pointIds;
   const curve = resolveCurve({ type: extent, fromId, toId }, getCoords);
   const direction = getDirection(curve.from, curve.to);
   const [startParameter, endParameter] = getParameterRange(curve);
   const start = evaluateCurve(curve, startParameter);
   const end = evaluateCurve(curve, endParameter);
+  const unbrokenStyle = isThick ? 'thick' : 'solid';
   scene.strokes.push({
     objectId: line.id,
-    style: isDashed ? 'dashed' : 'solid',
+    style: isDashed ? 'dashed' : unbrokenStyle,
     path: [
       arrowheads === 'both' ? addArrowhead(scene, start, direction + Math.PI) : start,
       arrowheads === 'none' ? end : addArrowhead(scene, end, direction),

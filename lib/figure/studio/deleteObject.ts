@@ -6,6 +6,7 @@ import {
   findObject,
   getObjects,
   getParentIds,
+  hasEndpoints,
   hasSide,
   type Figure,
   type FigureObject,
@@ -27,8 +28,12 @@ function findAttachedShapes(figure: Figure, target: FigureObject): FigureObject[
       return figure.objects.filter(
         (object) => 'pointIds' in object && object.pointIds.includes(target.id),
       );
-    case 'line':
-      return otherPolygons.filter((polygon) => hasSide(polygon, target));
+    case 'line': {
+      const lines = getObjects(figure, 'line').filter((line) =>
+        hasEndpoints(line, target.pointIds),
+      );
+      return lines.length > 1 ? [] : otherPolygons.filter((polygon) => hasSide(polygon, target));
+    }
     case 'polygon':
       return getObjects(figure, 'line').filter(
         (line) => hasSide(target, line) && !otherPolygons.some((other) => hasSide(other, line)),

@@ -41,6 +41,8 @@ export interface StudioState {
   toolError: ToolError | null;
   /** Where the finger came down on the canvas. A drag is recognised only after it has moved. */
   touchDownPosition: Vector;
+  /** A second finger has joined this touch, so neither finger can tap or draw until the next. */
+  isMultiTouch: boolean;
   drag: Drag | null;
   /** What the figure becomes if the drag ends now. */
   previewFigure: Figure | null;
@@ -48,7 +50,7 @@ export interface StudioState {
 }
 
 export const NO_DRAG = { drag: null, previewFigure: null, snapTarget: null };
-export const NO_PENDING_INPUT = { ...NO_DRAG, inputs: [], toolError: null };
+const NO_PENDING_INPUT = { ...NO_DRAG, inputs: [], toolError: null };
 
 export function createStudioState(figure: Figure, measureLabel: MeasureLabel): StudioState {
   return {
@@ -64,6 +66,7 @@ export function createStudioState(figure: Figure, measureLabel: MeasureLabel): S
     isViewportFitted: true,
     sheet: null,
     touchDownPosition: ORIGIN,
+    isMultiTouch: false,
     ...NO_PENDING_INPUT,
   };
 }

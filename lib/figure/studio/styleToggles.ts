@@ -18,6 +18,7 @@ const STYLE_VALUES = {
   tickCount: MARK_COUNTS,
   parallelCount: MARK_COUNTS,
   isDashed: BOOLEANS,
+  isThick: BOOLEANS,
   arrowheads: ARROWHEADS,
   extent: LINE_EXTENTS,
   shading: SHADINGS,
@@ -34,7 +35,7 @@ const PROPERTIES_BY_KIND: {
   [Object in StyledObject as Object['kind']]: (keyof Object['style'])[];
 } = {
   point: ['marker', 'showsCoordinates'],
-  line: ['tickCount', 'isDashed', 'parallelCount', 'arrowheads', 'extent'],
+  line: ['tickCount', 'isDashed', 'parallelCount', 'arrowheads', 'extent', 'isThick'],
   polygon: ['shading'],
   circle: ['shading', 'isDashed'],
   arc: ['shading', 'isClockwise', 'closure', 'isDashed'],
@@ -58,6 +59,7 @@ export interface StyleToggle {
 
 function isApplicable(object: StyledObject, property: StyleProperty, hasAxes: boolean): boolean {
   if (property === 'showsCoordinates') return hasAxes;
+  if (property === 'isThick') return object.kind === 'line' && !object.style.isDashed;
   return !(property === 'shading' && object.kind === 'arc' && object.style.closure === 'open');
 }
 

@@ -75,6 +75,7 @@ function isNearInput(earlierInput: ToolInput | undefined, input: ToolInput): boo
 }
 
 export function handleTap(previousState: StudioState, canvasPosition: Vector): StudioState {
+  if (previousState.isMultiTouch) return previousState;
   const state = beginTouch(previousState);
   const { figure, tool, viewport } = state;
   if (isDrawingTool(tool)) {
@@ -96,7 +97,7 @@ export function handleTap(previousState: StudioState, canvasPosition: Vector): S
 }
 
 export function recordTouchDown(state: StudioState, touchDownPosition: Vector): StudioState {
-  return { ...state, touchDownPosition };
+  return { ...state, touchDownPosition, isMultiTouch: false };
 }
 
 /** Draws with a drawing tool; otherwise moves what the finger came down on, or pans the canvas. */
@@ -119,6 +120,7 @@ function chooseDrag(state: StudioState): StudioState {
 }
 
 export function startDrag(state: StudioState, canvasPosition: Vector): StudioState {
+  if (state.isMultiTouch) return state;
   return moveDrag(chooseDrag(beginTouch(state)), canvasPosition);
 }
 
@@ -170,7 +172,7 @@ function translateViewport(viewport: Viewport, translation: Vector): Viewport {
 
 /** A second finger abandons whatever the first had started. */
 function changeViewport(state: StudioState, viewport: Viewport): StudioState {
-  return { ...cancelDrag(beginTouch(state)), viewport };
+  return { ...cancelDrag(beginTouch(state)), viewport, isMultiTouch: true };
 }
 
 export function panCanvas(state: StudioState, translation: Vector): StudioState {

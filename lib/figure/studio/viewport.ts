@@ -17,6 +17,8 @@ const MIN_ZOOM = 0.25;
 const MAX_ZOOM = 6;
 const MAX_FITTED_ZOOM = 1.6;
 const FIT_MARGIN_DP = 12;
+/** Extra room at the top, where buttons cover a corner of the canvas. */
+const FIT_TOP_INSET_DP = 28;
 const FIT_ITERATION_COUNT = 3;
 
 /** Maps figure units to dp on the canvas: `position * zoom + offset`. */
@@ -53,15 +55,16 @@ export function fitViewport(figure: Figure, canvas: Size, measureLabel: MeasureL
   const canvasCenter = { x: canvas.width / 2, y: canvas.height / 2 };
   let viewport = createViewport(1, ORIGIN, canvasCenter);
   if (isFigureEmpty(figure)) return viewport;
+  const figureCenter = addVectors(canvasCenter, { x: 0, y: FIT_TOP_INSET_DP / 2 });
   // The bounds include the labels, whose size in figure units depends on the zoom.
   for (let iteration = 0; iteration < FIT_ITERATION_COUNT; iteration++) {
     const bounds = getSceneBounds(buildStudioScene(figure, viewport.zoom, measureLabel));
     const fittingZoom = Math.min(
       (canvas.width - 2 * FIT_MARGIN_DP) / bounds.width,
-      (canvas.height - 2 * FIT_MARGIN_DP) / bounds.height,
+      (canvas.height - 2 * FIT_MARGIN_DP - FIT_TOP_INSET_DP) / bounds.height,
     );
     const zoom = clamp(fittingZoom, MIN_ZOOM, MAX_FITTED_ZOOM);
-    viewport = createViewport(zoom, getCenter(bounds), canvasCenter);
+    viewport = createViewport(zoom, getCenter(bounds), figureCenter);
   }
   return viewport;
 }

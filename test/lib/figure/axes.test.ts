@@ -104,6 +104,12 @@ describe('graphs', () => {
     });
   });
 
+  test('moves an axis number out of the way of a graph', () => {
+    const studio = drawAxes().dispatch(setGraph, null, { expression: '3x', angleMode: 'rad' });
+
+    expect(studio.getLabelCenter('O').x).toBeGreaterThan(0);
+  });
+
   test('draws a steep line without a gap', () => {
     expect(sampleValues('500x-7')).toHaveLength(1);
   });

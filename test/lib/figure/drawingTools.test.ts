@@ -1,7 +1,7 @@
 import { getObjects } from '@/lib/figure/figure';
 import { suggestLabel } from '@/lib/figure/studio/descriptions';
 import { getScene } from '@/lib/figure/studio/studioState';
-import { finishShape, zoomCanvas, endDrag } from '@/lib/figure/studio/touchHandling';
+import { endDrag, finishShape, handleTap, zoomCanvas } from '@/lib/figure/studio/touchHandling';
 import { drawCircle, drawTriangle, StudioDriver } from '@/test/support/studioDriver';
 
 function listMeasuredAngles({ state: { figure } }: StudioDriver) {
@@ -53,6 +53,12 @@ describe('shapes', () => {
     const studio = new StudioDriver().tapWith('sector', [0, 0], [100, 0], [0, -160]);
 
     expect(studio.getPosition('B')).toEqual([0, -100]);
+  });
+
+  test('places no point when a finger lifts at the end of a pinch', () => {
+    const studio = new StudioDriver().tapWith('point').dispatch(zoomCanvas, 2, { x: 0, y: 0 });
+
+    expect(studio.dispatch(handleTap, { x: 40, y: 40 }).state.figure.objects).toEqual([]);
   });
 
   test('abandons a shape when a second finger starts a pinch', () => {

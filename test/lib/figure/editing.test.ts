@@ -112,6 +112,12 @@ describe('deleting', () => {
     expect(studio.dispatch(deleteSelection).state.figure).toEqual(drawTriangle().state.figure);
   });
 
+  test('keeps a triangle when the ray that extends its side is deleted', () => {
+    const studio = drawTriangle().tapWith('ray', [240, 200], [0, 200]).dispatch(deleteSelection);
+
+    expect(studio.listObjectNames()).toContain('Triangle ABC');
+  });
+
   test('frees the points of a deleted circle', () => {
     const studio = drawCircle().tapWith('segment', [0, -100], [100, 0]).tapWith('select', [0, 100]);
 

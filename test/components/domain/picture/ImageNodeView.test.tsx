@@ -14,7 +14,7 @@ function renderNode(node: ImageNode) {
 test('fits a figure within the given size', async () => {
   await renderNode(SAMPLE_FIGURES.numberLine);
 
-  expect(await screen.findByLabelText('Diagram')).toHaveStyle({ width: 130, height: 19 });
+  expect(screen.getByLabelText('Diagram')).toHaveStyle({ width: 130, height: 19 });
 });
 
 test('shows a placeholder for a picture whose file is missing', async () => {
