@@ -1,6 +1,6 @@
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 
-import { listTextBlocks, splitSections } from './blocks';
+import { listTextBlocks, splitSections, type BlockSection } from './blocks';
 import { buildFlow } from './buildFlow';
 import { calculatePageGeometry, type PageGeometry } from './pageGeometry';
 import { paginateSections, type Fragment } from './paginateSections';
@@ -8,6 +8,7 @@ import type { TextMeasurer } from './textMetrics';
 
 export interface DocumentLayout {
   geometry: PageGeometry;
+  sections: BlockSection[];
   /** The fragments of each page. An empty document has one page. */
   pages: Fragment[][];
 }
@@ -25,5 +26,5 @@ export function layOutDocument(
   for (const fragment of paginateSections(flows, geometry.content.height)) {
     (pages[fragment.pageIndex] ??= []).push(fragment);
   }
-  return { geometry, pages };
+  return { geometry, sections, pages };
 }

@@ -36,19 +36,22 @@ export async function createPreviewLayout(
   buildDocument: BuildDocument,
   { connection, loadAssets, onProgress, signal }: PreviewLayoutOptions,
 ): Promise<PreviewLayout> {
-  let completedShare = 0;
+  // Cached assets report only their completion, which would cost a render and show nothing.
+  const scaleProgress =
+    (start: number, end: number): ProgressListener =>
+    (fraction) => {
+      if (fraction < 1) onProgress(start + fraction * (end - start));
+    };
+
+  let measuringShare = 0;
   const printable = await buildDocument(async (lines, pageSetup) => {
     if (lines.length === 0) return [];
     const equations = lines.flat().filter(({ type }) => type === 'equation');
-    if (equations.length > 0) completedShare = MEASURING_PROGRESS_SHARE;
-    const assets = await loadAssets(createParagraph(equations), (fraction) =>
-      onProgress(fraction * completedShare),
-    );
+    if (equations.length > 0) measuringShare = MEASURING_PROGRESS_SHARE;
+    const assets = await loadAssets(createParagraph(equations), scaleProgress(0, measuringShare));
     return connection.sendCommand({ type: 'measureWidths', lines, context: { pageSetup, assets } });
   });
-  const assets = await loadAssets(printable.body, (fraction) =>
-    onProgress(completedShare + fraction * (1 - completedShare)),
-  );
+  const assets = await loadAssets(printable.body, scaleProgress(measuringShare, 1));
   if (signal.aborted) throw new Error('The layout was aborted');
 
   const layoutId = ++lastLayoutId;

@@ -2,7 +2,10 @@ import { getEquationKey, type RichTextAssets } from '@/lib/richText/assets';
 import { getChildNodes, isRichTextEmpty } from '@/lib/richText/traversal';
 import type { RichText, RichTextNode, TopLevelNode } from '@/lib/richText/types';
 
-function replaceUnsupportedEquations(node: RichTextNode, assets: RichTextAssets): RichTextNode {
+export function replaceUnsupportedEquations(
+  node: RichTextNode,
+  assets: RichTextAssets,
+): RichTextNode {
   if (node.type === 'equation') {
     const isRendered = assets.equations[getEquationKey(node.attrs)]?.status === 'rendered';
     return isRendered ? node : { type: 'text', text: node.attrs.latex || ' ' };

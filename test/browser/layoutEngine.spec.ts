@@ -115,6 +115,12 @@ test('a full stop stays on the line of the blank before it', async ({ page }) =>
   await expect(page.locator('.print-line:has(.print-blank)', { hasText: '.' })).toHaveCount(20);
 });
 
+test('a word wider than the column starts beside its list label', async ({ page }) => {
+  await showPages(page, createPrintable([createOrderedList([[createParagraph('W'.repeat(300))]])]));
+
+  await expect(page.locator('[data-label]')).toContainText('WWW');
+});
+
 test('a word wider than the column breaks between whole syllables', async ({ page }) => {
   await showPages(page, createPrintable([createParagraph('कि😀'.repeat(100))]));
   const lines = await page.locator('.print-line').allTextContents();

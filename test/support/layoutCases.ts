@@ -17,7 +17,7 @@ export function createLayoutCases() {
   ];
 }
 
-/** Table cells interleave their lines, so text is compared without regard to order. */
+/** A row that is split interleaves its cells, so text is compared without regard to order. */
 export function sortCharacters(text: string) {
   return [...text.replace(/\s/g, '')].sort().join('');
 }

@@ -39,7 +39,12 @@ export function attachPinchZoom(viewport: HTMLElement, view: ZoomView, signal: A
   viewport.addEventListener('touchmove', handleTouch, { passive: false, signal });
 }
 
-function animateZoom(view: ZoomView, endZoom: number, anchor: ViewportPoint): void {
+export function animateZoom(
+  view: ZoomView,
+  endZoom: number,
+  anchor: ViewportPoint,
+  onEnd?: () => void,
+): void {
   const startZoom = view.getZoom();
   const startTime = performance.now();
 
@@ -50,6 +55,7 @@ function animateZoom(view: ZoomView, endZoom: number, anchor: ViewportPoint): vo
     );
     view.setZoom(endZoom + (startZoom - endZoom) * remainingShare ** 2, anchor);
     if (remainingShare > 0) requestAnimationFrame(drawFrame);
+    else onEnd?.();
   }
 
   requestAnimationFrame(drawFrame);

@@ -18,6 +18,7 @@ export const TEXT_CSS = `
 .print-block{margin:0;white-space:pre-wrap;overflow-wrap:break-word}
 .print-text [data-label]::before{content:attr(data-label);display:inline-block;box-sizing:border-box;min-width:var(--label-width);margin-inline-start:var(--label-margin);padding-inline-end:.25em;font-weight:var(--label-weight);white-space:pre;text-indent:0;text-align-last:start}
 .print-block :is([data-label],.print-joined)::after{content:"${WORD_JOINER}"}
+.print-block :is([data-label],.print-joined){white-space:nowrap}
 .print-atom{display:inline-block;text-indent:0;text-align-last:center}
 .print-box{display:inline-block;box-sizing:border-box}
 .print-box>svg,.print-box>img{display:block;width:100%;height:100%;overflow:visible}

@@ -1,6 +1,7 @@
 import { escapeMarkup } from '@/lib/common/escapeMarkup';
 import type { PageFooter } from '@/lib/page/printableDocument';
-import type { BoxContent } from '@/lib/pagination/flow';
+import { listTextBlocks, type Block } from '@/lib/pagination/blocks';
+import type { BoxContent, FlowBox } from '@/lib/pagination/flow';
 import { sliceInlineContent } from '@/lib/pagination/inlineContent';
 import type { DocumentLayout } from '@/lib/pagination/layOutDocument';
 import {
@@ -35,7 +36,7 @@ export function locateOnPage(
   };
 }
 
-function buildBoxHtml(content: BoxContent, area: Rectangle, context: RenderContext): string {
+export function buildBoxHtml(content: BoxContent, area: Rectangle, context: RenderContext): string {
   switch (content.kind) {
     case 'line':
       return buildLineHtml(content, area, context);
@@ -93,6 +94,16 @@ export function buildFooterHtml(
   return `<div class="print-footer" style="${style};line-height:${FOOTER_HEIGHT}px">${parts.join('')}</div>`;
 }
 
+/** A flow interleaves the lines of a row's cells; search and screen readers need them cell by cell. */
+function createReadingOrderComparator({
+  sections,
+}: DocumentLayout): (first: FlowBox, second: FlowBox) => number {
+  const textBlocks = sections.flatMap(({ blocks }) => listTextBlocks(blocks));
+  const indexByBlock = new Map<Block, number>(textBlocks.map((block, index) => [block, index]));
+  const getIndex = ({ content }: FlowBox): number => indexByBlock.get(content.block) ?? -1;
+  return (first, second) => getIndex(first) - getIndex(second);
+}
+
 /** Builds one fixed-size element per page. The preview and the printer both receive this HTML. */
 export function buildPagesHtml(
   layout: DocumentLayout,
@@ -101,8 +112,10 @@ export function buildPagesHtml(
 ): string {
   const { geometry, pages } = layout;
   const style = `${formatSizeStyle(geometry.width, geometry.height)};${formatFontStyle(context.pageSetup.font)}`;
+  const compareBoxes = createReadingOrderComparator(layout);
   const buildFragmentHtml = (fragment: Fragment): string =>
-    fragment.boxes
+    [...fragment.boxes]
+      .sort(compareBoxes)
       .map((box) => buildBoxHtml(box.content, locateOnPage(box, fragment, geometry), context))
       .join('');
 

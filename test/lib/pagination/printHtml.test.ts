@@ -8,6 +8,8 @@ import {
   createOrderedList,
   createParagraph,
   createRichText,
+  createTable,
+  createTableCell,
 } from '@/lib/richText/builders';
 import { characterMeasurer, createPrintable } from '@/test/support/pagination';
 
@@ -28,6 +30,13 @@ test('emits one element per measured line', () => {
     '&lt;',
     'c',
   ]);
+});
+
+test('emits a table row cell by cell', () => {
+  const cells = ['ab', 'XY'].map((text) => createTableCell([createParagraph(text)]));
+  const html = printDocument(createPrintable([createTable([cells])]));
+
+  expect(html).toMatch(/>a<.*>b<.*>X<.*>Y</);
 });
 
 test('numbers every page in the footer', () => {
