@@ -14,16 +14,16 @@ export type DragValues = Parameters<
 
 /** The next scroll offset, or `null` unless the row has been dragged into an edge zone. */
 function calculateScrollTarget(values: DragValues): number | null {
-  const direction = Math.sign(values.touchTranslate.get());
-  if (direction === 0 || !values.isDraggingCell.get()) return null;
-  const scrollOffset = values.scrollOffset.get();
-  const viewportHeight = values.containerSize.get();
-  const rowTop = values.hoverOffset.get() - scrollOffset;
+  const direction = Math.sign(values.touchTranslate.value);
+  if (direction === 0 || !values.isDraggingCell.value) return null;
+  const scrollOffset = values.scrollOffset.value;
+  const viewportHeight = values.containerSize.value;
+  const rowTop = values.hoverOffset.value - scrollOffset;
   const edgeDistance =
-    direction < 0 ? rowTop : viewportHeight - rowTop - values.activeCellSize.get();
+    direction < 0 ? rowTop : viewportHeight - rowTop - values.activeCellSize.value;
   if (edgeDistance >= EDGE_ZONE_HEIGHT) return null;
   const step = MAX_SCROLL_PER_FRAME * Math.min(1, 1 - edgeDistance / EDGE_ZONE_HEIGHT);
-  const maxOffset = Math.max(0, values.scrollViewSize.get() - viewportHeight);
+  const maxOffset = Math.max(0, values.scrollViewSize.value - viewportHeight);
   return clamp(scrollOffset + direction * step, 0, maxOffset);
 }
 
