@@ -1,4 +1,4 @@
-import { tapButton } from '@/dev/browser/appPage';
+import { openApp, tapButton } from '@/dev/browser/appPage';
 import {
   getField,
   openQuestionForm,
@@ -75,6 +75,33 @@ export const scenarios: ScreenshotScenarios = {
     }
     await page.locator('td').first().tap();
     await captureScreenshot('question-table');
+  },
+  figure: async (page, captureScreenshot) => {
+    await openQuestionForm(page);
+    await typeInField(page, 'Question', 'In the figure, find AC.\n');
+    for (const name of ['Diagram', 'Templates', 'Right triangle', 'Save', 'Insert'])
+      await tapButton(page, name);
+    await page.getByRole('button', { name: 'Edit diagram' }).locator('img').waitFor();
+    await captureScreenshot('question-figure');
+  },
+  'assertion-reason': async (page, captureScreenshot) => {
+    await openQuestionForm(page);
+    await tapRadio(page, 'MCQ');
+    await tapButton(page, 'Assertion–reason');
+    await page.getByText('Reason (R):').waitFor();
+    await page.keyboard.type('2 is a prime number.');
+    await captureScreenshot('question-assertion-reason');
+  },
+  directions: async (page, captureScreenshot) => {
+    await openApp(page, { path: '/papers/editor', seed: 'editor' });
+    await tapButton(page, 'More actions for Section A');
+    await tapButton(page, 'Add directions or a passage');
+    await typeInField(
+      page,
+      'Directions or passage',
+      'Read the passage.\nत्रिभुज का क्षेत्रफल ज्ञात कीजिए।',
+    );
+    await captureScreenshot('directions-editing');
   },
   damaged: async (page, captureScreenshot) => {
     await openQuestionForm(page, 'damaged');

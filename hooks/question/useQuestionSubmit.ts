@@ -72,9 +72,11 @@ export function useQuestionSubmit(
     completeSubmit(intent);
   });
 
+  const submitQuestion = useStableCallback(submitAction.run);
+
   return {
     errors: failedSubmitCount > 0 ? validateQuestion(editor.draft) : [],
     failedSubmitCount,
-    submitQuestion: submitAction.run,
+    submitQuestion,
   };
 }

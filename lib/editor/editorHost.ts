@@ -115,8 +115,13 @@ export class EditorHost<View extends FieldView> {
       return snapshot ? this.createField(snapshot) : (this.findField(fieldId) ?? []);
     });
     for (const field of previousFields) if (!this.fields.includes(field)) field.view.destroy();
-    if (!this.activeField || !this.fields.includes(this.activeField))
-      this.activateField(this.fields[0]);
+
+    // When the active field goes, the nearest earlier one takes over.
+    const activeIndex = previousFields.findIndex((field) => field === this.activeField);
+    const nextActiveField =
+      previousFields.slice(0, activeIndex + 1).findLast((field) => this.fields.includes(field)) ??
+      this.fields[0];
+    if (nextActiveField !== this.activeField) this.activateField(nextActiveField);
   }
 
   private createField(snapshot: FieldSnapshot): HostedField<View> {
@@ -141,7 +146,9 @@ export class EditorHost<View extends FieldView> {
     if (steps.length > 0)
       this.emitEvent({ type: 'edited', fieldId: field.id, revision: field.revision, steps });
     field.view.updateState(state);
-    if (field === this.activeField) this.activateField(field);
+    const hasChanges =
+      transaction.docChanged || transaction.selectionSet || transaction.storedMarksSet;
+    if (hasChanges && field === this.activeField) this.activateField(field);
   }
 
   private activateField(field: HostedField<View> | undefined): void {

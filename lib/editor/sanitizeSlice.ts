@@ -58,9 +58,15 @@ function sanitizeAttributes(node: Node): Attrs | null {
   return isComplete ? validAttributes : null;
 }
 
+/** In HTML, white space between two blocks of an inline wrapper parses as such a paragraph. */
+function isSpaceParagraph(node: Node): boolean {
+  return node.type === paragraph && node.childCount === 1 && node.textContent === ' ';
+}
+
 function sanitizeNodes(fragment: Fragment, kind: FieldKind): Node[] {
-  return fragment.content.flatMap((node) => {
+  return fragment.content.flatMap((node, index) => {
     if (node.isText) return node;
+    if (index > 0 && isSpaceParagraph(node)) return [];
     const attributes = sanitizeAttributes(node);
     if (!attributes || (kind !== 'document' && node.type.isInGroup('break'))) return [];
     const type = kind !== 'document' && node.type === heading ? paragraph : node.type;

@@ -23,7 +23,12 @@ export interface FieldDescription {
   isInvalid: boolean;
 }
 
-const CLIPBOARD_PROPS: EditorProps = {
+/** Resolves when ProseMirror has dispatched every DOM change that it has seen. */
+export function waitForDomRead(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, DOM_READ_DELAY_MS));
+}
+
+export const CLIPBOARD_PROPS: EditorProps = {
   clipboardSerializer: richTextSerializer,
   clipboardTextSerializer: ({ content }) =>
     content.content.map((node) => getPlainText(node.toJSON())).join('\n'),
@@ -113,7 +118,7 @@ export class DomFieldView implements FieldView {
   }
 
   flushInput(): Promise<void> {
-    return new Promise((resolve) => setTimeout(resolve, DOM_READ_DELAY_MS));
+    return waitForDomRead();
   }
 
   destroy(): void {

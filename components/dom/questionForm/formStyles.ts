@@ -51,7 +51,7 @@ export const FORM_CSS = `
 .form-chips { display: flex; gap: ${space.sm}px; overflow-x: auto; scrollbar-width: none; }
 .form-chips { margin: 0 -${space.lg}px ${space.xs}px; padding: 0 ${space.lg}px; }
 .form-chips::-webkit-scrollbar { display: none; }
-.form-chip { flex: none; padding: 0 ${space.lg}px; scroll-margin-inline: ${sizes.touchTarget}px; }
+.form-chip { flex: none; padding: 0 ${space.md}px; scroll-margin-inline: ${sizes.touchTarget}px; }
 .form-chip { ${CARD}; border-radius: ${radii.full}px; box-shadow: none; }
 .form-chip[aria-checked='true'] { border-color: var(--accent); background: var(--accent); color: ${palette.onAccent}; }
 

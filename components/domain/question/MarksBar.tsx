@@ -1,36 +1,40 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { palette, sizes, space, tones } from '@/constants/tokens';
-import type { OutlineNode } from '@/lib/editor/question/questionOutline';
+import type { SubmitIntent } from '@/hooks/question/useQuestionSubmit';
 import { formatMarks } from '@/lib/paper/marks';
 
 import { MarksStepper } from './MarksStepper';
 
 export interface MarksBarProps {
   /** The question, part or alternative whose marks are edited. */
-  node: OutlineNode;
+  questionId: string;
+  /** The name of that part or alternative; empty for a single question. */
+  path: string;
+  marks: number;
   totalMarks: number;
   isInvalid: boolean;
+  canAddNext: boolean;
   onChange: (marks: number) => void;
-  submitLabel: string;
-  onSubmit: () => void;
+  onSubmit: (intent: SubmitIntent) => void;
 }
 
 /** The form's bottom row: marks and the main action. */
-export function MarksBar({
-  node,
+export const MarksBar = memo(function MarksBar({
+  questionId,
+  path,
+  marks,
   totalMarks,
   isInvalid,
+  canAddNext,
   onChange,
-  submitLabel,
   onSubmit,
 }: MarksBarProps): ReactNode {
-  const { t } = useTranslation('editor');
-  const { question, path } = node;
+  const { t } = useTranslation(['editor', 'common']);
 
   return (
     <View style={styles.bar}>
@@ -46,16 +50,21 @@ export function MarksBar({
       )}
       <View style={styles.row}>
         <MarksStepper
-          key={question.id}
-          initialMarks={question.marks}
+          key={questionId}
+          initialMarks={marks}
           isInvalid={isInvalid}
           onChange={onChange}
         />
-        <ActionButton label={submitLabel} isCompact onPress={onSubmit} style={styles.submit} />
+        <ActionButton
+          label={t(canAddNext ? 'saveAndAddNext' : 'common:save')}
+          isCompact
+          onPress={() => onSubmit(canAddNext ? 'addNext' : 'done')}
+          style={styles.submit}
+        />
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { EditorFooter } from '@/components/domain/editor/EditorFooter';
 import { EditorToolbar } from '@/components/domain/editor/EditorToolbar';
 import { FormEditor } from '@/components/domain/editor/FormEditor';
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Screen } from '@/components/ui/Screen';
-import { TopBar } from '@/components/ui/TopBar';
 import { useBackButton } from '@/hooks/app/useBackButton';
 import { useIsScreenActive } from '@/hooks/app/useIsScreenActive';
+import { useStableCallback } from '@/hooks/app/useStableCallback';
 import { useQuestionDraft } from '@/hooks/question/useQuestionDraft';
 import { useQuestionSubmit } from '@/hooks/question/useQuestionSubmit';
 import { hasError } from '@/lib/editor/question/answerRows';
@@ -24,6 +23,7 @@ import type { SaveStatus } from '@/lib/storage/autosave';
 
 import { MarksBar } from './MarksBar';
 import { QuestionSheetView } from './QuestionSheetView';
+import { QuestionTopBar } from './QuestionTopBar';
 
 export interface QuestionFormProps {
   title: string;
@@ -50,7 +50,7 @@ export interface QuestionFormProps {
 export function QuestionForm(props: QuestionFormProps): ReactNode {
   const { title, subtitle = '', saveStatus, layout, maxImageWidthPt, onAddNext } = props;
   const { labelLanguage, optionLabelStyle } = layout ?? DEFAULT_PAPER_LAYOUT;
-  const { t } = useTranslation(['editor', 'common']);
+  const { t } = useTranslation();
   const editor = useQuestionDraft(props.initialQuestion, labelLanguage, props.onChange);
   const { session, draft, activeQuestionId } = editor;
   const { errors, failedSubmitCount, submitQuestion } = useQuestionSubmit(editor, props);
@@ -64,6 +64,7 @@ export function QuestionForm(props: QuestionFormProps): ReactNode {
         editor.selectQuestion(action.sheet.questionId);
         return setSheet(action.sheet);
       case 'selectQuestion':
+        session.sendCommand({ type: 'blur' });
         return editor.selectQuestion(action.questionId);
       case 'insertBlank':
         return session.runAction('insertBlank', getTextFieldId(action.questionId, 'stem'));
@@ -72,6 +73,10 @@ export function QuestionForm(props: QuestionFormProps): ReactNode {
     }
   }
 
+  const changeMarks = useStableCallback((marks: number) =>
+    editor.applyEdit({ type: 'setSettings', questionId: activeQuestionId, settings: { marks } }),
+  );
+
   const rowContext = { errors, optionLabelStyle, activeQuestionId };
   const rows = buildQuestionRows(draft, rowContext, props.extraSettingsSummary);
   const activeNode = findOutlineNode(draft, activeQuestionId);
@@ -79,28 +84,25 @@ export function QuestionForm(props: QuestionFormProps): ReactNode {
     <EditorFooter>
       <EditorToolbar session={session} maxImageWidthPt={maxImageWidthPt} />
       <MarksBar
-        node={activeNode}
+        questionId={activeQuestionId}
+        path={activeNode.path}
+        marks={activeNode.question.marks}
         totalMarks={calculateQuestionMarks(draft)}
         isInvalid={hasError(activeNode, 'invalidMarks', rowContext)}
-        onChange={(marks) =>
-          runAction({ type: 'setSettings', questionId: activeQuestionId, settings: { marks } })
-        }
-        submitLabel={onAddNext ? t('saveAndAddNext') : t('common:save')}
-        onSubmit={() => submitQuestion(onAddNext ? 'addNext' : 'done')}
+        canAddNext={onAddNext !== undefined}
+        onChange={changeMarks}
+        onSubmit={submitQuestion}
       />
     </EditorFooter>
   );
 
   return (
     <Screen tone="papers" footer={footer}>
-      <TopBar
+      <QuestionTopBar
         title={title}
-        subtitle={joinDetails([saveStatus === 'failed' && t('common:saveStatus.failed'), subtitle])}
-        leaveIcon="close"
-        onLeave={() => submitQuestion('leave')}
-      >
-        <ChoiceChip label={t('common:done')} isSelected onPress={() => submitQuestion('done')} />
-      </TopBar>
+        subtitle={joinDetails([saveStatus === 'failed' && t('saveStatus.failed'), subtitle])}
+        onSubmit={submitQuestion}
+      />
       <FormEditor
         session={session}
         layout={{ id: draft.id, rows, failedSubmitCount }}

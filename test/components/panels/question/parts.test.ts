@@ -88,3 +88,14 @@ test('brings up the marks of the part in which they are invalid at Done', async 
 
   expect(screen.getByText(/^Marks for Part \(b\)/)).toBeOnTheScreen();
 });
+
+test('stays on a part when the option that has the caret is removed', async () => {
+  await renderQuestion(
+    createQuestion({ parts: [createQuestion(), createQuestion({ type: 'mcq' })] }),
+  );
+  await enterText('Part (b), Option C', '7');
+
+  await pressControl('Part (b), Remove Option C');
+
+  expect(screen.getByText(/^Marks for Part \(b\)/)).toBeOnTheScreen();
+});

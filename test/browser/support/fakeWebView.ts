@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+
+export interface FakeWebView {
+  /** Calls a method of the component's imperative handle. */
+  callHandle(methodName: string, ...methodArguments: unknown[]): void;
+}
+
+/**
+ * Plays the native half of Expo's bridge for the shipped DOM component that `page` loads next.
+ * Functions in `props` become native actions. Every value crosses as text, as it does on a phone.
+ */
+export async function installFakeWebView(
+  page: Page,
+  props: Record<string, unknown>,
+): Promise<FakeWebView> {
+  const names = Object.keys(props).filter((name) => typeof props[name] === 'function');
+  const objectJson = JSON.stringify({
+    EXPO_DOM_HOST_OS: 'android',
+    initialProps: { names, props },
+  });
+
+  function injectJavaScript(script: string) {
+    // A WebView reports no failure of an injected script, such as one sent during a reload.
+    page.evaluate(script).catch(() => undefined);
+  }
+
+  function emitMessage(type: string, data: unknown) {
+    const eventJson = JSON.stringify({ detail: { type, data } });
+    injectJavaScript(`window.dispatchEvent(new CustomEvent("$$dom_event", ${eventJson}))`);
+  }
+
+  await page.exposeFunction('postToNative', async (messageJson: string) => {
+    const { type, data } = JSON.parse(messageJson);
+    if (type === '$$dom_ready') emitMessage('$$props', { names, props });
+    if (type !== '$$native_action') return;
+    const action = props[data.actionId] as (...actionArguments: unknown[]) => unknown;
+    const result = await action(...data.args);
+    emitMessage('$$native_action_result', { uid: data.uid, actionId: data.actionId, result });
+  });
+  // react-native-webview pastes the JSON between backticks without escaping it.
+  await page.addInitScript(`window.ReactNativeWebView = {
+    injectedObjectJson: function () { return \`${objectJson}\`; },
+    postMessage: function (message) { window.postToNative(message); },
+  };`);
+
+  return {
+    callHandle(methodName, ...methodArguments) {
+      const argumentList = methodArguments.map((value) => JSON.stringify(value)).join(',');
+      injectJavaScript(`window._domRefProxy.${methodName}(${argumentList})`);
+    },
+  };
+}
