@@ -1,19 +1,35 @@
 import type { ImageAsset } from '@/lib/richText/assets';
 import type { FigureNode } from '@/lib/richText/types';
 import type { PictureServices } from '@/lib/services/pictureServices';
-import type { DatabaseReader } from '@/lib/storage/database';
-import { readFigure } from '@/lib/storage/figureRepository';
+import type { Database } from '@/lib/storage/database';
+import {
+  readFigure,
+  readFigureRendering,
+  writeFigureRendering,
+} from '@/lib/storage/figureRepository';
 
 import { rasterizeFigure } from './render/rasterizeFigure';
 
-/** Rasterises a stored figure at the printed size in `attrs`. */
+/**
+ * Returns a stored figure as a PNG at the printed size in `attrs`. Rasterising blocks the
+ * JavaScript thread, so the PNG is kept for later launches.
+ */
 export async function loadFigureAsset(
   services: Pick<PictureServices, 'loadGraphics'>,
-  reader: DatabaseReader,
+  database: Database,
   attrs: FigureNode['attrs'],
 ): Promise<ImageAsset> {
-  const figure = await readFigure(reader, attrs.figureId);
+  const storedBase64 = await readFigureRendering(database, attrs);
+  if (storedBase64) return { status: 'loaded', mimeType: 'image/png', base64: storedBase64 };
+
+  const figure = await readFigure(database, attrs.figureId);
   if (!figure) return { status: 'missing' };
   const base64 = rasterizeFigure(await services.loadGraphics(), figure, attrs);
+  await database
+    .runTransaction((transaction) => writeFigureRendering(transaction, attrs, base64), {
+      isSilent: true,
+    })
+    // A failed write, as on a full disk, only means that the next launch rasterises it again.
+    .catch(() => undefined);
   return { status: 'loaded', mimeType: 'image/png', base64 };
 }

@@ -4,7 +4,7 @@ import { getImageKey, type ImageAsset, type RichTextAssets } from '@/lib/richTex
 import type { ImageNode } from '@/lib/richText/types';
 import type { CoreServices } from '@/lib/services/coreServices';
 import type { PictureServices } from '@/lib/services/pictureServices';
-import type { DatabaseReader } from '@/lib/storage/database';
+import type { Database } from '@/lib/storage/database';
 
 import { loadPictureAsset } from './loadPictureAsset';
 
@@ -17,7 +17,7 @@ export type ImageLoader = (
 
 /** Creates a loader that caches recent images and holds one decoded bitmap at a time. */
 export function createImageLoader(
-  reader: DatabaseReader,
+  database: Database,
   services: PictureServices & Pick<CoreServices, 'fileStore'>,
 ): ImageLoader {
   const enqueue = createTaskQueue();
@@ -37,7 +37,7 @@ export function createImageLoader(
 
   async function loadImage(node: ImageNode): Promise<ImageAsset> {
     if (node.type === 'figure') {
-      return loadCached(node, () => loadFigureAsset(services, reader, node.attrs));
+      return loadCached(node, () => loadFigureAsset(services, database, node.attrs));
     }
     const uri = await services.fileStore.resolveUri(node.attrs.filePath);
     if (uri === null) return { status: 'missing' };

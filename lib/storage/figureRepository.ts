@@ -1,4 +1,5 @@
 import { figureSchema, type Figure } from '@/lib/figure/figure';
+import type { FigureNode } from '@/lib/richText/types';
 
 import type { DatabaseReader, Transaction } from './database';
 import { tryParseJsonColumn } from './jsonColumn';
@@ -26,4 +27,28 @@ export async function writeFigure(
 ): Promise<void> {
   const content = JSON.stringify({ objects, axes });
   await upsertRow(transaction, 'figures', { id, width_pt: widthPt, content });
+}
+
+/** Returns the base64 PNG stored for the figure at this width, to the nearest point. */
+export async function readFigureRendering(
+  reader: DatabaseReader,
+  { figureId, widthPt }: FigureNode['attrs'],
+): Promise<string | null> {
+  const row = await reader.getFirstAsync<{ pngBase64: string }>(
+    'SELECT png_base64 AS pngBase64 FROM figure_renderings WHERE id = ? AND width_pt = ?',
+    [figureId, Math.round(widthPt)],
+  );
+  return row && row.pngBase64;
+}
+
+export async function writeFigureRendering(
+  transaction: Transaction,
+  { figureId, widthPt }: FigureNode['attrs'],
+  pngBase64: string,
+): Promise<void> {
+  await upsertRow(transaction, 'figure_renderings', {
+    id: figureId,
+    width_pt: Math.round(widthPt),
+    png_base64: pngBase64,
+  });
 }

@@ -87,3 +87,32 @@ test('loads the other figures when one record is unreadable', async () => {
 
   expect(Object.values(images).map(({ status }) => status)).toEqual(['missing', 'loaded']);
 });
+
+test('reuses the PNG of a figure after a restart, without loading Skia', async () => {
+  const { database, services, loadImages } = await setUpLoader();
+  const expectedImages = await loadImages([SAMPLE_FIGURES.tangents]);
+  const loadGraphics = () => Promise.reject(new Error('Skia was loaded'));
+
+  const images = await createImageLoader(database, { ...services, loadGraphics })([
+    SAMPLE_FIGURES.tangents,
+  ]);
+
+  expect(images).toEqual(expectedImages);
+});
+
+test('rasterises a figure again at a new width', async () => {
+  const { loadImage } = await setUpLoader();
+  const { attrs } = SAMPLE_FIGURES.tangents;
+  await loadImage({ type: 'figure', attrs: { ...attrs, widthPt: 72 } });
+
+  const asset = await loadImage({ type: 'figure', attrs: { ...attrs, widthPt: 144 } });
+
+  expect((await decodeBitmap(asset.base64)).width).toBeGreaterThanOrEqual(600);
+});
+
+test('loads a figure whose PNG cannot be stored', async () => {
+  const { database, loadImage } = await setUpLoader();
+  jest.spyOn(database, 'runTransaction').mockRejectedValue(new Error('database or disk is full'));
+
+  expect(await loadImage(SAMPLE_FIGURES.tangents)).toMatchObject({ status: 'loaded' });
+});
