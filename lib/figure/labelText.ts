@@ -6,13 +6,15 @@ const SCRIPT_CHARACTERS = { _: '₀₁₂₃₄₅₆₇₈₉₋ₙ', '^': '⁰
 const VARIABLE_PATTERN = /^([a-zα-ω]|[A-Z]{1,4})$/;
 const UNIT_PATTERN = /^[mgsNVA]$/;
 const QUANTITY_END_PATTERN = /(\d|\)|(^|[^A-Za-z])[a-z]) $/;
+/** A hyphen beside a word, as in "x-axis", is not a minus sign. */
+const MINUS_PATTERN = /(?<![A-Za-z]{3}|[\u0900-\u097f])-(?![A-Za-z]{3}|[\u0900-\u097f])/g;
 
 export interface LabelRun {
   text: string;
   isItalic: boolean;
 }
 
-/** Trims `text` to one line, and turns `A_1` into `A₁` and `x^2` into `x²`. */
+/** Trims `text` to one line, and turns `A_1` into `A₁`, `x^2` into `x²` and `x-1` into `x−1`. */
 export function normalizeLabel(text: string): string {
   return text
     .replace(/\s+/g, ' ')
@@ -21,7 +23,8 @@ export function normalizeLabel(text: string): string {
       [...script]
         .map((character) => SCRIPT_CHARACTERS[marker][SCRIPT_SOURCE_CHARACTERS.indexOf(character)])
         .join(''),
-    );
+    )
+    .replace(MINUS_PATTERN, '−');
 }
 
 function isUnit(word: string, precedingText: string): boolean {

@@ -25,7 +25,7 @@ export async function loadFigureAsset(
   const figure = await readFigure(database, attrs.figureId);
   if (!figure) return { status: 'missing' };
   const base64 = rasterizeFigure(await services.loadGraphics(), figure, attrs);
-  await database
+  database
     .runTransaction((transaction) => writeFigureRendering(transaction, attrs, base64), {
       isSilent: true,
     })

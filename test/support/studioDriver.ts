@@ -63,8 +63,11 @@ export class StudioDriver {
     return this.dragWith('select', this.getPosition(label), to);
   }
 
+  /** Answers the open label sheet, or else labels the selection. */
   enterLabel(label: string) {
-    return this.dispatch(setLabel, this.state.selectedId!, label);
+    const { sheet, figure, selectedId } = this.state;
+    const target = sheet?.kind === 'label' ? sheet : { figure, objectId: selectedId! };
+    return this.dispatch(setLabel, target, label);
   }
 
   /** Does nothing when the selection has no such property. */

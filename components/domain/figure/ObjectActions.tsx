@@ -13,6 +13,7 @@ import { listStyleToggles } from '@/lib/figure/studio/styleToggles';
 
 import { NudgePad } from './NudgePad';
 import { StudioChip } from './StudioChip';
+import { SubsegmentChips } from './SubsegmentChips';
 
 export interface ObjectActionsProps {
   store: StudioStore;
@@ -22,7 +23,7 @@ export interface ObjectActionsProps {
 /** The label, notation and move actions of the selected object. */
 export function ObjectActions({ store, object }: ObjectActionsProps): ReactNode {
   const { t } = useTranslation('figure');
-  const hasAxes = useStore(store, (state) => state.figure.axes !== null);
+  const figure = useStore(store, (state) => state.figure);
   const [nudgedPart, setNudgedPart] = useState<Hit['part'] | null>(null);
   const hasLabel = 'label' in object && object.label !== '';
 
@@ -36,6 +37,7 @@ export function ObjectActions({ store, object }: ObjectActionsProps): ReactNode 
   }
   return (
     <ChipScroller>
+      {object.kind === 'line' && <SubsegmentChips store={store} line={object} />}
       {object.kind === 'graph' && (
         <StudioChip
           icon="analytics-outline"
@@ -47,18 +49,20 @@ export function ObjectActions({ store, object }: ObjectActionsProps): ReactNode 
         <StudioChip
           icon="create-outline"
           label={t(hasLabel ? 'selection.editLabel' : 'selection.addLabel')}
-          onPress={() => store.dispatch(showSheet, { kind: 'label', objectId: object.id })}
+          onPress={() => store.dispatch(showSheet, { kind: 'label', figure, objectId: object.id })}
         />
       )}
-      {listStyleToggles(object, hasAxes).map(({ property, name, isOn, toggledObject }) => (
-        <StudioChip
-          key={property}
-          role={isOn === undefined ? 'button' : 'checkbox'}
-          label={t(`styles.${name}`)}
-          isOn={isOn}
-          onPress={() => store.dispatch(updateObject, toggledObject)}
-        />
-      ))}
+      {listStyleToggles(object, figure.axes !== null).map(
+        ({ property, name, isOn, toggledObject }) => (
+          <StudioChip
+            key={property}
+            role={isOn === undefined ? 'button' : 'checkbox'}
+            label={t(`styles.${name}`)}
+            isOn={isOn}
+            onPress={() => store.dispatch(updateObject, toggledObject)}
+          />
+        ),
+      )}
       {object.kind === 'point' && object.constraint && (
         <StudioChip
           icon="unlink-outline"

@@ -65,9 +65,9 @@ export function StudioSheets({
     case 'label':
       return (
         <LabelSheet
-          figure={figure}
-          object={findObject(figure, sheet.objectId)}
-          onSubmit={(label) => submitSheet(setLabel, sheet.objectId, label)}
+          figure={sheet.figure}
+          object={findObject(sheet.figure, sheet.objectId)}
+          onSubmit={(label) => submitSheet(setLabel, sheet, label)}
           onClose={closeSheet}
         />
       );

@@ -1,13 +1,11 @@
-import type { ClipOp, SkCanvas } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Graphics, SkiaApi } from '@/lib/figure/graphics';
 import { getLabelBounds, type Scene, type StrokeStyle } from '@/lib/figure/scene/scene';
-import { getBounds, type Vector } from '@/lib/figure/vector';
 
+import { drawShading } from './drawShading';
 import { drawLabel } from './labels';
-import { buildSkiaPath, createCirclePath, drawPaths } from './paths';
-
-const INTERSECT_CLIP: ClipOp.Intersect = 1;
+import { createCirclePath, drawPaths } from './paths';
 
 const STROKE_WIDTHS_EM: Record<StrokeStyle, number> = {
   thick: 0.24,
@@ -18,39 +16,9 @@ const STROKE_WIDTHS_EM: Record<StrokeStyle, number> = {
 };
 const DASH_EM = 0.36;
 const DASH_GAP_EM = 0.3;
-const HATCH_WIDTH_EM = 0.05;
-const HATCH_SPACING_EM = 0.5;
 const DOT_RADIUS_EM = 0.19;
 const HOLLOW_RADIUS_EM = 0.26;
 const LABEL_PADDING_EM = 0.1;
-
-/** Returns diagonals on one lattice, so that the shading of adjacent regions lines up. */
-function listHatchLines(outline: Vector[], spacing: number, slope: 1 | -1): Vector[][] {
-  const { y, height } = getBounds(outline);
-  const intercepts = getBounds(outline.map((vertex) => ({ x: vertex.x + slope * vertex.y, y: 0 })));
-  const firstIntercept = Math.ceil(intercepts.x / spacing) * spacing;
-  return Array.from({ length: Math.ceil(intercepts.width / spacing) }, (_, index) =>
-    [y, y + height].map((end) => ({ x: firstIntercept + index * spacing - slope * end, y: end })),
-  );
-}
-
-/** Shades with black lines, because a photocopier drops or blackens a grey fill. */
-function drawShading(skia: SkiaApi, canvas: SkCanvas, { regions, em }: Scene): void {
-  for (const { outline, shading } of regions) {
-    if (shading === 'white') continue;
-    const slopes = shading === 'hatch' ? ([1] as const) : ([1, -1] as const);
-    const lines = slopes.flatMap((slope) => listHatchLines(outline, HATCH_SPACING_EM * em, slope));
-    const clipPath = buildSkiaPath(skia, [outline]);
-    canvas.save();
-    canvas.clipPath(clipPath, INTERSECT_CLIP, true);
-    drawPaths(skia, canvas, lines, { color: 'black', strokeWidth: HATCH_WIDTH_EM * em });
-    canvas.restore();
-    clipPath.dispose();
-  }
-  for (const { outline, shading } of regions) {
-    if (shading === 'white') drawPaths(skia, canvas, [outline], { color: 'white' });
-  }
-}
 
 function drawStrokes(skia: SkiaApi, canvas: SkCanvas, scene: Scene, style: StrokeStyle): void {
   const paths = scene.strokes.filter((stroke) => stroke.style === style).map(({ path }) => path);

@@ -50,7 +50,9 @@ function addGraphParts(context: SceneContext, graph: ObjectOf<'graph'>): void {
   for (const path of branches) context.scene.strokes.push({ objectId: graph.id, style, path });
   // Of equally high samples, the rightmost carries the label.
   const highestSample = findMinimum(branches.flat().reverse(), ({ y }) => y);
-  if (highestSample) addLabel(context, graph, highestSample, offsetFromPoint(-Math.PI / 4));
+  if (!highestSample) return;
+  const awayFromYAxis = highestSample.x < 0 ? (-3 * Math.PI) / 4 : -Math.PI / 4;
+  addLabel(context, graph, highestSample, offsetFromPoint(awayFromYAxis));
 }
 
 /** Produces a side, dashed, to the foot of a perpendicular that falls outside it. */

@@ -14,6 +14,7 @@ import {
 
 import { hasArm, listArms } from './corners';
 import { collectSnapSources } from './snapping';
+import { findAddedSubsegments } from './subsegments';
 
 function removeObjects(figure: Figure, removedObjects: FigureObject[]): Figure {
   const removedIds = new Set(removedObjects.map(({ id }) => id));
@@ -89,7 +90,11 @@ export function deleteObject(figure: Figure, objectId: number): Figure {
   const target = findObject(figure, objectId);
   if (!target) return figure;
 
-  const withoutShapes = removeObjects(figure, [target, ...findAttachedShapes(figure, target)]);
+  const shapes = [target, ...findAttachedShapes(figure, target)];
+  const subsegments = shapes.flatMap((shape) =>
+    shape.kind === 'line' ? findAddedSubsegments(figure, shape) : [],
+  );
+  const withoutShapes = removeObjects(figure, [...shapes, ...subsegments]);
   const remainingAngles = findSupportedAngles(withoutShapes);
   const lostAngles = findSupportedAngles(figure).filter(
     (angle) => !remainingAngles.includes(angle),

@@ -43,8 +43,8 @@ export function describeObject(figure: Figure, object: FigureObject): string {
 /** Typesets a typed expression: `x^2-3` becomes `y = x² − 3`. */
 export function formatGraphEquation(expression: string): string {
   const text = normalizeLabel(expression)
-    .replace(/([^\s(*/^+-]) ?([+-]) ?/g, '$1 $2 ')
-    .replaceAll('-', '−');
+    .replaceAll('-', '−')
+    .replace(/([^\s(*/^+−]) ?([+−]) ?/g, '$1 $2 ');
   return `y = ${text}`;
 }
 

@@ -18,7 +18,13 @@ import {
   type PointObject,
 } from '@/lib/figure/figure';
 import { intersectCurves } from '@/lib/figure/intersections';
-import { EPSILON, findMinimum, getDistance, type Vector } from '@/lib/figure/vector';
+import {
+  EPSILON,
+  findMinimum,
+  getDistance,
+  subtractVectors,
+  type Vector,
+} from '@/lib/figure/vector';
 
 import { getGridSpacing, roundToGrid } from './viewport';
 
@@ -27,6 +33,7 @@ export const POINT_TOLERANCE_DP = 16;
 const UNSNAPPED_POINT_TOLERANCE_DP = 8;
 const CURVE_TOLERANCE_DP = 12;
 const CIRCLE_ANGLE_STEP = Math.PI / 12;
+const MAX_SHALLOW_SLOPE = 0.5;
 /** Bounds the pairs tested where many curves pass under the finger. */
 const MAX_NEARBY_CURVE_COUNT = 8;
 
@@ -116,7 +123,18 @@ export function createCurveTarget(curve: Curve, parameter: number): SnapTarget {
   };
 }
 
-/** Prefers a multiple of 15° on a circle, and the midpoint or a grid position on a line. */
+/**
+ * Returns where a straight `curve` crosses the grid row nearest to `position`, so that points on
+ * two sides of a triangle can be level. A shallow curve crosses few rows, so it uses the columns.
+ */
+function findGridCrossing(curve: Curve, position: Vector, zoom: number): Vector {
+  const delta = subtractVectors(curve.to, curve.from);
+  const offset = subtractVectors(roundToGrid(position, getGridSpacing(zoom)), curve.from);
+  const isShallow = Math.abs(delta.y) < MAX_SHALLOW_SLOPE * Math.abs(delta.x);
+  return evaluateCurve(curve, isShallow ? offset.x / delta.x : offset.y / delta.y);
+}
+
+/** Prefers a multiple of 15° on a circle, and the midpoint or a grid crossing on a line. */
 export function snapToCurve(curve: Curve, position: Vector, options: SnapOptions): SnapTarget {
   const parameter = getNearestParameter(curve, position);
   if (!options.isSnapEnabled) return createCurveTarget(curve, parameter);
@@ -125,8 +143,8 @@ export function snapToCurve(curve: Curve, position: Vector, options: SnapOptions
   }
   const midpointDistance = Math.abs(parameter - 0.5) * getDistance(curve.from, curve.to);
   if (midpointDistance <= CURVE_TOLERANCE_DP / options.zoom) return createCurveTarget(curve, 0.5);
-  const gridPosition = roundToGrid(position, getGridSpacing(options.zoom));
-  return createCurveTarget(curve, getNearestParameter(curve, gridPosition));
+  const crossing = findGridCrossing(curve, position, options.zoom);
+  return createCurveTarget(curve, getNearestParameter(curve, crossing));
 }
 
 export function snapToGrid(position: Vector, { zoom, isSnapEnabled }: SnapOptions): Vector {

@@ -6,6 +6,7 @@ import {
   findPointAt,
   replaceObject,
   type Axes,
+  type Figure,
   type FigureObject,
 } from '@/lib/figure/figure';
 import { FigureBuilder } from '@/lib/figure/FigureBuilder';
@@ -26,6 +27,7 @@ import {
   showSheet,
   type StudioState,
 } from './studioState';
+import { ensureSubsegment, type EndpointIds } from './subsegments';
 import { getGridSpacing } from './viewport';
 
 const FINE_NUDGE_DP = 4;
@@ -58,13 +60,21 @@ export function nudgeSelection(
 }
 
 /** An empty `label` deletes a text object, and leaves any other object unlabelled. */
-export function setLabel(state: StudioState, objectId: number, label: string): StudioState {
-  const object = findObject(state.figure, objectId);
+export function setLabel(
+  state: StudioState,
+  { figure, objectId }: { figure: Figure; objectId: number },
+  label: string,
+): StudioState {
+  const object = findObject(figure, objectId);
   if (!object || !('label' in object)) return state;
-  if (object.kind === 'text' && label === '') {
-    return commitFigure(state, deleteObject(state.figure, objectId));
-  }
-  return updateObject(state, { ...object, label });
+  if (object.kind === 'text' && label === '')
+    return commitFigure(state, deleteObject(figure, objectId));
+  return commitFigure(state, replaceObject(figure, { ...object, label }), objectId);
+}
+
+export function selectSubsegment(state: StudioState, endpointIds: EndpointIds): StudioState {
+  const { figure, objectId } = ensureSubsegment(state.figure, endpointIds);
+  return commitFigure(state, figure, objectId);
 }
 
 export function addText(state: StudioState, position: Vector, label: string): StudioState {

@@ -13,7 +13,8 @@ const MAX_UNDO_COUNT = 200;
 
 export type StudioSheet =
   | { kind: 'templates' | 'axes' | 'plot' | 'parts' | 'size' | 'discard' }
-  | { kind: 'label'; objectId: number }
+  /** `figure` holds the object, and becomes current only if the label is submitted. */
+  | { kind: 'label'; figure: Figure; objectId: number }
   | { kind: 'newText'; position: Vector }
   | { kind: 'graph'; objectId: number | null };
 

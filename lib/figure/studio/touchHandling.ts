@@ -26,6 +26,7 @@ import {
   showSheet,
   type StudioState,
 } from './studioState';
+import { ensureSubsegment, findNearestSubsegment } from './subsegments';
 import { convertToFigure, zoomViewport, type Viewport } from './viewport';
 
 const MIN_POLYGON_VERTEX_COUNT = 3;
@@ -89,7 +90,14 @@ export function handleTap(previousState: StudioState, canvasPosition: Vector): S
   const object = findObject(figure, selectedId);
   const isSecondTapOnLabel = hit?.part === 'label' && selectedId === state.selectedId;
   if (object && 'label' in object && (tool === 'label' || isSecondTapOnLabel)) {
-    return showSheet({ ...state, selectedId }, { kind: 'label', objectId: object.id });
+    const subsegment =
+      object.kind === 'line' &&
+      hit?.part === 'object' &&
+      findNearestSubsegment(figure, object, position);
+    const target = subsegment
+      ? ensureSubsegment(figure, subsegment)
+      : { figure, objectId: object.id };
+    return showSheet({ ...state, selectedId }, { kind: 'label', ...target });
   }
   return tool === 'label'
     ? showSheet({ ...state, selectedId: null }, { kind: 'newText', position })

@@ -1,5 +1,5 @@
 import { convertToAxisValues, DEFAULT_AXES, validateAxis } from '@/lib/figure/axes';
-import type { Axes } from '@/lib/figure/figure';
+import { GRID_SIZE, type Axes } from '@/lib/figure/figure';
 import { sampleGraph } from '@/lib/figure/graphSampling';
 import { formatGraphEquation } from '@/lib/figure/studio/descriptions';
 import { normalizeExpression, validateGraph } from '@/lib/figure/studio/graphInput';
@@ -138,4 +138,12 @@ describe('graphs', () => {
   test('typesets a typed expression for its label', () => {
     expect(formatGraphEquation('-x^2-2x+3')).toBe('y = −x² − 2x + 3');
   });
+});
+
+test('keeps the label of a graph off the y axis', () => {
+  const studio = drawAxes()
+    .dispatch(setGraph, null, { expression: '4-x', angleMode: 'rad' })
+    .enterLabel('x + y = 4');
+
+  expect(studio.getLabelCenter('x + y = 4').x).toBeLessThan(-GRID_SIZE);
 });

@@ -55,6 +55,9 @@ test.each([
   ['x^2 + y_12', 'x² + y₁₂'],
   ['s^-1', 's⁻¹'],
   ['x^1.5', 'x^1.5'],
+  ['(3x-10)°', '(3x−10)°'],
+  ['x-axis', 'x-axis'],
+  ['x-अक्ष', 'x-अक्ष'],
   ['  5 \n cm ', '5 cm'],
 ])('normalises "%s" to "%s"', (text, expectedLabel) => {
   expect(normalizeLabel(text)).toBe(expectedLabel);

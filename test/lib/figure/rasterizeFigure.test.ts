@@ -91,6 +91,12 @@ test('leaves a white shape clear inside a shaded one', async () => {
   expect(Math.min(...(await sampleInterior(shadeCircles(figure, ['white', 'hatch']))))).toBe(255);
 });
 
+test('shades a shape that lies inside a white one', async () => {
+  const { figure } = drawCircle().dragWith('circle', [0, 0], [200, 0]).state;
+
+  expect(Math.min(...(await sampleInterior(shadeCircles(figure, ['hatch', 'white']))))).toBe(0);
+});
+
 test('shapes a Hindi conjunct as one glyph', () => {
   expect(measureLabel('क्ष')).toBeLessThan(0.7 * (measureLabel('क') + measureLabel('ष')));
 });

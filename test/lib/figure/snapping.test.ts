@@ -86,3 +86,12 @@ test('names the snap under the finger', () => {
 
   expect(studio.getHint()).toBe('At the midpoint');
 });
+
+test('levels a segment between two sides of a triangle with its base', () => {
+  const studio = drawTriangle().tapWith('segment', [53, 66], [131, 55]);
+
+  expect([studio.getPosition('D'), studio.getPosition('E')]).toEqual([
+    [56, 60],
+    [128, 60],
+  ]);
+});

@@ -91,6 +91,8 @@ test('loads the other figures when one record is unreadable', async () => {
 test('reuses the PNG of a figure after a restart, without loading Skia', async () => {
   const { database, services, loadImages } = await setUpLoader();
   const expectedImages = await loadImages([SAMPLE_FIGURES.tangents]);
+  // Transactions run in order, so this one waits for the write of the PNG.
+  await database.runTransaction(async () => undefined);
   const loadGraphics = () => Promise.reject(new Error('Skia was loaded'));
 
   const images = await createImageLoader(database, { ...services, loadGraphics })([

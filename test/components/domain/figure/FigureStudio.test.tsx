@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { FigureStudio } from '@/components/domain/figure/FigureStudio';
 import { createSampleFigure, SAMPLE_FIGURES, writeSampleFigures } from '@/dev/seeds/sampleFigures';
 import { getObjects } from '@/lib/figure/figure';
+import { describeObject } from '@/lib/figure/studio/descriptions';
 import { POINTS_PER_CM } from '@/lib/figure/studio/widthChoices';
 import type { FigureNode } from '@/lib/richText/types';
 import { readFigure } from '@/lib/storage/figureRepository';
@@ -49,6 +50,20 @@ test('stores a polygon drawn by taps', async () => {
   const { figure } = await saveFigure();
 
   expect(getObjects(figure, 'point').map(({ label }) => label)).toEqual(['A', 'B', 'C', 'D']);
+});
+
+test('puts a tick on one half of a divided side', async () => {
+  const { saveFigure } = await renderStudio();
+  await pressControl('Segment', 'radio');
+  await tapCanvas([40, 40], [200, 40], [120, 40], [120, 160]);
+  await selectPart('Segment AB');
+
+  await pressControl('Only AC');
+  await pressControl('Equal ticks', 'checkbox');
+
+  const { figure } = await saveFigure();
+  const tickedLines = getObjects(figure, 'line').filter(({ style }) => style.tickCount === 1);
+  expect(tickedLines.map((line) => describeObject(figure, line))).toEqual(['Segment AC']);
 });
 
 test('cannot save an empty figure', async () => {
