@@ -8,7 +8,16 @@ import {
 
 import type { ScreenshotScenarios } from './scenario';
 
-const TAB_LABELS = ['abc', 'Symbols', 'Functions', 'Calculus', 'Geometry', 'Greek', 'Science'];
+const TAB_LABELS = [
+  'abc',
+  'Symbols',
+  'Trig',
+  'Geometry',
+  'Functions',
+  'Calculus',
+  'Greek',
+  'Science',
+];
 
 export const scenarios: ScreenshotScenarios = {
   keyboard: async (page, captureScreenshot) => {

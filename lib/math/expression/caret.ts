@@ -1,5 +1,7 @@
 import {
   EMPTY_BASE,
+  findScriptsEnd,
+  findScriptsStart,
   getAtomLatex,
   getSlots,
   isBaseMissing,
@@ -7,6 +9,8 @@ import {
   isScript,
 } from './nodes';
 import type { Caret, Expression, PathStep, Row } from './types';
+
+const ROOT_OR_ACCENT = /^\\(sqrt|vec|hat|over(line|paren|(left)?rightarrow))\b/;
 
 export function getRow(root: Row, path: PathStep[]): Row {
   return path.reduce((row, step) => getSlots(row[step.nodeIndex])[step.slotIndex] ?? [], root);
@@ -86,4 +90,26 @@ export function moveToNextSlot(expression: Expression): Expression {
   return isCaretStop(root, afterStructure.caret)
     ? afterStructure
     : moveCaret(afterStructure, 'right');
+}
+
+/** False for brackets, grids and the subscripts that hold a condition, as under ∑ or after "]". */
+function holdsOnlyValues(row: Row, nodeIndex: number): boolean {
+  const node = row[nodeIndex];
+  if (node?.type === 'template') return ROOT_OR_ACCENT.test(node.delimiters[0] ?? '');
+  if (node?.type !== 'subscript') return node?.type === 'fraction' || node?.type === 'superscript';
+  const base = row[findScriptsStart(row, nodeIndex) - 1];
+  return base?.type === 'atom' && !isLimitOperator(base);
+}
+
+/** Moves out of every filled fraction, script, root and accent at whose end the caret is. */
+export function moveOutOfValue(expression: Expression): Expression {
+  const { root, caret } = expression;
+  const step = caret.path.at(-1);
+  if (!step) return expression;
+  const path = caret.path.slice(0, -1);
+  const row = getRow(root, path);
+  const slots = getSlots(row[step.nodeIndex]);
+  const isAtEnd = step.slotIndex === slots.length - 1 && caret.index === slots.at(-1)?.length;
+  if (!isAtEnd || caret.index === 0 || !holdsOnlyValues(row, step.nodeIndex)) return expression;
+  return moveOutOfValue({ root, caret: { path, index: findScriptsEnd(row, step.nodeIndex + 1) } });
 }

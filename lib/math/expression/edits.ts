@@ -9,6 +9,7 @@ import {
   getAtomLatex,
   getSlots,
   isBaseMissing,
+  isFunctionName,
   isOperator,
   isScript,
 } from './nodes';
@@ -80,11 +81,12 @@ export function insertNodes({ root, caret }: Expression, nodes: Row): Expression
   return replaceBeforeCaret({ root, caret: { ...caret, index } }, index, nodes);
 }
 
-/** Makes the term before the caret the numerator. */
+/** Makes the term before the caret the numerator. After a function's name, it is the argument. */
 export function insertFraction({ root, caret }: Expression): Expression {
   const row = getRow(root, caret.path);
   const end = isBaseMissing(row, caret.index) ? caret.index : findScriptsEnd(row, caret.index);
-  const start = findTermStart(row, end);
+  const isArgument = isFunctionName(row[findScriptsStart(row, end) - 1]);
+  const start = isArgument ? end : findTermStart(row, end);
   return replaceBeforeCaret({ root, caret: { ...caret, index: end } }, start, [
     { type: 'fraction', delimiters: ['\\frac{', '}{', '}'], slots: [row.slice(start, end), []] },
   ]);

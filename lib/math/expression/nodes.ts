@@ -3,15 +3,21 @@ import type { Atom, MathNode, Row, Structure } from './types';
 /** Carries a script that has no visible base, as in ⁿCᵣ. */
 export const EMPTY_BASE = '{}';
 
+/** Symbols that separate the two sides of a statement. */
+const RELATIONS = new Set(
+  String.raw`= < > \le \leq \leqslant \ge \geq \geqslant \ne \neq \approx \equiv \propto \sim \cong
+    \ncong \parallel \nparallel \perp \in \notin \subset \subseteq \nsubseteq \supset \to \rightarrow
+    \Rightarrow \Leftrightarrow \implies \iff \rightleftharpoons`.split(/\s+/),
+);
 /** Symbols that end a term and cannot carry a power. */
 const OPERATORS = new Set([
+  ...RELATIONS,
   '\\ ',
-  ...String.raw`+ - = < > , ; : / ( [ \{ \pm \mp \times \div \cdot \le \leq \leqslant \ge \geq
-    \geqslant \ne \neq \approx \equiv \propto \sim \cong \ncong \parallel \nparallel \perp \mid
-    \in \notin \subset \subseteq \nsubseteq \supset \cup \cap \setminus \to \rightarrow \Rightarrow
-    \Leftrightarrow \implies \iff \rightleftharpoons \therefore \because \forall \exists \quad
-    \qquad \; \displaystyle`.split(/\s+/),
+  ...String.raw`+ - , ; : / ( [ \{ \pm \mp \times \div \cdot \mid \cup \cap \setminus \therefore
+    \because \forall \exists \quad \qquad \; \displaystyle`.split(/\s+/),
 ]);
+const FUNCTION_NAME =
+  /^\\((arc)?(sin|cos|tan|cot|sec|csc|cosec)h?|log|ln|exp|operatorname)(?![a-zA-Z])/;
 const LIMIT_OPERATOR = /^\\(i{1,3}nt|oint|sum|prod|lim|bigcup|bigcap)(?![a-zA-Z])/;
 
 export function createAtom(latex: string): Atom {
@@ -29,6 +35,14 @@ export function isScript(node: MathNode | undefined): boolean {
 
 export function isOperator(node: MathNode | undefined): boolean {
   return OPERATORS.has(getAtomLatex(node));
+}
+
+export function isRelation(node: MathNode | undefined): boolean {
+  return RELATIONS.has(getAtomLatex(node));
+}
+
+export function isFunctionName(node: MathNode | undefined): boolean {
+  return FUNCTION_NAME.test(getAtomLatex(node));
 }
 
 export function isLimitOperator(node: MathNode | undefined): boolean {

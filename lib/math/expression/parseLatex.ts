@@ -14,7 +14,8 @@ import { serializeLatex } from './serializeLatex';
 import type { Atom, MathNode, Row, Structure } from './types';
 
 const LENGTH_END = /(\d\s*[a-z]{2}|\})$/;
-const STYLED_LETTER = /^\\math(rm|bb)\{[a-zA-Z]\}$/;
+/** One letter, or the symbol of a chemical element. */
+const STYLED_SYMBOL = /^\\math(rm|bb)\{([a-z]|[A-Z][a-z]?)\}$/;
 const ENVIRONMENT_WITH_COLUMN_ARGUMENT = /^(array|subarray|align(ed)?at\*?)$/;
 
 function parseAtom(reader: LatexReader, token: string): Atom {
@@ -51,7 +52,7 @@ function parseOneSlotCommand(reader: LatexReader, command: string): MathNode {
   const slots = [parseSlot(reader)];
   const structure: Structure = { type: 'template', delimiters: [`${command}{`, '}'], slots };
   const latex = serializeLatex([structure]);
-  return STYLED_LETTER.test(latex) ? createAtom(latex) : structure;
+  return STYLED_SYMBOL.test(latex) ? createAtom(latex) : structure;
 }
 
 function parseGroup(reader: LatexReader): MathNode {

@@ -1,17 +1,10 @@
-import { findFirstEmptySlot, getRow, moveCaret, moveToNextSlot } from '@/lib/math/expression/caret';
-import {
-  deleteBackward,
-  insertFraction,
-  insertNodes,
-  insertScript,
-} from '@/lib/math/expression/edits';
-import { isOperator, isScript } from '@/lib/math/expression/nodes';
-import { parseLatex } from '@/lib/math/expression/parseLatex';
+import { findFirstEmptySlot, moveCaret, moveToNextSlot } from '@/lib/math/expression/caret';
+import { deleteBackward, insertFraction, insertNodes } from '@/lib/math/expression/edits';
 import { serializeLatex } from '@/lib/math/expression/serializeLatex';
 import type { Caret, Expression, Row } from '@/lib/math/expression/types';
 import { findExceededLimit } from '@/lib/math/latexLimits';
 
-import { buildTextLatex } from './templates';
+import { insertElement, insertLatex, insertText } from './keyInsertion';
 
 const MAX_UNDO_COUNT = 200;
 
@@ -35,6 +28,7 @@ export interface EditorState {
 export type ExpressionCommand =
   | { type: 'insertLatex'; latex: string }
   | { type: 'insertText'; text: string }
+  | { type: 'insertElement'; symbol: string }
   | { type: 'insertNodes'; nodes: Row }
   | { type: 'insertFraction' }
   | { type: 'deleteBackward' }
@@ -57,28 +51,14 @@ export function createEditorState(latex = '', root: Row | null = []): EditorStat
   return { draft: createDraft(latex, root), undoStack: [], redoStack: [], notice: null };
 }
 
-function insertLatex(expression: Expression, latex: string): Expression {
-  const nodes = parseLatex(latex);
-  const [firstNode] = nodes;
-  return firstNode && firstNode.type !== 'atom' && isScript(firstNode) && nodes.length === 1
-    ? insertScript(expression, firstNode)
-    : insertNodes(expression, nodes);
-}
-
-/** Maths ignores spaces, so text that follows a value, as a unit does, brings its own. */
-function insertText(expression: Expression, text: string): Expression {
-  const { root, caret } = expression;
-  const previousNode = getRow(root, caret.path)[caret.index - 1];
-  const needsSpace = previousNode && !isOperator(previousNode) && previousNode.type !== 'subscript';
-  return insertLatex(expression, buildTextLatex(needsSpace ? ` ${text}` : text));
-}
-
 function editExpression(expression: Expression, command: ExpressionCommand): Expression {
   switch (command.type) {
     case 'insertLatex':
       return insertLatex(expression, command.latex);
     case 'insertText':
       return insertText(expression, command.text);
+    case 'insertElement':
+      return insertElement(expression, command.symbol);
     case 'insertNodes':
       return insertNodes(expression, command.nodes);
     case 'insertFraction':

@@ -2,7 +2,7 @@ import { i18n } from '@/lib/i18n';
 
 import type { ExpressionCommand } from './editorState';
 import { NAMED_KEYS, type NamedKey } from './namedKeys';
-import { buildTextLatex, type MatrixEnvironment } from './templates';
+import type { MatrixEnvironment } from './templates';
 
 export interface LetterModifiers {
   isCapital: boolean;
@@ -60,19 +60,11 @@ const TAB_ROWS = {
     'naturalNumbers integers rationalNumbers realNumbers complexNumbers prime bar',
     'therefore because implies ifAndOnlyIf arrow forAll exists',
   ],
-  functions: [
+  trigonometry: [
     'sin cos tan cosec sec cot \\theta',
-    'inverseSin inverseCos inverseTan inverseCosec inverseSec inverseCot x',
-    'log logBase naturalLog exponential function floor roundBrackets',
-    'combinations permutations binomial factorial square cube fraction',
-    'matrix determinant transpose inverse A B plus',
-    'twoCases threeCases simultaneous degree \\pi equals minus',
-  ],
-  calculus: [
-    'integral definiteIntegral doubleIntegral contourIntegral evaluated differential infinity',
-    'derivative derivativeOf secondDerivative partialDerivative partial prime doublePrime',
-    'limit sum plainSum product function exponential naturalLog',
-    'x y t n fraction power roundBrackets',
+    'inverseSin inverseCos inverseTan inverseCosec inverseSec inverseCot \\pi',
+    'fraction square cube squareRoot roundBrackets degree times',
+    'A B C x y \\alpha \\beta',
     ...DIGIT_ROWS,
   ],
   geometry: [
@@ -80,6 +72,20 @@ const TAB_ROWS = {
     'bar arc ray line vector hat circle',
     'A B C D E F O',
     'P Q R unitVectorI unitVectorJ unitVectorK notParallel',
+    ...DIGIT_ROWS,
+  ],
+  functions: [
+    'log logBase naturalLog exponential function floor roundBrackets',
+    'combinations permutations binomial factorial n r x',
+    'matrix determinant transpose inverse A B I',
+    'twoCases threeCases simultaneous fraction square cube power',
+    ...DIGIT_ROWS,
+  ],
+  calculus: [
+    'integral definiteIntegral doubleIntegral contourIntegral evaluated differential infinity',
+    'derivative derivativeOf secondDerivative partialDerivative partial prime doublePrime',
+    'limit sum plainSum product function exponential naturalLog',
+    'x y t n fraction power roundBrackets',
     ...DIGIT_ROWS,
   ],
   greek: [
@@ -171,11 +177,13 @@ function createLetterKey(entry: string, { isCapital, isUpright }: LetterModifier
   return createInsertKey(t('uprightLetter', { letter: label }), `\\mathrm{${text}}`, face);
 }
 
-/** A unit is spaced like a word. A chemical element, which starts with a capital, is not. */
+/** `text` is a chemical element if it starts with a capital, and otherwise a unit. */
 function createUprightKey(text: string): MathKey {
   const face: KeyFace = { type: 'uprightLetter', text };
-  if (/^[A-Z]/.test(text)) return createInsertKey(text, buildTextLatex(text), face);
-  return { label: text, face, action: { type: 'insertText', text } };
+  const action: KeyAction = /^[A-Z]/.test(text)
+    ? { type: 'insertElement', symbol: text }
+    : { type: 'insertText', text };
+  return { label: text, face, action };
 }
 
 function createKey(entry: string, modifiers: LetterModifiers): MathKey {

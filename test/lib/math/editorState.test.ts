@@ -1,5 +1,5 @@
 import { findFirstEmptySlot } from '@/lib/math/expression/caret';
-import { createEditorState } from '@/lib/math/keyboard/editorState';
+import { applyCommand, createEditorState } from '@/lib/math/keyboard/editorState';
 import { openLatex } from '@/lib/math/keyboard/previewEngine';
 import { LATEX_LIMITS } from '@/lib/math/latexLimits';
 import { pressKeys } from '@/test/support/mathKeys';
@@ -18,6 +18,16 @@ describe('fraction', () => {
     ['takes only the last term', '1, Plus, 2, x, Fraction, 3', '1+\\frac{2x}{3}'],
     ['takes a function with its argument', 'Sine, x, Fraction, x', '\\frac{\\sin x}{x}'],
     ['starts in the numerator after an operator', 'Minus, Fraction, 1', '-\\frac{1}{}'],
+    [
+      'becomes the argument of a function',
+      'Sine, Fraction, pi, Next box, 6',
+      '\\sin\\frac{\\pi}{6}',
+    ],
+    [
+      'becomes the argument of a function with a power',
+      'Sine, Square, Fraction, x',
+      '\\sin^{2}\\frac{x}{}',
+    ],
     ['leaves a limit outside', 'Limit, 0, Next box, x, Fraction', '\\lim_{x\\to0}\\frac{x}{}'],
     ['leaves the whole part of a mixed number', '2, Mixed number, 1', '2\\frac{1}{}'],
   ])('%s', expectLatex);
@@ -34,6 +44,21 @@ describe('power', () => {
     ['asks for a missing base first', 'Power, 1, 0, Next box, 3', '10^{3}'],
     ['stays on its base when an operator follows', 'Square, x, Plus, 1', 'x^{2}+1'],
     ['shares a base with a subscript', 'x, Subscript, 1, Next box, Square', 'x_{1}^{2}'],
+  ])('%s', expectLatex);
+});
+
+describe('relation', () => {
+  test.each([
+    ['follows a fraction', '1, Fraction, 2, Equals, x', '\\frac{1}{2}=x'],
+    [
+      'follows a root in a denominator',
+      '1, Fraction, Square root, 3, Equals',
+      '\\frac{1}{\\sqrt{3}}=',
+    ],
+    ['follows a power', '2, Power, x, Equals, 8', '2^{x}=8'],
+    ['follows a subscript', 'a, Subscript, n, Equals', 'a_{n}='],
+    ['stays in the lower limit of a sum', 'Sum, n, Equals, 1', '\\sum_{n=1}^{}'],
+    ['stays in brackets', 'Curly brackets, x, Equals', '\\left\\{x=\\right\\}'],
   ])('%s', expectLatex);
 });
 
@@ -121,4 +146,24 @@ describe('limits', () => {
 
 test('a unit is spaced from its value but not within itself', () => {
   expect(pressKeys('5, m, Slash, s').draft.latex).toBe('5\\text{ m}/\\text{s}');
+});
+
+test('a value is spaced from the word before it', () => {
+  const state = applyCommand(pressKeys('2'), { type: 'insertText', text: 'or' });
+
+  expect(pressKeys('x', state).draft.latex).toBe('2\\text{ or}\\;x');
+});
+
+test('a fraction leaves out the word before its numerator', () => {
+  expect(pressKeys('1, Fraction, 2', openState('\\text{or}')).draft.latex).toBe(
+    '\\text{or}\\;\\frac{1}{2}',
+  );
+});
+
+test('an amount follows the rupee sign directly', () => {
+  expect(pressKeys('Rupee, 5').draft.latex).toBe('\\text{₹}5');
+});
+
+test('an element ends the subscript before it', () => {
+  expect(pressKeys('H, Subscript, 2, O').draft.latex).toBe('\\mathrm{H}_{2}\\mathrm{O}');
 });
