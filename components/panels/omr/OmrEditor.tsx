@@ -56,7 +56,7 @@ export function OmrEditor({ initialTemplate }: OmrEditorProps): ReactNode {
         subtitle={
           !storedTemplate
             ? pagePosition
-            : `${pagePosition} · ${t(`common:saveStatus.${saveStatus}`)}`
+            : `${t(`common:saveStatus.${saveStatus}`)} · ${pagePosition}`
         }
       >
         {storedTemplate === null && (
