@@ -9,13 +9,16 @@ import {
   createParagraph,
   createRichText,
 } from '@/lib/richText/builders';
-import { writeDocument } from '@/lib/storage/documentRepository';
+import { buildDocumentRow } from '@/lib/storage/documentRepository';
+import { insertRows } from '@/lib/storage/insertRows';
 
+import { drawHandoutPicture, HANDOUT, HANDOUT_PICTURE } from './documents/handout';
 import type { SeedWriters } from './seed';
 
 const LARGE_DOCUMENT_COUNT = 200;
 
 const SAMPLE_DOCUMENTS: Partial<DocumentRecord>[] = [
+  HANDOUT,
   {
     id: 'formula-sheet',
     title: 'Quadratic equations: formula sheet',
@@ -53,15 +56,19 @@ const SAMPLE_DOCUMENTS: Partial<DocumentRecord>[] = [
 /** Dates each document one day before the previous one, starting today. */
 function createDocumentWriter(documents: Partial<DocumentRecord>[]): SeedWriters[string] {
   return async (transaction, { generateId, getCurrentTime }) => {
-    for (const [index, fields] of documents.entries()) {
+    const rows = documents.map((fields, index) => {
       const updatedAt = dayjs(getCurrentTime()).subtract(index, 'day').valueOf();
-      await writeDocument(transaction, createDocumentRecord(generateId, updatedAt, fields));
-    }
+      return buildDocumentRow(createDocumentRecord(generateId, updatedAt, fields));
+    });
+    await insertRows(transaction, 'documents', rows);
   };
 }
 
 export const documentSeeds: SeedWriters = {
-  sample: createDocumentWriter(SAMPLE_DOCUMENTS),
+  async sample(transaction, services) {
+    await services.fileStore.copyFile(drawHandoutPicture(), HANDOUT_PICTURE.attrs.filePath);
+    await createDocumentWriter(SAMPLE_DOCUMENTS)(transaction, services);
+  },
   large: createDocumentWriter(
     Array.from({ length: LARGE_DOCUMENT_COUNT }, (_, index) => ({
       id: `worksheet-${index + 1}`,

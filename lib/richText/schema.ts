@@ -74,6 +74,8 @@ export const proseMirrorSchema = new Schema({
     tab: { ...inlineAtom, selectable: false },
   },
   marks: {
+    // The page editor's layout mark, which is never stored. It comes first so that it is outermost.
+    continuation: { attrs: { partIndex: {} } },
     bold: {},
     italic: {},
     underline: {},

@@ -9,7 +9,7 @@ import { MARK_TYPES } from '@/lib/richText/types';
 import { FormatButtons, type FormatAction } from './FormatButtons';
 import { ToolbarRow } from './ToolbarRow';
 
-const TABLE_ACTIONS: FormatAction[] = [
+export const TABLE_ACTIONS: FormatAction[] = [
   'addRow',
   'addColumn',
   'deleteRow',
@@ -19,7 +19,12 @@ const TABLE_ACTIONS: FormatAction[] = [
 ];
 const BLOCK_ACTIONS: FormatAction[] = ['insertBlank', 'insertTable', 'bulletList', 'orderedList'];
 const NESTING_ACTIONS: FormatAction[] = ['indent', 'outdent'];
-const ALIGNMENT_ACTIONS: FormatAction[] = ['alignStart', 'alignCenter', 'alignEnd', 'justify'];
+export const ALIGNMENT_ACTIONS: FormatAction[] = [
+  'alignStart',
+  'alignCenter',
+  'alignEnd',
+  'justify',
+];
 
 export interface FormatToolbarProps {
   session: EditorSession;

@@ -6,26 +6,33 @@ import type { EditorSession, InsertTool } from '@/lib/editor/editorSession';
 
 import { ToolbarButton, type ToolbarButtonProps } from './ToolbarButton';
 
-const TOOLS: { name: InsertTool['name']; icon: ToolbarButtonProps['icon'] }[] = [
-  { name: 'equation', icon: 'equation' },
-  { name: 'figure', icon: 'shapes-outline' },
-  { name: 'picture', icon: 'image-outline' },
-  { name: 'ocr', icon: 'scan-outline' },
-];
+type ToolName = InsertTool['name'];
+
+const TOOL_ICONS: Record<ToolName, ToolbarButtonProps['icon']> = {
+  equation: 'equation',
+  figure: 'shapes-outline',
+  picture: 'image-outline',
+  ocr: 'scan-outline',
+};
+const ALL_TOOL_NAMES = Object.keys(TOOL_ICONS) as ToolName[];
 
 export interface InsertButtonsProps {
   session: EditorSession;
+  toolNames?: ToolName[];
 }
 
 /** The toolbar's Maths, Diagram, Picture and Scan text buttons. */
-export function InsertButtons({ session }: InsertButtonsProps): ReactNode {
+export function InsertButtons({
+  session,
+  toolNames = ALL_TOOL_NAMES,
+}: InsertButtonsProps): ReactNode {
   const { t } = useTranslation('editor');
   const isLoading = useStore(session.stateStore, (state) => state.loadCount === 0);
 
-  return TOOLS.map(({ name, icon }) => (
+  return toolNames.map((name) => (
     <ToolbarButton
       key={name}
-      icon={icon}
+      icon={TOOL_ICONS[name]}
       label={t(`tools.${name}`)}
       isDisabled={isLoading}
       onPress={() => session.openTool({ name })}

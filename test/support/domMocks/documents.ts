@@ -1,1 +1,3 @@
-export {};
+jest.mock('@/components/dom/document/PageEditorDom', () =>
+  jest.requireActual('@/test/fakes/FakePageEditor'),
+);
