@@ -12,6 +12,7 @@ import { useStructureHistory, type StructureHistory } from './useStructureHistor
 export type EditorSheet =
   | { kind: 'details' | 'paperMenu' | 'rename' | 'syllabusLinks' | 'saveAllToBank' }
   | { kind: 'sectionMenu' | 'sectionForm' | 'bankPicker'; sectionId: string }
+  | { kind: 'questionImport'; sectionId: string | null }
   | { kind: 'itemMenu' | 'moveToSection'; itemId: string }
   | { kind: 'directions'; directions: Directions; location: ItemLocation };
 

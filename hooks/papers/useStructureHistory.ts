@@ -13,22 +13,26 @@ import {
 } from '@/lib/paper/structureEdits';
 import type { RecordUpdater } from '@/lib/storage/recordStore';
 
+type UndoStep = () => void;
+
 export interface StructureHistory {
   canUndo: boolean;
   /** Applies a move or a delete. A delete also shows a toast with Undo. */
   applyEdit: (edit: UndoableEdit) => void;
+  /** Records how to undo a change that the caller made. A `message` shows in a toast with Undo. */
+  addUndoStep: (step: UndoStep, message: string | null) => void;
   undoLastEdit: () => void;
 }
 
-/** The undo stack of the paper editor's moves and deletes. */
+/** The undo stack of the paper editor's moves, deletes and imports. */
 export function useStructureHistory(
   paper: Paper,
   updatePaper: (updater: RecordUpdater<Paper>) => void,
 ): StructureHistory {
   const { t } = useTranslation('papers');
   // A store rather than state, because a toast's Undo can outlive the editor.
-  const [inverseStore] = useState(() => createStore<StructureEdit[]>(() => []));
-  const lastInverse = useStore(inverseStore, (inverses) => inverses.at(-1));
+  const [stepStore] = useState(() => createStore<UndoStep[]>(() => []));
+  const lastStep = useStore(stepStore, (steps) => steps.at(-1));
 
   function describeUndo(inverse: StructureEdit): string {
     if (inverse.kind === 'insertItem') return t(`${inverse.item.kind}.restored`);
@@ -41,29 +45,35 @@ export function useStructureHistory(
     return t('section.deleted', { count: getSectionQuestions(inverse.section).length });
   }
 
-  function applyInverse(inverse: StructureEdit | undefined): void {
-    const inverses = inverseStore.getState();
-    if (!inverse || !inverses.includes(inverse)) return;
-    inverseStore.setState(
-      inverses.filter((other) => other !== inverse),
+  function undoStep(step: UndoStep | undefined): void {
+    const steps = stepStore.getState();
+    if (!step || !steps.includes(step)) return;
+    stepStore.setState(
+      steps.filter((other) => other !== step),
       true,
     );
-    updatePaper((current) => applyStructureEdit(current, inverse));
-    showToast(describeUndo(inverse));
+    step();
+  }
+
+  function addUndoStep(step: UndoStep, message: string | null): void {
+    stepStore.setState((steps) => [...steps, step], true);
+    if (message) showUndoToast(message, () => undoStep(step));
   }
 
   const applyEdit = useStableCallback((edit: UndoableEdit) => {
     const inverse = invertStructureEdit(paper, edit);
     if (!inverse) return;
     updatePaper((current) => applyStructureEdit(current, edit));
-    inverseStore.setState((inverses) => [...inverses, inverse], true);
-    const message = describeDeletion(inverse);
-    if (message) showUndoToast(message, () => applyInverse(inverse));
+    addUndoStep(() => {
+      updatePaper((current) => applyStructureEdit(current, inverse));
+      showToast(describeUndo(inverse));
+    }, describeDeletion(inverse));
   });
 
   return {
-    canUndo: lastInverse !== undefined,
+    canUndo: lastStep !== undefined,
     applyEdit,
-    undoLastEdit: () => applyInverse(lastInverse),
+    addUndoStep,
+    undoLastEdit: () => undoStep(lastStep),
   };
 }

@@ -15,18 +15,35 @@ const TEMPLATE_ICONS: Record<TemplateName, IconName> = {
 
 export interface CreatePaperSheetProps {
   onCreate: (templateName: TemplateName) => void;
+  onImport: () => void;
   onClose: () => void;
 }
 
 /** The ways to start a new paper. */
-export function CreatePaperSheet({ onCreate, onClose }: CreatePaperSheetProps): ReactNode {
-  const { t } = useTranslation('papers');
-  const items: MenuItem[] = TEMPLATE_NAMES.map((name) => ({
+export function CreatePaperSheet({
+  onCreate,
+  onImport,
+  onClose,
+}: CreatePaperSheetProps): ReactNode {
+  const { t } = useTranslation(['papers', 'questionImport']);
+  const importItem: MenuItem = {
+    label: t('questionImport:fromSource'),
+    description: t('questionImport:fromSourceHint'),
+    icon: 'flash-outline',
+    onPress: onImport,
+  };
+  const templateItems: MenuItem[] = TEMPLATE_NAMES.map((name) => ({
     label: t(`templates.${name}.name`),
     description: t(`templates.${name}.description`),
     icon: TEMPLATE_ICONS[name],
     onPress: () => onCreate(name),
   }));
 
-  return <MenuSheet title={t('list.newPaper')} items={items} onClose={onClose} />;
+  return (
+    <MenuSheet
+      title={t('list.newPaper')}
+      items={[importItem, ...templateItems]}
+      onClose={onClose}
+    />
+  );
 }

@@ -21,6 +21,7 @@ import {
 } from '@/lib/syllabus/syllabusTree';
 
 import { NodeFormSheet } from './NodeFormSheet';
+import { OutlineImporter } from './OutlineImporter';
 import { SubtreeScheduleSheet } from './SubtreeScheduleSheet';
 
 export interface NodeMenuProps {
@@ -28,6 +29,7 @@ export interface NodeMenuProps {
   overview: SyllabusOverview;
   /** Called after `onClose`, to open the form for a new child of `parent`. */
   onAddChild: (parent: SyllabusNode) => void;
+  onOutlineAdded?: () => void;
   onDeleted?: () => void;
   onClose: () => void;
 }
@@ -37,13 +39,14 @@ export function NodeMenu({
   node,
   overview,
   onAddChild,
+  onOutlineAdded,
   onDeleted,
   onClose,
 }: NodeMenuProps): ReactNode {
   const { t } = useTranslation(['syllabus', 'common']);
   const { generateId } = useServices();
   const { database } = useWorkspace();
-  const [step, setStep] = useState<'menu' | 'edit' | 'schedule' | 'delete'>('menu');
+  const [step, setStep] = useState<'menu' | 'edit' | 'outline' | 'schedule' | 'delete'>('menu');
   const { tree } = overview;
   const { name } = node;
   const siblings = getChildren(tree, node.parentId);
@@ -79,6 +82,8 @@ export function NodeMenu({
           onClose={onClose}
         />
       );
+    case 'outline':
+      return <OutlineImporter parent={node} onAdded={onOutlineAdded} onClose={onClose} />;
     case 'schedule':
       return <SubtreeScheduleSheet node={node} overview={overview} onClose={onClose} />;
     case 'delete':
@@ -104,11 +109,18 @@ export function NodeMenu({
               })}
             </AppText>
             {node.level !== 'topic' && (
-              <ListRow
-                icon="add"
-                label={t(`addLevel.${suggestChildLevel(tree, node)}`)}
-                onPress={openAddForm}
-              />
+              <>
+                <ListRow
+                  icon="add"
+                  label={t(`addLevel.${suggestChildLevel(tree, node)}`)}
+                  onPress={openAddForm}
+                />
+                <ListRow
+                  icon="clipboard-outline"
+                  label={t('outline.title')}
+                  onPress={() => setStep('outline')}
+                />
+              </>
             )}
             <ListRow icon="create-outline" label={t('menu.edit')} onPress={() => setStep('edit')} />
             <ListRow

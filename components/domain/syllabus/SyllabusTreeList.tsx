@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CardList } from '@/components/ui/CardList';
 import { NoResultsView } from '@/components/ui/NoResultsView';
 import { useScrollReset } from '@/components/ui/useScrollReset';
-import { palette, radii, space } from '@/constants/tokens';
+import { palette, space } from '@/constants/tokens';
 import { useExpandedNodeIds } from '@/hooks/syllabus/useExpandedNodeIds';
 import type { SyllabusOverview } from '@/lib/storage/progressRepository';
 import type { SyllabusNode } from '@/lib/syllabus/syllabusNode';
@@ -17,6 +17,7 @@ import { NodeMenu } from './NodeMenu';
 import { NodeRow } from './NodeRow';
 import { ProgressGroupChips } from './ProgressGroupChips';
 import { ProgressSummaryCard } from './ProgressSummaryCard';
+import { TreeCardRow } from './TreeCardRow';
 
 export interface SyllabusTreeListProps {
   overview: SyllabusOverview;
@@ -44,16 +45,19 @@ export function SyllabusTreeList({
     ? t('summary.classCount', { count: progress.roots.length })
     : t('summary.wholeSyllabus');
 
+  function expandNode({ id }: SyllabusNode): void {
+    if (!expandedIds.includes(id)) toggleNode(id);
+  }
+
   function openAddSheet(parent: SyllabusNode): void {
-    if (!expandedIds.includes(parent.id)) toggleNode(parent.id);
+    expandNode(parent);
     setParentOfNewNode(parent);
   }
 
   function renderRow({ item: row, index }: { item: TreeRow; index: number }): ReactElement {
     const rootProgress = progress.roots.find(({ root }) => root.id === row.node.id);
-    const endsCard = (rows[index + 1]?.depth ?? 0) === 0;
     return (
-      <View style={[styles.row, row.depth === 0 && styles.firstRow, endsCard && styles.lastRow]}>
+      <TreeCardRow depth={row.depth} nextDepth={rows[index + 1]?.depth}>
         {row.depth > 0 && <View style={styles.divider} />}
         <NodeRow
           node={row.node}
@@ -70,7 +74,7 @@ export function SyllabusTreeList({
         {rootProgress && row.isExpanded && (
           <ProgressGroupChips rootProgress={rootProgress} style={styles.groups} />
         )}
-      </View>
+      </TreeCardRow>
     );
   }
 
@@ -105,6 +109,7 @@ export function SyllabusTreeList({
           node={menuNode}
           overview={overview}
           onAddChild={openAddSheet}
+          onOutlineAdded={() => expandNode(menuNode)}
           onClose={() => setMenuNode(null)}
         />
       )}
@@ -114,25 +119,6 @@ export function SyllabusTreeList({
 
 const styles = StyleSheet.create({
   summary: { paddingBottom: space.md },
-  row: {
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.surface,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.lg,
-    borderTopRightRadius: radii.lg,
-    paddingTop: space.xs,
-  },
-  lastRow: {
-    marginBottom: space.md,
-    paddingBottom: space.xs,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.lg,
-    borderBottomRightRadius: radii.lg,
-  },
   divider: { height: 1, marginHorizontal: space.lg, backgroundColor: palette.border },
   groups: { paddingBottom: space.md },
 });

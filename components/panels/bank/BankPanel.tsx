@@ -6,8 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { AdBanner } from '@/components/domain/ads/AdBanner';
 import { BankBrowser } from '@/components/domain/bank/BankBrowser';
 import { BankEntryCard } from '@/components/domain/bank/BankEntryCard';
+import { BankImporter } from '@/components/panels/questionImport/BankImporter';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AsyncContent } from '@/components/ui/AsyncContent';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { Illustration } from '@/components/ui/Illustration';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
@@ -28,9 +30,10 @@ function openNewEntry(): void {
 
 /** The question bank: search, add, edit and delete entries. */
 export function BankPanel(): ReactNode {
-  const { t } = useTranslation(['bank', 'common']);
+  const { t } = useTranslation(['bank', 'common', 'questionImport']);
   const search = useBankSearch();
   const [menuEntryId, setMenuEntryId] = useState<string | null>(null);
+  const [isImporting, setIsImporting] = useState(false);
   const entryCount = search.entryCount.status === 'ready' ? search.entryCount.value : 0;
   const deleteEntry = useRecordDeletion(BANK_RECORD, setBankEntryDeletedAt, t('deleted'));
 
@@ -50,7 +53,15 @@ export function BankPanel(): ReactNode {
       <TopBar
         title={t('title')}
         subtitle={entryCount > 0 ? t('common:questionCount', { count: entryCount }) : undefined}
-      />
+      >
+        {entryCount > 0 && (
+          <ChoiceChip
+            label={t('questionImport:shortTitle')}
+            accessibilityLabel={t('questionImport:title')}
+            onPress={() => setIsImporting(true)}
+          />
+        )}
+      </TopBar>
       {entryCount > 0 ? (
         <View style={styles.content}>
           <BankBrowser
@@ -74,11 +85,18 @@ export function BankPanel(): ReactNode {
               message={t('emptyMessage')}
             >
               <ActionButton icon="add" label={t('addQuestion')} onPress={openNewEntry} />
+              <ActionButton
+                variant="text"
+                icon="flash-outline"
+                label={t('questionImport:title')}
+                onPress={() => setIsImporting(true)}
+              />
             </MessageView>
           )}
         </AsyncContent>
       )}
       <AdBanner />
+      {isImporting && <BankImporter onClose={() => setIsImporting(false)} />}
       {menuEntryId !== null && (
         <MenuSheet
           title={t('entryTitle')}

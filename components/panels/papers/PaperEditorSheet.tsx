@@ -11,6 +11,7 @@ import { PaperMenu } from '@/components/domain/papers/sheets/PaperMenu';
 import { SectionFormSheet } from '@/components/domain/papers/sheets/SectionFormSheet';
 import { SectionMenu } from '@/components/domain/papers/sheets/SectionMenu';
 import { SyllabusLinkSheet } from '@/components/domain/syllabus/SyllabusLinkSheet';
+import { PaperImporter } from '@/components/panels/questionImport/PaperImporter';
 import type { PaperEditor } from '@/hooks/papers/usePaperEditor';
 import { getPaperQuestions, getPaperTitle } from '@/lib/paper/paper';
 
@@ -46,6 +47,8 @@ export function PaperEditorSheet({ editor }: PaperEditorSheetProps): ReactNode {
       return <SectionFormSheet editor={editor} sectionId={sheet.sectionId} />;
     case 'bankPicker':
       return <BankPicker editor={editor} initialSectionId={sheet.sectionId} />;
+    case 'questionImport':
+      return <PaperImporter editor={editor} sectionId={sheet.sectionId} />;
     case 'itemMenu':
       return <ItemMenu editor={editor} itemId={sheet.itemId} />;
     case 'moveToSection':

@@ -7,6 +7,7 @@ import { AdBanner } from '@/components/domain/ads/AdBanner';
 import { CreatePaperSheet } from '@/components/domain/papers/CreatePaperSheet';
 import { PaperList } from '@/components/domain/papers/PaperList';
 import { RenamePaperPrompt } from '@/components/domain/papers/RenamePaperPrompt';
+import { NewPaperImporter } from '@/components/panels/questionImport/NewPaperImporter';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AsyncContent } from '@/components/ui/AsyncContent';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
@@ -21,7 +22,7 @@ import { useRecordListQuery } from '@/hooks/storage/useRecordListQuery';
 import type { PaperSummary } from '@/lib/paper/paperSummary';
 import { listPaperSummaries, PAPER_RECORD } from '@/lib/storage/paperRepository';
 
-type ListSheet = { kind: 'create' } | { kind: 'menu' | 'rename'; summary: PaperSummary };
+type ListSheet = { kind: 'create' | 'import' } | { kind: 'menu' | 'rename'; summary: PaperSummary };
 
 /** The Papers tab. */
 export function PapersPanel(): ReactNode {
@@ -80,7 +81,14 @@ export function PapersPanel(): ReactNode {
         }
       </AsyncContent>
       <AdBanner />
-      {sheet?.kind === 'create' && <CreatePaperSheet onCreate={createPaper} onClose={closeSheet} />}
+      {sheet?.kind === 'create' && (
+        <CreatePaperSheet
+          onCreate={createPaper}
+          onImport={() => setSheet({ kind: 'import' })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'import' && <NewPaperImporter onClose={closeSheet} />}
       {sheet?.kind === 'menu' && (
         <MenuSheet
           title={sheet.summary.title || t('common:untitledPaper')}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AdBanner } from '@/components/domain/ads/AdBanner';
 import { AddNodeSheet } from '@/components/domain/syllabus/AddNodeSheet';
+import { OutlineImporter } from '@/components/domain/syllabus/OutlineImporter';
 import { SyllabusTreeList } from '@/components/domain/syllabus/SyllabusTreeList';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AsyncContent } from '@/components/ui/AsyncContent';
@@ -37,7 +38,7 @@ async function readTabContent(
 export function SyllabusPanel(): ReactNode {
   const { t } = useTranslation(['syllabus', 'common']);
   const contentQuery = useDatabaseQuery(readTabContent);
-  const [overlay, setOverlay] = useState<'add' | 'menu' | null>(null);
+  const [overlay, setOverlay] = useState<'add' | 'outline' | 'menu' | null>(null);
   // `null` while the search box is hidden.
   const [query, setQuery] = useState<string | null>(null);
   const deferredQuery = useDeferredValue(query ?? '');
@@ -93,6 +94,11 @@ export function SyllabusPanel(): ReactNode {
                 icon="add"
                 onPress={() => setOverlay('add')}
               />
+              <ActionButton
+                variant="text"
+                label={t('outline.title')}
+                onPress={() => setOverlay('outline')}
+              />
             </MessageView>
           )
         }
@@ -100,10 +106,16 @@ export function SyllabusPanel(): ReactNode {
       {overlay === 'add' && tree && (
         <AddNodeSheet tree={tree} parent={null} onClose={() => setOverlay(null)} />
       )}
+      {overlay === 'outline' && <OutlineImporter parent={null} onClose={() => setOverlay(null)} />}
       {overlay === 'menu' && (
         <MenuSheet
           title={t('common:tabs.syllabus')}
           items={[
+            {
+              icon: 'clipboard-outline',
+              label: t('outline.title'),
+              onPress: () => setOverlay('outline'),
+            },
             {
               icon: 'stats-chart-outline',
               label: t('coverage.menuLabel'),

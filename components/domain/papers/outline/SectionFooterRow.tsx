@@ -25,7 +25,7 @@ export const SectionFooterRow = memo(function SectionFooterRow({
   name,
   openSheet,
 }: SectionFooterRowProps): ReactNode {
-  const { t } = useTranslation(['papers', 'common']);
+  const { t } = useTranslation(['papers', 'common', 'questionImport']);
   const { id: sectionId, questionDefaults, suggestedQuestionCount } = section;
   const buttonProps = { variant: 'tinted', isCompact: true, style: styles.button } as const;
   const emptyMessage =
@@ -61,6 +61,15 @@ export const SectionFooterRow = memo(function SectionFooterRow({
           onPress={() => openSheet({ kind: 'bankPicker', sectionId })}
         />
       </View>
+      <ActionButton
+        variant="text"
+        isCompact
+        icon="flash-outline"
+        label={t('questionImport:title')}
+        accessibilityLabel={t('questionImport:addTo', { name })}
+        onPress={() => openSheet({ kind: 'questionImport', sectionId })}
+        style={styles.textButton}
+      />
     </View>
   );
 });
@@ -79,4 +88,5 @@ const styles = StyleSheet.create({
   emptyBox: { padding: space.md, borderRadius: radii.md, backgroundColor: palette.background },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1 },
+  textButton: { marginVertical: -space.sm },
 });

@@ -14,10 +14,17 @@ export interface PaperMenuProps {
 
 /** The actions on the whole paper. */
 export function PaperMenu({ editor }: PaperMenuProps): ReactNode {
-  const { t } = useTranslation(['papers', 'common', 'bank']);
+  const { t } = useTranslation(['papers', 'common', 'bank', 'questionImport']);
   const { paper, openSheet, closeSheet } = editor;
 
   const items: MenuItem[] = [
+    {
+      label: t('questionImport:title'),
+      description: t('questionImport:menuHint'),
+      icon: 'flash-outline',
+      onPress: () =>
+        openSheet({ kind: 'questionImport', sectionId: paper.sections.at(-1)?.id ?? null }),
+    },
     {
       label: t('details.title'),
       icon: 'school-outline',

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconAction } from '@/components/ui/IconAction';
+import { palette, sizes, space } from '@/constants/tokens';
+
+export interface EntryHeaderProps {
+  /** Names the entry in the menu button's label. */
+  name: string;
+  /** Omitted while the teacher is selecting. */
+  onOpenMenu?: () => void;
+  children: ReactNode;
+}
+
+/** The first row of a card in the review, with its menu button. */
+export function EntryHeader({ name, onOpenMenu, children }: EntryHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.header, onOpenMenu && styles.withMenu]}>
+      {children}
+      {onOpenMenu && (
+        <IconAction
+          icon="ellipsis-vertical"
+          size="md"
+          color={palette.muted}
+          label={t('moreActionsFor', { name })}
+          onPress={onOpenMenu}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  withMenu: { marginRight: -space.md },
+});

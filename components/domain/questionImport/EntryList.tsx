@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RichTextView } from '@/components/domain/richText/RichTextView';
+import { CardList } from '@/components/ui/CardList';
+import { useScrollReset } from '@/components/ui/useScrollReset';
+import type { SourceFile } from '@/hooks/questionImport/useImportSource';
+import type { ImportDestination, Review } from '@/hooks/questionImport/useReview';
+import type { SplitEntry } from '@/lib/questionImport/entry';
+import { getEntryName } from '@/lib/questionImport/review/getEntryName';
+
+import { HeadingDetails } from './HeadingDetails';
+import type { LabelLayout } from './PrintedQuestion';
+import { QuestionCard } from './QuestionCard';
+import { ReviewNotices } from './ReviewNotices';
+import { SectionHeading } from './SectionHeading';
+import { TextCard } from './TextCard';
+
+export interface EntryListProps {
+  review: Review;
+  destination: ImportDestination;
+  layout: LabelLayout;
+  file?: SourceFile;
+  onOpenMenu: (entry: SplitEntry) => void;
+}
+
+/** The scrolling cards of the review. */
+export function EntryList({
+  review,
+  destination,
+  layout,
+  file,
+  onOpenMenu,
+}: EntryListProps): ReactNode {
+  const { t } = useTranslation('questionImport');
+  const { visibleEntries, summary, questionNumbers, selectedIds, toggleSelection } = review;
+  const listRef = useScrollReset<SplitEntry>(review.filter);
+
+  function renderEntry({ item: entry }: { item: SplitEntry }): ReactElement {
+    const headerProps = {
+      name: getEntryName(entry, questionNumbers),
+      onOpenMenu: selectedIds ? undefined : () => onOpenMenu(entry),
+    };
+    switch (entry.kind) {
+      case 'heading':
+        return (
+          <TextCard
+            {...headerProps}
+            icon="school-outline"
+            caption={t(`review.headingUse.${destination}`)}
+          >
+            <HeadingDetails details={entry.details} />
+          </TextCard>
+        );
+      case 'section':
+        return (
+          <SectionHeading
+            {...headerProps}
+            entry={entry}
+            marks={summary.marksBySectionId.get(entry.id) ?? 0}
+          />
+        );
+      case 'directions':
+        return (
+          <TextCard
+            {...headerProps}
+            icon="reader-outline"
+            warning={entry.isDoubtful ? t('review.notQuestion') : undefined}
+            caption={destination === 'bank' ? t('review.directionsInBank') : null}
+          >
+            <RichTextView richText={entry.content} />
+          </TextCard>
+        );
+      case 'question':
+        return (
+          <QuestionCard
+            entry={entry}
+            number={questionNumbers.get(entry.question.id) ?? 1}
+            layout={layout}
+            isSelected={selectedIds?.has(entry.id)}
+            onToggle={toggleSelection}
+            onOpenMenu={onOpenMenu}
+          />
+        );
+    }
+  }
+
+  return (
+    <CardList
+      ref={listRef}
+      data={visibleEntries}
+      keyExtractor={({ id }) => id}
+      getItemType={({ kind }) => kind}
+      renderItem={renderEntry}
+      ListHeaderComponent={<ReviewNotices summary={summary} file={file} />}
+    />
+  );
+}

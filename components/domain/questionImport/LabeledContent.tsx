@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { SerifText } from '@/components/domain/richText/SerifText';
+import { MAX_FONT_SCALE } from '@/components/ui/AppText';
+import { palette, space, textSizes } from '@/constants/tokens';
+
+export interface LabeledContentProps {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** An option or a part, with its label hanging before it as in print. */
+export function LabeledContent({ label, style, children }: LabeledContentProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const fontSize = textSizes.large.fontSize * Math.min(fontScale, MAX_FONT_SCALE);
+
+  return (
+    <View style={[styles.row, style]}>
+      <SerifText appearance={{ fontSize, color: palette.muted }} style={styles.label}>
+        {label}
+      </SerifText>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.xs },
+  label: { minWidth: space.xl },
+  content: { flex: 1 },
+});

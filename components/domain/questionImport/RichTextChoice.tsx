@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RichTextView } from '@/components/domain/richText/RichTextView';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { palette, sizes, space, tones } from '@/constants/tokens';
+import type { RichText } from '@/lib/richText/types';
+
+export interface RichTextChoiceProps {
+  richText: RichText;
+  accessibilityLabel: string;
+  icon: IconName;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+/** A tappable line of a question inside a sheet. */
+export function RichTextChoice({
+  richText,
+  accessibilityLabel,
+  icon,
+  isDisabled = false,
+  onPress,
+}: RichTextChoiceProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.text}>
+        <RichTextView
+          richText={richText}
+          numberOfLines={2}
+          color={isDisabled ? palette.muted : palette.text}
+        />
+      </View>
+      {!isDisabled && <Icon name={icon} color={tones.papers.accent} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,92 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextSourceScreen } from '@/components/domain/questionImport/TextSourceScreen';
+import { Overlay } from '@/components/ui/Overlay';
+import { showUndoToast } from '@/hooks/app/toastStore';
+import { useServices } from '@/hooks/app/useServices';
+import { useWorkspace } from '@/hooks/storage/useWorkspace';
+import { deleteNode, insertSubtrees } from '@/lib/storage/syllabusRepository';
+import { buildSubtrees, type OutlineRow } from '@/lib/syllabus/outlineTree';
+import {
+  isOutlineTooLong,
+  MAX_OUTLINE_LINE_COUNT,
+  parseOutline,
+  type OutlineItem,
+} from '@/lib/syllabus/parseOutline';
+import type { SyllabusNode } from '@/lib/syllabus/syllabusNode';
+
+import { OutlineReview } from './OutlineReview';
+
+export interface OutlineImporterProps {
+  /** `null` adds roots. */
+  parent: SyllabusNode | null;
+  onAdded?: () => void;
+  onClose: () => void;
+}
+
+/** Adds a pasted, scanned or typed outline under `parent`. Open while mounted. */
+export function OutlineImporter({ parent, onAdded, onClose }: OutlineImporterProps): ReactNode {
+  const { t } = useTranslation('syllabus');
+  const { generateId } = useServices();
+  const { database } = useWorkspace();
+  const [text, setText] = useState('');
+  const [items, setItems] = useState<OutlineItem[]>([]);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const returnToText = (): void => setItems([]);
+
+  function validateLength(outline: string): string | null {
+    return isOutlineTooLong(outline)
+      ? t('outline.tooLong', { limit: MAX_OUTLINE_LINE_COUNT.toLocaleString() })
+      : null;
+  }
+
+  function submitText(outline: string): void {
+    const refusal = validateLength(outline);
+    const parsedItems = refusal ? [] : parseOutline(outline);
+    setErrorMessage(parsedItems.length === 0 ? (refusal ?? t('outline.empty')) : undefined);
+    setItems(parsedItems);
+  }
+
+  async function addRows(rows: OutlineRow[]): Promise<void> {
+    const nodeIds = await database.runTransaction((transaction) =>
+      insertSubtrees(transaction, parent?.id ?? null, buildSubtrees(rows), generateId),
+    );
+    onClose();
+    onAdded?.();
+    showUndoToast(t('outline.added', { count: rows.length }), () =>
+      database.runTransaction(async (transaction) => {
+        for (const nodeId of nodeIds) await deleteNode(transaction, nodeId);
+      }),
+    );
+  }
+
+  return (
+    <Overlay label={t('outline.title')} onClose={returnToText}>
+      {items.length > 0 ? (
+        <OutlineReview
+          initialItems={items}
+          parent={parent}
+          onSubmit={addRows}
+          onBack={returnToText}
+        />
+      ) : (
+        <TextSourceScreen
+          labels={{
+            title: t('outline.title'),
+            field: t('outline.field'),
+            placeholder: t('outline.placeholder'),
+            hint: t('outline.hint'),
+            submit: t('outline.submit'),
+          }}
+          value={text}
+          onChangeText={setText}
+          validatePaste={validateLength}
+          errorMessage={errorMessage}
+          onSubmit={submitText}
+          onClose={onClose}
+        />
+      )}
+    </Overlay>
+  );
+}

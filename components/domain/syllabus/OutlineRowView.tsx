@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CaptionedText } from '@/components/ui/CaptionedText';
+import { IconAction } from '@/components/ui/IconAction';
+import { palette, space } from '@/constants/tokens';
+import { createRange } from '@/lib/common/createRange';
+import { joinDetails } from '@/lib/paper/screenLabels';
+import type { OutlineRow } from '@/lib/syllabus/outlineTree';
+
+import { TreeCardRow } from './TreeCardRow';
+
+export interface OutlineRowViewProps {
+  row: OutlineRow;
+  nextDepth: number | undefined;
+  onOpenMenu: () => void;
+}
+
+/** One item of a pasted outline. */
+export function OutlineRowView({ row, nextDepth, onOpenMenu }: OutlineRowViewProps): ReactNode {
+  const { t } = useTranslation(['syllabus', 'common']);
+  const { name, level, plannedPeriods, depth } = row;
+  const caption = joinDetails([
+    t(`levels.${level}`),
+    plannedPeriods > 0 && t('outline.periods', { count: plannedPeriods }),
+  ]);
+
+  return (
+    <TreeCardRow depth={depth} nextDepth={nextDepth} style={styles.row}>
+      {createRange(depth).map((index) => (
+        <View key={index} style={styles.guide} />
+      ))}
+      <View style={styles.text}>
+        <CaptionedText
+          text={name}
+          caption={caption}
+          size={depth === 0 ? 'large' : 'body'}
+          weight={level === 'topic' ? 'regular' : 'medium'}
+        />
+      </View>
+      <IconAction
+        icon="ellipsis-vertical"
+        size="md"
+        color={palette.muted}
+        label={t('common:moreActionsFor', { name })}
+        onPress={onOpenMenu}
+      />
+    </TreeCardRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  guide: {
+    alignSelf: 'stretch',
+    width: space.lg,
+    marginLeft: space.xs,
+    borderLeftWidth: 2,
+    borderLeftColor: palette.border,
+  },
+  text: { flex: 1, flexDirection: 'row', paddingVertical: space.sm },
+});

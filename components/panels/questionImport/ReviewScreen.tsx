@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EntryList } from '@/components/domain/questionImport/EntryList';
+import { EntryMenu } from '@/components/domain/questionImport/EntryMenu';
+import type { LabelLayout } from '@/components/domain/questionImport/PrintedQuestion';
+import { ReviewSummary } from '@/components/domain/questionImport/ReviewSummary';
+import { ReviewTopBar } from '@/components/domain/questionImport/ReviewTopBar';
+import { SelectionActions } from '@/components/domain/questionImport/SelectionActions';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
+import { Screen } from '@/components/ui/Screen';
+import { useAsyncAction } from '@/hooks/app/useAsyncAction';
+import { useBackButton } from '@/hooks/app/useBackButton';
+import type { SourceFile } from '@/hooks/questionImport/useImportSource';
+import { useReview, type ImportDestination } from '@/hooks/questionImport/useReview';
+import { DEFAULT_PAPER_LAYOUT } from '@/lib/paper/paper';
+import { deriveLabelLayout } from '@/lib/questionImport/addToPaper';
+import type { SplitEntry } from '@/lib/questionImport/entry';
+
+export interface ReviewScreenProps {
+  initialEntries: SplitEntry[];
+  destination: ImportDestination;
+  /** That of the paper which takes the questions. Without it, the labels follow the text. */
+  layout?: LabelLayout;
+  file?: SourceFile;
+  /** If it rejects, the review stays open. */
+  onSubmit: (entries: SplitEntry[]) => Promise<void>;
+  onBack: () => void;
+}
+
+/** Shows what was found, for the teacher to correct before anything is saved. */
+export function ReviewScreen({
+  initialEntries,
+  destination,
+  layout,
+  file,
+  onSubmit,
+  onBack,
+}: ReviewScreenProps): ReactNode {
+  const { t } = useTranslation(['questionImport', 'common']);
+  const review = useReview(initialEntries);
+  const [labelLayout] = useState(
+    () => layout ?? { ...DEFAULT_PAPER_LAYOUT, ...deriveLabelLayout(initialEntries) },
+  );
+  const [menuEntry, setMenuEntry] = useState<SplitEntry | null>(null);
+  const [isConfirmingBack, setIsConfirmingBack] = useState(false);
+  const submitAction = useAsyncAction(() => onSubmit(review.entries));
+  const { selectedIds } = review;
+  const count = review.summary.questionCount;
+
+  function requestBack(): void {
+    if (submitAction.isRunning) return;
+    if (selectedIds) review.setSelectedIds(null);
+    else if (review.canUndo) setIsConfirmingBack(true);
+    else onBack();
+  }
+  useBackButton(requestBack);
+
+  const footer = selectedIds ? (
+    <SelectionActions review={review} selectedIds={selectedIds} destination={destination} />
+  ) : (
+    <ActionButton
+      label={t('review.submit', { count })}
+      isDisabled={count === 0}
+      isBusy={submitAction.isRunning}
+      onPress={submitAction.run}
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <ReviewTopBar review={review} fileName={file?.name} onLeave={requestBack} />
+      <ReviewSummary review={review} />
+      <EntryList
+        review={review}
+        destination={destination}
+        layout={labelLayout}
+        file={file}
+        onOpenMenu={setMenuEntry}
+      />
+      {menuEntry && (
+        <EntryMenu
+          review={review}
+          entry={menuEntry}
+          destination={destination}
+          onClose={() => setMenuEntry(null)}
+        />
+      )}
+      {isConfirmingBack && (
+        <ConfirmPrompt
+          title={t('review.discardTitle')}
+          message={t('review.discardMessage')}
+          confirmLabel={t('common:discard')}
+          cancelLabel={t('common:keepEditing')}
+          isDestructive
+          onConfirm={onBack}
+          onClose={() => setIsConfirmingBack(false)}
+        />
+      )}
+    </Screen>
+  );
+}

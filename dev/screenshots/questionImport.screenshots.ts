@@ -1,0 +1,113 @@
+import type { Page } from '@playwright/test';
+
+import { openApp, tapButton } from '@/dev/browser/appPage';
+import { writeClipboardText } from '@/dev/browser/clipboard';
+import {
+  createMcqRows,
+  createMcqText,
+  TYPED_OUTLINE,
+  TYPED_PAPER,
+} from '@/dev/files/sampleQuestions';
+
+import type { ScreenshotScenarios } from './scenario';
+
+async function pasteText(page: Page, text: string): Promise<void> {
+  await writeClipboardText(page, text);
+  await tapButton(page, 'Paste');
+  await page.getByRole('heading', { name: /^Check/ }).waitFor();
+}
+
+async function openFile(page: Page, name: string, content: string): Promise<void> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tapButton(page, 'Open file'),
+  ]);
+  await chooser.setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
+}
+
+function waitForEquations(page: Page): Promise<void> {
+  return page.locator('[role=dialog] [role=img] svg').first().waitFor();
+}
+
+export const scenarios: ScreenshotScenarios = {
+  review: async (page, captureScreenshot) => {
+    await openApp(page);
+    await tapButton(page, 'Create');
+    await tapButton(page, 'From text or a file');
+    await captureScreenshot('add-many-empty');
+    await pasteText(page, TYPED_PAPER);
+    await waitForEquations(page);
+    await captureScreenshot('add-many-review');
+    await page.getByRole('button', { name: 'More actions for Heading' }).hover();
+    await page.mouse.wheel(0, 1100);
+    await page.getByRole('button', { name: 'More actions for Question 6' }).waitFor();
+    await captureScreenshot('add-many-review-parts');
+    await page.getByRole('radio', { name: /^To check/ }).tap();
+    await captureScreenshot('add-many-to-check');
+    await tapButton(page, 'More actions for Question 2');
+    await captureScreenshot('add-many-menu');
+    await tapButton(page, 'Split in two');
+    await captureScreenshot('add-many-split');
+    await tapButton(page, 'Close');
+    await tapButton(page, 'More actions for Question 2');
+    await tapButton(page, 'Choose the answer');
+    await captureScreenshot('add-many-answer');
+    await tapButton(page, /^Option 2/);
+    await page.getByRole('radio', { name: 'All' }).tap();
+    await tapButton(page, 'Select');
+    await tapButton(page, 'Select all');
+    await captureScreenshot('add-many-selection');
+    await tapButton(page, 'Type, marks and topic');
+    await captureScreenshot('add-many-settings');
+  },
+
+  paper: async (page, captureScreenshot) => {
+    await openApp(page, { path: '/papers/four-items', seed: 'outline' });
+    await captureScreenshot('add-many-entry');
+    await tapButton(page, 'Add many questions to Section A');
+    await pasteText(page, 'Revision for Monday');
+    await captureScreenshot('add-many-no-questions');
+    await tapButton(page, 'Back');
+    await page.getByRole('textbox', { name: 'Questions' }).fill(createMcqText(2));
+    await captureScreenshot('add-many-text');
+    await tapButton(page, 'Close');
+    await captureScreenshot('add-many-discard');
+    await tapButton(page, 'Keep editing');
+    await tapButton(page, 'Find questions');
+    await tapButton(page, 'Add 2 questions');
+    await page.getByText('2 questions added.').waitFor();
+    await captureScreenshot('add-many-added');
+  },
+
+  files: async (page, captureScreenshot) => {
+    await openApp(page, { path: '/bank' });
+    await tapButton(page, 'Add many questions');
+    await openFile(page, 'Last year.pdf', '%PDF-1.4');
+    await page.getByRole('alert').waitFor();
+    await captureScreenshot('add-many-file-error');
+    const csv = createMcqRows(12)
+      .map((row) => row.join(','))
+      .join('\n');
+    await openFile(page, 'Doubles.csv', csv.replace('Question', 'Sum'));
+    await page.getByText('Which column has the questions?').waitFor();
+    await captureScreenshot('add-many-column');
+    await tapButton(page, /^Column B/);
+    await tapButton(page, 'Add 12 questions');
+    await page.getByText('12 questions added.').waitFor();
+    await captureScreenshot('add-many-added-to-bank');
+  },
+
+  outline: async (page, captureScreenshot) => {
+    await openApp(page, { path: '/syllabus' });
+    await tapButton(page, 'Paste an outline');
+    await captureScreenshot('outline-empty');
+    await pasteText(page, TYPED_OUTLINE);
+    await captureScreenshot('outline-review');
+    await tapButton(page, 'More actions for Triangles');
+    await captureScreenshot('outline-menu');
+  },
+};

@@ -1,0 +1,90 @@
+/** Reads the labelled facts of a paper's heading: class, subject, time, date and maximum marks. */
+import dayjs from 'dayjs';
+import 'dayjs/locale/hi';
+
+import { createRange } from '@/lib/common/createRange';
+import { parseDecimal } from '@/lib/common/numbers';
+import { LABEL_LANGUAGES, MAX_DURATION_MIN, MAX_TARGET_MARKS } from '@/lib/paper/paper';
+
+import type { PaperDetails } from './entry';
+import { replaceMatches, type Line } from './text/line';
+
+type FactReader = (values: (string | undefined)[]) => PaperDetails | null;
+
+const MONTH_COUNT = 12;
+const COLON = '[ .:=–-]*';
+const AMOUNT = '(\\d+(?:\\.\\d+| ?½)?)';
+
+function readDuration([hours = '0', minutes = '0']: (string | undefined)[]): PaperDetails | null {
+  // "2.30 hours" is a clock reading, and "2.5 hours" a decimal.
+  const clock = /^(\d)[.:]([0-4]\d)$/.exec(hours);
+  const hoursMin = clock
+    ? Number(clock[1]) * 60 + Number(clock[2])
+    : (parseDecimal(hours.replace('1/2', '½')) ?? 0) * 60;
+  const durationMin = Math.round(hoursMin + Number(minutes));
+  return durationMin > 0 && durationMin <= MAX_DURATION_MIN ? { durationMin } : null;
+}
+
+/** A date such as 01/02/2027 has two readings, so it stays text. */
+function readDate([day = '', month = '', year = '']: (string | undefined)[]): PaperDetails | null {
+  const isNamed = (index: number): boolean =>
+    LABEL_LANGUAGES.some((language) =>
+      dayjs(new Date(2000, index))
+        .locale(language)
+        .format('MMMM')
+        .toLowerCase()
+        .startsWith(month.toLowerCase()),
+    );
+  const isUnambiguous = Number(day) > MONTH_COUNT || Number(day) === Number(month);
+  const monthIndex =
+    /\d/.test(month) && isUnambiguous
+      ? Number(month) - 1
+      : createRange(MONTH_COUNT).findIndex(isNamed);
+  const date = dayjs(new Date(Number(year), monthIndex, Number(day)));
+  return date.month() === monthIndex ? { examDate: date.format('YYYY-MM-DD') } : null;
+}
+
+const FACTS: [string, FactReader][] = [
+  ['(?:(?:student.s )?name|roll (?:no|number)|date|नाम|अनुक्रमांक)[ .:]*_', () => ({})],
+  [
+    `(?:(?:max(?:imum)?\\.?|total|full) ?marks|\\bm\\. ?m|\\bmm|\\bmarks(?= ?:)|\\btotal(?= ?:)|पूर्णांक|(?:अधिकतम|कुल) अंक)${COLON}${AMOUNT}(?: marks)?`,
+    ([marks = '']) => {
+      const targetMarks = parseDecimal(marks) ?? 0;
+      return targetMarks > 0 && targetMarks <= MAX_TARGET_MARKS ? { targetMarks } : null;
+    },
+  ],
+  [
+    `(?:time(?: allowed| allotted)?|duration|(?:निर्धारित )?समय)${COLON}(?:(\\d+(?:[.:]\\d+| ?½| 1/2)?) ?(?:hours?|hrs?|घंटे|घंटा|घण्टे|घण्टा)\\.? ?)?(?:(\\d+) ?(?:minutes?|mins?|मिनट)\\.?)?`,
+    readDuration,
+  ],
+  [
+    `(?:date|दिनांक)${COLON}(\\d{1,2})(?:st|nd|rd|th)?[ ./-]+(\\d{1,2}|[^\\s\\d,./-]{2,})[ ,./-]+(\\d{4})`,
+    readDate,
+  ],
+  [
+    `(?:\\b(?:class|std)|कक्षा)${COLON}((?:\\d{1,2}(?:st|nd|rd|th|वीं)?|[IVX]{1,4}|\\S+वीं)(?:[ -]?[A-F])?)(?![\\w])`,
+    ([className]) => ({ className }),
+  ],
+  [
+    `(?:\\bsub(?:ject)?|विषय) ?[.:–-][ :–-]*([^\\t|·,:]+?)(?= {2}|[\\t|·,]| *$)`,
+    ([subject]) => ({ subject }),
+  ],
+];
+const FACT_READERS = FACTS.map(([source, readFact]) => ({
+  pattern: new RegExp(source, 'gi'),
+  readFact,
+}));
+
+/** Adds the facts in `line` to `details`, and returns the line with a tab in place of each. */
+export function extractFacts(line: Line, details: PaperDetails): Line {
+  return FACT_READERS.reduce(
+    (rest, { pattern, readFact }) =>
+      replaceMatches(rest, pattern, (match) => {
+        const fact = readFact(match.slice(1));
+        if (!fact || Object.keys(fact).some((name) => name in details)) return null;
+        Object.assign(details, fact);
+        return [{ type: 'text', text: '\t' }];
+      }),
+    line,
+  );
+}

@@ -1,0 +1,71 @@
+/** The labels of options and parts: (a), b), C., (iv), (2), (ख). */
+import { createRange } from '@/lib/common/createRange';
+import { formatListNumber } from '@/lib/richText/listLabels';
+import type { NumberStyle } from '@/lib/richText/types';
+
+export interface ItemNumber {
+  style: NumberStyle;
+  /** One-based. */
+  value: number;
+}
+
+export interface ItemLabel extends ItemNumber {
+  /** The label with `%` for its number. */
+  pattern: string;
+  /** Offsets in the line's text. */
+  start: number;
+  end: number;
+}
+
+export const ITEM_SYMBOL = '[ivx]{2,5}|[IVX]{2,5}|[a-zA-Z]|\\d{1,2}|[कखगघङचछजअबसद]';
+const LABEL = `\\( ?(${ITEM_SYMBOL}) ?\\)(?:\\.(?!\\d))?|\\[([a-eA-E])\\](?:\\.(?!\\d))?|(${ITEM_SYMBOL})(?:\\.?\\)|(?<!\\d)\\.(?![a-zA-Z]\\.)|\\.(?![\\w.]))`;
+const LEADING_LABEL = new RegExp(
+  `^(?:[Oo]ption )?(?:${LABEL}|([a-eA-Eकखगघ])(?::| ?[-–])(?= [^=]*$)|(\\d{1,2})\\.(?=[a-zA-Z]))`,
+);
+const ANY_LABEL = new RegExp(LABEL, 'g');
+const MAX_LIST_LENGTH = 20;
+
+function listSymbols(style: NumberStyle): [string, ItemNumber][] {
+  return createRange(MAX_LIST_LENGTH).map((index) => [
+    formatListNumber(index + 1, style),
+    { style, value: index + 1 },
+  ]);
+}
+
+/** Roman numerals come later, so that "i" is 1 rather than the ninth letter. */
+const NUMBERS_BY_SYMBOL = new Map<string, ItemNumber>([
+  ...(
+    ['decimal', 'lowerAlpha', 'upperAlpha', 'devanagariAlpha', 'lowerRoman', 'upperRoman'] as const
+  ).flatMap(listSymbols),
+  ...[...'अबसद'].map((symbol, index): [string, ItemNumber] => [
+    symbol,
+    { style: 'devanagariAlpha', value: index + 1 },
+  ]),
+]);
+
+export function parseItemSymbol(symbol: string): ItemNumber | null {
+  return NUMBERS_BY_SYMBOL.get(symbol) ?? null;
+}
+
+function convertMatch(match: RegExpExecArray): ItemLabel | null {
+  const symbol = match.slice(1).find(Boolean) ?? '';
+  const number = parseItemSymbol(symbol);
+  if (!number) return null;
+  const pattern = match[0].replace(/option| /gi, '').replace(symbol, '%');
+  return { ...number, pattern, start: match.index, end: match.index + match[0].length };
+}
+
+/** Parses the label at the start of `text`. */
+export function parseItemLabel(text: string): ItemLabel | null {
+  const match = LEADING_LABEL.exec(text);
+  return match && convertMatch(match);
+}
+
+/** Finds everything in `text` that has the form of a label. */
+export function findItemLabels(text: string): ItemLabel[] {
+  return [...text.matchAll(ANY_LABEL)].flatMap((match) => convertMatch(match) ?? []);
+}
+
+export function isNextItem(previous: ItemNumber, item: ItemNumber | null): boolean {
+  return item?.style === previous.style && item.value === previous.value + 1;
+}

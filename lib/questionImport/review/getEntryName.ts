@@ -1,0 +1,18 @@
+import { i18n } from '@/lib/i18n';
+import { formatItemName } from '@/lib/paper/screenLabels';
+
+import type { SplitEntry } from '../entry';
+
+/** Names `entry` for a screen. `questionNumbers` maps a question's id to its number. */
+export function getEntryName(entry: SplitEntry, questionNumbers: Map<string, number>): string {
+  switch (entry.kind) {
+    case 'heading':
+      return i18n.t('questionImport:review.heading');
+    case 'section':
+      return entry.fields.title || i18n.t('questionImport:review.section');
+    case 'directions':
+      return formatItemName(null);
+    case 'question':
+      return formatItemName(questionNumbers.get(entry.question.id) ?? 1);
+  }
+}

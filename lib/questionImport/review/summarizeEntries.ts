@@ -1,0 +1,49 @@
+import { calculateSectionMarks, sumMarks } from '@/lib/paper/marks';
+import { createEmptySection, type Section } from '@/lib/paper/paper';
+
+import { isEntryDoubtful, listQuestionEntries, type PaperDetails, type SplitEntry } from '../entry';
+
+export interface EntrySummary {
+  questionCount: number;
+  totalMarks: number;
+  /** The maximum marks that the heading states, when they differ from `totalMarks`. */
+  conflictingTotal: number | null;
+  marksBySectionId: Map<string, number>;
+  doubtfulIds: Set<string>;
+  unmarkedIds: Set<string>;
+}
+
+/** The id of the section that holds the entries before the first section heading. */
+export const LEADING_SECTION_ID = 'leading';
+
+export function assembleSections(entries: SplitEntry[]): Section[] {
+  const sections = [createEmptySection(() => LEADING_SECTION_ID)];
+  for (const entry of entries) {
+    const { kind, id } = entry;
+    if (kind === 'section') sections.push(createEmptySection(() => id, entry.fields));
+    if (kind === 'question') sections.at(-1)?.items.push(entry.question);
+    if (kind === 'directions') sections.at(-1)?.items.push({ kind, id, content: entry.content });
+  }
+  return sections.filter(({ id, items }) => id !== LEADING_SECTION_ID || items.length > 0);
+}
+
+export function getPaperDetails(entries: SplitEntry[]): PaperDetails {
+  return entries.find((entry) => entry.kind === 'heading')?.details ?? {};
+}
+
+export function summarizeEntries(entries: SplitEntry[]): EntrySummary {
+  const questions = listQuestionEntries(entries);
+  const marksBySectionId = new Map(
+    assembleSections(entries).map((section) => [section.id, calculateSectionMarks(section)]),
+  );
+  const totalMarks = sumMarks([...marksBySectionId.values()]);
+  const { targetMarks = null } = getPaperDetails(entries);
+  return {
+    questionCount: questions.length,
+    totalMarks,
+    conflictingTotal: targetMarks === totalMarks ? null : targetMarks,
+    marksBySectionId,
+    doubtfulIds: new Set(entries.filter(isEntryDoubtful).map(({ id }) => id)),
+    unmarkedIds: new Set(questions.filter(({ hasMarks }) => !hasMarks).map(({ id }) => id)),
+  };
+}
