@@ -1,5 +1,6 @@
 import { hashText } from '@/lib/common/hashText';
 import { copyQuestion } from '@/lib/paper/copies';
+import { formatBracketedLabel } from '@/lib/paper/print/itemLabels';
 import {
   getChildQuestions,
   getFilledOptions,
@@ -7,7 +8,6 @@ import {
   type Question,
 } from '@/lib/paper/question';
 import { createInlineRichText } from '@/lib/richText/builders';
-import { formatListNumber } from '@/lib/richText/listLabels';
 import { findNodes, getPlainText, isRichTextEmpty } from '@/lib/richText/traversal';
 import type { RichText } from '@/lib/richText/types';
 
@@ -26,7 +26,7 @@ function listPrintedOptions(question: Question): RichText[] {
 /** Joins the options or match items into one lettered paragraph; `null` when there are none. */
 export function joinOptions(question: Question): RichText | null {
   const inlineNodes = listPrintedOptions(question).flatMap((content, index) => [
-    `(${formatListNumber(index + 1, 'upperAlpha')}) `,
+    `${formatBracketedLabel(index, 'upperAlpha')} `,
     ...findNodes(content, 'paragraph').flatMap((paragraph) => [...(paragraph.content ?? []), ' ']),
   ]);
   return inlineNodes.length > 0 ? createInlineRichText(inlineNodes) : null;

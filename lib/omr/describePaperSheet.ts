@@ -1,7 +1,6 @@
 import { calculateQuestionNumbers, getSectionQuestions, type Paper } from '@/lib/paper/paper';
-import { formatPartLabel } from '@/lib/paper/print/itemLabels';
-import { createPrintContext, type PrintContext } from '@/lib/paper/print/printContext';
-import { getFilledOptions, type Question } from '@/lib/paper/question';
+import { listLabeledLeaves } from '@/lib/paper/print/itemLabels';
+import { getFilledOptions } from '@/lib/paper/question';
 import { formatListNumber } from '@/lib/richText/listLabels';
 
 import { MAX_OMR_TITLE_LENGTH, OMR_RANGES, type OmrTemplate } from './omrTemplate';
@@ -13,34 +12,20 @@ interface LabeledMcq {
   optionCount: number;
 }
 
-function listMcqs(
-  question: Question,
-  label: string,
-  partDepth: number,
-  context: PrintContext,
-): LabeledMcq[] {
-  if (question.alternatives.length > 0) {
-    return question.alternatives.flatMap((choice) => listMcqs(choice, label, partDepth, context));
-  }
-  if (question.parts.length > 0) {
-    return question.parts.flatMap((part, index) =>
-      listMcqs(part, label + formatPartLabel(index, partDepth, context), partDepth + 1, context),
-    );
-  }
-  if (question.type !== 'mcq') return [];
-  return [{ label, optionCount: getFilledOptions(question.options).length }];
-}
-
 /** Where sections restart their numbering, each number is led by its section's letter: B3. */
 function listPaperMcqs(paper: Paper): LabeledMcq[] {
-  const context = createPrintContext(paper, 0);
   const numbersById = calculateQuestionNumbers(paper.sections);
   const hasRepeatedNumbers = new Set(numbersById.values()).size < numbersById.size;
   return paper.sections.flatMap((section, sectionIndex) => {
     const prefix = hasRepeatedNumbers ? formatListNumber(sectionIndex + 1, 'upperAlpha') : '';
-    return getSectionQuestions(section).flatMap((question) =>
-      listMcqs(question, `${prefix}${numbersById.get(question.id)}`, 0, context),
-    );
+    return getSectionQuestions(section)
+      .map((question) => ({ question, label: `${prefix}${numbersById.get(question.id)}` }))
+      .flatMap((root) => listLabeledLeaves(root, paper.layout.labelLanguage))
+      .filter(({ question }) => question.type === 'mcq')
+      .map(({ label, question }) => ({
+        label,
+        optionCount: getFilledOptions(question.options).length,
+      }));
   });
 }
 

@@ -14,6 +14,8 @@ import { describeStructureWarnings } from './structureWarnings';
 
 const QUESTION_NUMBER_PATTERN =
   /(\b(questions?|ques|qs?)\.?\s*(nos?\.?|numbers?)?|प्रश्न\s*(संख्या|क्रमांक|सं\.)?)\s*[\d०-९]+/i;
+const ADJACENT_QUESTION_PATTERN =
+  /\b(previous|preceding|above|last|next) question\b|(पिछले|उपर्युक्त|उपरोक्त|अगले) प्रश्न/i;
 
 function describeIncompleteQuestions({ sections }: Paper): string[] {
   const numbersById = calculateQuestionNumbers(sections);
@@ -46,7 +48,7 @@ function getItemTexts(item: SectionItem): string[] {
     : flattenQuestion(item).map(({ stem }) => getPlainText(stem));
 }
 
-function describeNumberReferences(paper: Paper): string[] {
+function describeQuestionReferences(paper: Paper): string[] {
   if (paper.variantCount === 1) return [];
   const texts = [
     getPlainText(paper.instructions),
@@ -56,7 +58,9 @@ function describeNumberReferences(paper: Paper): string[] {
     ]),
   ];
   const references = new Set(
-    texts.flatMap((text) => QUESTION_NUMBER_PATTERN.exec(text)?.[0] ?? []),
+    [QUESTION_NUMBER_PATTERN, ADJACENT_QUESTION_PATTERN].flatMap((pattern) =>
+      texts.flatMap((text) => pattern.exec(text)?.[0] ?? []),
+    ),
   );
   return [...references].map((reference) =>
     i18n.t('paperPreview:warnings.numberReference', { reference }),
@@ -68,6 +72,6 @@ export function describeExportWarnings(paper: Paper): string[] {
   return [
     ...describeIncompleteQuestions(paper),
     ...describeStructureWarnings(paper),
-    ...describeNumberReferences(paper),
+    ...describeQuestionReferences(paper),
   ];
 }

@@ -8,12 +8,12 @@ const LABEL = `(?:${BRACKETED_LABEL}|${LETTER_LABEL})`;
 const CONJUNCTION = String.raw`(?:\b(?:and|n?or)\b|&|और|तथा|एवं|या|व)`;
 
 const CROSS_REFERENCE_PATTERNS = [
-  /\b(?:all|none|both|neither|either|any|one)\s+(?:of\s+)?(?:the\s+)?(?:above|these|those|them|options)\b/i,
+  /\b(?:all|none|both|neither|either|any|one)\s+(?:of\s+)?(?:the\s+)?(?:above|these|those|this|them|options|given|mentioned)\b/i,
   /^(?:all|none|both|neither)\.?$|\b(?:all|both) are (?:correct|true|wrong|false|incorrect)\b/i,
   /\b(?:both|either|neither|options?)\s+(?:[1-5]|i{1,3})\s*(?:and|n?or|&)/i,
   /\bassertion\b|अभिकथन/i,
   /\bA\b.+\bR\b/,
-  /इनमें से|उपर्युक्त|उपरोक्त|दोनों|(?:सभी|कोई नहीं)।?$/,
+  /इनमें से|उपर्युक्त|उपरोक्त|दोनों|(?:सभी|कोई (?:भी )?नहीं)।?$/,
   new RegExp(String.raw`${LABEL}\s*${CONJUNCTION}\s*${LABEL}`),
 ];
 

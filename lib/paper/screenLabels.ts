@@ -1,5 +1,4 @@
 import { i18n } from '@/lib/i18n';
-import { formatListNumber } from '@/lib/richText/listLabels';
 
 import { calculateQuestionMarks, formatMarks } from './marks';
 import { formatMarksLabel } from './marksLabel';
@@ -25,11 +24,6 @@ export function formatItemName(questionNumber: number | null): string {
   return questionNumber === null
     ? i18n.t('papers:directions.name')
     : i18n.t('papers:question.name', { number: questionNumber });
-}
-
-/** Formats the label of a part, (a), or of a sub-part at `depth` 1, (i). */
-export function formatPartLabel(partIndex: number, depth: number): string {
-  return `(${formatListNumber(partIndex + 1, depth === 0 ? 'lowerAlpha' : 'lowerRoman')})`;
 }
 
 /** Formats a paper's total: "72 marks", or "72 of 80 marks" when it has a target. */

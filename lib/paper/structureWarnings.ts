@@ -2,8 +2,9 @@ import { i18n } from '@/lib/i18n';
 
 import { calculateQuestionMarks, formatMarks } from './marks';
 import { calculateQuestionNumbers, getSectionQuestions, type Paper, type Section } from './paper';
+import { formatPartLabel } from './print/itemLabels';
 import type { Question } from './question';
-import { formatPartLabel, getSectionName } from './screenLabels';
+import { getSectionName } from './screenLabels';
 
 /** Lists the distinct marks of `questions`, or returns `null` when they are all equal. */
 function formatUnequalMarks(questions: Question[]): string | null {

@@ -1,8 +1,9 @@
 import type { GenerateId } from '@/lib/common/ids';
 import { i18n } from '@/lib/i18n';
-import type paperStrings from '@/lib/i18n/en/papers.json';
+import paperStrings from '@/lib/i18n/en/papers.json';
 import { createOrderedList, createParagraph, createRichText } from '@/lib/richText/builders';
 import { formatListNumber } from '@/lib/richText/listLabels';
+import { mapText } from '@/lib/richText/traversal';
 import type { RichText } from '@/lib/richText/types';
 
 import { sumMarks } from './marks';
@@ -25,6 +26,8 @@ export const TEMPLATE_NAMES = [
   'mcqTest',
 ] as const;
 export type TemplateName = (typeof TEMPLATE_NAMES)[number];
+
+const SECTION_LETTER_COUNT = 26;
 
 type InstructionKey = Exclude<keyof typeof paperStrings.printed.en, 'sectionTitle'>;
 
@@ -146,5 +149,41 @@ export function createPaperFromTemplate(
     targetMarks: sumMarks(sectionMarks) || null,
     instructions: createGeneralInstructions(template.instructionKeys, layout.labelLanguage),
     sections: createSections(template.sections, layout.labelLanguage, generateId),
+  };
+}
+
+/** Maps each title and instruction that a template can write to its text in `language`. */
+function buildTranslations(paper: Paper, language: LabelLanguage): Map<string, string> {
+  const instructionKeys = Object.keys(paperStrings.printed.en).filter(
+    (key): key is InstructionKey => key !== 'sectionTitle',
+  );
+  const listTexts = (textLanguage: LabelLanguage): string[] => [
+    ...instructionKeys.map((key) => getInstruction(key, textLanguage)),
+    ...Array.from({ length: SECTION_LETTER_COUNT }, (_, index) =>
+      formatSectionTitle(index + 1, textLanguage),
+    ),
+  ];
+  const translations = listTexts(language);
+  return new Map(
+    listTexts(paper.layout.labelLanguage).map((text, index) => [text, translations[index] ?? text]),
+  );
+}
+
+/** Applies `changes`. Titles and instructions still as a template wrote them follow the language. */
+export function changePaperLayout(paper: Paper, changes: Partial<PaperLayout>): Paper {
+  const layout = { ...paper.layout, ...changes };
+  if (layout.labelLanguage === paper.layout.labelLanguage) return { ...paper, layout };
+
+  const translations = buildTranslations(paper, layout.labelLanguage);
+  const translateText = (text: string): string => translations.get(text) ?? text;
+  return {
+    ...paper,
+    layout,
+    instructions: mapText(paper.instructions, translateText),
+    sections: paper.sections.map((section) => ({
+      ...section,
+      title: translateText(section.title),
+      instructions: translateText(section.instructions),
+    })),
   };
 }

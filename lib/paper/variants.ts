@@ -2,8 +2,10 @@ import { shuffleWithSeed } from '@/lib/common/seededShuffle';
 import { formatListNumber } from '@/lib/richText/listLabels';
 
 import { isOptionOrderLocked } from './optionOrder';
+import { relabelSolution } from './optionReferences';
 import type { Paper, Section, SectionItem } from './paper';
 import { getFilledOptions, type Question } from './question';
+import { mapQuestions } from './questionEdits';
 
 export const MAX_VARIANT_COUNT = 4;
 const MAX_SHUFFLE_ATTEMPT_COUNT = 32;
@@ -27,22 +29,15 @@ function shuffleForVariant<Item>(items: Item[], seed: string, variantIndex: numb
   return orders[variantIndex % orders.length] ?? items;
 }
 
-function shuffleOptions(question: Question, seed: string, variantIndex: number): Question {
-  const canShuffle = question.type === 'mcq' && !isOptionOrderLocked(question);
-  return {
-    ...question,
-    options: canShuffle
-      ? shuffleForVariant(
-          getFilledOptions(question.options),
-          `${seed}:${question.id}`,
-          variantIndex,
-        )
-      : question.options,
-    parts: question.parts.map((part) => shuffleOptions(part, seed, variantIndex)),
-    alternatives: question.alternatives.map((alternative) =>
-      shuffleOptions(alternative, seed, variantIndex),
-    ),
-  };
+function shuffleOptions(question: Question, paper: Paper, variantIndex: number): Question {
+  if (question.type !== 'mcq' || isOptionOrderLocked(question)) return question;
+  const options = shuffleForVariant(
+    getFilledOptions(question.options),
+    `${paper.shuffleSeed}:${question.id}`,
+    variantIndex,
+  );
+  const answerKey = relabelSolution(question, options, paper.layout.optionLabelStyle);
+  return { ...question, options, answerKey };
 }
 
 /** Equal for questions with the same type and marks, part by part. */
@@ -69,16 +64,18 @@ function groupExchangeableQuestions(items: SectionItem[]): Map<string, Question[
   return groups;
 }
 
-function shuffleSection(section: Section, seed: string, variantIndex: number): Section {
+function shuffleSection(section: Section, paper: Paper, variantIndex: number): Section {
   const replacements = new Map<SectionItem, Question>();
   for (const [groupKey, questions] of groupExchangeableQuestions(section.items)) {
     const shuffledQuestions = shuffleForVariant(
       questions,
-      `${seed}:${section.id}:${groupKey}`,
+      `${paper.shuffleSeed}:${section.id}:${groupKey}`,
       variantIndex,
     );
     questions.forEach((question, index) => {
-      const replacement = shuffleOptions(shuffledQuestions[index] ?? question, seed, variantIndex);
+      const replacement = mapQuestions(shuffledQuestions[index] ?? question, (node) =>
+        shuffleOptions(node, paper, variantIndex),
+      );
       // A page break belongs to the position, so every set has the same page structure.
       replacements.set(question, {
         ...replacement,
@@ -94,8 +91,6 @@ export function buildPaperVariant(paper: Paper, variantIndex: number): Paper {
   if (variantIndex === 0) return paper;
   return {
     ...paper,
-    sections: paper.sections.map((section) =>
-      shuffleSection(section, paper.shuffleSeed, variantIndex),
-    ),
+    sections: paper.sections.map((section) => shuffleSection(section, paper, variantIndex)),
   };
 }

@@ -21,6 +21,16 @@ export function findNodes<Type extends RichTextNode['type']>(
   return matches;
 }
 
+/** Returns `node` with `transform` applied to each of its text nodes. */
+export function mapText<Node extends RichTextNode>(
+  node: Node,
+  transform: (text: string) => string,
+): Node {
+  if (node.type === 'text') return { ...node, text: transform(node.text) };
+  const content = getChildNodes(node).map((child) => mapText(child, transform));
+  return content.length > 0 ? { ...node, content } : node;
+}
+
 /** Returns one line per paragraph, with equations as `$latex$` and blanks as underscores. */
 export function getPlainText(node: RichTextNode): string {
   switch (node.type) {

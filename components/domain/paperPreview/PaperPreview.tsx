@@ -11,10 +11,11 @@ import { showUndoToast } from '@/hooks/app/toastStore';
 import { useServices } from '@/hooks/app/useServices';
 import type { MeasureWidths } from '@/lib/pagination/measureWidths';
 import { describeExportWarnings } from '@/lib/paper/exportWarnings';
-import type { Paper, PaperLayout } from '@/lib/paper/paper';
+import type { Paper } from '@/lib/paper/paper';
 import { buildAnswerKeyDocument } from '@/lib/paper/print/buildAnswerKeyDocument';
 import { buildPaperDocument } from '@/lib/paper/print/buildPaperDocument';
 import { measureOptionWidths } from '@/lib/paper/print/optionBlocks';
+import { changePaperLayout } from '@/lib/paper/templates';
 import { formatVariantLetter } from '@/lib/paper/variants';
 import type { RecordUpdater } from '@/lib/storage/recordStore';
 
@@ -49,10 +50,6 @@ export function PaperPreview({ paper, onUpdate }: PaperPreviewProps): ReactNode 
 
   function changePaper(changes: Partial<Paper>): void {
     onUpdate((current) => ({ ...current, ...changes }));
-  }
-
-  function changeLayout(changes: Partial<PaperLayout>): void {
-    onUpdate((current) => ({ ...current, layout: { ...current.layout, ...changes } }));
   }
 
   function reshuffleVariants(): void {
@@ -107,7 +104,7 @@ export function PaperPreview({ paper, onUpdate }: PaperPreviewProps): ReactNode 
       {openSheet === 'layout' && (
         <PaperLayoutSheet
           layout={paper.layout}
-          onChange={changeLayout}
+          onChange={(changes) => onUpdate((current) => changePaperLayout(current, changes))}
           onClose={() => setOpenSheet(null)}
         />
       )}

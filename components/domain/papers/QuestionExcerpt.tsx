@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { RichTextView } from '@/components/domain/richText/RichTextView';
 import { AppText } from '@/components/ui/AppText';
 import { palette, serifFontFamilies, space } from '@/constants/tokens';
+import { formatPartLabel } from '@/lib/paper/print/itemLabels';
 import { getChildQuestions, type Question } from '@/lib/paper/question';
-import { formatPartLabel } from '@/lib/paper/screenLabels';
 import { isRichTextEmpty } from '@/lib/richText/traversal';
 
 const STEM_LINE_COUNT = 3;

@@ -1,6 +1,6 @@
+import { formatPartLabel } from '@/lib/paper/print/itemLabels';
 import { getChildQuestions, type Question } from '@/lib/paper/question';
 import { MAX_PART_DEPTH } from '@/lib/paper/questionEdits';
-import { formatPartLabel } from '@/lib/paper/screenLabels';
 
 import { t } from './formText';
 

@@ -6,8 +6,8 @@ import { getPrintedBlocks } from './blockFormatting';
 import {
   formatLetterLabel,
   formatOptionLabel,
-  formatPartLabel,
   formatRomanLabel,
+  listLabeledLeaves,
 } from './itemLabels';
 import { arrangeMatchColumns } from './matchBlocks';
 import type { PrintContext } from './printContext';
@@ -21,7 +21,7 @@ function formatMatchAnswer(question: Question, context: PrintContext): string | 
   return rightIndexes
     .map(
       (rightIndex, leftIndex) =>
-        `${formatLetterLabel(leftIndex, context)} – ${rightIndex < 0 ? '?' : formatRomanLabel(rightIndex)}`,
+        `${formatLetterLabel(leftIndex, context.layout.labelLanguage)} – ${rightIndex < 0 ? '?' : formatRomanLabel(rightIndex)}`,
     )
     .join(',  ');
 }
@@ -80,24 +80,10 @@ export function replaceStemsWithAnswers(question: Question, context: PrintContex
 
 /** Lists the questions and parts that have no key, as "7" or "36(c)". */
 export function findLabelsWithoutKey(questions: Question[], context: PrintContext): string[] {
-  function findLabels(question: Question, label: string, partDepth: number): string[] {
-    if (question.alternatives.length > 0)
-      return question.alternatives.flatMap((alternative) =>
-        findLabels(alternative, label, partDepth),
-      );
-    if (question.parts.length > 0) {
-      return question.parts.flatMap((part, index) =>
-        findLabels(part, label + formatPartLabel(index, partDepth, context), partDepth + 1),
-      );
-    }
-    return buildAnswerBlocks(question, context).length === 0 ? [label] : [];
-  }
-
-  return [
-    ...new Set(
-      questions.flatMap((question) =>
-        findLabels(question, String(context.questionNumbers.get(question.id)), 0),
-      ),
-    ),
-  ];
+  const labels = questions
+    .map((question) => ({ question, label: String(context.questionNumbers.get(question.id)) }))
+    .flatMap((root) => listLabeledLeaves(root, context.layout.labelLanguage))
+    .filter(({ question }) => buildAnswerBlocks(question, context).length === 0)
+    .map(({ label }) => label);
+  return [...new Set(labels)];
 }

@@ -1,3 +1,5 @@
+import type { LabelLanguage } from '@/lib/paper/paper';
+import type { Question } from '@/lib/paper/question';
 import { formatListNumber } from '@/lib/richText/listLabels';
 import type { NumberStyle } from '@/lib/richText/types';
 
@@ -11,12 +13,13 @@ export function formatOptionLabel(index: number, { layout }: PrintContext): stri
   return formatBracketedLabel(index, layout.optionLabelStyle);
 }
 
-/** Labels parts and the left match column. */
-export function formatLetterLabel(index: number, { layout }: PrintContext): string {
-  return formatBracketedLabel(
-    index,
-    layout.labelLanguage === 'hi' ? 'devanagariAlpha' : 'lowerAlpha',
-  );
+/** The alphabet of parts and the left match column. */
+export function getLetterStyle(language: LabelLanguage): NumberStyle {
+  return language === 'hi' ? 'devanagariAlpha' : 'lowerAlpha';
+}
+
+export function formatLetterLabel(index: number, language: LabelLanguage): string {
+  return formatBracketedLabel(index, getLetterStyle(language));
 }
 
 /** Labels sub-parts and the right match column. */
@@ -24,8 +27,37 @@ export function formatRomanLabel(index: number): string {
   return formatBracketedLabel(index, 'lowerRoman');
 }
 
-export function formatPartLabel(index: number, partDepth: number, context: PrintContext): string {
-  return partDepth === 0 ? formatLetterLabel(index, context) : formatRomanLabel(index);
+/** Formats the label of a part, (a), or of a sub-part at `partDepth` 1, (i). */
+export function formatPartLabel(
+  index: number,
+  partDepth: number,
+  language: LabelLanguage = 'en',
+): string {
+  return partDepth === 0 ? formatLetterLabel(index, language) : formatRomanLabel(index);
+}
+
+export interface LabeledQuestion {
+  /** "7" or "36(c)". Alternatives share their label. */
+  label: string;
+  question: Question;
+}
+
+/** Lists `question`, or the parts and alternatives under it that are not groups themselves. */
+export function listLabeledLeaves(
+  { label, question }: LabeledQuestion,
+  language: LabelLanguage,
+  partDepth = 0,
+): LabeledQuestion[] {
+  if (question.alternatives.length > 0) {
+    return question.alternatives.flatMap((alternative) =>
+      listLabeledLeaves({ label, question: alternative }, language, partDepth),
+    );
+  }
+  if (question.parts.length === 0) return [{ label, question }];
+  return question.parts.flatMap((part, index) => {
+    const partLabel = label + formatPartLabel(index, partDepth, language);
+    return listLabeledLeaves({ label: partLabel, question: part }, language, partDepth + 1);
+  });
 }
 
 /** Lists of this length reach "(vii)", the first label that needs more than the usual width. */

@@ -15,22 +15,30 @@ export interface MatchColumns {
   rightItems: QuestionOption[];
 }
 
+/** True when every matched item is in the same row as its answer. */
+function revealsKey({ leftItems, rightItems }: MatchColumns, { matchKey }: Question): boolean {
+  const isAlignedByRow = leftItems.flatMap(({ id }, index) =>
+    id in matchKey ? [matchKey[id] === rightItems[index]?.id] : [],
+  );
+  return isAlignedByRow.length > 1 && isAlignedByRow.every(Boolean);
+}
+
 /**
  * Returns the columns as printed. The right one is shuffled from the question's id, so it is the
- * same on every print, and most items leave the row in which they were typed. The key plays no
- * part, because a teacher may add it after printing the paper.
+ * same on every print, and most items leave the row in which they were typed. A teacher may add the
+ * key after printing, so the key excludes only an order that would reveal it.
  */
 export function arrangeMatchColumns(question: Question): MatchColumns {
   const leftItems = getFilledOptions(question.matchLeftItems);
   const typedRightItems = getFilledOptions(question.matchRightItems);
 
-  let rightItems = typedRightItems;
   for (let attempt = 0; attempt < MAX_SHUFFLE_ATTEMPT_COUNT; attempt++) {
-    rightItems = shuffleWithSeed(typedRightItems, `${question.id}:${attempt}`);
+    const rightItems = shuffleWithSeed(typedRightItems, `${question.id}:${attempt}`);
     const unmovedCount = rightItems.filter((item, index) => item === typedRightItems[index]).length;
-    if (unmovedCount < rightItems.length / 2) break;
+    const columns = { leftItems, rightItems };
+    if (unmovedCount < rightItems.length / 2 && !revealsKey(columns, question)) return columns;
   }
-  return { leftItems, rightItems };
+  return { leftItems, rightItems: typedRightItems };
 }
 
 function buildItemCell(
@@ -56,7 +64,11 @@ export function buildMatchBlocks(question: Question, context: PrintContext): Blo
     createTableCell([createParagraph([createText(title, 'bold')])]),
   );
   const itemRows = Array.from({ length: rowCount }, (_, index) => [
-    buildItemCell(formatLetterLabel(index, context), leftItems[index], labelWidthPt),
+    buildItemCell(
+      formatLetterLabel(index, context.layout.labelLanguage),
+      leftItems[index],
+      labelWidthPt,
+    ),
     buildItemCell(formatRomanLabel(index), rightItems[index], labelWidthPt),
   ]);
   return [createTable([titleRow, ...itemRows], { hasBorders: false })];

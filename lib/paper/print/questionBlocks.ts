@@ -126,10 +126,14 @@ function buildPartBlocks(
       { startPt: startPt + widthPt, partDepth: partDepth + 1 },
       context,
     );
-    return addHangingLabel(formatPartLabel(index, partDepth, context), blocks, {
-      startPt,
-      widthPt,
-    });
+    return addHangingLabel(
+      formatPartLabel(index, partDepth, context.layout.labelLanguage),
+      blocks,
+      {
+        startPt,
+        widthPt,
+      },
+    );
   });
   if (attemptCount === null || attemptCount >= parts.length) return partBlocks;
 

@@ -26,7 +26,7 @@ test('names the section when numbering restarts', () => {
   ]);
 });
 
-test.each(['question 4', 'Q. No. 12', 'Q3', 'प्रश्न ५'])(
+test.each(['question 4', 'Q. No. 12', 'Q3', 'प्रश्न ५', 'previous question', 'पिछले प्रश्न'])(
   'warns of "%s" in a paper with sets',
   (reference) => {
     const paper = createPaper({

@@ -18,6 +18,8 @@ test.each([
   'Neither (i) nor (ii)',
   'Both 1 and 2',
   'None',
+  'None of the given options',
+  'कोई भी नहीं',
   'A is true but R is false.',
   'Assertion is false',
   'इनमें से कोई नहीं',

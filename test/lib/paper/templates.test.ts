@@ -5,6 +5,7 @@ import {
   type Paper,
 } from '@/lib/paper/paper';
 import {
+  changePaperLayout,
   createNextSection,
   createPaperFromTemplate,
   TEMPLATE_NAMES,
@@ -71,4 +72,23 @@ test('a new section skips a title that is in use', () => {
   const paper = createPaper({ sections: [createSection({ title: 'Section B' })] });
 
   expect(createNextSection(paper, generateTestId).title).toBe('Section C');
+});
+
+test("Hindi labels translate a template's titles and instructions", () => {
+  const paper = changePaperLayout(applyTemplate('classTest'), { labelLanguage: 'hi' });
+
+  const { instructions, sections } = applyTemplate('classTest', paper);
+
+  expect(paper).toMatchObject({
+    instructions,
+    sections: sections.map((section) => ({ ...section, id: expect.any(String) })),
+  });
+});
+
+test('Hindi labels keep the text that the teacher wrote', () => {
+  const sections = [createSection({ title: 'Section A: Grammar', instructions: 'Be brief.' })];
+
+  expect(changePaperLayout(createPaper({ sections }), { labelLanguage: 'hi' }).sections).toEqual(
+    sections,
+  );
 });

@@ -44,13 +44,11 @@ const itemArbitrary = fc.oneof(
   marksArbitrary.map((marks) =>
     createQuestion({ type: 'long', parts: [createQuestion({ marks }), createQuestion()] }),
   ),
-  fc
-    .nat()
-    .map(() => ({
-      kind: 'directions',
-      id: generateTestId(),
-      content: createInlineRichText('Read the passage.'),
-    })),
+  fc.nat().map(() => ({
+    kind: 'directions',
+    id: generateTestId(),
+    content: createInlineRichText('Read the passage.'),
+  })),
 );
 const sectionArbitrary = fc
   .record({
@@ -193,4 +191,18 @@ test('a page break stays at its position', () => {
       ({ hasPageBreakBefore }) => hasPageBreakBefore,
     ),
   ).toEqual([false, true]);
+});
+
+test("a set's solution names the label that the set prints", () => {
+  const question = createMcq({ answerKey: createInlineRichText('So option (A).') });
+  const paper = createPaperWithSets([question]);
+
+  for (const variantIndex of [1, 2, 3]) {
+    const [label] = getPlainText(buildPaperDocument(paper, { variantIndex }).body).match(
+      /\([A-D]\)(?=\tcorrect)/,
+    );
+    expect(getPlainText(buildAnswerKeyDocument(paper, variantIndex).body)).toContain(
+      `So option ${label}.`,
+    );
+  }
 });
