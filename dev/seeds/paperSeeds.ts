@@ -2,7 +2,8 @@ import dayjs from 'dayjs';
 
 import { EXAM_TYPES, type Paper } from '@/lib/paper/paper';
 import type { Transaction } from '@/lib/storage/database';
-import { writePaper } from '@/lib/storage/paperRepository';
+import { insertRows } from '@/lib/storage/insertRows';
+import { buildPaperRow } from '@/lib/storage/paperRepository';
 
 import { createBoardExam } from './papers/boardExam';
 import { createClassTest } from './papers/classTest';
@@ -19,10 +20,11 @@ async function writeDatedPapers(
   services: SeedServices,
   papers: Paper[],
 ): Promise<void> {
-  for (const [index, paper] of papers.entries()) {
+  const rows = papers.map((paper, index) => {
     const updatedAt = dayjs(services.getCurrentTime()).subtract(index, 'day').valueOf();
-    await writePaper(transaction, { ...paper, createdAt: updatedAt, updatedAt });
-  }
+    return buildPaperRow({ ...paper, createdAt: updatedAt, updatedAt });
+  });
+  await insertRows(transaction, 'papers', rows);
 }
 
 /** The first, `generated-1`, has 200 questions; the others have 20. */

@@ -5,7 +5,7 @@ import type { DatabaseReader, Transaction } from './database';
 import { parseJsonColumn } from './jsonColumn';
 import type { RecordKind } from './recordStore';
 import { insertLink, listLinkedNodeIds } from './syllabusLinkRepository';
-import { upsertRow } from './upsertRow';
+import { upsertRow, type TableRow } from './upsertRow';
 
 export async function readDocument(
   reader: DatabaseReader,
@@ -18,13 +18,10 @@ export async function readDocument(
   return row && parseJsonColumn(documentRecordSchema, row.content, `Document ${documentId}`);
 }
 
-/** Stores `record` as JSON, with the summary columns that the list reads. */
-export async function writeDocument(
-  transaction: Transaction,
-  record: DocumentRecord,
-): Promise<void> {
+/** The columns that store `record`: its JSON, and the summary that the list reads. */
+export function buildDocumentRow(record: DocumentRecord): TableRow {
   const summary = summarizeDocument(record);
-  await upsertRow(transaction, 'documents', {
+  return {
     id: summary.id,
     title: summary.title,
     excerpt: summary.excerpt,
@@ -32,7 +29,14 @@ export async function writeDocument(
     updated_at: summary.updatedAt,
     search_text: summary.searchText,
     content: JSON.stringify(record),
-  });
+  };
+}
+
+export async function writeDocument(
+  transaction: Transaction,
+  record: DocumentRecord,
+): Promise<void> {
+  await upsertRow(transaction, 'documents', buildDocumentRow(record));
 }
 
 export const DOCUMENT_RECORD: RecordKind<DocumentRecord> = {

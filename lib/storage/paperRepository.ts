@@ -5,7 +5,7 @@ import type { DatabaseReader, Transaction } from './database';
 import { parseJsonColumn } from './jsonColumn';
 import type { RecordKind } from './recordStore';
 import { insertLink, listLinkedNodeIds } from './syllabusLinkRepository';
-import { upsertRow } from './upsertRow';
+import { upsertRow, type TableRow } from './upsertRow';
 
 export async function readPaper(reader: DatabaseReader, paperId: string): Promise<Paper | null> {
   const row = await reader.getFirstAsync<{ content: string }>(
@@ -15,10 +15,10 @@ export async function readPaper(reader: DatabaseReader, paperId: string): Promis
   return row && parseJsonColumn(paperSchema, row.content, `Paper ${paperId}`);
 }
 
-/** Stores `paper` as JSON, with the summary columns that the list reads. */
-export async function writePaper(transaction: Transaction, paper: Paper): Promise<void> {
+/** The columns that store `paper`: its JSON, and the summary that the list reads. */
+export function buildPaperRow(paper: Paper): TableRow {
   const summary = summarizePaper(paper);
-  await upsertRow(transaction, 'papers', {
+  return {
     id: summary.id,
     title: summary.title,
     exam_type: summary.examType,
@@ -29,7 +29,11 @@ export async function writePaper(transaction: Transaction, paper: Paper): Promis
     search_text: summary.searchText,
     updated_at: summary.updatedAt,
     content: JSON.stringify(paper),
-  });
+  };
+}
+
+export async function writePaper(transaction: Transaction, paper: Paper): Promise<void> {
+  await upsertRow(transaction, 'papers', buildPaperRow(paper));
 }
 
 export const PAPER_RECORD: RecordKind<Paper> = {

@@ -1,5 +1,7 @@
 import type { SqlValue, Transaction } from './database';
 
+export type TableRow = { id: string } & Record<string, SqlValue>;
+
 /**
  * Inserts `row`, or updates the given columns of the row with the same id. `tableName` and the
  * keys of `row` become SQL identifiers, so they must be literals in the calling code.
@@ -7,7 +9,7 @@ import type { SqlValue, Transaction } from './database';
 export async function upsertRow(
   transaction: Transaction,
   tableName: string,
-  row: { id: string } & Record<string, SqlValue>,
+  row: TableRow,
 ): Promise<void> {
   const columns = Object.keys(row);
   const placeholders = columns.map(() => '?');
