@@ -1,6 +1,10 @@
 import { getEquationKey, type RichTextAssets } from '@/lib/richText/assets';
 import { getChildNodes, isRichTextEmpty } from '@/lib/richText/traversal';
-import type { RichText, RichTextNode, TopLevelNode } from '@/lib/richText/types';
+import type { RichText, RichTextNode } from '@/lib/richText/types';
+
+import type { FlowBox } from './flow';
+import { sliceInlineContent } from './inlineContent';
+import type { DocumentLayout } from './layOutDocument';
 
 export function replaceUnsupportedEquations(
   node: RichTextNode,
@@ -15,22 +19,24 @@ export function replaceUnsupportedEquations(
   return { ...node, content } as RichTextNode;
 }
 
-function isVisible(node: TopLevelNode): boolean {
-  if (node.type === 'orderedList' || node.type === 'bulletList') return true;
-  const isTextBlock = node.type === 'paragraph' || node.type === 'heading';
-  const hasBorder = isTextBlock && (node.attrs.hasTopBorder || node.attrs.hasBottomBorder);
-  return hasBorder || !isRichTextEmpty(node);
+/** Turns unsupported equations into text, which wraps like any other. */
+export function preparePrintBody(body: RichText, assets: RichTextAssets): RichText {
+  return replaceUnsupportedEquations(body, assets) as RichText;
 }
 
-/**
- * Turns unsupported equations into text, which wraps like any other, and removes the empty
- * paragraphs and forced breaks at the end, which would print a blank last page.
- */
-export function preparePrintBody(body: RichText, assets: RichTextAssets): RichText {
-  const lastVisibleIndex = body.content.findLastIndex(isVisible);
-  const content = body.content.filter(
-    // A final section break stays, because it balances the columns before it.
-    (node, index) => index <= lastVisibleIndex || node.type === 'sectionBreak',
+function isPrinted({ content }: FlowBox): boolean {
+  if (content.kind !== 'line') return content.block.kind !== 'break';
+  const { block, line } = content;
+  const nodes = sliceInlineContent(block.node.content, line.from, line.to);
+  return (
+    (block.label !== null && line.from === 0) || nodes.some(({ node }) => !isRichTextEmpty(node))
   );
-  return replaceUnsupportedEquations({ ...body, content }, assets) as RichText;
+}
+
+/** Removes the last pages while they hold only empty lines and breaks. One page always remains. */
+export function removeTrailingBlankPages(layout: DocumentLayout): DocumentLayout {
+  const lastPrintedIndex = layout.pages.findLastIndex((fragments) =>
+    fragments.some(({ boxes }) => boxes.some(isPrinted)),
+  );
+  return { ...layout, pages: layout.pages.slice(0, Math.max(1, lastPrintedIndex + 1)) };
 }

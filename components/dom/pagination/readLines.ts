@@ -16,11 +16,15 @@ interface LineContent extends LineExtent {
 /** The rectangles of adjacent lines may overlap by this share of the line height. */
 const OVERLAP_SHARE = 0.3;
 
-/** Returns the start of the word on either side of `index`, nearest first. */
-function findNearestWordStarts(text: string, index: number): number[] {
-  const before = text.lastIndexOf(' ', index - 1) + 1;
-  const after = text.indexOf(' ', index) + 1;
-  return after > 0 && after - index < index - before ? [after, before] : [before, after];
+/** An estimate from a line's width is rarely wrong by more characters than this. */
+const ESTIMATE_RADIUS = 12;
+
+/** Yields the starts of the words around `index`, nearest first. */
+function* findNearestWordStarts(text: string, index: number): Generator<number> {
+  for (let distance = 0; distance <= ESTIMATE_RADIUS; distance++) {
+    if (text[index - distance - 1] === ' ') yield index - distance;
+    if (text[index + distance] === ' ') yield index + distance + 1;
+  }
 }
 
 /**

@@ -5,7 +5,7 @@ import { buildPrintHtml } from '@/lib/pagination/buildPrintHtml';
 import { buildPagesHtml } from '@/lib/pagination/html/pageHtml';
 import { layOutDocument } from '@/lib/pagination/layOutDocument';
 import type { PageGeometry } from '@/lib/pagination/pageGeometry';
-import { preparePrintBody } from '@/lib/pagination/printBody';
+import { preparePrintBody, removeTrailingBlankPages } from '@/lib/pagination/printBody';
 import type { RichTextAssets } from '@/lib/richText/assets';
 import { createParagraph, createRichText } from '@/lib/richText/builders';
 
@@ -32,7 +32,9 @@ export async function renderPages(
     pageSetup.font,
     createRichText([...body.content, footerParagraph]),
   );
-  const layout = layOutDocument({ ...printable, body }, createTextMeasurer(context));
+  const layout = removeTrailingBlankPages(
+    layOutDocument({ ...printable, body }, createTextMeasurer(context)),
+  );
   const pagesHtml = buildPagesHtml(layout, footer, context);
 
   return {

@@ -2,7 +2,7 @@ import type { PrintableDocument } from '@/lib/page/printableDocument';
 import { buildPrintHtml } from '@/lib/pagination/buildPrintHtml';
 import { buildPagesHtml } from '@/lib/pagination/html/pageHtml';
 import { layOutDocument } from '@/lib/pagination/layOutDocument';
-import { preparePrintBody } from '@/lib/pagination/printBody';
+import { preparePrintBody, removeTrailingBlankPages } from '@/lib/pagination/printBody';
 import {
   createEquation,
   createOrderedList,
@@ -17,7 +17,7 @@ const NO_ASSETS = { equations: {}, images: {} };
 const MARKUP = '"></title><script>';
 
 function printDocument(printable: PrintableDocument) {
-  const layout = layOutDocument(printable, characterMeasurer);
+  const layout = removeTrailingBlankPages(layOutDocument(printable, characterMeasurer));
   const context = { pageSetup: printable.pageSetup, assets: NO_ASSETS };
   return buildPrintHtml(printable, buildPagesHtml(layout, printable.footer, context), '');
 }
@@ -65,10 +65,14 @@ test('prints the label of an empty list item', () => {
   expect(printDocument(createPrintable([list]))).toContain('data-label="7."');
 });
 
-test('drops empty paragraphs and page breaks from the end', () => {
-  const body = createRichText([createParagraph('a'), { type: 'pageBreak' }, createParagraph(' ')]);
+test('drops blank pages from the end', () => {
+  const printable = createPrintable([
+    createParagraph('a'),
+    { type: 'pageBreak' },
+    createParagraph(' '),
+  ]);
 
-  expect(preparePrintBody(body, NO_ASSETS).content).toEqual([createParagraph('a')]);
+  expect(printDocument(printable).match(/class="print-page/g)).toHaveLength(1);
 });
 
 test('prints an unsupported equation as its source', () => {
