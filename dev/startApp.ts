@@ -1,9 +1,10 @@
-import { openDatabase } from '@/lib/storage/openDatabase';
+import { openWorkspace } from '@/lib/storage/workspace';
 import { registerApp } from '@/registerApp';
 
 import { applySeed } from './seeds';
 import { createBrowserServices } from './services';
 import { installNativeMeasureLayout } from './services/measureLayout';
+import { openSeedConnection } from './services/seedConnection';
 
 /** Starts the app with the browser's stand-ins, after loading each `?seed=NAME`. */
 export async function startApp(): Promise<void> {
@@ -11,8 +12,11 @@ export async function startApp(): Promise<void> {
   const url = new URL(location.href);
 
   for (const seedName of url.searchParams.getAll('seed')) {
-    const database = await openDatabase(await services.openSqliteConnection());
-    await applySeed(seedName, database, services);
+    const { database, fileStore } = await openWorkspace(
+      { ...services, openSqliteConnection: openSeedConnection },
+      console.error,
+    );
+    await applySeed(seedName, database, { ...services, fileStore });
     await database.close();
   }
   url.searchParams.delete('seed');

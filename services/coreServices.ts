@@ -7,11 +7,11 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import type { CoreServices, PickedFile } from '@/lib/services/coreServices';
+import { DEFAULT_DATABASE_NAME } from '@/lib/services/databaseFiles';
 
+import { deviceDatabaseFiles } from './databaseFiles';
 import { deviceFileStore } from './fileStore';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
-
-const DATABASE_NAME = 'chalkleaf.db';
 
 const HAPTIC_PLAYERS = {
   tap: () => Haptics.selectionAsync(),
@@ -34,7 +34,8 @@ async function pickFile(mimeTypes: string[] = ['*/*']): Promise<PickedFile | nul
 
 export function createDeviceCoreServices(): CoreServices {
   return {
-    openSqliteConnection: () => openDatabaseAsync(DATABASE_NAME),
+    openSqliteConnection: (databaseName = DEFAULT_DATABASE_NAME) => openDatabaseAsync(databaseName),
+    databaseFiles: deviceDatabaseFiles,
     fileStore: deviceFileStore,
     pickFile,
     readClipboardText: () => getStringAsync(),

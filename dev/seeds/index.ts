@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Database } from '@/lib/storage/database';
 import { readSetting, writeSetting, type SettingDefinition } from '@/lib/storage/settingRepository';
 
+import { backupSeeds } from './backupSeeds';
 import { bankSeeds } from './bankSeeds';
 import { documentSeeds } from './documentSeeds';
 import { editorSeeds } from './editorSeeds';
@@ -26,6 +27,7 @@ const FEATURE_SEEDS = [
   documentSeeds,
   plannerSeeds,
   toolSeeds,
+  backupSeeds,
 ];
 
 const APPLIED_SEEDS: SettingDefinition<string[]> = {

@@ -1,8 +1,10 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Services } from '@/lib/services';
+import { DEFAULT_DATABASE_NAME } from '@/lib/services/databaseFiles';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserDatabaseFiles } from './databaseFiles';
 import { createBrowserExportServices } from './exportServices';
 import { browserFileStore } from './fileStore';
 import { pickBrowserFile } from './pickBrowserFile';
@@ -12,7 +14,8 @@ import { createBrowserToolServices } from './toolServices';
 /** The browser's stand-ins for the device. The database is expo-sqlite's WebAssembly build. */
 export function createBrowserServices(): Services {
   return {
-    openSqliteConnection: () => openDatabaseAsync('chalkleaf.db'),
+    openSqliteConnection: (databaseName = DEFAULT_DATABASE_NAME) => openDatabaseAsync(databaseName),
+    databaseFiles: browserDatabaseFiles,
     fileStore: browserFileStore,
     pickFile: pickBrowserFile,
     readClipboardText: () => navigator.clipboard.readText(),

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { GenerateId } from '@/lib/common/ids';
 import type { SqliteConnection } from '@/lib/storage/database';
 
+import type { DatabaseFiles } from './databaseFiles';
 import type { FileStore } from './fileStore';
 
 export interface LocalFile {
@@ -24,7 +25,9 @@ export interface DateTimePickerProps {
 }
 
 export interface CoreServices {
-  openSqliteConnection(): Promise<SqliteConnection>;
+  /** Creates a missing database. `databaseName` defaults to `DEFAULT_DATABASE_NAME`. */
+  openSqliteConnection(databaseName?: string): Promise<SqliteConnection>;
+  databaseFiles: DatabaseFiles;
   fileStore: FileStore;
   /** Resolves to `null` when the teacher cancels. Without `mimeTypes`, offers every file. */
   pickFile(mimeTypes?: string[]): Promise<PickedFile | null>;

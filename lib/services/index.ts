@@ -5,3 +5,9 @@ import type { ToolServices } from './toolServices';
 
 /** Everything that screens need from the device. Each entry point supplies an implementation. */
 export type Services = CoreServices & ExportServices & PictureServices & ToolServices;
+
+/** The services behind the workspace and its backups. */
+export type StorageServices = Pick<
+  Services,
+  'openSqliteConnection' | 'databaseFiles' | 'fileStore' | 'readFileRange' | 'getCurrentTime'
+>;

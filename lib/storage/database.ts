@@ -30,6 +30,8 @@ export interface Database extends DatabaseReader {
   ): Promise<Result>;
   /** Returns a function that removes the listener. */
   addCommitListener(listener: () => void): () => void;
+  /** Writes a consistent, compacted copy to `sqlitePath`, where no file may exist. */
+  writeSnapshot(sqlitePath: string): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -66,6 +68,9 @@ export function createDatabase(connection: SqliteConnection): Database {
     addCommitListener(listener) {
       commitListeners.add(listener);
       return () => void commitListeners.delete(listener);
+    },
+    async writeSnapshot(sqlitePath) {
+      await enqueue(() => connection.runAsync('VACUUM INTO ?', [sqlitePath]));
     },
     close: () => enqueue(() => connection.closeAsync()),
   };

@@ -8,9 +8,21 @@ export class NewerDatabaseError extends Error {
   override name = 'NewerDatabaseError';
 }
 
+/** Edits exist only in memory, so a backup would omit them and a restore would discard them. */
+export class UnsavedEditsError extends Error {
+  override name = 'UnsavedEditsError';
+}
+
 /** Matches SQLite's SQLITE_FULL, Android's ENOSPC and iOS's NSFileWriteOutOfSpaceError. */
 const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space|out of space/i;
 
 export function isStorageFullError(error: unknown): boolean {
   return STORAGE_FULL_PATTERN.test(String(error));
+}
+
+/** Matches SQLite's SQLITE_CORRUPT and SQLITE_NOTADB, and the error of `assertIntegrity`. */
+const CORRUPT_DATABASE_PATTERN = /disk image is malformed|malformed database|not a database/i;
+
+export function isCorruptDatabaseError(error: unknown): boolean {
+  return CORRUPT_DATABASE_PATTERN.test(String(error));
 }

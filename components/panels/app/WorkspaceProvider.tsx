@@ -1,29 +1,18 @@
-import { useCallback, type ReactNode } from 'react';
+import { useReducer, type ReactNode } from 'react';
 
-import { AsyncContent } from '@/components/ui/AsyncContent';
-import { Screen } from '@/components/ui/Screen';
-import { showAutosaveErrorToast } from '@/hooks/app/toastStore';
-import { useAsyncValue } from '@/hooks/app/useAsyncValue';
-import { useServices } from '@/hooks/app/useServices';
-import { WorkspaceContext } from '@/hooks/storage/useWorkspace';
-import { openWorkspace } from '@/lib/storage/workspace';
+import { WorkspaceLoader } from './WorkspaceLoader';
 
 export interface WorkspaceProviderProps {
   children: ReactNode;
 }
 
-/** Opens the database before it renders its children. */
+/** Provides the workspace. After a restore it remounts its children, so no stale state remains. */
 export function WorkspaceProvider({ children }: WorkspaceProviderProps): ReactNode {
-  const services = useServices();
-  const workspace = useAsyncValue(
-    useCallback(() => openWorkspace(services, showAutosaveErrorToast), [services]),
-  );
+  const [openCount, reopenWorkspace] = useReducer((count: number) => count + 1, 0);
 
-  if (workspace.status !== 'ready')
-    return (
-      <Screen>
-        <AsyncContent source={workspace} />
-      </Screen>
-    );
-  return <WorkspaceContext value={workspace.value}>{children}</WorkspaceContext>;
+  return (
+    <WorkspaceLoader key={openCount} onReopen={reopenWorkspace}>
+      {children}
+    </WorkspaceLoader>
+  );
 }

@@ -8,6 +8,7 @@ import { UnreadableRecordError } from '@/lib/storage/errors';
 import { PAPER_RECORD, readPaper, writePaper } from '@/lib/storage/paperRepository';
 import { getRecordKey } from '@/lib/storage/recordStore';
 import { openWorkspace } from '@/lib/storage/workspace';
+import { createFakeFileStore } from '@/test/fakes/fileStore';
 import { createPaper, TEST_TIME } from '@/test/support/factories';
 import { fillStorage, freeStorage } from '@/test/support/storageFaults';
 
@@ -36,6 +37,7 @@ beforeEach(async () => {
   workspace = await openWorkspace(
     {
       openSqliteConnection: async () => openNodeSqliteConnection(),
+      fileStore: createFakeFileStore(),
       getCurrentTime: () => EDIT_TIME,
     },
     onSaveError,

@@ -1,0 +1,1 @@
+export { AboutPanel as default } from '@/components/panels/backup/AboutPanel';

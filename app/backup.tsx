@@ -1,0 +1,1 @@
+export { BackupPanel as default } from '@/components/panels/backup/BackupPanel';

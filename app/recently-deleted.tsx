@@ -1,0 +1,1 @@
+export { RecentlyDeletedPanel as default } from '@/components/panels/backup/RecentlyDeletedPanel';

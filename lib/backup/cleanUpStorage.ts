@@ -1,0 +1,29 @@
+import type { StorageServices } from '@/lib/services';
+import { purgeRecordsDeletedBefore } from '@/lib/storage/deletedRecordRepository';
+import { clearSpareSlots } from '@/lib/storage/slotState';
+import type { Workspace } from '@/lib/storage/workspace';
+
+import { deleteOrphanedAssets } from './orphanedAssets';
+import { DAY_MS, DELETED_RECORD_RETENTION_DAYS } from './retention';
+import { deleteScratchDatabases } from './scratchDatabases';
+
+/** The app that received a shared file may still be reading it when Chalkleaf restarts. */
+const TEMPORARY_FILE_RETENTION_MS = DAY_MS;
+
+/** Deletes what earlier runs left behind. Call it before a backup or restore can start. */
+export async function deleteStaleFiles(storage: StorageServices): Promise<void> {
+  await storage.fileStore.deleteTemporaryFilesBefore(
+    storage.getCurrentTime() - TEMPORARY_FILE_RETENTION_MS,
+  );
+  await deleteScratchDatabases(storage);
+  await clearSpareSlots(storage);
+}
+
+/** Purges expired records, then the figures and files that nothing refers to. */
+export async function cleanUpWorkspace(workspace: Workspace, currentTime: number): Promise<void> {
+  const expiryTime = currentTime - DELETED_RECORD_RETENTION_DAYS * DAY_MS;
+  await workspace.database.runTransaction((transaction) =>
+    purgeRecordsDeletedBefore(transaction, expiryTime),
+  );
+  await deleteOrphanedAssets(workspace, currentTime);
+}

@@ -1,0 +1,121 @@
+/**
+ * Records which slot is active. The state is the name of an empty marker file, because creating a
+ * file is atomic and writing its content is not. The marker with the highest revision applies.
+ */
+import type { StorageServices } from '@/lib/services';
+import type { FileStore } from '@/lib/services/fileStore';
+
+import { clearSlot, SLOT_INDICES } from './workspaceSlot';
+
+const MARKER_DIRECTORY = 'slot-state';
+/** `REVISION_ACTIVE`, optionally followed by `_PREVIOUS_REPLACEDBY_REPLACEDAT`. */
+const MARKER_NAME_PATTERN = /^(\d+)_(\d)(?:_(\d)_(restore|undo|reset)_(\d+))?$/;
+
+/** The workspace that was active before the current one. */
+export interface PreviousSlot {
+  slotIndex: number;
+  replacedBy: 'restore' | 'undo' | 'reset';
+  replacedAt: number;
+}
+
+export interface SlotState {
+  activeSlotIndex: number;
+  previousSlot: PreviousSlot | null;
+}
+
+interface Marker {
+  revision: number;
+  state: SlotState;
+}
+
+const INITIAL_STATE: SlotState = { activeSlotIndex: 0, previousSlot: null };
+
+function parseMarkerName(name: string): Marker | null {
+  const match = MARKER_NAME_PATTERN.exec(name);
+  if (!match) return null;
+  const [, revision, activeSlotIndex, previousSlotIndex, replacedBy, replacedAt] = match;
+  const previousSlot = {
+    slotIndex: Number(previousSlotIndex),
+    replacedBy: replacedBy as PreviousSlot['replacedBy'],
+    replacedAt: Number(replacedAt),
+  };
+  return {
+    revision: Number(revision),
+    state: {
+      activeSlotIndex: Number(activeSlotIndex),
+      previousSlot: replacedBy ? previousSlot : null,
+    },
+  };
+}
+
+function formatMarkerPath({ revision, state: { activeSlotIndex, previousSlot } }: Marker): string {
+  const previousFields = previousSlot
+    ? [previousSlot.slotIndex, previousSlot.replacedBy, previousSlot.replacedAt]
+    : [];
+  return `${MARKER_DIRECTORY}/${[revision, activeSlotIndex, ...previousFields].join('_')}`;
+}
+
+/** Highest revision first. */
+async function listMarkers(fileStore: FileStore): Promise<Marker[]> {
+  const files = await fileStore.listFiles(MARKER_DIRECTORY);
+  return files
+    .flatMap((file) => parseMarkerName(file.name) ?? [])
+    .sort((left, right) => right.revision - left.revision);
+}
+
+export async function readSlotState(fileStore: FileStore): Promise<SlotState> {
+  const [marker] = await listMarkers(fileStore);
+  return marker?.state ?? INITIAL_STATE;
+}
+
+/** Rejects only when the state is unchanged. */
+export async function writeSlotState(fileStore: FileStore, state: SlotState): Promise<void> {
+  const staleMarkers = await listMarkers(fileStore);
+  const revision = (staleMarkers[0]?.revision ?? 0) + 1;
+  await fileStore.writeBytes(formatMarkerPath({ revision, state }), new Uint8Array());
+  await Promise.allSettled(
+    staleMarkers.map((marker) => fileStore.deleteFile(formatMarkerPath(marker))),
+  );
+}
+
+function listSpareSlotIndices({ activeSlotIndex, previousSlot }: SlotState): number[] {
+  return SLOT_INDICES.filter(
+    (slotIndex) => slotIndex !== activeSlotIndex && slotIndex !== previousSlot?.slotIndex,
+  );
+}
+
+/** Clears nothing without a marker, so a lost marker never makes the active slot look spare. */
+export async function clearSpareSlots(storage: StorageServices): Promise<void> {
+  const [marker] = await listMarkers(storage.fileStore);
+  if (!marker) return;
+  for (const slotIndex of listSpareSlotIndices(marker.state)) await clearSlot(storage, slotIndex);
+}
+
+/** Returns the index of an empty slot. */
+export async function prepareSpareSlot(storage: StorageServices): Promise<number> {
+  const state = await readSlotState(storage.fileStore);
+  // The marker lets the next launch clear the slot if the app is killed before activating it.
+  await writeSlotState(storage.fileStore, state);
+  await clearSpareSlots(storage);
+  return Math.min(...listSpareSlotIndices(state));
+}
+
+/** Atomically makes `slotIndex` the active slot, and the active slot the previous one. */
+export async function activateSlot(
+  { fileStore, getCurrentTime }: StorageServices,
+  slotIndex: number,
+  replacedBy: PreviousSlot['replacedBy'],
+): Promise<void> {
+  const { activeSlotIndex } = await readSlotState(fileStore);
+  if (slotIndex === activeSlotIndex) return;
+  await writeSlotState(fileStore, {
+    activeSlotIndex: slotIndex,
+    previousSlot: { slotIndex: activeSlotIndex, replacedBy, replacedAt: getCurrentTime() },
+  });
+}
+
+export async function discardPreviousSlot(storage: StorageServices): Promise<void> {
+  const { activeSlotIndex } = await readSlotState(storage.fileStore);
+  await writeSlotState(storage.fileStore, { activeSlotIndex, previousSlot: null });
+  await clearSpareSlots(storage);
+}
