@@ -47,7 +47,7 @@ export const scenarios: ScreenshotScenarios = {
     await tapKeys(page, '1, Next box, x, Power');
     await captureScreenshot('maths-matrix');
     await page.getByRole('radio', { name: 'abc' }).tap();
-    await tapButton(page, 'Words or units');
+    await tapButton(page, 'Text in any language');
     await captureScreenshot('maths-text');
   },
   wide: async (page, captureScreenshot) => {

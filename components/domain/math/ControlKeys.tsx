@@ -58,6 +58,7 @@ export function ControlKeys({
         label={t('controls.nextSlot')}
         variant="accent"
         columnCount={2}
+        disabled={isDisabled}
         onPress={() => onCommand({ type: 'moveToNextSlot' })}
       >
         <AppText

@@ -107,7 +107,7 @@ export function EquationEditor({
           <LatexField initialLatex={draft.latex} onChange={editor.setSource} />
         ) : (
           <MathKeyboard
-            isDisabled={!draft.expression}
+            isDisabled={editor.engine.status !== 'loading' && !draft.expression}
             canUndo={undoStack.length > 0}
             canRedo={redoStack.length > 0}
             onCommand={editor.dispatch}

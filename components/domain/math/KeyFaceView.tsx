@@ -1,48 +1,52 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
 
 import keyFaces from '@/assets/mathKeyFaces.json';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { serifFontFamilies, textSizes } from '@/constants/tokens';
-import type { KeyFace } from '@/lib/math/keyboard/keyLayout';
-import type { RenderedEquation } from '@/lib/richText/assets';
-
-import { EquationSvg } from './EquationSvg';
+import type { KeyArtwork, KeyFace } from '@/lib/math/keyboard/keyLayout';
 
 /** Keys have a fixed size, so their text can grow only this much. */
 export const MAX_KEY_FONT_SCALE = 1.15;
-const MAX_FACE_SIZE = { maxWidth: 38, maxHeight: 32 };
+const MAX_FACE_SIZE = { width: 38, height: 32 };
 const LETTER_FONT_SIZE = 22;
 
 /** Written by `npm run key-faces`. */
-const RENDERINGS = keyFaces as Record<string, RenderedEquation>;
+const ARTWORK_BY_LATEX: Record<string, KeyArtwork> = keyFaces;
 
 export interface KeyFaceViewProps {
   face: KeyFace;
   color: string;
 }
 
-function chooseTextSize(text: string): keyof typeof textSizes {
-  if (text.length === 1) return 'title';
-  return text.length <= 4 ? 'body' : 'caption';
+function renderArtwork(
+  { viewBox, pathData, widthEm, heightEm }: KeyArtwork,
+  color: string,
+): ReactNode {
+  const emSize = Math.min(
+    textSizes.title.fontSize,
+    MAX_FACE_SIZE.width / widthEm,
+    MAX_FACE_SIZE.height / heightEm,
+  );
+  return (
+    <Svg viewBox={viewBox} width={widthEm * emSize} height={heightEm * emSize}>
+      <Path d={pathData} fill={color} />
+    </Svg>
+  );
 }
 
 /** What a key shows. */
 export function KeyFaceView({ face, color }: KeyFaceViewProps): ReactNode {
   if (face.type === 'shift') return <Icon name="arrow-up" color={color} />;
   if (face.type === 'latex') {
-    const rendering = RENDERINGS[face.latex];
-    const { fontSize } = textSizes.title;
-    return (
-      rendering && (
-        <EquationSvg rendering={rendering} fontSize={fontSize} color={color} {...MAX_FACE_SIZE} />
-      )
-    );
+    const artwork = ARTWORK_BY_LATEX[face.latex];
+    return artwork && renderArtwork(artwork, color);
   }
   return (
     <AppText
-      size={face.type === 'text' ? chooseTextSize(face.text) : 'title'}
+      size={face.type === 'text' && face.text.length > 1 ? 'body' : 'title'}
       color={color}
       maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}
       style={face.type !== 'text' && styles[face.type]}

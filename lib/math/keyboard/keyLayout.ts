@@ -20,6 +20,14 @@ export type KeyFace =
   | { type: 'text' | 'italicLetter' | 'uprightLetter'; text: string }
   | { type: 'shift' };
 
+/** A LaTeX face as a single SVG path, so that showing a tab parses no XML. */
+export interface KeyArtwork {
+  viewBox: string;
+  pathData: string;
+  widthEm: number;
+  heightEm: number;
+}
+
 export interface MathKey {
   label: string;
   face: KeyFace;

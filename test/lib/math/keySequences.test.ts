@@ -78,5 +78,5 @@ test('the stored key faces match the output of "npm run key-faces"', () => {
 });
 
 test('every key face renders', () => {
-  expect(Object.entries(keyFaces).filter(([, face]) => face.status !== 'rendered')).toEqual([]);
+  expect(Object.entries(keyFaces).filter(([, face]) => face.pathData === '')).toEqual([]);
 });

@@ -118,7 +118,7 @@ test('the matrix picker adds up to 6 by 6 slots', async () => {
 test('typed words go in as upright text', async () => {
   await renderEditor('60');
 
-  await tapControls('abc, Words or units');
+  await tapControls('abc, Text in any language');
   await enterText(/^Text in any language/, 'km/h');
   await tapControls('Add');
 
@@ -128,7 +128,7 @@ test('typed words go in as upright text', async () => {
 test('the letter modifiers give upright capitals', async () => {
   await renderEditor();
 
-  await tapControls('abc, Capitals, Upright letters, Upright Capital K');
+  await tapControls('abc, Capitals, Upright unit letters, Upright Capital K');
 
   expectPreview('\\mathrm{K}');
 });
