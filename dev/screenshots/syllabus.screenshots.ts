@@ -21,8 +21,10 @@ export const scenarios: ScreenshotScenarios = {
       .getByRole('textbox', { name: 'Name' })
       .fill('Class 11 science stream, evening batch for the engineering entrance examination');
     await tapButton(page, 'Save');
+    await page.getByText('1 class').waitFor();
     await captureScreenshot('syllabus-long-name');
     await tapButton(page, /^Class 11/);
+    await page.getByText('No lesson plans yet.').waitFor();
     await captureScreenshot('syllabus-node-empty');
     await tapButton(page, 'Schedule this class');
     await captureScreenshot('syllabus-schedule-no-timetable');

@@ -1,5 +1,5 @@
 import { i18n } from '@/lib/i18n';
-import { createTextMatcher } from '@/lib/syllabus/textMatcher';
+import { createTextMatcher } from '@/lib/storage/textSearch';
 
 export const PLAN_SECTIONS = ['objectives', 'activities', 'materials', 'homework'] as const;
 

@@ -29,6 +29,8 @@ export interface TeachingGroup {
   slots: TimetableSlot[];
 }
 
+export type GroupSummary = Omit<TeachingGroup, 'slots'>;
+
 /** Everything that the planner's settings define. */
 export interface PlannerSetup {
   /** In time order. A period's number is its index plus 1. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type {
+  GroupSummary,
   Holiday,
   Period,
   PlannerSetup,
@@ -35,11 +36,19 @@ export function listPeriods(reader: DatabaseReader): Promise<Period[]> {
   );
 }
 
-export async function listGroups(reader: DatabaseReader): Promise<TeachingGroup[]> {
-  const groups = await reader.getAllAsync<Omit<TeachingGroup, 'slots'>>(
+export function listGroups(reader: DatabaseReader): Promise<GroupSummary[]> {
+  return reader.getAllAsync<GroupSummary>(
     'SELECT id, name, root_node_id AS rootNodeId FROM teaching_groups ORDER BY rowid',
     [],
   );
+}
+
+/** Slots outside `workingDays` stay stored, so they return when their day is a working day again. */
+async function listGroupsWithSlots(
+  reader: DatabaseReader,
+  workingDays: number[],
+): Promise<TeachingGroup[]> {
+  const groups = await listGroups(reader);
   const slots = await reader.getAllAsync<TimetableSlot & { groupId: string }>(
     'SELECT group_id AS groupId, weekday, period_id AS periodId FROM timetable_slots',
     [],
@@ -47,17 +56,18 @@ export async function listGroups(reader: DatabaseReader): Promise<TeachingGroup[
   return groups.map((group) => ({
     ...group,
     slots: slots
-      .filter((slot) => slot.groupId === group.id)
+      .filter((slot) => slot.groupId === group.id && workingDays.includes(slot.weekday))
       .map(({ weekday, periodId }) => ({ weekday, periodId })),
   }));
 }
 
 export async function readPlannerSetup(reader: DatabaseReader): Promise<PlannerSetup> {
+  const workingDays = await readSetting(reader, WORKING_DAYS);
   return {
     periods: await listPeriods(reader),
-    workingDays: await readSetting(reader, WORKING_DAYS),
+    workingDays,
     weekStart: await readSetting(reader, WEEK_START),
-    groups: await listGroups(reader),
+    groups: await listGroupsWithSlots(reader, workingDays),
     holidays: await reader.getAllAsync<Holiday>(
       'SELECT id, name, start_date AS startDate, end_date AS endDate FROM holidays ORDER BY start_date',
       [],
@@ -81,15 +91,10 @@ export async function replaceWorkingDays(
   transaction: Transaction,
   workingDays: number[],
 ): Promise<void> {
-  const parameters = [JSON.stringify(workingDays)];
   await writeSetting(transaction, WORKING_DAYS, workingDays);
   await transaction.runAsync(
     `UPDATE scheduled_lessons SET period_id = NULL WHERE ${OUTSIDE_WEEKDAYS_SQL}`,
-    parameters,
-  );
-  await transaction.runAsync(
-    'DELETE FROM timetable_slots WHERE weekday NOT IN (SELECT value FROM json_each(?))',
-    parameters,
+    [JSON.stringify(workingDays)],
   );
 }
 

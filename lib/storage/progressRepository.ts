@@ -32,10 +32,10 @@ export async function readProgressSource(reader: DatabaseReader): Promise<Progre
     tree: await readSyllabusTree(reader),
     groups: await listGroups(reader),
     taughtCounts: await reader.getAllAsync<TaughtCount>(
-      // Grouping in the order of the plan index needs neither a sort nor the lesson rows.
+      // The groups follow the plan index. Without the unary plus, SQLite sorts every lesson anyway.
       `SELECT node_id AS nodeId, group_id AS groupId, lessonCount
        FROM (SELECT plan_id, group_id, count(*) AS lessonCount FROM scheduled_lessons
-             WHERE status = 'taught' GROUP BY plan_id, status, group_id)
+             WHERE +status = 'taught' GROUP BY plan_id, status, group_id)
        JOIN lesson_plans ON id = plan_id WHERE node_id IS NOT NULL`,
       [],
     ),

@@ -2,16 +2,11 @@ import { i18n } from '@/lib/i18n';
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import { createReportCell, createReportDocument } from '@/lib/page/reportDocument';
 import { formatDateRange, joinDetails } from '@/lib/planner/labels';
+import type { GroupSummary } from '@/lib/planner/plannerSetup';
 import { createHeading, createParagraph, createTable } from '@/lib/richText/builders';
 import type { TableCellNode, TopLevelNode } from '@/lib/richText/types';
 
-import {
-  calculateProgress,
-  getNodeProgress,
-  type Progress,
-  type ProgressGroup,
-  type ProgressSource,
-} from './progress';
+import { calculateProgress, getNodeProgress, type Progress, type ProgressSource } from './progress';
 import { formatPercent } from './progressLabels';
 import type { SyllabusNode } from './syllabusNode';
 import { flattenTree, type SyllabusTree, type TreeRow } from './syllabusTree';
@@ -43,7 +38,7 @@ function selectRoot(tree: SyllabusTree, root: SyllabusNode): SyllabusTree {
 function buildGroupSection(
   source: ProgressSource,
   root: SyllabusNode,
-  group: ProgressGroup | null,
+  group: GroupSummary | null,
 ): TopLevelNode[] {
   const t = i18n.getFixedT(null, 'syllabus', 'coverage');
   const tree = selectRoot(source.tree, root);

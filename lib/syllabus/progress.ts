@@ -1,4 +1,4 @@
-import type { TeachingGroup } from '@/lib/planner/plannerSetup';
+import type { GroupSummary } from '@/lib/planner/plannerSetup';
 
 import type { SyllabusNode } from './syllabusNode';
 import { getChildren, getNodePath, type SyllabusTree } from './syllabusTree';
@@ -17,19 +17,17 @@ export interface TaughtCount {
   lessonCount: number;
 }
 
-export type ProgressGroup = Pick<TeachingGroup, 'id' | 'name' | 'rootNodeId'>;
-
 export interface ProgressSource {
   tree: SyllabusTree;
   taughtCounts: TaughtCount[];
-  groups: ProgressGroup[];
+  groups: GroupSummary[];
 }
 
 export interface RootProgress {
   root: SyllabusNode;
   /** The groups that follow this root or were taught from it. */
-  groups: ProgressGroup[];
-  selectedGroup: ProgressGroup | null;
+  groups: GroupSummary[];
+  selectedGroup: GroupSummary | null;
 }
 
 export interface SyllabusProgress {
@@ -81,7 +79,7 @@ export function calculateProgress(
     return groupIds;
   }
 
-  function visitNode(node: SyllabusNode, group: ProgressGroup | null): Progress {
+  function visitNode(node: SyllabusNode, group: GroupSummary | null): Progress {
     const childSum = sumProgress(
       getChildren(tree, node.id).map((child) => visitNode(child, group)),
     );

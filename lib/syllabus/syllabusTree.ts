@@ -1,10 +1,11 @@
+import { createTextMatcher } from '@/lib/storage/textSearch';
+
 import {
   getChildLevels,
   type SubtreeDraft,
   type SyllabusLevel,
   type SyllabusNode,
 } from './syllabusNode';
-import { createTextMatcher } from './textMatcher';
 
 export interface SyllabusTree {
   nodesById: ReadonlyMap<string, SyllabusNode>;

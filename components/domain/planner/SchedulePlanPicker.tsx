@@ -7,7 +7,7 @@ import { useLessonActions } from '@/hooks/planner/useLessonActions';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
 import { createLesson } from '@/lib/planner/lesson';
 import { findSlotGroup, type Slot } from '@/lib/planner/slot';
-import { listGroups } from '@/lib/storage/plannerSetupRepository';
+import { readPlannerSetup } from '@/lib/storage/plannerSetupRepository';
 
 import { listNamedChoices } from './namedChoices';
 import { SlotPicker } from './SlotPicker';
@@ -31,8 +31,8 @@ export function SchedulePlanPicker({
   const { generateId } = useServices();
   const { addLessons } = useLessonActions(onClose);
   const [groupChoice, setGroupChoice] = useState<string | null>(TIMETABLE_GROUP);
-  const groupsQuery = useDatabaseQuery(listGroups);
-  const groups = groupsQuery.status === 'ready' ? groupsQuery.value : [];
+  const setupQuery = useDatabaseQuery(readPlannerSetup);
+  const groups = setupQuery.status === 'ready' ? setupQuery.value.groups : [];
 
   function getGroupId(slot: Slot): string | null {
     return groupChoice === TIMETABLE_GROUP

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,12 +20,14 @@ export interface NodeRowProps {
   node: SyllabusNode;
   overview: SyllabusOverview;
   onOpenMenu: (node: SyllabusNode) => void;
-  /** Shown before the name. */
-  leading?: ReactNode;
 }
 
 /** A syllabus node with its progress. A tap opens its detail screen. */
-export function NodeRow({ node, overview, onOpenMenu, leading }: NodeRowProps): ReactNode {
+export const NodeRow = memo(function NodeRow({
+  node,
+  overview,
+  onOpenMenu,
+}: NodeRowProps): ReactNode {
   const { t } = useTranslation(['syllabus', 'common']);
   const progress = getNodeProgress(overview.progress, node.id);
   const percent = calculatePercent(progress);
@@ -36,7 +38,6 @@ export function NodeRow({ node, overview, onOpenMenu, leading }: NodeRowProps): 
 
   return (
     <View style={styles.row}>
-      {leading}
       <Touchable
         aria-label={joinDetails([node.name, ...details, formatPercent(progress), linkLabel], ', ')}
         onPress={() => router.navigate(`/syllabus/${node.id}`)}
@@ -45,6 +46,7 @@ export function NodeRow({ node, overview, onOpenMenu, leading }: NodeRowProps): 
       >
         <CaptionedText
           text={node.name}
+          numberOfLines={3}
           weight={node.level === 'topic' ? 'regular' : 'medium'}
           caption={joinDetails(details)}
         >
@@ -78,16 +80,16 @@ export function NodeRow({ node, overview, onOpenMenu, leading }: NodeRowProps): 
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   summary: {
     flex: 1,
     minHeight: sizes.topBar,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.xs,
     paddingVertical: space.sm,
   },
   links: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

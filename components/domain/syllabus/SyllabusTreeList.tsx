@@ -59,18 +59,14 @@ export function SyllabusTreeList({
     return (
       <TreeCardRow depth={row.depth} nextDepth={rows[index + 1]?.depth}>
         {row.depth > 0 && <View style={styles.divider} />}
-        <NodeRow
-          node={row.node}
-          overview={overview}
-          onOpenMenu={setMenuNode}
-          leading={
-            <ExpandToggle
-              row={row}
-              onToggle={toggleNode}
-              onAddChild={isSearching ? undefined : () => openAddSheet(row.node)}
-            />
-          }
-        />
+        <View style={styles.row}>
+          <ExpandToggle
+            row={row}
+            onToggle={toggleNode}
+            onAddChild={isSearching ? undefined : () => openAddSheet(row.node)}
+          />
+          <NodeRow node={row.node} overview={overview} onOpenMenu={setMenuNode} />
+        </View>
         {rootProgress && row.isExpanded && (
           <ProgressGroupChips rootProgress={rootProgress} style={styles.groups} />
         )}
@@ -119,6 +115,7 @@ export function SyllabusTreeList({
 
 const styles = StyleSheet.create({
   summary: { paddingBottom: space.md },
+  row: { flexDirection: 'row' },
   divider: { height: 1, marginHorizontal: space.lg, backgroundColor: palette.border },
   groups: { paddingBottom: space.md },
 });

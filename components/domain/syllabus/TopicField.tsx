@@ -1,12 +1,10 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { fieldBoxStyle, FieldFrame } from '@/components/ui/FieldFrame';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
-import { palette, space } from '@/constants/tokens';
+import { FieldButton } from '@/components/ui/FieldButton';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { palette } from '@/constants/tokens';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
 import { readNodePath } from '@/lib/storage/syllabusRepository';
 import { formatNodePath } from '@/lib/syllabus/syllabusTree';
@@ -36,24 +34,20 @@ export function TopicField({ label, value, onChange }: TopicFieldProps): ReactNo
 
   return (
     <FieldFrame label={label}>
-      <Touchable
-        aria-label={`${label}, ${displayText}`}
+      <FieldButton
+        accessibilityLabel={`${label}, ${displayText}`}
+        icon="library-outline"
         onPress={() => setIsPickerOpen(true)}
-        style={styles.box}
       >
-        <Icon name="library-outline" color={palette.muted} />
-        <View style={styles.texts}>
-          <AppText size="large" color={node ? palette.text : palette.muted} numberOfLines={2}>
-            {displayText}
+        <AppText size="large" color={node ? palette.text : palette.muted} numberOfLines={2}>
+          {displayText}
+        </AppText>
+        {path.length > 1 && (
+          <AppText size="caption" color={palette.muted} numberOfLines={1}>
+            {formatNodePath(path.slice(0, -1))}
           </AppText>
-          {path.length > 1 && (
-            <AppText size="caption" color={palette.muted} numberOfLines={1}>
-              {formatNodePath(path.slice(0, -1))}
-            </AppText>
-          )}
-        </View>
-        <Icon name="chevron-forward" color={palette.muted} />
-      </Touchable>
+        )}
+      </FieldButton>
       {isPickerOpen && (
         <TopicPicker
           selectedNodeId={value}
@@ -64,15 +58,3 @@ export function TopicField({ label, value, onChange }: TopicFieldProps): ReactNo
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  box: {
-    ...fieldBoxStyle,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-  },
-  texts: { flex: 1 },
-});

@@ -128,5 +128,5 @@ export function NodeDetailPanel({ nodeId }: NodeDetailPanelProps): ReactNode {
 
 const styles = StyleSheet.create({
   groups: { marginHorizontal: -space.lg },
-  child: { marginRight: -space.lg },
+  child: { flexDirection: 'row', marginRight: -space.lg },
 });
