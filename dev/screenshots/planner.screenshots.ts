@@ -100,4 +100,19 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Done');
     await captureScreenshot('planner-periods-overlap');
   },
+
+  holiday: async (page, captureScreenshot) => {
+    await openAppMidweek(page, { path: '/planner', seed: 'six-day-week' });
+    await tapButton(page, 'Planner settings');
+    await tapButton(page, 'Sports day');
+    await tapButton(page, /^First day/);
+    await page.locator('input[type=date]').fill('2027-01-12');
+    await tapButton(page, 'Done');
+    await tapButton(page, 'Save');
+    await tapButton(page, 'Back');
+    await page.getByText('Reschedule').waitFor();
+    await captureScreenshot('planner-week-holiday');
+    await tapButton(page, /^Reschedule/);
+    await captureScreenshot('planner-lesson-holiday');
+  },
 };

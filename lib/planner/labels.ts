@@ -69,6 +69,11 @@ export function describeLesson(lesson: LessonSummary, status: DisplayStatus): st
   );
 }
 
+/** Describes an empty slot for screen readers. `note` names its holiday or timetable group. */
+export function describeFreeSlot(note: string | undefined): string {
+  return joinDetails([i18n.t('planner:free'), note], ', ');
+}
+
 /** Names the lesson's group, and its topic unless the title repeats it. */
 export function formatLessonDetails({ title, groupName, topicName }: LessonSummary): string {
   return joinDetails([groupName, topicName !== title && topicName]);

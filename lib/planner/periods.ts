@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { clamp } from '@/lib/common/numbers';
 import { i18n } from '@/lib/i18n';
 
 import { formatTime } from './labels';
@@ -37,13 +38,44 @@ export function validatePeriod(period: Period, periods: Period[]): PeriodErrors 
   };
 }
 
+function countMinutes(startTime: string, endTime: string): number {
+  return dayjs(`${REFERENCE_DATE}T${endTime}`).diff(`${REFERENCE_DATE}T${startTime}`, 'minute');
+}
+
+/** The result is clamped to the same day. */
+function addMinutes(time: string, minuteCount: number): string {
+  const offset = clamp(minuteCount, countMinutes(time, '00:00'), countMinutes(time, '23:59'));
+  return dayjs(`${REFERENCE_DATE}T${time}`).add(offset, 'minute').format('HH:mm');
+}
+
 /** Creates a period that follows `lastPeriod` and is as long, ending before midnight. */
 export function createNextPeriod(id: string, lastPeriod: Period): Period {
-  const start = dayjs(`${REFERENCE_DATE}T${lastPeriod.endTime}`);
+  const { startTime, endTime } = lastPeriod;
   const durationMinutes = hasDuration(lastPeriod)
-    ? start.diff(`${REFERENCE_DATE}T${lastPeriod.startTime}`, 'minute')
+    ? countMinutes(startTime, endTime)
     : DEFAULT_DURATION_MINUTES;
-  const end = start.add(durationMinutes, 'minute');
-  const endTime = (end.isSame(start, 'day') ? end : start.endOf('day')).format('HH:mm');
-  return { id, startTime: lastPeriod.endTime, endTime };
+  return { id, startTime: endTime, endTime: addMinutes(endTime, durationMinutes) };
+}
+
+export interface PeriodEdit {
+  period: Period;
+  field: 'startTime' | 'endTime';
+  time: string;
+}
+
+/** Changes one time of one of `periods`. */
+export function setPeriodTime(periods: Period[], { period, field, time }: PeriodEdit): Period[] {
+  return periods.map((other) => (other === period ? { ...period, [field]: time } : other));
+}
+
+/** Changes one time of one of `periods`, and moves every later time by as many minutes. */
+export function shiftPeriodTimes(periods: Period[], { period, field, time }: PeriodEdit): Period[] {
+  const offsetMinutes = countMinutes(period[field], time);
+  const firstEndIndex = periods.indexOf(period);
+  const firstStartIndex = field === 'startTime' ? firstEndIndex : firstEndIndex + 1;
+  return periods.map(({ id, startTime, endTime }, index) => ({
+    id,
+    startTime: index >= firstStartIndex ? addMinutes(startTime, offsetMinutes) : startTime,
+    endTime: index >= firstEndIndex ? addMinutes(endTime, offsetMinutes) : endTime,
+  }));
 }

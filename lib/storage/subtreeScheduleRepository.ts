@@ -46,7 +46,10 @@ export async function proposeSubtreeLessons(
   return assignFreeSlots(listMissingLessons(tree, root, plans), { ...options, lessons });
 }
 
-/** Stores `proposedLessons` for `groupId`, with a new plan for each node that has none. */
+/**
+ * Stores `proposedLessons` for `groupId`, with a new plan for each node that has none. A new plan
+ * has no title, so it follows its node's name.
+ */
 export async function insertProposedLessons(
   transaction: Transaction,
   proposedLessons: ProposedLesson[],
@@ -61,7 +64,6 @@ export async function insertProposedLessons(
       newPlansByNodeId.get(node.id) ??
       createLessonPlan(generateId(), createdAt, {
         nodeId: node.id,
-        title: node.name,
         plannedPeriods: 0,
       });
     newPlansByNodeId.set(node.id, { ...plan, plannedPeriods: plan.plannedPeriods + 1 });

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -45,6 +46,11 @@ export function AddLessonSheet({ setup, slot, onClose }: AddLessonSheetProps): R
     void addLessons([createLesson(generateId(), slot, { ...fields, groupId })]);
   }
 
+  function openNewPlan(): void {
+    onClose();
+    router.navigate('/lesson-plans/new');
+  }
+
   const footer = mode === 'quickEntry' && (
     <ActionButton
       label={t('add.addEntry')}
@@ -87,7 +93,11 @@ export function AddLessonSheet({ setup, slot, onClose }: AddLessonSheetProps): R
           ) : (
             <AsyncContent source={plansQuery}>
               {(plans) => (
-                <LessonPlanChoices plans={plans} onSelect={(planId) => addLesson({ planId })} />
+                <LessonPlanChoices
+                  plans={plans}
+                  onSelect={(planId) => addLesson({ planId })}
+                  onCreate={openNewPlan}
+                />
               )}
             </AsyncContent>
           )}

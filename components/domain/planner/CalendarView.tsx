@@ -28,7 +28,7 @@ export function CalendarView({ unit, week, selection }: CalendarViewProps): Reac
       {unit === 'week' ? (
         <>
           <WeekGrid week={week} now={now} onPressSlot={showSlot} />
-          <WeekPrompt week={week} now={now} />
+          <WeekPrompt week={week} now={now} onPressSlot={showSlot} />
         </>
       ) : (
         <DayAgenda week={week} now={now} onPressSlot={showSlot} />

@@ -1,26 +1,41 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { AppText, type AppTextProps } from '@/components/ui/AppText';
 import { palette } from '@/constants/tokens';
-import { wrapWords } from '@/lib/planner/wrapWords';
+import { hyphenateLongWords } from '@/lib/planner/gridLabels';
 
-import { GridLine } from './GridLine';
+import { GRID } from './gridMetrics';
 
-export interface GridTextProps {
+export interface GridTextProps extends Pick<
+  AppTextProps,
+  'weight' | 'align' | 'color' | 'numberOfLines'
+> {
   text: string;
-  /** The number of characters that fit on a line. */
-  lineLength: number;
-  maxLineCount?: number;
-  color?: string;
 }
 
-/** Text in a grid cell. It wraps between words, and a word that is too long ends in an ellipsis. */
+/** Small text in the grid. A word that is wider than its cell is hyphenated. */
 export function GridText({
   text,
-  lineLength,
-  maxLineCount = 3,
   color = palette.muted,
+  numberOfLines = GRID.maxLineCount,
+  ...textProps
 }: GridTextProps): ReactNode {
-  return wrapWords(text, lineLength, maxLineCount).map((line, index) => (
-    <GridLine key={index} text={line} color={color} />
-  ));
+  return (
+    <AppText
+      {...textProps}
+      color={color}
+      numberOfLines={numberOfLines}
+      maxFontSizeMultiplier={GRID.maxFontScale}
+      // With the default, "none", Android ignores soft hyphens.
+      android_hyphenationFrequency="normal"
+      style={styles.text}
+    >
+      {numberOfLines > 1 ? hyphenateLongWords(text) : text}
+    </AppText>
+  );
 }
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, fontSize: GRID.fontSize, lineHeight: GRID.lineHeight },
+});

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
@@ -15,15 +16,27 @@ const MIN_SEARCHABLE_COUNT = 6;
 export interface LessonPlanChoicesProps {
   plans: LessonPlanSummary[];
   onSelect: (planId: string) => void;
+  onCreate: () => void;
 }
 
 /** The latest lesson plans as rows of a sheet, with a search for the others. */
-export function LessonPlanChoices({ plans, onSelect }: LessonPlanChoicesProps): ReactNode {
+export function LessonPlanChoices({
+  plans,
+  onSelect,
+  onCreate,
+}: LessonPlanChoicesProps): ReactNode {
   const { t } = useTranslation(['planner', 'common']);
   const [query, setQuery] = useState('');
   const matches = searchLessonPlans(plans, query);
 
-  if (plans.length === 0) return <AppText color={palette.muted}>{t('add.noPlans')}</AppText>;
+  if (plans.length === 0) {
+    return (
+      <>
+        <AppText color={palette.muted}>{t('add.noPlans')}</AppText>
+        <ActionButton label={t('plans.create')} icon="add" onPress={onCreate} />
+      </>
+    );
+  }
   return (
     <>
       {plans.length >= MIN_SEARCHABLE_COUNT && (

@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { palette, radii, sizes, space, tones } from '@/constants/tokens';
 import { clamp } from '@/lib/common/numbers';
 import { formatTime } from '@/lib/planner/labels';
 import type { Period } from '@/lib/planner/plannerSetup';
 
-import { GridLine } from './GridLine';
 import { GRID } from './gridMetrics';
+import { GridText } from './GridText';
 
 export interface GridColumn<Value> {
   value: Value;
   weekdayLabel: string;
   dayLabel?: string;
   isHighlighted?: boolean;
+  isHoliday?: boolean;
 }
 
 export interface PeriodGridProps<Value> {
@@ -23,8 +25,8 @@ export interface PeriodGridProps<Value> {
   renderCell: (columnValue: Value, period: Period) => ReactNode;
 }
 
-/** Rows share this height, and grow when their text needs more. */
-const PREFERRED_GRID_HEIGHT = 420;
+/** The height of the bars around the rows. The rows share the rest, and grow to fit their text. */
+const RESERVED_HEIGHT = 375;
 const MAX_ROW_HEIGHT = 70;
 const HEADING_PROPS = {
   align: 'center',
@@ -33,13 +35,14 @@ const HEADING_PROPS = {
 } as const;
 
 /** A grid of days by periods whose rows scroll under fixed day headings. */
-export function PeriodGrid<Value extends string | number>({
+export function PeriodGrid<Value>({
   columns,
   periods,
   renderCell,
 }: PeriodGridProps<Value>): ReactNode {
+  const { height: windowHeight } = useWindowDimensions();
   const rowHeight = clamp(
-    PREFERRED_GRID_HEIGHT / periods.length,
+    (windowHeight - RESERVED_HEIGHT) / periods.length,
     sizes.touchTarget,
     MAX_ROW_HEIGHT,
   );
@@ -48,20 +51,23 @@ export function PeriodGrid<Value extends string | number>({
     <View style={styles.grid}>
       <View style={styles.row}>
         <View style={styles.period} />
-        {columns.map(({ value, weekdayLabel, dayLabel, isHighlighted }) => {
+        {columns.map(({ weekdayLabel, dayLabel, isHighlighted, isHoliday }) => {
           const color = isHighlighted ? palette.onAccent : palette.muted;
           return (
             <View
-              key={value}
+              key={weekdayLabel}
               style={[styles.column, styles.day, isHighlighted && styles.highlighted]}
             >
               <AppText {...HEADING_PROPS} size="caption" color={color}>
                 {weekdayLabel}
               </AppText>
               {!!dayLabel && (
-                <AppText {...HEADING_PROPS} weight="medium" color={color}>
-                  {dayLabel}
-                </AppText>
+                <View style={styles.date}>
+                  <AppText {...HEADING_PROPS} weight="medium" color={color}>
+                    {dayLabel}
+                  </AppText>
+                  {isHoliday && <Icon name="sunny" size="sm" color={color} />}
+                </View>
               )}
             </View>
           );
@@ -74,10 +80,10 @@ export function PeriodGrid<Value extends string | number>({
               <AppText {...HEADING_PROPS} weight="medium">
                 {index + 1}
               </AppText>
-              <GridLine text={formatTime(period.startTime)} color={palette.muted} align="center" />
+              <GridText text={formatTime(period.startTime)} align="center" numberOfLines={1} />
             </View>
-            {columns.map(({ value }, columnIndex) => (
-              <View key={columnIndex} style={styles.column}>
+            {columns.map(({ value, weekdayLabel }) => (
+              <View key={weekdayLabel} style={styles.column}>
                 {renderCell(value, period)}
               </View>
             ))}
@@ -95,5 +101,6 @@ const styles = StyleSheet.create({
   period: { width: GRID.periodColumnWidth, justifyContent: 'center' },
   column: { flex: 1 },
   day: { paddingVertical: space.xxs, borderRadius: radii.sm },
+  date: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xxs },
   highlighted: { backgroundColor: tones.planner.accent },
 });

@@ -9,7 +9,7 @@ import type { LocalDateTime } from '@/lib/planner/calendar';
 import { hasTimetable } from '@/lib/planner/freeSlots';
 import { formatSlot } from '@/lib/planner/labels';
 import { getDisplayStatus, listSlotLessons, type PlacedLesson } from '@/lib/planner/lesson';
-import type { TeachingGroup } from '@/lib/planner/plannerSetup';
+import { findHoliday, type TeachingGroup } from '@/lib/planner/plannerSetup';
 import type { PlannerWeek } from '@/lib/planner/plannerWeek';
 import type { Slot } from '@/lib/planner/slot';
 
@@ -35,6 +35,7 @@ export function SlotSheet({ week, slot, now, onClose }: SlotSheetProps): ReactNo
   const { t } = useTranslation('planner');
   const { setup } = week;
   const lessons = listSlotLessons(week.lessons, slot);
+  const holiday = findHoliday(setup.holidays, slot.date);
   const [step, setStep] = useState<Step>({ name: lessons.length > 0 ? 'lessons' : 'add' });
   const { applyMoves } = useLessonActions(onClose);
   const showLessons = (): void => setStep({ name: 'lessons' });
@@ -79,6 +80,12 @@ export function SlotSheet({ week, slot, now, onClose }: SlotSheetProps): ReactNo
     case 'lessons':
       return (
         <BottomSheet title={formatSlot(setup.periods, slot)} onClose={onClose}>
+          {holiday && (
+            <NoticeBanner
+              icon="sunny"
+              message={t('lesson.holidayNotice', { name: holiday.name })}
+            />
+          )}
           {lessons.some((lesson) => lesson.hasConflict) && (
             <NoticeBanner tone="danger" message={t('lesson.conflictNotice')} />
           )}

@@ -2,10 +2,10 @@ import dayjs from 'dayjs';
 import { memo, type ReactNode } from 'react';
 
 import type { LocalDateTime } from '@/lib/planner/calendar';
+import { findHoliday } from '@/lib/planner/plannerSetup';
 import type { PlannerWeek } from '@/lib/planner/plannerWeek';
 import { isSameSlot, type Slot } from '@/lib/planner/slot';
 
-import { useCellLineLength } from './gridMetrics';
 import { PeriodGrid } from './PeriodGrid';
 import { SlotCell } from './SlotCell';
 
@@ -24,12 +24,12 @@ export const WeekGrid = memo(function WeekGrid({
   selectedSlots,
   onPressSlot,
 }: WeekGridProps): ReactNode {
-  const lineLength = useCellLineLength(week.dates.length);
   const columns = week.dates.map((date) => ({
     value: date,
     weekdayLabel: dayjs(date).format('ddd'),
     dayLabel: dayjs(date).format('D'),
     isHighlighted: date === now.date,
+    isHoliday: findHoliday(week.setup.holidays, date) !== undefined,
   }));
 
   return (
@@ -43,7 +43,6 @@ export const WeekGrid = memo(function WeekGrid({
             week={week}
             slot={slot}
             now={now}
-            lineLength={lineLength}
             isChecked={selectedSlots?.some((selectedSlot) => isSameSlot(selectedSlot, slot))}
             onPress={() => onPressSlot(slot)}
           />

@@ -1,94 +1,85 @@
-import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
-import { CaptionedText } from '@/components/ui/CaptionedText';
-import { Icon } from '@/components/ui/Icon';
-import { cardSurfaceStyle } from '@/components/ui/SurfaceCard';
-import { space, tones } from '@/constants/tokens';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useLessonActions } from '@/hooks/planner/useLessonActions';
-import type { LocalDateTime } from '@/lib/planner/calendar';
-import { joinDetails } from '@/lib/planner/labels';
-import { getDisplayStatus, type Lesson } from '@/lib/planner/lesson';
-import { getPeriodNumber } from '@/lib/planner/plannerSetup';
-import type { PlannerWeek } from '@/lib/planner/plannerWeek';
+import { getWeekday } from '@/lib/planner/calendar';
+import { formatWeekday, joinDetails } from '@/lib/planner/labels';
+import type { Lesson } from '@/lib/planner/lesson';
+import { findHoliday, getPeriodNumber } from '@/lib/planner/plannerSetup';
+import { isSlotPast } from '@/lib/planner/slot';
+
+import { PromptCard } from './PromptCard';
+import { STATUS_STYLES } from './statusStyles';
+import type { WeekGridProps } from './WeekGrid';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 
-export interface WeekPromptProps {
-  week: PlannerWeek;
-  now: LocalDateTime;
-}
+export type WeekPromptProps = Omit<WeekGridProps, 'selectedSlots'>;
 
-/** The card under the grid: the week's first unmarked lesson, or how to start an empty week. */
-export function WeekPrompt({ week: { setup, lessons }, now }: WeekPromptProps): ReactNode {
+/**
+ * The card under the grid: the week's first planned lesson that is past or on a holiday, or how
+ * to start an empty week.
+ */
+export function WeekPrompt({ week, now, onPressSlot }: WeekPromptProps): ReactNode {
   const { t } = useTranslation('planner');
   const { setStatus } = useLessonActions();
+  const { periods, holidays, groups } = week.setup;
   const markTaught = useAsyncAction(async (lesson: Lesson) => {
     await setStatus(lesson, 'taught');
     // The next unmarked lesson takes over the button, so a double tap would mark it too.
     await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS));
   });
 
-  if (lessons.length === 0) {
+  if (week.lessons.length === 0) {
+    const setUpAction = {
+      label: t('week.setUp'),
+      onPress: () => router.navigate('/planner/settings'),
+    };
     return (
-      <View style={styles.card}>
-        <Icon name="calendar-outline" size="lg" color={tones.planner.accent} />
-        <CaptionedText text={t('week.emptyTitle')} caption={t('week.emptyMessage')} />
-        {setup.groups.length === 0 && (
-          <ActionButton
-            label={t('week.setUp')}
-            variant="tinted"
-            isCompact
-            onPress={() => router.navigate('/planner/settings')}
-          />
-        )}
-      </View>
+      <PromptCard
+        icon="calendar-outline"
+        tone="planner"
+        title={t('week.emptyTitle')}
+        caption={t(groups.length === 0 ? 'week.emptyMessage' : 'week.emptyTimetableMessage')}
+        action={groups.length === 0 ? setUpAction : undefined}
+      />
     );
   }
 
-  const unmarkedLesson = lessons.find(
-    (lesson) => getDisplayStatus(lesson, setup.periods, now) === 'notMarked',
-  );
-  if (!unmarkedLesson) return null;
-  const { title, date, periodId } = unmarkedLesson;
+  const lesson = week.lessons
+    .filter(({ status }) => status === 'planned')
+    .find((slot) => isSlotPast(periods, slot, now) || findHoliday(holidays, slot.date));
+  if (!lesson) return null;
+  const { title, date, periodId } = lesson;
   const slotLabel = t('slot', {
-    date: dayjs(date).format('ddd'),
-    number: getPeriodNumber(setup.periods, periodId),
+    date: formatWeekday(getWeekday(date)),
+    number: getPeriodNumber(periods, periodId),
   });
-  return (
-    <View style={styles.card}>
-      <Icon name="time" size="lg" color={tones.warning.accent} />
-      <CaptionedText
-        text={title}
-        numberOfLines={1}
-        caption={joinDetails([t('status.notMarked'), slotLabel])}
-      />
-      <ActionButton
-        label={t('lesson.markTaught')}
-        accessibilityLabel={t('lesson.markTitleTaught', { title })}
-        variant="tinted"
-        isCompact
-        onPress={() => markTaught.run(unmarkedLesson)}
-      />
-    </View>
+
+  return findHoliday(holidays, date) ? (
+    <PromptCard
+      icon="sunny"
+      tone="warning"
+      title={title}
+      caption={joinDetails([t('holiday'), slotLabel])}
+      action={{
+        label: t('lesson.reschedule'),
+        accessibilityLabel: t('lesson.rescheduleTitle', { title }),
+        onPress: () => onPressSlot({ date, periodId }),
+      }}
+    />
+  ) : (
+    <PromptCard
+      {...STATUS_STYLES.notMarked}
+      title={title}
+      caption={joinDetails([t('status.notMarked'), slotLabel])}
+      action={{
+        label: t('lesson.markTaught'),
+        accessibilityLabel: t('lesson.markTitleTaught', { title }),
+        onPress: () => markTaught.run(lesson),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    ...cardSurfaceStyle,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    marginHorizontal: space.lg,
-    marginTop: space.xs,
-    marginBottom: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-  },
-});

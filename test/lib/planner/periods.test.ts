@@ -1,4 +1,4 @@
-import { createNextPeriod, validatePeriod } from '@/lib/planner/periods';
+import { createNextPeriod, shiftPeriodTimes, validatePeriod } from '@/lib/planner/periods';
 
 const FIRST_PERIOD = { id: 'first', startTime: '08:00', endTime: '09:00' };
 
@@ -31,4 +31,30 @@ test('ends an added period before midnight', () => {
   expect(
     createNextPeriod('next', { id: 'last', startTime: '22:30', endTime: '23:30' }).endTime,
   ).toBe('23:59');
+});
+
+describe('shiftPeriodTimes', () => {
+  const secondPeriod = { id: 'second', startTime: '09:20', endTime: '10:00' };
+  const periods = [FIRST_PERIOD, secondPeriod];
+
+  test('keeps the later breaks and durations when an end changes', () => {
+    expect(
+      shiftPeriodTimes(periods, { period: FIRST_PERIOD, field: 'endTime', time: '08:40' }),
+    ).toMatchObject([
+      { startTime: '08:00', endTime: '08:40' },
+      { startTime: '09:00', endTime: '09:40' },
+    ]);
+  });
+
+  test('leaves earlier periods unchanged when a start changes', () => {
+    expect(
+      shiftPeriodTimes(periods, { period: secondPeriod, field: 'startTime', time: '09:30' }),
+    ).toMatchObject([FIRST_PERIOD, { startTime: '09:30', endTime: '10:10' }]);
+  });
+
+  test('stops before midnight', () => {
+    expect(
+      shiftPeriodTimes(periods, { period: secondPeriod, field: 'startTime', time: '23:30' }),
+    ).toMatchObject([FIRST_PERIOD, { endTime: '23:59' }]);
+  });
 });

@@ -5,6 +5,7 @@ import {
   insertProposedLessons,
   proposeSubtreeLessons,
 } from '@/lib/storage/subtreeScheduleRepository';
+import { updateNode } from '@/lib/storage/syllabusRepository';
 import { buildSyllabusTree } from '@/lib/syllabus/syllabusTree';
 import { generateTestId } from '@/test/support/factories';
 import {
@@ -19,6 +20,7 @@ import {
 
 const GROUP = createWeeklyGroup('10 A', [1, 2, 4]);
 const OTHER_GROUP = createWeeklyGroup('10 B', [3]);
+const SERVICES = { generateId: generateTestId, getCurrentTime: () => 1 };
 
 async function proposeChapter(
   records: PlanningRecords = {},
@@ -98,12 +100,22 @@ test.each([
   },
 );
 
+test('renames a created plan with its topic', async () => {
+  const { database, lessons } = await proposeChapter();
+
+  await database.runTransaction(async (transaction) => {
+    await insertProposedLessons(transaction, lessons, GROUP.id, SERVICES);
+    await updateNode(transaction, 'Chords', { level: 'topic', name: 'Arcs', plannedPeriods: 2 });
+  });
+
+  expect(await listLessonPlans(database, 'Chords')).toMatchObject([{ title: 'Arcs' }]);
+});
+
 test('keeps a created plan that was edited before the undo', async () => {
   const { database, lessons } = await proposeChapter();
 
   await database.runTransaction(async (transaction) => {
-    const services = { generateId: generateTestId, getCurrentTime: () => 1 };
-    const createdRecords = await insertProposedLessons(transaction, lessons, GROUP.id, services);
+    const createdRecords = await insertProposedLessons(transaction, lessons, GROUP.id, SERVICES);
     await writeLessonPlan(transaction, {
       ...createPlan('Edited', 'Chords'),
       id: createdRecords.planIds[0]!,

@@ -9,12 +9,19 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
 import { useTransactionAction } from '@/hooks/storage/useTransactionAction';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
-import { createNextPeriod, MAX_PERIOD_COUNT, validatePeriod } from '@/lib/planner/periods';
+import {
+  createNextPeriod,
+  MAX_PERIOD_COUNT,
+  setPeriodTime,
+  shiftPeriodTimes,
+  validatePeriod,
+} from '@/lib/planner/periods';
 import type { Period } from '@/lib/planner/plannerSetup';
 import { countLessonsOutsidePeriods } from '@/lib/storage/lessonCountRepository';
 import { replacePeriods } from '@/lib/storage/plannerSetupRepository';
@@ -33,6 +40,8 @@ export function PeriodEditor({ initialPeriods, onClose }: PeriodEditorProps): Re
   const { database } = useWorkspace();
   const [editedPeriods, setEditedPeriods] = useState<Period[] | null>(null);
   const [unplacedCount, setUnplacedCount] = useState(0);
+  const [shiftsLaterTimes, setShiftsLaterTimes] = useState(true);
+  const applyEdit = shiftsLaterTimes ? shiftPeriodTimes : setPeriodTime;
   const periods = editedPeriods ?? initialPeriods;
   const lastPeriod = periods.at(-1);
   const hasErrors = periods.some((period) => validatePeriod(period, periods) !== null);
@@ -61,12 +70,21 @@ export function PeriodEditor({ initialPeriods, onClose }: PeriodEditorProps): Re
             <TopBar title={t('periods.edit')} leaveIcon="close" onLeave={requestClose} />
             <FormScrollView>
               <SurfaceCard>
+                <SwitchRow
+                  label={t('periods.shiftLaterTimes')}
+                  description={t('periods.shiftLaterTimesHint')}
+                  value={shiftsLaterTimes}
+                  onChange={setShiftsLaterTimes}
+                />
+              </SurfaceCard>
+              <SurfaceCard>
                 {periods.map((period) => (
                   <PeriodFields
                     key={period.id}
                     period={period}
                     periods={periods}
-                    onChange={setEditedPeriods}
+                    onEdit={(edit) => setEditedPeriods(applyEdit(periods, edit))}
+                    onRemove={() => setEditedPeriods(periods.filter((other) => other !== period))}
                   />
                 ))}
               </SurfaceCard>

@@ -5,18 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { IconAction } from '@/components/ui/IconAction';
 import { palette, space } from '@/constants/tokens';
-import { validatePeriod } from '@/lib/planner/periods';
+import { validatePeriod, type PeriodEdit } from '@/lib/planner/periods';
 import { getPeriodNumber, type Period } from '@/lib/planner/plannerSetup';
 
 export interface PeriodFieldsProps {
   period: Period;
   /** All periods, including `period`. */
   periods: Period[];
-  onChange: (periods: Period[]) => void;
+  onEdit: (edit: PeriodEdit) => void;
+  onRemove: () => void;
 }
 
 /** The start and end of one period, each with its error. */
-export function PeriodFields({ period, periods, onChange }: PeriodFieldsProps): ReactNode {
+export function PeriodFields({ period, periods, onEdit, onRemove }: PeriodFieldsProps): ReactNode {
   const { t } = useTranslation('planner');
   const number = getPeriodNumber(periods, period.id);
   const errors = validatePeriod(period, periods);
@@ -30,11 +31,7 @@ export function PeriodFields({ period, periods, onChange }: PeriodFieldsProps): 
           label={t(`periods.${field}`, { number })}
           value={period[field]}
           error={errors?.[field]}
-          onChange={(time) =>
-            onChange(
-              periods.map((other) => (other === period ? { ...period, [field]: time } : other)),
-            )
-          }
+          onChange={(time) => onEdit({ period, field, time })}
           style={styles.field}
         />
       ))}
@@ -45,7 +42,7 @@ export function PeriodFields({ period, periods, onChange }: PeriodFieldsProps): 
           color={palette.muted}
           label={t('periods.remove', { number })}
           isDisabled={periods.length === 1}
-          onPress={() => onChange(periods.filter((other) => other !== period))}
+          onPress={onRemove}
         />
       </View>
     </View>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GridCell } from '@/components/domain/planner/GridCell';
-import { useCellLineLength } from '@/components/domain/planner/gridMetrics';
 import { GridText } from '@/components/domain/planner/GridText';
 import { PeriodGrid } from '@/components/domain/planner/PeriodGrid';
 import { toggleItem } from '@/lib/common/toggleItem';
@@ -31,7 +30,6 @@ export function TimetableGrid({ setup, group, onChange }: TimetableGridProps): R
     setup.workingDays.includes(weekday),
   );
   const otherGroups = setup.groups.filter(({ id }) => id !== group.id);
-  const lineLength = useCellLineLength(weekdays.length);
 
   function renderCell(weekday: number, period: Period): ReactNode {
     const slot = { weekday, periodId: period.id };
@@ -47,7 +45,7 @@ export function TimetableGrid({ setup, group, onChange }: TimetableGridProps): R
         isChecked={group.slots.some((groupSlot) => isSameTimetableSlot(groupSlot, slot))}
         onPress={() => onChange(toggleItem(group.slots, slot, isSameTimetableSlot))}
       >
-        {otherGroup && <GridText text={otherGroup.name} lineLength={lineLength} />}
+        {otherGroup && <GridText text={otherGroup.name} />}
       </GridCell>
     );
   }

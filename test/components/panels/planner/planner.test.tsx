@@ -39,6 +39,16 @@ test('adds a quick entry to an empty slot', async () => {
   expect(screen.getByLabelText('Thu 14 Jan, period 3, Exam duty, Planned')).toBeOnTheScreen();
 });
 
+test('offers to write the first lesson plan from an empty slot', async () => {
+  await renderPlanning('/planner');
+  await pressLabel('Thu 14 Jan, period 3, Free');
+  await pressControl('Lesson plan', 'radio');
+
+  await pressLabel('New lesson plan');
+
+  expect(await screen.findByLabelText('Objectives')).toBeOnTheScreen();
+});
+
 test('gives a lesson plan the group that the timetable has in its slot', async () => {
   await renderPlanning('/planner', {
     plans: [createPlan('Triangles', null)],
@@ -143,6 +153,30 @@ test('schedules an unplaced lesson again with its status', async () => {
   await pressLabel('Show the week');
 
   expect(screen.getByLabelText('Tue 12 Jan, period 5, Revision, Taught')).toBeOnTheScreen();
+});
+
+describe('a planned lesson on a holiday', () => {
+  function renderHolidayLesson(date: string) {
+    return renderPlanning('/planner', {
+      holidays: [createHoliday(date)],
+      lessons: [createTestLesson(date, 1, { title: 'Revision' })],
+    });
+  }
+
+  test('opens from the card under the grid, with the name of the holiday', async () => {
+    await renderHolidayLesson('2027-01-14');
+
+    await pressLabel('Reschedule: Revision');
+
+    expect(screen.getByText('This is a day off: Republic Day.')).toBeOnTheScreen();
+  });
+
+  test('is not offered for marking as taught once it is past', async () => {
+    await renderHolidayLesson('2027-01-11');
+
+    expect(await screen.findByText('Holiday · Mon, period 1')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Mark taught/)).toBeNull();
+  });
 });
 
 describe('Push back', () => {

@@ -19,6 +19,26 @@ test.each([
   expect(screen.getByLabelText('Save')).toBeDisabled();
 });
 
+test('moves the whole day when the first period starts later', async () => {
+  await renderPlanning('/planner/settings');
+  await pressLabel('Edit periods');
+
+  await pickDateTime(/^Period 1 starts/, '2027-01-13T09:00');
+
+  expect(screen.getByLabelText('Period 6 ends, 14:30')).toBeOnTheScreen();
+});
+
+test('changes one time alone when later times are set not to move', async () => {
+  await renderPlanning('/planner/settings');
+  await pressLabel('Edit periods');
+  await pressLabel('Move later times too');
+
+  await pickDateTime(/^Period 1 starts/, '2027-01-13T07:50');
+
+  expect(screen.getByLabelText('Period 1 starts, 7:50')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Period 1 ends, 8:45')).toBeOnTheScreen();
+});
+
 test('unplaces the lessons of a removed period after stating their count', async () => {
   const { database } = await renderPlanning('/planner/settings', {
     lessons: [
@@ -56,6 +76,16 @@ test('unplaces the lessons of a removed working day after a confirmation', async
   await pressLabel('Remove');
 
   expect(await listUnplacedLessons(database)).toMatchObject([{ title: 'Revision' }]);
+});
+
+test("restores a day's timetable when it is a working day again", async () => {
+  await renderPlanning('/planner/settings', { groups: [createWeeklyGroup('10 A', [1, 5])] });
+  await pressControl('Friday', 'checkbox');
+  expect(await screen.findByText('1 period a week · Mon')).toBeOnTheScreen();
+
+  await pressControl('Friday', 'checkbox');
+
+  expect(await screen.findByText('2 periods a week · Mon, Fri')).toBeOnTheScreen();
 });
 
 test('keeps the last working day', async () => {
