@@ -72,7 +72,7 @@ export function SymbolTextField({
           {keys.map(({ text, caption = text.trim() }) => (
             <Touchable
               key={text}
-              aria-label={t('label.insertSymbol', { symbol: text.trim() })}
+              aria-label={t('label.insertSymbol', { symbol: caption })}
               onPress={() => insertText(text)}
               style={styles.key}
             >

@@ -1,4 +1,10 @@
-import { isCircle, resolveAngle, resolveArc, resolveCurve } from '@/lib/figure/curves';
+import {
+  getDistanceToSegment,
+  isCircle,
+  resolveAngle,
+  resolveArc,
+  resolveCurve,
+} from '@/lib/figure/curves';
 import {
   getConstraintCurves,
   getCyclicPairs,
@@ -19,6 +25,7 @@ const [DOWN, LEFT, UP] = [Math.PI / 2, Math.PI, (3 * Math.PI) / 2];
 const OUTWARD_PREFERENCE = 0.2;
 /** Obstacles this close together leave no room for a label. */
 const OBSTACLE_SPACING = Math.PI / 4;
+const LABEL_REACH_EM = 1.4;
 
 /** Records that something is drawn from a point in `direction`. */
 type AddObstacle = (pointId: number, direction: number) => void;
@@ -86,6 +93,31 @@ function addObstacles(object: FigureObject, getCoords: GetCoords, add: AddObstac
   }
 }
 
+/** Keeps the label of a circle's centre off the diameters and the chords that pass close to it. */
+function addChordObstacles(
+  { figure, constrainedPoints, getCoords, scene }: SceneContext,
+  add: AddObstacle,
+): void {
+  const centerIdsByRimId = new Map(
+    getObjects(figure, 'circle').map(({ pointIds }) => [pointIds[1], pointIds[0]]),
+  );
+  for (const { id, constraint } of constrainedPoints) {
+    if (constraint?.curve.type === 'circle') centerIdsByRimId.set(id, constraint.curve.fromId);
+  }
+  for (const { pointIds } of getObjects(figure, 'line')) {
+    const centerId = centerIdsByRimId.get(pointIds[0]) ?? centerIdsByRimId.get(pointIds[1]);
+    if (centerId === undefined || pointIds.includes(centerId)) continue;
+    const [center, from, to] = [
+      getCoords(centerId),
+      getCoords(pointIds[0]),
+      getCoords(pointIds[1]),
+    ];
+    if (getDistanceToSegment(from, to, center) > LABEL_REACH_EM * scene.em) continue;
+    add(centerId, getDirection(center, from));
+    add(centerId, getDirection(center, to));
+  }
+}
+
 /** Returns the directions of the axes, their numbers and the graphs that pass through a point. */
 function getAxesObstacles({ figure }: SceneContext, { coords }: PointObject): number[] {
   const { axes } = figure;
@@ -134,6 +166,7 @@ export function createLabelDirectionLookup(context: SceneContext): (point: Point
     obstaclesById.set(pointId, obstacles);
   };
   for (const object of figure.objects) addObstacles(object, getCoords, addObstacle);
+  addChordObstacles(context, addObstacle);
 
   return (point) => {
     const obstacles = getAxesObstacles(context, point).concat(obstaclesById.get(point.id) ?? []);

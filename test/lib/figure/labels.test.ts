@@ -46,6 +46,12 @@ test('sets the label of a point on a circle outside the circle', () => {
   expect(Math.hypot(x, y)).toBeGreaterThan(110);
 });
 
+test('sets the label of a centre beside a diameter', () => {
+  const { x } = drawCircle().tapWith('segment', [0, -100], [0, 100]).getLabelCenter('O');
+
+  expect(Math.abs(x)).toBeGreaterThan(10);
+});
+
 test('continues with A₁ after Z', () => {
   expect(findUnusedLabel(new Set('ABCDEFGHIJKLMNOPQRSTUVWXYZ'))).toBe('A₁');
 });
