@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Tag } from '@/components/ui/Tag';
-import { palette, space } from '@/constants/tokens';
+import { palette, radii, space } from '@/constants/tokens';
 import type { ImportLoss } from '@/lib/docx/import/importedDocx';
 
 export interface ImportLossSheetProps {
@@ -24,13 +24,18 @@ export function ImportLossSheet({ losses, onClose }: ImportLossSheetProps): Reac
       onClose={onClose}
       footer={<ActionButton label={t('common:done')} onPress={onClose} />}
     >
-      {losses.map(({ kind, count }) => (
+      {losses.map(({ kind, count, texts }) => (
         <View key={kind} accessible style={styles.row}>
           <View style={styles.texts}>
             <AppText weight="medium">{t(`losses.${kind}.name`)}</AppText>
             <AppText size="caption" color={palette.muted}>
               {t(`losses.${kind}.outcome`)}
             </AppText>
+            {texts && (
+              <AppText selectable size="caption" style={styles.quote}>
+                {texts.join('\n')}
+              </AppText>
+            )}
           </View>
           <Tag tone="warning" label={String(count)} />
         </View>
@@ -42,4 +47,11 @@ export function ImportLossSheet({ losses, onClose }: ImportLossSheetProps): Reac
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   texts: { flex: 1 },
+  quote: {
+    marginTop: space.xs,
+    padding: space.sm,
+    borderRadius: radii.sm,
+    overflow: 'hidden',
+    backgroundColor: palette.inset,
+  },
 });

@@ -32,7 +32,7 @@ export type Marker =
   | { kind: 'inline'; node: InlineNode }
   | { kind: 'block'; block: FlatBlock }
   | { kind: 'paragraph'; block: FlatBlock<TextBlockNode> }
-  | { kind: 'table'; attrs: TableAttrs; indentPt: number };
+  | { kind: 'table'; attrs: TableAttrs; indentPt: number; hasFill: boolean };
 
 export interface ImagePart {
   partPath: string;
@@ -64,6 +64,8 @@ export interface PartContext extends ImportContext {
   partKind: 'body' | 'pageMargin' | 'notes';
   /** The part's images that a phone can decode, by relationship id. */
   imageParts: Map<string | undefined, ImagePart>;
+  /** Whether a fill may lie behind the text being read, which makes white text visible. */
+  hasBackground: boolean;
   markers: Marker[];
   /** The fields that have begun and not ended, outermost first. */
   openFields: { instruction: string; isInResult: boolean }[];

@@ -15,6 +15,7 @@ import { ListCounter } from './listCounter';
 import { nestLists } from './nestLists';
 import { readNotes } from './notes';
 import { readColumnCount, readPageSetup, resolveSectionBreaks } from './pageLayout';
+import { isFillColor } from './properties';
 import { splitBody } from './splitBody';
 import { StyleSheet } from './styleSheet';
 import {
@@ -64,9 +65,11 @@ async function readBody(
   const blocks: FlatBlock[][] = [];
   for (const [index, chunk] of chunks.entries()) {
     await reportProgress((BODY_SHARE * index) / chunks.length);
-    const body = findChild(parseXml(chunk), 'w:body');
+    const root = parseXml(chunk);
+    const body = findChild(root, 'w:body');
     if (!body) throw new FileFormatError('wrongFormat', `${mainPartPath} has no w:body element`);
-    blocks.push(await readBlocks(body, partContext));
+    const pageColor = findChild(root, 'w:background')?.attributes['w:color'];
+    blocks.push(await readBlocks(body, { ...partContext, hasBackground: isFillColor(pageColor) }));
   }
   return resolveSectionBreaks(nestLists(blocks.flat()), context);
 }

@@ -14,8 +14,8 @@ export type PlaceholderKind = (typeof PLACEHOLDER_KINDS)[number];
 /** In the order of the report: missing content, then moved content, then appearance. */
 export const LOSS_KINDS = [
   ...PLACEHOLDER_KINDS,
-  'legacyFont',
   'hiddenText',
+  'legacyFont',
   'strikethrough',
   'comment',
   'trackedChange',
@@ -39,6 +39,8 @@ export type LossKind = (typeof LOSS_KINDS)[number];
 export interface ImportLoss {
   kind: LossKind;
   count: number;
+  /** For `hiddenText`: what each paragraph hid, which only the report shows. */
+  texts?: string[];
 }
 
 export interface ImportedPicture {
@@ -62,8 +64,9 @@ export function countLostItems(losses: ImportLoss[]): number {
 
 /** Totals `losses` by kind, in the order of `LOSS_KINDS`. */
 export function groupLosses(losses: ImportLoss[]): ImportLoss[] {
-  return LOSS_KINDS.map((kind) => ({
-    kind,
-    count: countLostItems(losses.filter((loss) => loss.kind === kind)),
-  })).filter(({ count }) => count > 0);
+  return LOSS_KINDS.map((kind) => {
+    const matches = losses.filter((loss) => loss.kind === kind);
+    const texts = matches.flatMap((loss) => loss.texts ?? []);
+    return { kind, count: countLostItems(matches), ...(texts.length > 0 && { texts }) };
+  }).filter(({ count }) => count > 0);
 }

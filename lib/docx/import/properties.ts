@@ -74,6 +74,10 @@ export function parseLengthPt(text: string | undefined): number | undefined {
   return pointsPerUnit ? value * pointsPerUnit : value / TWIPS_PER_POINT;
 }
 
+export function isFillColor(color = 'auto'): boolean {
+  return !/^(?:auto|ffffff)$/i.test(color);
+}
+
 export function hasShading(shading: XmlElement | undefined): boolean {
-  return !/^(?:auto|ffffff)$/i.test(shading?.attributes['w:fill'] ?? 'auto');
+  return isFillColor(shading?.attributes[readValue(shading) === 'solid' ? 'w:color' : 'w:fill']);
 }

@@ -31,24 +31,33 @@ function rewriteParagraph(paragraph: XmlElement, context: PartContext): string {
     inheritedRun: isHeading ? context.styleSheet.getParagraphStyle().run : style.run,
     isHeading,
     textBoxes: [],
+    hasBackground:
+      context.hasBackground ||
+      isHeading ||
+      hasShading(findChild(direct, 'w:shd') ?? style.paragraph['w:shd']),
+    hiddenTexts: [],
     lossKinds: new Set(hasShading(findChild(direct, 'w:shd')) ? ['textAppearance'] : []),
   };
   const runs = rewriteRuns(paragraph, scope);
   for (const kind of scope.lossKinds) addLoss(context, kind);
+  const hiddenText = scope.hiddenTexts.join('').trim();
+  if (hiddenText) context.losses.push({ kind: 'hiddenText', count: 1, texts: [hiddenText] });
   // An unterminated field instruction must not hide the paragraphs after it.
   for (const field of context.openFields) field.isInResult = true;
 
   const startsPage = isEnabled(
     findChild(direct, 'w:pageBreakBefore') ?? style.paragraph['w:pageBreakBefore'],
   );
-  const isOmitted =
-    runs === '' &&
-    !block.listEntry &&
-    (hasStyleName(style, STYLE_NAMES.spacer) || scope.textBoxes.length > 0);
+  const isHidden = isEnabled(findChild(direct, 'w:rPr', 'w:vanish') ?? style.run['w:vanish']);
+  const isLayoutOnly =
+    !block.listEntry && (hasStyleName(style, STYLE_NAMES.spacer) || scope.textBoxes.length > 0);
+  const isOmitted = runs === '' && (isHidden || isLayoutOnly);
   return [
     startsPage ? writeBlock({ type: 'pageBreak' }, context) : '',
     isOmitted ? '' : `${writeMarker(context, { kind: 'paragraph', block })}<w:p>${runs}</w:p>`,
-    ...scope.textBoxes.map((textBox) => rewriteBlocks(textBox, context)),
+    ...scope.textBoxes.map((textBox) =>
+      rewriteBlocks(textBox, { ...context, hasBackground: true }),
+    ),
   ].join('');
 }
 
@@ -59,8 +68,9 @@ function writeCell(content: string, columnSpan: number, isMergedUpwards: boolean
 
 function rewriteCell(cell: XmlElement, context: PartContext): string {
   const merge = findChild(cell, 'w:tcPr', 'w:vMerge');
+  const hasBackground = context.hasBackground || hasShading(findChild(cell, 'w:tcPr', 'w:shd'));
   return writeCell(
-    rewriteBlocks(cell, context),
+    rewriteBlocks(cell, { ...context, hasBackground }),
     readInteger(findChild(cell, 'w:tcPr', 'w:gridSpan')) ?? 1,
     merge !== undefined && readValue(merge) !== 'restart',
   );
@@ -89,9 +99,10 @@ function isKeptSpacer(element: XmlElement | undefined, { styleSheet }: PartConte
 function rewriteTable(table: XmlElement, keepWithNext: boolean, context: PartContext): string {
   const marker = readTableMarker(table, keepWithNext, context);
   if (marker.kind !== 'table') return writeMarker(context, marker);
+  const hasBackground = context.hasBackground || marker.hasFill;
   const rows = unwrapContent(table, context)
     .filter(({ name }) => name === 'w:tr')
-    .map((row) => rewriteRow(row, context))
+    .map((row) => rewriteRow(row, { ...context, hasBackground }))
     .join('');
   return rows && `${writeMarker(context, marker)}<w:tbl>${rows}</w:tbl>`;
 }

@@ -1,4 +1,5 @@
 import { escapeMarkup } from '@/lib/common/escapeMarkup';
+import { i18n } from '@/lib/i18n';
 import { findChild, findDescendants, type XmlElement } from '@/lib/office/xml';
 import { createBlank, createEquation, createText } from '@/lib/richText/builders';
 import { formatListNumber } from '@/lib/richText/listLabels';
@@ -8,6 +9,7 @@ import { STYLE_NAMES, UNDERSCORE_WIDTHS_EM, ZERO_WIDTH_SPACE } from '../conventi
 import { readDrawing } from './drawings';
 import { convertField, isTextVisible, readFieldPart } from './fields';
 import { choosePrintFont, readFontName, readFontSizePt } from './fontUsage';
+import { readRunVisibility, removeMathRuns } from './hiddenText';
 import { addLoss, writeMarker, type NoteReference, type PartContext } from './importContext';
 import type { LossKind } from './importedDocx';
 import { mergeProperties, readValue, type Properties } from './properties';
@@ -18,12 +20,18 @@ import { convertOfficeMath } from '../equation/convertOfficeMath';
 
 /** Fonts that draw symbols in place of letters: "p" in Symbol is π. */
 const SYMBOL_FONT_PATTERN = /^(?:Symbol|Wingdings(?: [23])?|Webdings)$/;
+/** About as wide as an average letter. */
+const EN_SPACE = '\u2002';
 
 export interface ParagraphScope {
   context: PartContext;
   /** The run formatting that the paragraph's style gives. */
   inheritedRun: Properties;
   isHeading: boolean;
+  /** Also true for a heading, which is often white on a banner. */
+  hasBackground: boolean;
+  /** Collects the content that Word does not print. */
+  hiddenTexts: string[];
   /** Collects the text boxes that are anchored in the paragraph. */
   textBoxes: XmlElement[];
   /** Collects the losses that count once per paragraph. */
@@ -122,22 +130,61 @@ function rewriteRunChild(element: XmlElement, scope: ParagraphScope): string {
   }
 }
 
-function rewriteRun(element: XmlElement, scope: ParagraphScope): string {
+/** Keeps only what a hidden run does to the fields and comments around it. */
+function skipHiddenChild(element: XmlElement, scope: ParagraphScope): void {
+  switch (element.name) {
+    case 'w:t':
+      if (isTextVisible(scope.context)) scope.hiddenTexts.push(element.text);
+      break;
+    case 'w:drawing':
+    case 'w:pict':
+    case 'w:object':
+      scope.hiddenTexts.push(i18n.t('docx:placeholders.picture'));
+      break;
+    case 'w:fldChar':
+    case 'w:instrText':
+    case 'w:commentReference':
+      rewriteRunChild(element, scope);
+  }
+}
+
+function resolveRunFormat(
+  element: XmlElement,
+  { context, inheritedRun }: ParagraphScope,
+): { run: Properties; style: ResolvedStyle } {
   const direct = findChild(element, 'w:rPr');
-  const style = scope.context.styleSheet.getStyle(readValue(findChild(direct, 'w:rStyle')));
-  const run = mergeProperties(applyStyles(scope.inheritedRun, style.chain, 'w:rPr'), direct);
-  const content = unwrapContent(element, scope.context)
-    .map((child) =>
-      child.name === 'w:t'
-        ? rewriteText(child.text, run, style, scope)
-        : rewriteRunChild(child, scope),
-    )
-    .join('');
+  const style = context.styleSheet.getStyle(readValue(findChild(direct, 'w:rStyle')));
+  return { style, run: mergeProperties(applyStyles(inheritedRun, style.chain, 'w:rPr'), direct) };
+}
+
+function rewriteRun(element: XmlElement, scope: ParagraphScope): string {
+  const { run, style } = resolveRunFormat(element, scope);
+  const visibility = readRunVisibility(run, scope.hasBackground);
+  let content = '';
+  for (const child of unwrapContent(element, scope.context)) {
+    if (visibility === 'hidden') {
+      skipHiddenChild(child, scope);
+    } else if (child.name !== 'w:t') {
+      content += rewriteRunChild(child, scope);
+    } else if (visibility === 'white') {
+      skipHiddenChild(child, scope);
+      content += writeText(child.text.replace(/\S/gu, EN_SPACE));
+    } else {
+      content += rewriteText(child.text, run, style, scope);
+    }
+  }
   return content && `<w:r>${writeRunFormat(run)}${content}</w:r>`;
 }
 
 function rewriteEquation(element: XmlElement, isDisplay: boolean, scope: ParagraphScope): string {
-  const latex = convertOfficeMath(element);
+  let latex = convertOfficeMath(element);
+  const hiddenRuns = findDescendants(element, 'm:r').filter(
+    (run) => readRunVisibility(resolveRunFormat(run, scope).run, scope.hasBackground) !== 'visible',
+  );
+  if (latex && hiddenRuns.length > 0) {
+    scope.hiddenTexts.push(`$${latex}$`);
+    latex = convertOfficeMath(removeMathRuns(element, hiddenRuns));
+  }
   return latex && writeNode(createEquation(latex, isDisplay), scope);
 }
 

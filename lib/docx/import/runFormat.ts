@@ -36,7 +36,6 @@ export function findRunLosses(run: Properties): LossKind[] {
     kinds.push('textAppearance');
   }
   if (isEnabled(run['w:strike']) || isEnabled(run['w:dstrike'])) kinds.push('strikethrough');
-  if (isEnabled(run['w:vanish'])) kinds.push('hiddenText');
   if (LEGACY_FONT_PATTERN.test(readFontName(run))) kinds.push('legacyFont');
   return kinds;
 }

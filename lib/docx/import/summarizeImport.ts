@@ -6,7 +6,10 @@ import { countLostItems, type ImportedDocx } from './importedDocx';
 
 export interface ImportSummary {
   kind: 'docx';
-  /** One line per paragraph, with list numbers, and with equations as `$latex$`. */
+  /**
+   * One line per paragraph, with list numbers, and with equations as `$latex$`. The hidden text
+   * that the import report lists follows, marked as such.
+   */
   text: string;
   equations: string[];
   pictureCount: number;
@@ -30,9 +33,10 @@ export function summarizeImport({
   content: { body, columnCount },
   losses,
 }: ImportedDocx): ImportSummary {
+  const hiddenLines = losses.flatMap(({ texts = [] }) => texts.map((text) => `[hidden: ${text}]`));
   return {
     kind: 'docx',
-    text: getNumberedText(body),
+    text: [getNumberedText(body), ...hiddenLines].join('\n'),
     equations: findNodes(body, 'equation').map(({ attrs }) => attrs.latex),
     pictureCount: findNodes(body, 'picture').length,
     tableCount: findNodes(body, 'table').length,

@@ -65,5 +65,8 @@ export function readTableMarker(
     keepTogether: rows.every((row) => isEnabled(findChild(row, 'w:trPr', 'w:cantSplit'))),
     keepWithNext,
   };
-  return { kind: 'table', attrs, indentPt };
+  const hasFill = [direct, ...style.chain].some((format) =>
+    findDescendants(format, 'w:shd').some(hasShading),
+  );
+  return { kind: 'table', attrs, indentPt, hasFill };
 }

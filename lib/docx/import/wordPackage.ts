@@ -57,7 +57,8 @@ export async function createPartContext(
       imageParts.set(id, { partPath: path, mimeType });
     }
   }
-  return { ...context, partKind, imageParts, markers: [], openFields: [] };
+  const hasBackground = partKind === 'pageMargin';
+  return { ...context, partKind, imageParts, hasBackground, markers: [], openFields: [] };
 }
 
 /** Reads the blocks in `parent`: a pass that leaves markers, then mammoth, then the mapping. */

@@ -111,7 +111,6 @@ test('accepts tracked changes', async () => {
 test.each([
   ['textAppearance', '<w:color w:val="FF0000"/>'],
   ['strikethrough', '<w:strike/>'],
-  ['hiddenText', '<w:vanish/>'],
   ['legacyFont', '<w:rFonts w:ascii="Kruti Dev 010"/>'],
 ])('counts %s once per paragraph', async (kind, propertiesXml) => {
   const paragraph = writeParagraph(writeRun('a', propertiesXml).repeat(3));
