@@ -48,6 +48,12 @@ export function buildTable(rows: string[][]): string {
 export const PICTURE_SHAPE =
   '<p:pic><p:blipFill><a:blip r:embed="rId0"/></p:blipFill><p:spPr><a:xfrm><a:ext cx="250" cy="250"/></a:xfrm></p:spPr></p:pic>';
 
+/** "Rate = 1/t". PowerPoint stores text with an equation twice, the second time as a picture. */
+export const EQUATION_SHAPE = `<mc:AlternateContent><mc:Choice>${buildTextShape(
+  'body',
+  '<a:p><a:r><a:t>Rate = </a:t></a:r><a14:m><m:oMath><m:f><m:num><m:r><m:t>1</m:t></m:r></m:num><m:den><m:r><m:t>𝑡</m:t></m:r></m:den></m:f></m:oMath></a14:m></a:p>',
+)}</mc:Choice><mc:Fallback>${PICTURE_SHAPE}</mc:Fallback></mc:AlternateContent>`;
+
 export const LESSON_SLIDES = [
   buildTextShape('title', buildParagraph('How plants make food')) +
     buildTextShape(
@@ -55,7 +61,8 @@ export const LESSON_SLIDES = [
       buildParagraph('Leaves take in carbon dioxide'),
       buildParagraph('Roots take in water'),
       buildParagraph('Chlorophyll traps the energy of sunlight'),
-    ),
+    ) +
+    EQUATION_SHAPE,
   buildTextShape('title', buildParagraph('The starch test')) +
     buildTable([
       ['Leaf', 'Iodine', 'Starch'],

@@ -22,3 +22,12 @@ export function createMarkRows(pupilCount: number): (string | number)[][] {
     ]),
   ];
 }
+
+/** Five of the ten columns hold text that never repeats, the slowest kind of workbook to read. */
+export function createRemarkRows(pupilCount: number): (string | number)[][] {
+  return createMarkRows(pupilCount).map((row, rowIndex) =>
+    row.map((cell, columnIndex) =>
+      columnIndex < 5 ? `Remark ${columnIndex} on pupil ${rowIndex}: ${cell}` : cell,
+    ),
+  );
+}

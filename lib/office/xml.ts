@@ -40,57 +40,65 @@ const parser = new XMLParser({
   maxNestedTags: 300,
 });
 
-function convertNode(node: OrderedNode): XmlElement {
-  const name = Object.keys(node).find((key) => key !== ':@') ?? '';
-  const attributes = (node[':@'] ?? {}) as XmlElement['attributes'];
-  const element: XmlElement = { name, attributes, children: [], text: '' };
-  for (const child of node[name] as OrderedNode[]) {
-    if ('#text' in child) element.text += String(child['#text']);
-    else element.children.push(convertNode(child));
-  }
-  return element;
-}
+/** Maps declared prefixes to conventional ones. The default namespace's prefix is `''`. */
+type PrefixAliases = Record<string, string>;
 
-/** Maps each unconventional prefix that `root` declares to the conventional one. */
-function findPrefixAliases(root: XmlElement): Map<string, string> {
-  const aliases = new Map<string, string>();
-  for (const [name, uri = ''] of Object.entries(root.attributes)) {
+/** Returns `undefined` while every prefix in scope is conventional, as in most files. */
+function addPrefixAliases(
+  inherited: PrefixAliases | undefined,
+  attributes: XmlElement['attributes'],
+): PrefixAliases | undefined {
+  let aliases = inherited;
+  for (const name in attributes) {
     if (!name.startsWith('xmlns')) continue;
     const declaredPrefix = name.slice('xmlns:'.length);
+    const uri = attributes[name] ?? '';
     const prefix = CONVENTIONAL_PREFIXES.find(([pattern]) => pattern.test(uri))?.[1];
-    if (prefix && prefix !== declaredPrefix) aliases.set(declaredPrefix, prefix);
+    if (aliases || (prefix && prefix !== declaredPrefix)) {
+      aliases = { ...aliases, [declaredPrefix]: prefix ?? declaredPrefix };
+    }
   }
   return aliases;
 }
 
-function renamePrefixes(element: XmlElement, aliases: Map<string, string>): XmlElement {
-  function renamePrefix(name: string): string {
-    const colonIndex = name.indexOf(':');
-    const prefix = aliases.get(name.substring(0, colonIndex));
-    return prefix ? `${prefix}:${name.slice(colonIndex + 1)}` : name;
-  }
-  return {
-    name: renamePrefix(element.name),
-    attributes: Object.fromEntries(
-      Object.entries(element.attributes).map(([name, value]) => [
-        name.includes(':') ? renamePrefix(name) : name,
+function renamePrefix(name: string, aliases: PrefixAliases): string {
+  const colonIndex = name.indexOf(':');
+  const prefix = aliases[name.substring(0, colonIndex)];
+  return prefix ? `${prefix}:${name.slice(colonIndex + 1)}` : name;
+}
+
+function convertNode(node: OrderedNode, inheritedAliases?: PrefixAliases): XmlElement {
+  const [name = ''] = Object.keys(node);
+  const attributes = (node[':@'] ?? {}) as XmlElement['attributes'];
+  const element: XmlElement = { name, attributes, children: [], text: '' };
+  const aliases = addPrefixAliases(inheritedAliases, attributes);
+  if (aliases) {
+    element.name = renamePrefix(name, aliases);
+    // An attribute without a prefix is in no namespace.
+    element.attributes = Object.fromEntries(
+      Object.entries(attributes).map(([key, value]) => [
+        key.includes(':') ? renamePrefix(key, aliases) : key,
         value,
       ]),
-    ),
-    children: element.children.map((child) => renamePrefixes(child, aliases)),
-    text: element.text,
-  };
+    );
+  }
+  for (const child of node[name] as OrderedNode[]) {
+    if ('#text' in child) element.text += String(child['#text']);
+    else element.children.push(convertNode(child, aliases));
+  }
+  return element;
 }
 
 /** Returns the root element. Throws a `corrupt` FileFormatError for malformed XML. */
 export function parseXml(xml: string): XmlElement {
   try {
     if (xml.includes('<!DOCTYPE')) throw new Error('Office XML forbids a DOCTYPE');
-    const rootNode = (parser.parse(xml, true) as OrderedNode[]).find((node) => !('#text' in node));
-    if (!rootNode) throw new Error('The root element is missing');
-    const root = convertNode(rootNode);
-    const aliases = findPrefixAliases(root);
-    return aliases.size > 0 ? renamePrefixes(root, aliases) : root;
+    // The parser accepts unbalanced tags, and its validator is a slow second pass. A sentinel
+    // element directly follows the root only when every tag was closed once.
+    const nodes = parser.parse(`${xml}<sentinel/>`) as OrderedNode[];
+    const [root, next] = nodes.filter((node) => !('#text' in node));
+    if (!root || !next?.sentinel) throw new Error('The start and end tags do not balance');
+    return convertNode(root);
   } catch (cause) {
     throw new FileFormatError('corrupt', `XML is malformed: ${String(cause)}`, { cause });
   }
@@ -110,13 +118,19 @@ export function findChildren(element: XmlElement | undefined, name: string): Xml
   return element?.children.filter((child) => child.name === name) ?? [];
 }
 
+function collectDescendants(
+  elements: XmlElement[],
+  name: string,
+  matches: XmlElement[],
+): XmlElement[] {
+  for (const element of elements) {
+    if (element.name === name) matches.push(element);
+    else collectDescendants(element.children, name, matches);
+  }
+  return matches;
+}
+
 /** Returns the outermost descendants named `name`, in document order. */
 export function findDescendants(element: XmlElement | undefined, name: string): XmlElement[] {
-  const matches: XmlElement[] = [];
-  function visitElement(candidate: XmlElement): void {
-    if (candidate.name === name) matches.push(candidate);
-    else candidate.children.forEach(visitElement);
-  }
-  element?.children.forEach(visitElement);
-  return matches;
+  return collectDescendants(element?.children ?? [], name, []);
 }

@@ -20,7 +20,7 @@ interface SlideContext {
   slideWidthEmu: number;
 }
 
-/** Reads a picture, or a shape that is filled with one, as the fallback of an equation is. */
+/** Reads a picture, or a shape that is filled with one. */
 function readPicture(shape: XmlElement, context: SlideContext): SlideBlock[] {
   const [blip] = findDescendants(
     findChild(shape, 'p:blipFill') ?? findChild(shape, 'p:spPr'),
@@ -55,8 +55,8 @@ function readShapeText(shape: XmlElement): SlideBlock[] {
   if (placeholderType !== 'title' && placeholderType !== 'ctrTitle') {
     return readParagraphs(textBody, placeholderType === 'obj');
   }
-  const text = readBodyText(textBody);
-  return text === '' ? [] : [{ kind: 'title', text }];
+  const title = readBodyText(textBody);
+  return title.text === '' ? [] : [{ kind: 'title', ...title }];
 }
 
 function readTable(table: XmlElement): SlideTable {
@@ -64,7 +64,7 @@ function readTable(table: XmlElement): SlideTable {
     findChildren(row, 'a:tc')
       .filter(({ attributes }) => attributes.hMerge !== '1' && attributes.hMerge !== 'true')
       .map((cell) => ({
-        text: readBodyText(findChild(cell, 'a:txBody')),
+        ...readBodyText(findChild(cell, 'a:txBody')),
         columnSpan: Number(cell.attributes.gridSpan) || 1,
       })),
   );
@@ -84,10 +84,10 @@ function readShapes(parent: XmlElement | undefined, context: SlideContext): Slid
       case 'p:grpSp':
         return readShapes(shape, context);
       case 'mc:AlternateContent': {
-        const fallback = findChild(shape, 'mc:Fallback');
-        return fallback?.children.length
-          ? readShapes(fallback, context)
-          : [{ kind: 'unsupported' }];
+        // The fallback for text with equations is only a picture of it, in the slide's colours.
+        const hasEquations = findDescendants(shape, 'm:oMath').length > 0;
+        const content = findChild(shape, hasEquations ? 'mc:Choice' : 'mc:Fallback');
+        return content?.children.length ? readShapes(content, context) : [{ kind: 'unsupported' }];
       }
       default:
         return [];

@@ -7,15 +7,17 @@ import { findMainPartPath, readRelationships } from '@/lib/office/relationships'
 import { readZipDirectory } from '@/lib/office/zipDirectory';
 
 import { applyNumberFormats } from './numberFormats';
+import { selectSharedStrings, splitSharedStrings } from './sharedStrings';
 import { parseNextChunk, type ChunkParser, type Sheet } from './sheet';
 
-const MIN_CHUNK_LENGTH = 100_000;
-/** The parts that xlsx reads besides a worksheet. */
+/** Characters of worksheet XML that are parsed in one step. */
+const CHUNK_LENGTH = 60_000;
+/** The parts that xlsx reads besides a worksheet and its strings. */
 const SHARED_PART_PATTERN =
-  /(content_types\]|docprops.\w+|(workbook|styles|sharedstrings|metadata|person)\d*)\.xml(\.rels)?$/i;
+  /(content_types\]|docprops.\w+|(workbook|styles|metadata|person)\d*)\.xml(\.rels)?$/i;
 
-/** Splits a worksheet between numbered rows into worksheets of about `chunkLength` characters. */
-function splitWorksheetXml(xml: string, chunkLength: number): string[] {
+/** Splits a worksheet between numbered rows into worksheets of about `CHUNK_LENGTH` characters. */
+function splitWorksheetXml(xml: string): string[] {
   if (!xml.trimEnd().endsWith('worksheet>')) {
     throw new FileFormatError('corrupt', 'The worksheet element is not closed');
   }
@@ -26,8 +28,7 @@ function splitWorksheetXml(xml: string, chunkLength: number): string[] {
 
   const chunks: string[] = [];
   for (let startIndex = dataStartIndex; startIndex < dataEndIndex;) {
-    // A short first chunk brings the first rows sooner.
-    rowStart.lastIndex = startIndex + (chunks.length === 0 ? MIN_CHUNK_LENGTH : chunkLength);
+    rowStart.lastIndex = startIndex + CHUNK_LENGTH;
     const endIndex = rowStart.exec(xml)?.index ?? dataEndIndex;
     chunks.push(
       xml.slice(0, dataStartIndex) + xml.slice(startIndex, endIndex) + xml.slice(dataEndIndex),
@@ -92,21 +93,25 @@ export async function readWorkbook(bytes: Uint8Array, locale?: string): Promise<
   if (!sheetList) throw new FileFormatError('wrongFormat', `${workbookPath} lists no sheets`);
   const relationships = await readRelationships(archive, workbookPath);
   const sharedParts = await readSharedParts(archive, bytes);
-  // Each chunk parses the shared parts again; a chunk of their size at most doubles the work.
-  const sharedSizeBytes = [...sharedParts.values()].reduce((sum, part) => sum + part.length, 0);
-  const chunkLength = Math.max(MIN_CHUNK_LENGTH, sharedSizeBytes);
+  const stringsPath = relationships.find(
+    ({ type, path }) => type === 'sharedStrings' && archive.hasPart(path),
+  )?.path;
+  const strings = stringsPath ? splitSharedStrings(await archive.readText(stringsPath)) : [];
 
   async function createChunkParsers(path: string, sheetIndex: number): Promise<ChunkParser[]> {
-    return splitWorksheetXml(await archive.readText(path), chunkLength).map((xml) => () => {
-      const parts = new Map(sharedParts).set(path, utf8fromStringLoose(xml));
+    return splitWorksheetXml(await archive.readText(path)).map((xml) => () => {
+      const { worksheetXml, stringsXml } = selectSharedStrings(xml, strings);
+      const parts = new Map(sharedParts).set(path, utf8fromStringLoose(worksheetXml));
+      if (stringsPath) parts.set(stringsPath, utf8fromStringLoose(stringsXml));
       return { worksheet: parseWorksheet(parts, sheetIndex, locale), rowOffset: 0 };
     });
   }
 
   return sheetList.children.flatMap(({ attributes }, sheetIndex) => {
-    const { name = '', state = 'visible' } = attributes;
-    if (state !== 'visible') return [];
-    const part = relationships.find(({ id }) => id === attributes['r:id']);
+    const { name = '', state = 'visible', 'r:id': partId } = attributes;
+    // A macro module is listed as a sheet with an empty id.
+    if (state !== 'visible' || partId === '') return [];
+    const part = relationships.find(({ id }) => id === partId);
     if (!part) throw new FileFormatError('corrupt', `Sheet "${name}" has no part`);
     if (part.type !== 'worksheet') return [];
     return {

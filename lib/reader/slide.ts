@@ -1,6 +1,14 @@
-export interface SlideParagraph {
-  kind: 'paragraph';
+import type { RichText } from '@/lib/richText/types';
+
+export interface SlideText {
+  /** With equations as `$latex$`. */
   text: string;
+  /** Set only for text that holds an equation. */
+  richText?: RichText;
+}
+
+export interface SlideParagraph extends SlideText {
+  kind: 'paragraph';
   /** A bullet or a list number, or empty. */
   marker: string;
   indentLevel: number;
@@ -8,7 +16,7 @@ export interface SlideParagraph {
 
 export interface SlideTable {
   kind: 'table';
-  rows: { text: string; columnSpan: number }[][];
+  rows: (SlideText & { columnSpan: number })[][];
 }
 
 export interface SlidePicture {
@@ -22,7 +30,7 @@ export interface SlidePicture {
 }
 
 export type SlideBlock =
-  | { kind: 'title'; text: string }
+  | (SlideText & { kind: 'title' })
   | SlideParagraph
   | SlideTable
   | SlidePicture

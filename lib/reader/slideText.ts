@@ -1,9 +1,17 @@
 import { clamp } from '@/lib/common/numbers';
-import { findChild, findChildren, type XmlElement } from '@/lib/office/xml';
+import { convertOfficeMath } from '@/lib/docx/equation/convertOfficeMath';
+import { findChild, findChildren, findDescendants, type XmlElement } from '@/lib/office/xml';
+import {
+  createEquation,
+  createParagraph,
+  createRichText,
+  createText,
+} from '@/lib/richText/builders';
 import { formatListNumber } from '@/lib/richText/listLabels';
-import type { NumberStyle } from '@/lib/richText/types';
+import { findNodes, getPlainText } from '@/lib/richText/traversal';
+import type { InlineNode, NumberStyle } from '@/lib/richText/types';
 
-import type { SlideParagraph } from './slide';
+import type { SlideParagraph, SlideText } from './slide';
 
 const MAX_INDENT_LEVEL = 8;
 const MAX_START_NUMBER = 32_767;
@@ -28,19 +36,28 @@ function convertScriptText(text: string, isSuperscript: boolean): string {
   return characters.every(Boolean) ? characters.join('') : `${isSuperscript ? '^' : '_'}(${text})`;
 }
 
-function readRunText(run: XmlElement): string {
-  if (run.name === 'a:br') return '\n';
-  const text = findChild(run, 'a:t')?.text ?? '';
+function readRun(run: XmlElement): InlineNode[] {
+  if (run.name === 'a:br') return [{ type: 'hardBreak' }];
+  const text = findChild(run, 'a:t')?.text;
+  if (!text) {
+    const sources = findDescendants(run, 'm:oMath').map(convertOfficeMath).filter(Boolean);
+    return sources.map((latex) => createEquation(latex));
+  }
   const baseline = parseInt(findChild(run, 'a:rPr')?.attributes.baseline ?? '0', 10);
-  return baseline ? convertScriptText(text, baseline > 0) : text;
+  return [createText(baseline ? convertScriptText(text, baseline > 0) : text)];
 }
 
-function readParagraphText(paragraph: XmlElement): string {
-  return paragraph.children.map(readRunText).join('').trim();
+function readText(paragraphElements: XmlElement[]): SlideText {
+  const richText = createRichText(
+    paragraphElements.map(({ children }) => createParagraph(children.flatMap(readRun))),
+  );
+  const lines = richText.content.map((paragraph) => getPlainText(paragraph).trim());
+  const text = lines.filter(Boolean).join('\n');
+  return findNodes(richText, 'equation').length > 0 ? { text, richText } : { text };
 }
 
-export function readBodyText(textBody: XmlElement | undefined): string {
-  return findChildren(textBody, 'a:p').map(readParagraphText).filter(Boolean).join('\n');
+export function readBodyText(textBody: XmlElement | undefined): SlideText {
+  return readText(findChildren(textBody, 'a:p'));
 }
 
 /** `scheme` joins a number style and its punctuation, such as alphaLcParenR for "a)". */
@@ -65,8 +82,8 @@ export function readParagraphs(
   const itemCountsByLevel: number[] = [];
 
   return findChildren(textBody, 'a:p').flatMap((paragraph) => {
-    const text = readParagraphText(paragraph);
-    if (text === '') return [];
+    const content = readText([paragraph]);
+    if (content.text === '') return [];
     const properties = findChild(paragraph, 'a:pPr');
     const indentLevel = readCount(properties?.attributes.lvl, 0, MAX_INDENT_LEVEL);
     const numbering = findChild(properties, 'a:buAutoNum')?.attributes;
@@ -84,6 +101,6 @@ export function readParagraphs(
     ) {
       marker = '•';
     }
-    return { kind: 'paragraph', text, marker, indentLevel };
+    return { kind: 'paragraph', ...content, marker, indentLevel };
   });
 }

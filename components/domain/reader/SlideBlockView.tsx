@@ -8,6 +8,7 @@ import { palette, space } from '@/constants/tokens';
 import type { SlideBlock, SlideTable } from '@/lib/reader/slide';
 
 import { SlidePictureView } from './SlidePictureView';
+import { SlideTextView } from './SlideTextView';
 
 const TABLE_COLUMN_WIDTH = 97;
 
@@ -18,10 +19,12 @@ export interface SlideBlockViewProps {
 function renderTableRow(cells: SlideTable['rows'][number], rowIndex: number): ReactNode {
   return (
     <View key={rowIndex} style={[styles.row, rowIndex === 0 && styles.firstRow]}>
-      {cells.map(({ text, columnSpan }, index) => (
-        <AppText key={index} style={[styles.cell, { width: columnSpan * TABLE_COLUMN_WIDTH }]}>
-          {text}
-        </AppText>
+      {cells.map((cell, index) => (
+        <SlideTextView
+          key={index}
+          content={cell}
+          style={[styles.cell, { width: cell.columnSpan * TABLE_COLUMN_WIDTH }]}
+        />
       ))}
     </View>
   );
@@ -33,18 +36,12 @@ export function SlideBlockView({ block }: SlideBlockViewProps): ReactNode {
 
   switch (block.kind) {
     case 'title':
-      return (
-        <AppText role="heading" selectable size="title" weight="medium">
-          {block.text}
-        </AppText>
-      );
+      return <SlideTextView content={block} isTitle />;
     case 'paragraph':
       return (
         <View style={[styles.row, { paddingLeft: block.indentLevel * space.lg }]}>
           {block.marker !== '' && <AppText style={styles.marker}>{block.marker}</AppText>}
-          <AppText selectable style={styles.text}>
-            {block.text}
-          </AppText>
+          <SlideTextView content={block} style={styles.text} />
         </View>
       );
     case 'table':

@@ -27,3 +27,24 @@ test('renames an unconventional namespace prefix', () => {
 test('refuses a document type declaration', () => {
   expect(() => parseXml('<!DOCTYPE t [<!ENTITY a "b">]><t>&a;</t>')).toThrow('DOCTYPE');
 });
+
+test('renames a prefix that an inner element declares', () => {
+  const root = parseXml(
+    '<sheets><sheet d3p1:id="rId1" xmlns:d3p1="http://schemas.openxmlformats.org/officeDocument/2006/relationships"/></sheets>',
+  );
+
+  expect(findChild(root, 'sheet')?.attributes['r:id']).toBe('rId1');
+});
+
+test.each([
+  '',
+  'text',
+  '<a><b>text</b>',
+  '<a><b>text</a>',
+  '<a></b><c/></a>',
+  '<a><b c="1',
+  '<a><b>text</b></a',
+  '<a',
+])('refuses the malformed XML "%s"', (xml) => {
+  expect(() => parseXml(xml)).toThrow('XML is malformed');
+});

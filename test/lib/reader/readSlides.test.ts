@@ -4,6 +4,7 @@ import {
   buildTextShape,
   createPresentation,
   createWorkbook,
+  EQUATION_SHAPE,
   PICTURE_SHAPE,
 } from '@/dev/files/sampleOfficeFiles';
 import { createRange } from '@/lib/common/createRange';
@@ -54,6 +55,12 @@ test('keeps a superscript raised', async () => {
     '<a:p><a:r><a:t>10</a:t></a:r><a:r><a:rPr baseline="30000"/><a:t>-3</a:t></a:r></a:p>';
 
   expect(await readBlocks(buildTextShape('body', paragraph))).toMatchObject([{ text: '10⁻³' }]);
+});
+
+test('reads text with an equation instead of its picture', async () => {
+  expect(await readBlocks(EQUATION_SHAPE)).toMatchObject([
+    { text: 'Rate = $\\frac{1}{t}$', richText: { type: 'doc' } },
+  ]);
 });
 
 test('marks where a chart was', async () => {

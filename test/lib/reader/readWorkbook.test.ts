@@ -2,12 +2,24 @@ import JSZip from 'jszip';
 
 import { readAllRows } from '@/dev/cli/describeFile';
 import { createPresentation, createWorkbook } from '@/dev/files/sampleOfficeFiles';
-import { createMarkRows } from '@/dev/files/sampleTexts';
+import { createMarkRows, createRemarkRows } from '@/dev/files/sampleTexts';
 import { readWorkbook } from '@/lib/reader/readWorkbook';
+
+const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 
 async function readFirstSheet(rows: unknown[][], locale = 'en-IN') {
   const [sheet] = await readWorkbook(createWorkbook({ Marks: rows }), locale);
   return sheet;
+}
+
+async function readEditedWorkbook(
+  rows: unknown[][],
+  path: string,
+  editXml: (xml: string) => string,
+) {
+  const zip = await JSZip.loadAsync(createWorkbook({ Marks: rows }));
+  zip.file(path, editXml(await zip.file(path).async('string')));
+  return readWorkbook(await zip.generateAsync({ type: 'uint8array' }));
 }
 
 test.each([
@@ -34,6 +46,15 @@ test.each([
   expect(await readAllRows(sheet)).toEqual([[expected]]);
 });
 
+test.each([
+  ['en-IN', '12,34,567.50'],
+  ['en-US', '1,234,567.50'],
+])('groups digits as %s does', async (locale, expected) => {
+  const sheet = await readFirstSheet([[{ t: 'n', v: 1234567.5, z: '#,##0.00' }]], locale);
+
+  expect(await readAllRows(sheet)).toEqual([[expected]]);
+});
+
 test('keeps the position of a table that does not start at A1', async () => {
   expect(await readAllRows(await readFirstSheet([[], [null, 'सुविधा']]))).toEqual([
     ['', ''],
@@ -54,6 +75,36 @@ test('reads every row across chunks', async () => {
   expect(await readAllRows(await readFirstSheet(rows))).toEqual(rows.map((row) => row.map(String)));
 });
 
+test('reads distinct strings across chunks', async () => {
+  const rows = createRemarkRows(600);
+
+  expect(await readAllRows(await readFirstSheet(rows))).toEqual(rows.map((row) => row.map(String)));
+});
+
+test('reads a shared string that a formula gave', async () => {
+  const [sheet] = await readEditedWorkbook([['Pass', 'Fail', 'Pass']], SHEET_PATH, (xml) =>
+    xml.replace('<v>1</v>', '<f>IF(1&gt;2,"Pass","Fail")</f><v>1</v>'),
+  );
+
+  expect(await readAllRows(sheet)).toEqual([['Pass', 'Fail', 'Pass']]);
+});
+
+test('counts an empty shared string', async () => {
+  const [sheet] = await readEditedWorkbook([['a', 'b']], 'xl/sharedStrings.xml', (xml) =>
+    xml.replace('<si><t>a</t></si>', '<si/>'),
+  );
+
+  expect(await readAllRows(sheet)).toEqual([['', 'b']]);
+});
+
+test('leaves out a macro module', async () => {
+  const sheets = await readEditedWorkbook([['a']], 'xl/workbook.xml', (xml) =>
+    xml.replace('</sheets>', '<sheet name="Module" sheetId="2" r:id=""/></sheets>'),
+  );
+
+  expect(sheets.map((sheet) => sheet.name)).toEqual(['Marks']);
+});
+
 test('leaves out hidden sheets', async () => {
   const sheets = await readWorkbook(
     createWorkbook({ Key: [['secret']], Marks: [['shown']] }, ['Key']),
@@ -63,11 +114,9 @@ test('leaves out hidden sheets', async () => {
 });
 
 test('refuses a worksheet that was cut short', async () => {
-  const path = 'xl/worksheets/sheet1.xml';
-  const zip = await JSZip.loadAsync(createWorkbook({ Marks: createMarkRows(10) }));
-  zip.file(path, (await zip.file(path).async('string')).slice(0, -500));
-
-  const [sheet] = await readWorkbook(await zip.generateAsync({ type: 'uint8array' }));
+  const [sheet] = await readEditedWorkbook(createMarkRows(10), SHEET_PATH, (xml) =>
+    xml.slice(0, -500),
+  );
 
   await expect(sheet.readFirstRows()).rejects.toMatchObject({ code: 'corrupt' });
 });
