@@ -20,10 +20,16 @@ function rotateByQuarterTurns(remainderRadians: number, quarterTurnCount: number
   return vector;
 }
 
+/** `%` is exact for an integer, but would expose the binary noise of a fraction such as 360.001. */
+function removeFullTurns(degrees: number): number {
+  if (Number.isInteger(degrees)) return degrees % 360;
+  return addDecimals(degrees, -360 * Math.trunc(degrees / 360));
+}
+
 /** Exact at right angles, so that cos 90° is 0 and tan 90° divides by zero. */
 function calculateUnitVector(angle: number, angleMode: AngleMode): UnitVector {
   if (angleMode === 'deg') {
-    const degrees = removeBinaryNoise(angle) % 360;
+    const degrees = removeFullTurns(removeBinaryNoise(angle));
     const quarterTurnCount = Math.round(degrees / 90);
     const remainderDegrees = addDecimals(degrees, -90 * quarterTurnCount);
     return rotateByQuarterTurns(remainderDegrees * RADIANS_PER_DEGREE, quarterTurnCount);
@@ -68,6 +74,7 @@ export const FUNCTIONS = {
   acosh: (argument) => Math.acosh(snapToInteger(argument)),
   atanh: (argument) => Math.atanh(snapToInteger(argument)),
   log: (argument) => Math.log10(snapToInteger(argument)),
+  log2: (argument) => Math.log2(snapToInteger(argument)),
   ln: (argument) => Math.log(snapToInteger(argument)),
   exp: Math.exp,
   sqrt: Math.sqrt,

@@ -42,6 +42,15 @@ const TOKENS_BY_SPELLING: Record<string, string> = {
   p: 'npr',
 };
 
+function normalizeSource(source: string): string {
+  const text = convertDevanagariDigits(source).replace(/[−–]/g, '-').trim();
+  if (/log(?!2\(|10\()\d+\(/i.test(text)) {
+    throw new ExpressionSyntaxError(`A logarithm's base is not 2 or 10 in "${source}"`);
+  }
+  // Digits are a base only directly before a bracket: log2(8) is 3, but log25 is log(25).
+  return text.replace(/log10\(/gi, 'log(').replace(/log2(?!\()/gi, 'log 2');
+}
+
 /** Splits `source` into tokens. Names ignore case, and the longest spelling wins. */
 export function tokenizeExpression(source: string, variableName?: string): Token[] {
   if (source.length > MAX_EXPRESSION_LENGTH) {
@@ -55,7 +64,7 @@ export function tokenizeExpression(source: string, variableName?: string): Token
   }).sort(([left], [right]) => right.length - left.length);
 
   const tokens: Token[] = [];
-  let remainder = convertDevanagariDigits(source).replace(/[−–]/g, '-').trim();
+  let remainder = normalizeSource(source);
   while (remainder !== '') {
     const numberText = NUMBER_PATTERN.exec(remainder)?.[0];
     const lowerCaseRemainder = remainder.toLowerCase();
