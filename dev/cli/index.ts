@@ -4,8 +4,10 @@ import { evaluateExpression, formatResult } from '@/lib/calculator/calculation';
 import { ANGLE_MODES, type AngleMode } from '@/lib/calculator/functions';
 
 import { describeFile } from './describeFile';
+import { describeSplit } from './describeSplit';
 
 const USAGE = `Usage: npm run -s cli -- read FILE...
+       npm run -s cli -- split FILE...
        npm run -s cli -- calc deg|rad < EXPRESSIONS`;
 
 async function printResults(angleMode: AngleMode): Promise<void> {
@@ -23,6 +25,8 @@ async function runCommand([command, ...operands]: string[]): Promise<void> {
     await printResults(angleMode);
   } else if (command === 'read' && operands.length > 0) {
     for (const filePath of operands) console.log(JSON.stringify(await describeFile(filePath)));
+  } else if (command === 'split' && operands.length > 0) {
+    for (const filePath of operands) console.log(JSON.stringify(await describeSplit(filePath)));
   } else {
     console.error(USAGE);
     process.exitCode = 2;

@@ -97,7 +97,7 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('add-many-column');
     await tapButton(page, /^Column B/);
     await tapButton(page, 'Add 12 questions');
-    await page.getByText('12 questions added.').waitFor();
+    await page.getByRole('searchbox').waitFor();
     await captureScreenshot('add-many-added-to-bank');
   },
 

@@ -6,6 +6,7 @@ export const DOUBTS = [
   'unmatchedKey',
   'incomplete',
   'marksMismatch',
+  'unreadableMarks',
   'unevenMarks',
   'strayLabels',
   'missingOption',

@@ -66,8 +66,8 @@ const FACTS: [string, FactReader][] = [
     ([className]) => ({ className }),
   ],
   [
-    `(?:\\bsub(?:ject)?|विषय) ?[.:–-][ :–-]*([^\\t|·,:]+?)(?= {2}|[\\t|·,]| *$)`,
-    ([subject]) => ({ subject }),
+    `(?:\\bsub(?:ject)?|विषय) ?[.:–-][ :–-]*([^\\t|·,:\\uFFFC]+?)(?= {2}|[\\t|·,]| *$)`,
+    ([subject]) => ({ subject: subject?.trim() }),
   ],
 ];
 const FACT_READERS = FACTS.map(([source, readFact]) => ({

@@ -9,12 +9,13 @@ import { buildQuestion } from './question/buildQuestion';
 import type { Draft, ParseContext } from './question/draft';
 import { parseDraft } from './question/parseDraft';
 import { clearMarks, findStatedTotal, hasStatedMarks } from './question/shareMarks';
-import { listTokenLines, tokenizeQuestion, type Token } from './question/tokenize';
+import { listTokenLines, type Token } from './question/token';
+import { tokenizeQuestion } from './question/tokenize';
 import { hasMarkThroughout, removeMark, sliceLine, type Line } from './text/line';
 
 /** Text that may give the answer away in a form that is not understood. */
 const POSSIBLE_ANSWER =
-  /\bans\b|\b(?:answer|option) (?:is )?\(?[a-d]\)?(?: is correct|\.?$)|[✅✔]|^(?:→|=>|👉)/i;
+  /\bans\b|\b(?:answer|option) (?:is )?\(?[a-d]\)?(?: is correct|\.?$)|[✅✔]|^• \[x\]|^(?:→|=>|👉)/i;
 
 export function createQuestionSource(
   lines: Line[],
@@ -95,6 +96,7 @@ export function buildQuestionEntry(
     doubts.delete('unclearAnswer');
     doubts.delete('emphasizedOption');
   }
+  if (overrides.marks) doubts.delete('unreadableMarks');
   const statedTotal = overrides.marks ?? findStatedTotal(draft);
   if (statedTotal !== null && statedTotal !== calculateQuestionMarks(question))
     doubts.add('marksMismatch');

@@ -29,6 +29,7 @@ const ATTEMPT_SENTENCE = new RegExp(
   `[[(]?(?:attempt|answer) any (?:${COUNT})(?: questions?)?(?: (?:out )?of(?: the following)?(?: (?:${COUNT}))?(?: questions)?)?(?:[.:]?[\\])]|[.:]|$)`,
   'i',
 );
+const TRAILING_SEPARATOR = /[,|–—-]$/;
 
 /** Finds the marks that the general instructions give to each question of a section. */
 function findGeneralMarks(headingLines: Line[], symbol: string | undefined): number | null {
@@ -73,10 +74,11 @@ export function buildSectionEntry(
     parseAttemptCount(text) ?? (isOnlySection ? parseAttemptCount(joinTexts(headingLines)) : null);
   const count = Math.min(attemptCount ?? questionCount, questionCount);
 
+  const labelPatterns = attemptCount
+    ? [ATTEMPT_SENTENCE, TRAILING_SEPARATOR]
+    : [TRAILING_SEPARATOR];
   const textLines = lines
-    .map((line, index) =>
-      [ATTEMPT_SENTENCE, /[\s,|–—-]$/].reduce(removeMatch, extractions[index]?.line ?? line),
-    )
+    .map((line, index) => labelPatterns.reduce(removeMatch, extractions[index]?.line ?? line))
     .filter((line) => line.text !== '');
   const titleLines = textLines.slice(0, 1).filter(isTitle);
   return {

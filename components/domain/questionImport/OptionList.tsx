@@ -47,7 +47,10 @@ export function OptionList({
             id === correctOptionId && styles.correct,
           ]}
         >
-          <LabeledContent label={formatBracketedLabel(index, numberStyle)} style={styles.content}>
+          <LabeledContent
+            label={formatBracketedLabel(index, numberStyle)}
+            style={[styles.content, isPaired && styles.centered]}
+          >
             <RichTextView richText={content} />
           </LabeledContent>
           {id === correctOptionId && (
@@ -62,7 +65,13 @@ export function OptionList({
 }
 
 const styles = StyleSheet.create({
-  list: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
+  list: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.xxs,
+    marginHorizontal: -space.xs,
+  },
   option: {
     width: '100%',
     flexDirection: 'row',
@@ -71,7 +80,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxs,
     borderRadius: radii.sm,
   },
-  paired: { width: '50%' },
+  paired: { width: '49%' },
   correct: { backgroundColor: tones.success.tint },
   content: { flex: 1 },
+  centered: { alignItems: 'center' },
 });

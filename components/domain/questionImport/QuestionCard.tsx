@@ -70,7 +70,9 @@ export const QuestionCard = memo(function QuestionCard({
       )}
       {doubts.length > 0 && (
         <NoticeBanner
-          message={doubts.map((doubt) => t(`doubts.${doubt}`)).join(' ')}
+          message={doubts
+            .map((doubt) => t(`doubts.${doubt}`, { number: source.number?.value }))
+            .join(' ')}
           style={styles.doubts}
         />
       )}

@@ -73,7 +73,7 @@ export function ReviewSummary({ review }: ReviewSummaryProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: space.xs, paddingBottom: space.sm },
+  summary: { gap: space.sm, paddingBottom: space.sm },
   totals: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
   total: { flex: 1, alignItems: 'center', paddingVertical: space.sm, borderRadius: radii.md },
 });

@@ -23,21 +23,21 @@ export function RichTextChoice({
   isDisabled = false,
   onPress,
 }: RichTextChoiceProps): ReactNode {
+  const text = (
+    <View style={styles.text}>
+      <RichTextView
+        richText={richText}
+        numberOfLines={2}
+        color={isDisabled ? palette.muted : palette.text}
+      />
+    </View>
+  );
+  if (isDisabled) return <View style={styles.row}>{text}</View>;
+
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <View style={styles.text}>
-        <RichTextView
-          richText={richText}
-          numberOfLines={2}
-          color={isDisabled ? palette.muted : palette.text}
-        />
-      </View>
-      {!isDisabled && <Icon name={icon} color={tones.papers.accent} />}
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
+      {text}
+      <Icon name={icon} color={tones.papers.accent} />
     </Touchable>
   );
 }

@@ -1,15 +1,16 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
 import { CardList } from '@/components/ui/CardList';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { IconAction } from '@/components/ui/IconAction';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { space } from '@/constants/tokens';
+import { palette, space } from '@/constants/tokens';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useUndoableValue } from '@/hooks/app/useUndoableValue';
 import {
@@ -93,20 +94,23 @@ export function OutlineReview({
           onPress={undo}
         />
       </TopBar>
+      {levelChoices.length > 1 && (
+        <View style={styles.levels}>
+          <AppText size="caption" weight="medium" color={palette.muted} style={styles.label}>
+            {t('outline.topLevel')}
+          </AppText>
+          <ChipGroup
+            layout="scroll"
+            label={t('outline.topLevel')}
+            choices={levelChoices}
+            value={topLevel}
+            onChange={setChosenLevel}
+          />
+        </View>
+      )}
       <CardList
         data={rows}
         ItemSeparatorComponent={null}
-        ListHeaderComponent={
-          levelChoices.length > 1 ? (
-            <ChipGroup
-              label={t('outline.topLevel')}
-              choices={levelChoices}
-              value={topLevel}
-              onChange={setChosenLevel}
-            />
-          ) : null
-        }
-        ListHeaderComponentStyle={styles.header}
         renderItem={({ item, index }) => (
           <OutlineRowView
             row={item}
@@ -127,5 +131,6 @@ export function OutlineReview({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: space.md },
+  levels: { gap: space.xs, paddingBottom: space.sm },
+  label: { paddingHorizontal: space.lg },
 });

@@ -48,6 +48,7 @@ const INLINE_LABEL = new RegExp(
 const DETERMINER =
   /(?:\b(?:the|your|its|their|this|each|one|best|suitable|appropriate|following|short|long|with|and)|का|के|में)\s*$/i;
 const SENTENCE_BREAK = /(?:[.?!।)\]_\d\uFFFC]\s*|\t| {2})$/;
+const LONE_LETTER = /^ ?\(?[a-eकखगघ]\)?\.?$/i;
 const SOLUTION_LABEL = new RegExp(SOLUTION_WORD, 'i');
 
 function convertMatch({ 0: label, index }: RegExpExecArray): AnswerLabel {
@@ -63,19 +64,19 @@ function convertMatch({ 0: label, index }: RegExpExecArray): AnswerLabel {
 export function parseAnswerLabel(text: string, previousText = ''): AnswerLabel | null {
   const match = LEADING_LABEL.exec(text);
   if (!match) return null;
-  const isLowerCaseWord = /^(?:answer|solution|explanation|correct|the)/.test(text);
-  const isWrapped =
-    isLowerCaseWord &&
-    (/[a-z]\.?$/.test(match[0]) ? /[a-z]{3} \w+$/ : /\w \w+ (?:the|your|correct)$/).test(
-      previousText,
-    );
-  return isWrapped ? null : convertMatch(match);
+  const isPlainWord =
+    /^(?:answer|solution|explanation|correct|the)/.test(text) &&
+    !LONE_LETTER.test(text.slice(match[0].length));
+  const unfinishedSentence = /[a-z]\.?$/.test(match[0])
+    ? /[a-z]{3} \w+$/
+    : /[a-z]{3} (?:the|your|correct)$/;
+  return isPlainWord && unfinishedSentence.test(previousText) ? null : convertMatch(match);
 }
 
 function isInlineLabel({ 0: label, index, input }: RegExpExecArray): boolean {
   const precedingText = input.slice(Math.max(0, index - 16), index);
   if (/[[(]|\bans\b/i.test(label) || SENTENCE_BREAK.test(precedingText)) return true;
-  if (/^ ?\(?[a-eकखगघ]\)?$/i.test(input.slice(index + label.length))) return true;
+  if (LONE_LETTER.test(input.slice(index + label.length))) return true;
   return !DETERMINER.test(precedingText) && !/^(?:[a-z]|हल)/.test(label);
 }
 

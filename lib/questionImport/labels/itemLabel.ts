@@ -52,7 +52,13 @@ function convertMatch(match: RegExpExecArray): ItemLabel | null {
   const number = parseItemSymbol(symbol);
   if (!number) return null;
   const pattern = match[0].replace(/option| /gi, '').replace(symbol, '%');
-  return { ...number, pattern, start: match.index, end: match.index + match[0].length };
+  return {
+    style: number.style,
+    value: number.value,
+    pattern,
+    start: match.index,
+    end: match.index + match[0].length,
+  };
 }
 
 /** Parses the label at the start of `text`. */

@@ -23,9 +23,15 @@ export const COUNT = `\\d{1,3}|${COUNT_WORDS.join('|')}`;
 export const DECORATION = '(?:[•\\u2190-\\u2BFF\\uD83C-\\uD83E\\uDC00-\\uDFFF] ?){0,4}';
 
 const ATTEMPT_COUNT = new RegExp(
-  `(?:(?:attempt|answer|solve|do) any|\\(any|किन्हीं|किन्ही|कोई|किसी) (${COUNT})(?![a-z\\d])|any (${COUNT}) (?:questions|(?:out )?of)`,
+  [
+    `(?:(?:attempt|answer|solve|do|on|define|explain) |\\()any (${COUNT})(?= ?(?:[:.)(,[–-]|$| of| out| from| question| part| in | \\d))`,
+    `any (${COUNT}) (?:out )?of`,
+    `(?:किन्हीं|किन्ही|कोई|किसी) (${COUNT})(?:\\)| (?:प्रश्न|पर |का |के |की |को |हल|विषय|भाग))`,
+  ].join('|'),
   'i',
 );
+/** With these, the count covers only some of the questions, which a section cannot express. */
+const PARTIAL_CHOICE = /remaining|the rest|is compulsory|from each|शेष/i;
 const COMMAND =
   /^(?:answer|attempt|arrange|balance|calculate|change|classify|compare|complete|compute|construct|convert|define|derive|describe|determine|differentiate|discuss|distinguish|draw|evaluate|expand|explain|express|factori[sz]e|fill|find|give|hence|identify|integrate|justify|label|list|mention|name|plot|prove|read|rewrite|show|simplify|sketch|solve|state|translate|verify|write)\b|(?:िए|िये|करें|करो|लिखें|लिखो|दें|ाइए|ाइये|ाओ) ?[।|:.–-]*$/i;
 const INTERROGATIVE = /^(?:what|why|how|which|who|whom|whose|where|when) /i;
@@ -64,8 +70,8 @@ export function parseCount(text: string): number | null {
 
 /** Reads the N of "Attempt any N". */
 export function parseAttemptCount(text: string): number | null {
-  const match = ATTEMPT_COUNT.exec(text);
-  return match && parseCount(match[1] ?? match[2] ?? '');
+  const match = PARTIAL_CHOICE.test(text) ? null : ATTEMPT_COUNT.exec(text.replace(/\s+/g, ' '));
+  return match && parseCount(match.slice(1).find(Boolean) ?? '');
 }
 
 export function isCommand(text: string): boolean {

@@ -2,7 +2,7 @@ import { sumMarks } from '@/lib/paper/marks';
 import type { QuestionType } from '@/lib/paper/question';
 
 import type { Doubt } from '../doubts';
-import { listTokenAnswers, listTokenLines, type Token } from './tokenize';
+import { listTokenAnswers, listTokenLines, type Token } from './token';
 import type { Answer } from '../labels/answerLabel';
 import type { ItemNumber } from '../labels/itemLabel';
 import { extractMarks, type StatedMarks } from '../labels/statedMarks';

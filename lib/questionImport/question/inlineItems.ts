@@ -100,8 +100,8 @@ export function findLineItems(
   if (candidates.length === 0) return [leadingLabel];
 
   const continuesBelow = isNextItem(leadingLabel, nextLabel);
-  const row = continuesBelow ? [leadingLabel] : findSequence(text, leadingLabel, candidates);
-  if (row.length > 1) return row;
+  const row = findSequence(text, leadingLabel, candidates);
+  if (row.length > (continuesBelow ? 3 : 1)) return row;
   // Options in two columns read (a) (c), then (b) (d).
   const isColumnStart =
     leadingLabel.value === 1 ? continuesBelow : leadingLabel.value === 2 && !continuesBelow;

@@ -1,11 +1,9 @@
-/** Finds a question's list of items, and decides whether they are options or parts. */
-import { createDraft, separateMarks, type Draft, type ListKind, type ParseContext } from './draft';
-import { removeTick } from './ticks';
-import { listTokenAnswers, listTokenLines, type Token } from './tokenize';
+/** Finds a question's list of items. */
+import { createDraft, separateMarks, type Draft, type ListKind } from './draft';
+import { listTokenLines, type Token } from './token';
 import type { ItemLabel } from '../labels/itemLabel';
 import { extractHeadingMarks, extractMarks } from '../labels/statedMarks';
-import { findNamedType, isCommand, isPrompt, parseAttemptCount } from '../labels/wording';
-import { hasBlank, joinTexts } from '../text/line';
+import { isPrompt, parseAttemptCount } from '../labels/wording';
 
 export interface ListItem {
   label: ItemLabel;
@@ -18,17 +16,9 @@ export interface ItemList {
   items: ListItem[];
 }
 
-const USUAL_OPTION_COUNTS = [4, 5];
 /** Bounds the search in a question that is full of lists. */
 const MAX_LIST_COUNT = 8;
-/** Of a long lead-in, only the end says what to do with the list. */
-const MAX_PROMPT_LENGTH = 160;
-const CHOICE_PHRASE = /\bwhich\b|\b(?:choose|select|pick|tick)\b|odd one|\bexcept\b|कौन|किस|चुन/i;
-const PARTS_PHRASE =
-  /^(?:answer|attempt|define|describe|differentiate|discuss|distinguish|draw|explain|prove|give reasons?|write (?:short|a) notes?)\b|\b(?:the following|each of|these)\b|निम्न/i;
 const CLOSING_PRODUCT = /(?:[.:।|)-] |\t| {2})[\d½]+ ?[×xX*] ?[\d½]+ ?= ?\d+ ?(?:M|marks)?$/i;
-const LETTER_ANSWER =
-  /^(?:option )?\(?(?:[a-eकखगघअबसद]|i{1,3}|iv)(?:[.)](?!.*\((?:b|ii|ख)\))(?!.* (?:b|ii)\))|$)/i;
 
 function collectItems(tokens: Token[], first: ItemLabel): ListItem[] {
   const items: ListItem[] = [];
@@ -77,7 +67,7 @@ export function hasOwnMarks({ tokens }: ListItem): boolean {
 }
 
 /** True when an item before the last has something that only a question has. */
-function hasQuestionStructure({ items }: ItemList): boolean {
+export function hasQuestionStructure({ items }: ItemList): boolean {
   return items
     .slice(0, -1)
     .some(
@@ -92,7 +82,7 @@ function hasQuestionStructure({ items }: ItemList): boolean {
     );
 }
 
-function areMostlyPrompts({ items }: ItemList): boolean {
+export function areMostlyPrompts({ items }: ItemList): boolean {
   const promptCount = items.filter(({ tokens }) =>
     separateMarks(listTokenLines(tokens).slice(0, 1)).lines.some(isPrompt),
   ).length;
@@ -124,52 +114,4 @@ export function parseLeadIn({ leadIn, items }: ItemList): Draft {
     const count = parseAttemptCount(line.text) ?? items.length;
     return extractMarks(line) ?? (product?.marks.factors?.includes(count) ? product : null);
   });
-}
-
-export function classifyList(
-  list: ItemList,
-  { namedType, chosenType }: ParseContext,
-): { kind: ListKind; isCertain: boolean } {
-  const { stem: stemLines, marks } = parseLeadIn(list);
-  const stem = joinTexts(stemLines);
-  const itemTokens = list.items.flatMap(({ tokens }) => tokens);
-  const itemLines = listTokenLines(itemTokens);
-  const hasUsualCount = USUAL_OPTION_COUNTS.includes(list.items.length);
-  const hasLetterAnswer = listTokenAnswers([...list.leadIn, ...itemTokens]).some(({ lines }) =>
-    LETTER_ANSWER.test(joinTexts(lines)),
-  );
-
-  // Only an MCQ prints options, so any other chosen type keeps the list as parts.
-  if (chosenType)
-    return {
-      kind: chosenType === 'mcq' && !hasQuestionStructure(list) ? 'options' : 'parts',
-      isCertain: true,
-    };
-  if (itemLines[0]?.role === 'option') return { kind: 'options', isCertain: true };
-  if (hasQuestionStructure(list) || marks?.factors || marks?.each)
-    return { kind: 'parts', isCertain: true };
-  if (hasLetterAnswer || itemLines.some((line) => removeTick(line) !== line))
-    return { kind: 'options', isCertain: true };
-  if (stem === '' || itemLines.some(hasBlank)) return { kind: 'parts', isCertain: true };
-
-  const asksForChoice = CHOICE_PHRASE.test(stem.slice(-MAX_PROMPT_LENGTH));
-  if (areMostlyPrompts(list)) {
-    const areOptions =
-      hasUsualCount && stem.endsWith('?') && (asksForChoice || !joinTexts(itemLines).includes('?'));
-    return { kind: areOptions ? 'options' : 'parts', isCertain: !areOptions };
-  }
-  const stemType = findNamedType(stem);
-  if (stemType === 'trueFalse' && itemLines.length > 2) return { kind: 'parts', isCertain: true };
-  if ((stemType ?? namedType) === 'mcq') return { kind: 'options', isCertain: true };
-  if (!isCommand(stem)) {
-    const areOptions = asksForChoice || list.items.length <= Math.max(...USUAL_OPTION_COUNTS);
-    return {
-      kind: areOptions ? 'options' : 'parts',
-      isCertain: hasUsualCount || asksForChoice || stemLines.some(isPrompt),
-    };
-  }
-  if (asksForChoice && hasUsualCount) return { kind: 'options', isCertain: true };
-  if (PARTS_PHRASE.test(stem) || parseAttemptCount(stem)) return { kind: 'parts', isCertain: true };
-  const areOptions = hasUsualCount && list.items[0]?.label.style !== 'lowerRoman';
-  return { kind: areOptions ? 'options' : 'parts', isCertain: areOptions === /[.?।]$/.test(stem) };
 }

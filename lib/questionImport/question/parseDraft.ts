@@ -1,19 +1,13 @@
 /** The fourth stage: a question's tokens become a tree of alternatives, parts and options. */
 import { MAX_PART_DEPTH } from '@/lib/paper/questionEdits';
 
+import { classifyList } from './classifyList';
 import { createDraft, type Draft, type ParseContext } from './draft';
-import {
-  classifyList,
-  findItemList,
-  hasOwnMarks,
-  parseLeadIn,
-  type ItemList,
-  type ListItem,
-} from './itemList';
+import { findItemList, hasOwnMarks, parseLeadIn, type ItemList, type ListItem } from './itemList';
 import { isMatchQuestion, parseMatch } from './parseMatch';
 import { parseOptions } from './parseOptions';
 import { hasStatedMarks } from './shareMarks';
-import { listTokenLines, type Token } from './tokenize';
+import { listTokenLines, type Token } from './token';
 import { findNamedType, parseAttemptCount } from '../labels/wording';
 import { joinTexts } from '../text/line';
 
@@ -145,9 +139,7 @@ export function parseDraft(tokens: Token[], context: ParseContext): Draft {
     if (tokens.filter(({ kind }) => kind === 'item').length > 1) context.doubts.add('strayLabels');
     return createDraft(tokens);
   }
-  const { kind, isCertain } = context.listKind
-    ? { kind: context.listKind, isCertain: true }
-    : classifyList(list, context);
+  const { kind, isCertain } = classifyList(list, context);
   if (!isCertain) context.doubts.add('optionsOrParts');
   if (kind === 'options') return parseOptions(list, context);
   return context.depth < MAX_PART_DEPTH ? parseParts(list, context) : createDraft(tokens);

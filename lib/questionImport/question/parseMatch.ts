@@ -2,7 +2,7 @@
 import { MIN_ITEM_COUNT } from '@/lib/paper/questionValidation';
 
 import { createDraft, type Draft, type DraftMatch } from './draft';
-import type { Token } from './tokenize';
+import type { Token } from './token';
 import {
   findItemLabels,
   ITEM_SYMBOL,

@@ -9,7 +9,7 @@ import {
 } from './draft';
 import type { ItemList, ListItem } from './itemList';
 import { removeTick } from './ticks';
-import { listTokenAnswers, listTokenLines } from './tokenize';
+import { listTokenAnswers, listTokenLines } from './token';
 import { extractMarks } from '../labels/statedMarks';
 import { hasMarkThroughout, removeMark, type Line } from '../text/line';
 import { continuesSentence } from '../text/writeLines';

@@ -5,7 +5,7 @@ import { getRowContent, type Cursor, type Row, type Segment } from './segment';
 import { parseAnswerLabel, type Answer } from '../labels/answerLabel';
 import { isTaskHeading, parseSectionLabel } from '../labels/sectionLabel';
 import { findNamedType, isClosingRemark, isPrompt } from '../labels/wording';
-import { joinTexts, sliceLine, type Line } from '../text/line';
+import { joinTexts, OBJECT_CHARACTER, sliceLine, type Line } from '../text/line';
 
 interface SectionKeyEntry extends KeyEntry {
   /** The section that a heading inside the key named. */
@@ -32,6 +32,33 @@ function resumesQuestions(rows: Row[], index: number, lastNumber: number): boole
   return hasOptions && row.line.text.endsWith('?');
 }
 
+/** True when a heading that the paper has not had yet opens more questions. */
+function opensNewSection(rows: Row[], row: Row, segments: Segment[]): boolean {
+  const nextRow = rows[row.nextNumberIndex];
+  if (!nextRow || countLetterEntries(nextRow.line.text) > 0) return false;
+  return (
+    isPrompt(getRowContent(nextRow)) ||
+    (row.section !== null && segments.some(({ kind }) => kind === 'section'))
+  );
+}
+
+/** Returns what a heading inside the key adds to the heading of `section`, such as entries. */
+function removeRepeatedTitle(
+  { line, section: label, item }: Row,
+  section: Segment | undefined,
+): Line {
+  const knownText = `${joinTexts(section?.lines ?? [])} answers key`.toLowerCase();
+  const rest = sliceLine(line, label?.end ?? item?.end ?? 0);
+  const entryStart = rest.text.search(/\d+ ?(?:\.(?!\d)|[)–-]) ?\S/);
+  const newWord = [...rest.text.matchAll(/[^\s:().,–—-]+/g)].find(
+    ([word]) => word.includes(OBJECT_CHARACTER) || !knownText.includes(word.toLowerCase()),
+  );
+  return sliceLine(
+    rest,
+    Math.min(newWord?.index ?? rest.text.length, entryStart < 0 ? Infinity : entryStart),
+  );
+}
+
 function readKeyEntries(
   { rows, index: startIndex }: Cursor,
   headingLength: number,
@@ -42,24 +69,17 @@ function readKeyEntries(
   let section: Segment | undefined;
   let index = startIndex;
   for (let row = rows[index]; row; row = rows[++index]) {
-    let line: Line = index === startIndex ? sliceLine(row.line, headingLength) : row.line;
+    let line = index === startIndex ? sliceLine(row.line, headingLength) : row.line;
     if (isClosingRemark(line.text) || resumesQuestions(rows, index, lastNumber)) break;
     if (row.section || (!row.number && isTaskHeading(getRowContent(row).text))) {
       section = findRepeatedSection(row, segments);
-      const nextRow = rows[row.nextNumberIndex];
-      if (
-        !section &&
-        entries.length > 0 &&
-        (row.section || (nextRow && isPrompt(getRowContent(nextRow))))
-      )
-        break;
-      const entryOffset = line.text.slice(row.section?.end ?? 0).search(/\d+ ?[.)–-]/);
-      if (entryOffset < 0 || /marks|=/.test(line.text)) continue;
-      line = sliceLine(line, (row.section?.end ?? 0) + entryOffset);
+      if (!section && entries.length > 0 && opensNewSection(rows, row, segments)) break;
+      line = removeRepeatedTitle(row, section);
     }
-    if (!line.text) continue;
-    for (const entry of splitKeyEntries(line, rows[index + 1]?.line))
-      entries.push({ ...entry, section });
+    if (line.text)
+      entries.push(
+        ...splitKeyEntries(line, rows[index + 1]?.line).map((entry) => ({ ...entry, section })),
+      );
   }
   return { entries, endIndex: index };
 }

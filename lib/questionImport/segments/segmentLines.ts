@@ -97,7 +97,7 @@ function resolveEmptySections(segments: Segment[]): Segment[] {
         createSegment('section', lines.slice(0, 1)),
         createSegment('question', lines.slice(1)),
       );
-    } else if (next) {
+    } else if (next && lines.length <= MAX_SECTION_LINE_COUNT) {
       next.lines.unshift(...lines);
     } else {
       result.push(createSegment('directions', lines));

@@ -20,8 +20,9 @@ function removeLabel(cell: Cell, labelLength = 0): Cell {
 }
 
 export function parseMarksCell(cell: Cell): number | null {
-  const marks = parseDecimal(joinTexts(cell).replace(/[[\]()]|marks?|m$|अंक/gi, ''));
-  return marks !== null && areMarksValid(marks) ? marks : null;
+  const text = joinTexts(cell).replace(/[[\]()]|marks?|m$|अंक/gi, '');
+  const marks = parseDecimal(text) ?? Number(text.normalize('NFKC'));
+  return areMarksValid(marks) ? marks : null;
 }
 
 function buildOptionLines(symbol: string, cell: Cell): Line[] {

@@ -11,6 +11,7 @@ import { parseSectionLabel } from '../labels/sectionLabel';
 import { assertQuestionCount, assertTextSize } from '../limits';
 import { buildQuestionEntry, createQuestionSource } from '../questionEntry';
 import { buildSectionEntry } from '../sectionEntry';
+import { clarifyAnswers } from './answerColumn';
 import type { Column, ColumnRole, TableHeader } from './columns';
 import { buildRowLines } from './rowLines';
 import type { Line } from '../text/line';
@@ -23,6 +24,7 @@ const TYPE_NAMES: [QuestionType, RegExp][] = [
   ['short', /^(?:(?:very )?short|v?sa$)|लघु/i],
   ['fillBlank', /^(?:fill|fib$)|रिक्त/i],
 ];
+const QUESTION_ROLES: ColumnRole[] = ['question', 'option', 'optionList', 'answer', 'solution'];
 const TOTAL_ROW = /^(?:grand )?total(?: marks)?:?[\s\d.,]*$/i;
 
 function readCell(text: string): Line[] {
@@ -43,16 +45,27 @@ function getCellText(row: string[], columns: Column[], role: ColumnRole): string
   );
 }
 
-function buildRowEntry(row: string[], columns: Column[], generateId: GenerateId): QuestionEntry {
+function buildRowQuestion(row: string[], columns: Column[], generateId: GenerateId): QuestionEntry {
   const lines = buildRowLines(row.map(readCell), columns);
   const typeName = getCellText(row, columns, 'type');
   const type = TYPE_NAMES.find(([, pattern]) => pattern.test(typeName))?.[0] ?? null;
   const source = createQuestionSource(lines, {
     number: parseQuestionNumber(lines[0]?.text ?? ''),
+    doubts: getCellText(row, columns, 'marks') && !lines[0]?.rowMarks ? ['unreadableMarks'] : [],
     defaults: { type, marks: null },
     labels: { syllabusNodeId: null, tags: parseTags(getCellText(row, columns, 'tag')) },
   });
   return buildQuestionEntry(source, generateId);
+}
+
+/** A row with no part of a question, such as a footnote, becomes directions. */
+function buildRowEntries(row: string[], columns: Column[], generateId: GenerateId): SplitEntry[] {
+  if (QUESTION_ROLES.some((role) => getCellText(row, columns, role)))
+    return [buildRowQuestion(row, columns, generateId)];
+  const lines = readCell(
+    joinCells(row.filter((cell, index) => columns[index]?.role !== 'number' || /\D/.test(cell))),
+  );
+  return lines.length > 0 ? [buildDirectionsEntry(lines, generateId)] : [];
 }
 
 export function splitRows(
@@ -74,7 +87,7 @@ export function splitRows(
     .join('\n');
   const entries = buildHeadingEntries(readCell(titleText), generateId);
   let sectionTitle = '';
-  for (const row of bodyRows) {
+  for (const row of clarifyAnswers(bodyRows, columns)) {
     const isSectionRow =
       row.filter((cell) => cell.trim()).length === 1 && parseSectionLabel(joinCells(row));
     const title = isSectionRow ? joinCells(row) : getCellText(row, columns, 'section');
@@ -90,7 +103,7 @@ export function splitRows(
       entries.push(buildSectionEntry(lines, context, generateId));
       sectionTitle = title;
     }
-    if (!isSectionRow) entries.push(buildRowEntry(row, columns, generateId));
+    if (!isSectionRow) entries.push(...buildRowEntries(row, columns, generateId));
   }
   return entries;
 }

@@ -12,6 +12,7 @@ import {
 } from './line';
 
 const MAX_EQUATION_LINE_COUNT = 30;
+const MAX_JOINED_LENGTH = 2000;
 const MARKUP_CHARACTER = /[$\\*_…]|\.{5}/;
 const EQUATION = new RegExp(
   [
@@ -68,7 +69,7 @@ export function parseInlineMarkup(source: Line): Line {
 /** Returns how many of the lines after `index` belong to an equation that opens on that line. */
 function countEquationLines(lines: Line[], index: number): number {
   const text = lines[index]?.text ?? '';
-  if (!/[$\\]/.test(text)) return 0;
+  if (text.length > MAX_JOINED_LENGTH || !/[$\\]/.test(text)) return 0;
   const opener = /\$\$|\\\[|\\\(|\$(?=[a-zA-Z\\]|\d\S*[a-z^])/.exec(
     text.replace(EQUATION, ''),
   )?.[0];

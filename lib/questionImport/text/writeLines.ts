@@ -36,6 +36,7 @@ export function continuesSentence(previous: Line, line: Line): boolean {
   if (line.followsGap || previous.isHeading || isDisplayed(previous) || isDisplayed(line))
     return false;
   if (endsSentence(previous) || CAPTION.test(line.text)) return false;
+  if (previous.text === 'OR') return false;
   if (OPEN_ENDING.test(previous.text.slice(-6))) return true;
   const areEquations =
     previous.text.includes('=') && line.text.includes('=') && !WORD.test(line.text);
@@ -78,14 +79,15 @@ function buildBlock(firstLine: Line, otherLines: Line[]): BlockNode {
 
 export function writeRichText(lines: Line[]): RichText {
   const paragraphs: [Line, ...Line[]][] = [];
+  let hasList = false;
   for (const line of lines.filter(({ text }) => text !== '')) {
     const paragraph = paragraphs.at(-1);
     const previous = paragraph?.at(-1);
-    const isJoined =
-      previous &&
-      !previous.block &&
-      (line.isInline || (continuesSentence(previous, line) && !parseItemLabel(line.text)));
-    if (isJoined) paragraph?.push(line);
+    const label = lines.length > 1 ? parseItemLabel(line.text) : null;
+    // With no list above it, "2." ends a wrapped sentence.
+    hasList ||= label !== null && (label.value === 1 || label.style !== 'decimal');
+    const isWrapped = previous && !(label && hasList) && continuesSentence(previous, line);
+    if (isWrapped || (previous && !previous.block && line.isInline)) paragraph?.push(line);
     else paragraphs.push([line]);
   }
   return createRichText(

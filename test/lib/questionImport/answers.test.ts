@@ -1,0 +1,145 @@
+import { findNodes, getPlainText } from '@/lib/richText/traversal';
+import { readQuestions } from '@/test/support/questionImport';
+
+const OPTIONS = ['Mars', 'Venus', 'Earth', 'Saturn'];
+const createMcq = (number: number) =>
+  `${number}. Which is hottest?\n(a) Mars (b) Venus (c) Earth (d) Saturn`;
+
+test.each([
+  '\nAns: b',
+  '\nAnswer: (B)',
+  '\nANSWER: B',
+  '\nanswer - b',
+  '\nउत्तर: ख',
+  '\nAns. (b) Venus',
+  '\nCorrect option: B',
+  '\n✅ **Answer:** B) Venus',
+  '\nThe correct answer is b.',
+  '\nAns: venus',
+  '\n[उत्तर :- B]',
+  ' Ans: b',
+  '\n(b) Venus',
+])('takes %j as the correct option', (answer) => {
+  expect(readQuestions(createMcq(1) + answer)).toMatchObject([
+    { stem: 'Which is hottest?', options: OPTIONS, answerIndex: 1, key: null },
+  ]);
+});
+
+test.each(['b) Venus ✅', '*b) Venus', 'b) Venus (correct)'])('takes the tick off %j', (option) => {
+  expect(readQuestions('1. Which is hottest?', 'a) Mars', option)).toMatchObject([
+    { options: ['Mars', 'Venus'], answerIndex: 1 },
+  ]);
+});
+
+test('marks no option when there is no answer', () => {
+  expect(readQuestions(createMcq(1))).toMatchObject([{ answerIndex: null, doubts: [] }]);
+});
+
+test.each(['e', 'a and c', '(a), (c)', '(a) Venus', 'A rocky planet'])(
+  'keeps the unclear answer %j as text',
+  (answer) => {
+    expect(readQuestions(createMcq(1), `Ans: ${answer}`)).toMatchObject([
+      { answerIndex: null, key: answer, doubts: ['unclearAnswer'] },
+    ]);
+  },
+);
+
+test('marks no option for a number that is one label and another value', () => {
+  expect(
+    readQuestions('1. Which is prime?', '(1) 2 (2) 4 (3) 6', 'Ans: 2')[0].answerIndex,
+  ).toBeNull();
+});
+
+test('removes the bold from a single option without taking it as the answer', () => {
+  const [{ question, answerIndex, doubts }] = readQuestions(
+    '1. Which is hottest?',
+    'a) Mars',
+    'b) **Venus**',
+  );
+
+  expect([findNodes(question.options[1].content, 'text'), answerIndex, doubts]).toEqual([
+    [{ type: 'text', text: 'Venus' }],
+    null,
+    ['emphasizedOption'],
+  ]);
+});
+
+test.each([
+  ['Ans: Nine', 'Nine'],
+  ['Ans:-9', '-9'],
+  ['A: Nine', 'Nine'],
+  ['Solution:\n1. Square it.\n2. Write 9.', '1. Square it.\n2. Write 9.'],
+  [
+    'Ans: 9\n\nExplanation: Three threes.\n\nCheck by division.',
+    '9\nThree threes.\nCheck by division.',
+  ],
+  ['Sol. x = 3\nOR\nx = -3', 'x = 3\nOR\nx = -3'],
+  ['हल: नौ', 'नौ'],
+])('moves %j to the key', (answer, key) => {
+  expect(readQuestions('1. What is 3 squared?', answer, '2. Define a cube.')).toMatchObject([
+    { stem: 'What is 3 squared?', key },
+    { key: null },
+  ]);
+});
+
+test.each([
+  'Justify your\nanswer.',
+  'Find the solution: x + 2 = 5.',
+  'Answer in one word.',
+  'उत्तर प्रदेश की राजधानी क्या है?',
+])('leaves %j in the stem', (stem) => {
+  expect(readQuestions(`1. ${stem}`)).toMatchObject([{ stem: stem.replace('\n', ' '), key: null }]);
+});
+
+test('reads a true/false answer and keeps its reason', () => {
+  expect(readQuestions('1. The moon is a star.', 'Ans: False. It is a satellite.')).toMatchObject([
+    { question: { type: 'trueFalse', trueFalseKey: false }, key: 'It is a satellite.' },
+  ]);
+});
+
+test('gives each part its share of a labelled answer', () => {
+  const [{ question }] = readQuestions(
+    '1. Simplify the following.',
+    '(a) 2x + 3x',
+    '(b) 4y - y',
+    'Ans: (a) 5x (b) 3y',
+  );
+
+  expect(question.parts.map(({ answerKey }) => getPlainText(answerKey))).toEqual(['5x', '3y']);
+});
+
+test.each([
+  'Answer key\n1. b\n2. (d)',
+  'Answers: 1. B 2. D',
+  '1-b, 2-d',
+  'उत्तरमाला\n१. ख\n२. घ',
+  '### Answer Key\n| Q | Answer |\n|---|---|\n| 1 | b |\n| 2 | d |',
+  'Answers\n| Q | 1 | 2 |\n|---|---|---|\n| Ans | b | d |',
+])('applies the closing key %j', (key) => {
+  expect(readQuestions(createMcq(1), createMcq(2), key)).toMatchObject([
+    { options: OPTIONS, answerIndex: 1, key: null },
+    { stem: 'Which is hottest?', options: OPTIONS, answerIndex: 3, key: null },
+  ]);
+});
+
+const RESTARTING_PAPER = ['Section A', createMcq(1), 'Section B', createMcq(1), 'Answer key'];
+
+test('follows the section headings of a key where numbers restart', () => {
+  expect(readQuestions(...RESTARTING_PAPER, 'Section B', '1. c')).toMatchObject([
+    { answerIndex: null },
+    { answerIndex: 2 },
+  ]);
+});
+
+test('marks no option for a key entry that fits two questions', () => {
+  expect(readQuestions(...RESTARTING_PAPER, '1. c')).toMatchObject([
+    { answerIndex: null },
+    { answerIndex: null, key: '1. c', doubts: ['unmatchedKey'] },
+  ]);
+});
+
+test('reads on after a key that closes one section', () => {
+  expect(
+    readQuestions('Section A', createMcq(1), 'Answers', '1. a', 'Section B', createMcq(1)),
+  ).toMatchObject([{ answerIndex: 0 }, { answerIndex: null, options: OPTIONS }]);
+});

@@ -1,0 +1,78 @@
+import { summarizeEntries } from '@/lib/questionImport/review/summarizeEntries';
+import { readQuestions, splitLines } from '@/test/support/questionImport';
+
+test.each([
+  ['[2]', 2],
+  ['(2 marks)', 2],
+  ['2M', 2],
+  ['[1½]', 1.5],
+  ['(2)', 2],
+  ['[Marks: 4]', 4],
+  ['(२ अंक)', 2],
+  ['[2+3]', 5],
+  ['- 3 Marks', 3],
+  ['\n[0.5]', 0.5],
+])('reads %j as marks', (label, marks) => {
+  expect(readQuestions(`1. Define mass. ${label}`)).toMatchObject([
+    { stem: 'Define mass.', marks },
+  ]);
+});
+
+test.each([
+  'Find f(2)',
+  'Solve for x in [0, 2]',
+  'Name the winner. [2019]',
+  'Ravi scored 20 marks',
+  'The molarity is 2M',
+  'Verify that 5 × 2 = 10',
+])('finds no marks in %j', (stem) => {
+  expect(readQuestions(`1. ${stem}`)).toMatchObject([{ stem, marks: null }]);
+});
+
+test('reads marks after the last option', () => {
+  expect(readQuestions('1. Which is even? (a) 1 (b) 2 (c) 3 (d) 5 [2]')).toMatchObject([
+    { options: ['1', '2', '3', '5'], marks: 2 },
+  ]);
+});
+
+test.each([
+  ['Define these. [6]', [2, 2, 2]],
+  ['Define these. [5]', [2, 2, 1]],
+  ['Define these. [1+2+3]', [1, 2, 3]],
+  ['Define these. (2 × 3 = 6)', [2, 2, 2]],
+  ['Define any two: [6]', [3, 3, 3]],
+])('shares the marks of %j among its parts', (leadIn, partMarks) => {
+  const [{ question }] = readQuestions(`1. ${leadIn}`, '(a) mass', '(b) work', '(c) power');
+
+  expect(question.parts.map(({ marks }) => marks)).toEqual(partMarks);
+});
+
+test('takes marks after only the last part as the total', () => {
+  expect(readQuestions('1. (a) Define mass.', '(b) Define work. [4]')[0].marks).toBe(4);
+});
+
+test('flags parts that do not add up to the stated total', () => {
+  expect(readQuestions('1. Answer these. [5]', '(a) Why? [1]', '(b) How? [2]')[0].doubts).toEqual([
+    'marksMismatch',
+  ]);
+});
+
+test.each([
+  ['Section A 3 × 2 = 6', 6],
+  ['Section A (2x3=6)', 6],
+  ['Section A (4 marks each)', 12],
+  ['Section A\nAttempt any two questions. 2 × 5 = 10', 10],
+  ['Answer any 2 of the following. Each question carries 3 marks.', 6],
+  ['खंड क\nकिन्हीं दो प्रश्नों के उत्तर दीजिए। 2 × 4 = 8', 8],
+  ['Instructions:\n1. Section A has 3 questions of 5 marks each.\nSection A', 15],
+])('totals three questions under %j', (heading, totalMarks) => {
+  expect(
+    summarizeEntries(splitLines(heading, '1. Define mass.', '2. Define work.', '3. Define power.')),
+  ).toMatchObject({ questionCount: 3, totalMarks });
+});
+
+test('reports a total that differs from the maximum marks', () => {
+  expect(
+    summarizeEntries(splitLines('Max. marks: 10', '1. Define mass. [2]')).conflictingTotal,
+  ).toBe(10);
+});

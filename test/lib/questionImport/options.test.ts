@@ -1,0 +1,127 @@
+import { getPlainText } from '@/lib/richText/traversal';
+import { readQuestions } from '@/test/support/questionImport';
+
+const METALS = ['iron', 'zinc', 'lead', 'gold'];
+
+describe.each([
+  '(a) (b) (c) (d)',
+  'a) b) c) d)',
+  'A. B. C. D.',
+  '(1) (2) (3) (4)',
+  '(क) (ख) (ग) (घ)',
+  '(अ) (ब) (स) (द)',
+  '[A] [B] [C] [D]',
+])('options labelled %s', (labels) => {
+  const options = labels.split(' ').map((label, index) => `${label} ${METALS[index]}`);
+
+  test.each([
+    ['one per line', `\n${options.join('\n')}`],
+    ['on one line', `\n${options.join(' ')}`],
+    ['on the line of the stem', ` ${options.join(' ')}`],
+    ['in two columns', `\n${options[0]}\t${options[2]}\n${options[1]}\t${options[3]}`],
+  ])('are read %s', (_name, text) => {
+    expect(readQuestions(`1. Which metal rusts?${text}`)).toMatchObject([
+      { type: 'mcq', stem: 'Which metal rusts?', options: METALS },
+    ]);
+  });
+});
+
+test.each([
+  ['(a) 2 (b) 3 (c) Both (a) and (b) (d) None', ['2', '3', 'Both (a) and (b)', 'None']],
+  ['(1) x\n(2) y\n(3) Both (1) and (2)', ['x', 'y', 'Both (1) and (2)']],
+  ['(a) and (b) but (c) or (d) so', ['and', 'but', 'or', 'so']],
+  [
+    'A. Dr. B. R. Ambedkar\nB. C. V. Raman\nC. M. K. Gandhi',
+    ['Dr. B. R. Ambedkar', 'C. V. Raman', 'M. K. Gandhi'],
+  ],
+  ['(a) 1M\n(b) 2M', ['1M', '2M']],
+])('keeps what only looks like a label in %j', (text, options) => {
+  expect(readQuestions('1. Which is it?', text)).toMatchObject([{ options, marks: null }]);
+});
+
+test.each([
+  '1. Answer these.\n(a) What is heat?\n(b) What is light?',
+  '1. A ball falls.\n(a) Its speed [1]\n(b) Its energy [2]',
+  '1. Define: (i) pressure (ii) force',
+  '1. Write notes on the following.\na) Air\nb) Soil\nc) Rain\nd) Wind',
+])('reads parts in %j', (text) => {
+  const [{ partCount, options }] = readQuestions(text);
+
+  expect([partCount > 1, options]).toEqual([true, []]);
+});
+
+test('flags a list that could be options or parts', () => {
+  expect(readQuestions('1. Simplify: (a) 2x+x (b) 3y-y (c) 4z+z (d) 5w-w')[0].doubts).toEqual([
+    'optionsOrParts',
+  ]);
+});
+
+test('reads parts that have their own options and answers', () => {
+  const [{ question }] = readQuestions(
+    'Q1. Choose.',
+    '(i) Ice is',
+    '(a) solid (b) gas',
+    'Ans: a',
+    '(ii) Steam is',
+    '(a) solid (b) gas',
+    'Ans: b',
+  );
+
+  expect(
+    question.parts.map((part) => part.options.findIndex(({ id }) => id === part.correctOptionId)),
+  ).toEqual([0, 1]);
+});
+
+test.each([
+  '1. Define heat. [3]\nOR\nDefine light.',
+  '1. ऊष्मा क्या है?\nअथवा\nप्रकाश क्या है? [3]',
+  '1. (a) Define heat.\nOR\n(b) Define light. [3]',
+  '1. Define heat. OR Define light. [3]',
+  'Q1. Define heat. [3]\nOR\nQ1. Define light. [3]',
+  '1. (a) Define heat. [1]\n(b) Define work. [2]\nOR\nDefine light. [3]',
+])('counts the alternatives of %j once', (text) => {
+  expect(readQuestions(text)).toMatchObject([{ alternativeCount: 2, partCount: 0, marks: 3 }]);
+});
+
+test('gives an OR after the last part to that part', () => {
+  const [{ question }] = readQuestions(
+    '1. A tank leaks.',
+    '(a) Find its volume. [1]',
+    '(b) Find the rate. [2]',
+    'OR',
+    'Find the time.',
+  );
+
+  expect(question.parts.map(({ alternatives }) => alternatives.length)).toEqual([0, 2]);
+});
+
+test('leaves the word OR inside a sentence', () => {
+  expect(readQuestions('1. Draw the AND, OR and NOT gates.')[0].alternativeCount).toBe(0);
+});
+
+test.each([
+  ['1. Water boils at ______ degrees.', 'fillBlank', 'Water boils at ____ degrees.'],
+  ['1. Ice floats. (True/False)', 'trueFalse', 'Ice floats.'],
+  ['1. True or false: Ice floats.', 'trueFalse', 'Ice floats.'],
+  ['1. बर्फ तैरती है। (सत्य/असत्य)', 'trueFalse', 'बर्फ तैरती है।'],
+  ['1. Explain rain. [5]', 'long', 'Explain rain.'],
+])('reads %j as %s', (text, type, stem) => {
+  expect(readQuestions(text)).toMatchObject([{ type, stem }]);
+});
+
+const MATCH_LINES = ['1. Match the following.', '(a) Cow  (i) Foal', '(b) Horse  (ii) Calf'];
+
+test('pairs the items of a match question from its answer', () => {
+  const [{ question }] = readQuestions(...MATCH_LINES, 'Ans: a-ii, b-i');
+
+  const partner = question.matchRightItems.find(
+    ({ id }) => id === question.matchKey[question.matchLeftItems[0].id],
+  );
+  expect(getPlainText(partner.content)).toBe('Calf');
+});
+
+test('keeps the typed columns when shuffling them would falsify the answer', () => {
+  expect(readQuestions(...MATCH_LINES, 'Ans: the second, then the first')).toMatchObject([
+    { type: 'short', stem: expect.stringContaining('(a) Cow (i) Foal') },
+  ]);
+});

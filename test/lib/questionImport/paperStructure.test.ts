@@ -1,0 +1,79 @@
+import { TYPED_PAPER } from '@/dev/files/sampleQuestions';
+import { assembleSections, getPaperDetails } from '@/lib/questionImport/review/summarizeEntries';
+import { getPlainText } from '@/lib/richText/traversal';
+import { listStems, splitLines } from '@/test/support/questionImport';
+
+test('reads the details of a heading', () => {
+  expect(getPaperDetails(splitLines(TYPED_PAPER))).toMatchObject({
+    schoolName: 'Riverside Public School',
+    examTitle: 'Unit Test 2',
+    className: '10',
+    subject: 'Mathematics',
+    durationMin: 40,
+    targetMarks: 14,
+  });
+});
+
+test('keeps a date that has two readings as text', () => {
+  const { examDate, instructions } = getPaperDetails(
+    splitLines('Weekly test', 'Date: 01/02/2027', '1. Why?'),
+  );
+
+  expect([examDate, getPlainText(instructions)]).toEqual([undefined, 'Date: 01/02/2027']);
+});
+
+test.each([
+  'General Instructions:\n1. Use a blue pen.\n2. Show your working.',
+  '1. All questions are compulsory.\n2. Show your working.',
+  'सामान्य निर्देश\n1. साफ़ लिखिए।\n2. सभी प्रश्न अनिवार्य हैं।',
+  'Instructions:\n(i) Use a blue pen.\n(ii) Show your working.',
+  'Instructions: Use a blue pen.',
+])('finds no question in %j', (instructions) => {
+  expect(listStems(splitLines(instructions, '1. Define mass.', '2. Define work.'))).toEqual([
+    'Define mass.',
+    'Define work.',
+  ]);
+});
+
+test.each([
+  ['SECTION A', 'SECTION B'],
+  ['Part I', 'Part II'],
+  ['खंड क', 'खंड ख'],
+  ['I. Answer briefly', 'II. Answer in detail'],
+  ['Short answer questions', 'Long answer questions'],
+])('starts sections at %s and %s, where numbers restart', (first, second) => {
+  expect(
+    assembleSections(splitLines(first, '1. Define mass.', second, '1. Define work.')),
+  ).toMatchObject([
+    { title: first, restartsNumbering: false, items: [{ kind: 'question' }] },
+    { title: second, restartsNumbering: true, items: [{ kind: 'question' }] },
+  ]);
+});
+
+test('keeps a passage between questions as directions', () => {
+  const entries = splitLines(
+    '1. Define a fable.',
+    '',
+    'Read the passage and answer the questions.',
+    'A crow was thirsty.',
+    '2. Who was thirsty?',
+  );
+
+  expect(entries).toMatchObject([
+    { kind: 'question' },
+    { kind: 'directions', isDoubtful: false },
+    { kind: 'question' },
+  ]);
+});
+
+test("flags a chat assistant's opening and closing remarks", () => {
+  const entries = splitLines(
+    'Sure! Here is your question:',
+    '1. Define mass.',
+    'Ans: Matter.',
+    '---',
+    'Let me know if you need more!',
+  );
+
+  expect(entries).toMatchObject([{ isDoubtful: true }, { kind: 'question' }, { isDoubtful: true }]);
+});
