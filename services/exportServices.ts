@@ -1,10 +1,17 @@
 import { Directory, File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
+import { addFontLoadScript } from '@/lib/export/fontLoadScript';
 import { createUniformMargins, PAGE_DIMENSIONS } from '@/lib/page/pageSetup';
 import type { LocalFile } from '@/lib/services/coreServices';
-import { PDF_MIME_TYPE, type ExportServices, type PdfRequest } from '@/lib/services/exportServices';
+import {
+  PDF_MIME_TYPE,
+  PdfSizeLimitError,
+  type ExportServices,
+  type PdfRequest,
+} from '@/lib/services/exportServices';
 
 import { prepareTemporaryFile } from './fileStore';
 
@@ -15,15 +22,21 @@ const CANCELLATION_CODES: unknown[] = [
   'ERR_PRINT_INCOMPLETE',
 ];
 
+/** Android's WebView drops HTML whose base64 data URL exceeds 20 MiB, and prints a blank page. */
+const MAX_ANDROID_HTML_BYTES = 15_000_000;
+
 function ignoreCancellation(error: { code?: unknown }): null {
   if (CANCELLATION_CODES.includes(error.code)) return null;
   throw error;
 }
 
 async function createPdf({ html, pageSize, fileName }: PdfRequest): Promise<LocalFile> {
+  if (Platform.OS === 'android' && new TextEncoder().encode(html).length > MAX_ANDROID_HTML_BYTES) {
+    throw new PdfSizeLimitError(`html exceeds ${MAX_ANDROID_HTML_BYTES} bytes`);
+  }
   const { widthPt, heightPt } = PAGE_DIMENSIONS[pageSize];
   const { uri } = await printToFileAsync({
-    html,
+    html: addFontLoadScript(html),
     width: widthPt,
     height: heightPt,
     margins: createUniformMargins(0),
@@ -34,13 +47,8 @@ async function createPdf({ html, pageSize, fileName }: PdfRequest): Promise<Loca
   return { uri: namedFile.uri, name: fileName, mimeType: PDF_MIME_TYPE };
 }
 
-function findUnusedFileName(directory: Directory, fileName: string): string {
-  const usedNames = new Set(directory.list().map((entry) => entry.name.toLowerCase()));
-  let candidate = fileName;
-  for (let copyNumber = 2; usedNames.has(candidate.toLowerCase()); copyNumber++) {
-    candidate = fileName.replace(/(\.[^.]+)?$/, ` (${copyNumber})$1`);
-  }
-  return candidate;
+function formatCopyName(fileName: string, copyNumber: number): string {
+  return copyNumber === 1 ? fileName : fileName.replace(/(\.[^.]+)?$/, ` (${copyNumber})$1`);
 }
 
 /**
@@ -65,8 +73,18 @@ async function copyIntoDirectory(
 async function saveFile({ uri, name }: LocalFile): Promise<'saved' | 'cancelled'> {
   const directory = await Directory.pickDirectoryAsync().catch(ignoreCancellation);
   if (!directory) return 'cancelled';
-  await copyIntoDirectory(new File(uri), directory, findUnusedFileName(directory, name));
-  return 'saved';
+  const usedNames = new Set(directory.list().map((entry) => entry.name.toLowerCase()));
+  for (let copyNumber = 1; ; copyNumber++) {
+    const fileName = formatCopyName(name, copyNumber);
+    if (usedNames.has(fileName.toLowerCase())) continue;
+    try {
+      await copyIntoDirectory(new File(uri), directory, fileName);
+      return 'saved';
+    } catch (error) {
+      // An entry's `name` comes from its URI, which some Android providers make from an id.
+      if ((error as { code?: unknown }).code !== 'ERR_DESTINATION_ALREADY_EXISTS') throw error;
+    }
+  }
 }
 
 export function createDeviceExportServices(): ExportServices {

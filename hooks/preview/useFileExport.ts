@@ -5,6 +5,7 @@ import { showErrorToast, showToast } from '@/hooks/app/toastStore';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
 import type { LocalFile } from '@/lib/services/coreServices';
+import { PdfSizeLimitError } from '@/lib/services/exportServices';
 import { isStorageFullError } from '@/lib/storage/errors';
 
 export type ExportTarget = 'save' | 'share' | 'print';
@@ -40,7 +41,7 @@ export function useFileExport(createFile: () => Promise<LocalFile>): FileExport 
 
   function showExportError(error: unknown): void {
     if (isStorageFullError(error)) showErrorToast(error);
-    else showToast(t('exportFailed'));
+    else showToast(t(error instanceof PdfSizeLimitError ? 'pdfTooLarge' : 'exportFailed'));
   }
 
   const { run, isRunning } = useAsyncAction(exportFile, showExportError);

@@ -11,6 +11,9 @@ export interface PdfRequest {
   fileName: string;
 }
 
+/** `createPdf` rejects with this when the device cannot load that much HTML. */
+export class PdfSizeLimitError extends Error {}
+
 /** Cancelling a system sheet resolves; only a failure rejects. */
 export interface ExportServices {
   createPdf(request: PdfRequest): Promise<LocalFile>;

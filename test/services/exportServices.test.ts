@@ -1,6 +1,8 @@
 import { Directory } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
+import { PdfSizeLimitError } from '@/lib/services/exportServices';
 import { createDeviceExportServices } from '@/services/exportServices';
 
 /** The URIs that exist. The mock cannot read bytes, and refuses to overwrite as the devices do. */
@@ -32,7 +34,7 @@ jest.mock('expo-file-system', () => {
     }
     async copy(target: Entry, { overwrite = false } = {}) {
       const uri = target instanceof MockDirectory ? `${target.uri}/${this.name}` : target.uri;
-      if (mockUris.has(uri) && !overwrite) throw new Error(`${uri} already exists`);
+      if (mockUris.has(uri) && !overwrite) throw { code: 'ERR_DESTINATION_ALREADY_EXISTS' };
       mockUris.add(uri);
     }
     async move(target: Entry, options: object) {
@@ -52,10 +54,10 @@ const { createPdf, printPdf, saveFile } = createDeviceExportServices();
 beforeEach(() => {
   mockUris.clear();
   mockUris.add(FILE.uri);
+  jest.mocked(printToFileAsync).mockResolvedValue({ uri: 'cache/Print/1.pdf', numberOfPages: 1 });
 });
 
 test('prints at the page size, without margins or text scaling', async () => {
-  jest.mocked(printToFileAsync).mockResolvedValue({ uri: 'cache/Print/1.pdf', numberOfPages: 1 });
   await createPdf({ html: '<p>', pageSize: 'A4', fileName: 'Test.pdf' });
 
   expect(printToFileAsync).toHaveBeenCalledWith({
@@ -65,6 +67,20 @@ test('prints at the page size, without margins or text scaling', async () => {
     margins: { top: 0, right: 0, bottom: 0, left: 0 },
     textZoom: 100,
   });
+});
+
+test('has the printed page load its fonts before the load event', async () => {
+  await createPdf({ html: '<head></head>', pageSize: 'A4', fileName: 'Test.pdf' });
+
+  expect(jest.mocked(printToFileAsync).mock.lastCall?.[0]?.html).toContain('face.load()');
+});
+
+test('refuses HTML that Android would print as a blank page', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const result = createPdf({ html: 'क'.repeat(5_300_000), pageSize: 'A4', fileName: 'Test.pdf' });
+  platform.restore();
+
+  await expect(result).rejects.toThrow(PdfSizeLimitError);
 });
 
 test('saves a copy in the picked directory', async () => {
@@ -78,6 +94,14 @@ test('numbers the copy when the name is taken', async () => {
   await saveFile(FILE);
 
   expect([...mockUris]).toEqual([FILE.uri, 'picked/Test.pdf', 'picked/Test (2).pdf']);
+});
+
+test('numbers the copy when the directory does not list the taken name', async () => {
+  mockUris.add('picked/Test.pdf');
+  jest.spyOn(Directory.prototype, 'list').mockReturnValueOnce([]);
+  await saveFile(FILE);
+
+  expect(mockUris).toContain('picked/Test (2).pdf');
 });
 
 test.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])(

@@ -11,6 +11,7 @@ import {
   createText,
   type InlineInput,
 } from '@/lib/richText/builders';
+import { PdfSizeLimitError } from '@/lib/services/exportServices';
 import { createPrintable } from '@/test/support/pagination';
 import { advanceTime, pressControl, renderInApp } from '@/test/support/renderApp';
 
@@ -51,6 +52,14 @@ async function killWebView() {
 }
 
 describe('exporting', () => {
+  test('says what to do about a document that is too large for one PDF', async () => {
+    const { createPdf } = await renderPreview();
+    jest.mocked(createPdf).mockRejectedValueOnce(new PdfSizeLimitError());
+    await pressControl('Share');
+
+    expect(screen.getByText(/too large for one PDF/)).toBeOnTheScreen();
+  });
+
   test('shares a PDF named after the title', async () => {
     const { shareFile } = await renderPreview();
     await pressControl('Share');
