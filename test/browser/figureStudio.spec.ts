@@ -8,7 +8,7 @@ import {
   readPointOffset,
   type CanvasOffset,
 } from '@/dev/browser/figureStudio';
-import { openQuestionForm } from '@/dev/browser/questionForm';
+import { getField, openQuestionForm } from '@/dev/browser/questionForm';
 
 const VERTICES: CanvasOffset[] = [
   [0, -60],
@@ -86,4 +86,14 @@ test('two fingers pan and zoom without drawing', async ({ page }) => {
   await expect.poll(async () => (await readPointOffset(page, 'C'))[0]).toBeGreaterThan(90);
 
   await expect(page.getByRole('img', { name: /^Point/ })).toHaveCount(3);
+});
+
+test('the Label tool opens the label of the tapped piece of a side', async ({ page }) => {
+  await openStudio(page);
+  await drawWithTool(page, 'Segment', [-120, -80], [120, -80], [0, -80], [0, 40]);
+
+  await drawWithTool(page, 'Label', [-60, -80]);
+  await getField(page, 'Label text').fill('4 cm');
+
+  await expect(page.getByRole('dialog', { name: 'Segment AC' })).toBeVisible();
 });
