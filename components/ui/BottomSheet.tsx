@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, radii, sizes, space } from '@/constants/tokens';
 
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconAction } from './IconAction';
 import { KeyboardInsetView } from './KeyboardInsetView';
 import { Overlay } from './Overlay';
@@ -25,7 +26,10 @@ export function BottomSheet({ title, onClose, children, footer }: BottomSheetPro
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardInsetView style={[styles.container, { paddingTop: insets.top + space.xl }]}>
+      <KeyboardInsetView
+        bottomInset={insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + space.xl }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
@@ -40,13 +44,9 @@ export function BottomSheet({ title, onClose, children, footer }: BottomSheetPro
             </AppText>
             <IconAction icon="close" color={palette.muted} label={t('close')} onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardInsetView>
@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
   },
   title: { flex: 1 },
-  content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  content: { gap: space.lg },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 });

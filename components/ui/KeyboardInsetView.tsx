@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Fills the window and shrinks above the keyboard, which may cover only the bottom safe area. */
+export interface KeyboardInsetViewProps extends Pick<ViewProps, 'style' | 'children'> {
+  /** The safe-area padding at the bottom of `children`, which the keyboard may cover. */
+  bottomInset: number;
+}
+
+/** Fills a parent that starts at the top of the window, and shrinks above the keyboard. */
 export function KeyboardInsetView({
+  bottomInset,
   style,
   children,
-}: Pick<ViewProps, 'style' | 'children'>): ReactNode {
-  const insets = useSafeAreaInsets();
-
+}: KeyboardInsetViewProps): ReactNode {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.view, style]}
     >
       {children}

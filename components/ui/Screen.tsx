@@ -20,24 +20,26 @@ export interface ScreenProps {
 /** The root of every screen: background, tone, safe areas, keyboard inset and tablet width. */
 export function Screen({ tone, isTab = false, footer, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const bottomInsetStyle = { paddingBottom: isTab ? 0 : insets.bottom };
-  // A tab ends above the tab bar, and only its search box opens the keyboard.
-  const Container = isTab ? View : KeyboardInsetView;
+  const bottomInset = isTab ? 0 : insets.bottom;
 
   const screen = (
-    <Container
+    <KeyboardInsetView
+      bottomInset={bottomInset}
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={[styles.column, styles.content, !footer && bottomInsetStyle]}>{children}</View>
+      {/* A margin, because an absolutely positioned child ignores padding. */}
+      <View style={[styles.column, styles.content, !footer && { marginBottom: bottomInset }]}>
+        {children}
+      </View>
       {footer && (
-        <View style={[styles.footer, bottomInsetStyle]}>
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
           <View style={[styles.column, styles.footerContent]}>{footer}</View>
         </View>
       )}
-    </Container>
+    </KeyboardInsetView>
   );
 
   return tone ? <ToneProvider tone={tone}>{screen}</ToneProvider> : screen;

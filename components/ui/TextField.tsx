@@ -39,6 +39,8 @@ export function TextField({
         placeholderTextColor={palette.muted}
         cursorColor={accent}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // A multiline input grows, and iOS then scrolls the form to the caret instead of the input.
+        scrollEnabled={false}
         {...inputProps}
         value={text}
         onChangeText={changeText}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
@@ -11,6 +11,8 @@ const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 8000;
 /** Clears the tab bar with a floating button above it, or a two-row footer. */
 const BOTTOM_CLEARANCE = 132;
+/** Clears a sheet's main action above the keyboard. */
+const KEYBOARD_CLEARANCE = sizes.primaryButton + space.lg;
 
 /** Shows the current toast above every screen and sheet, and above the keyboard. */
 export function ToastHost(): ReactNode {
@@ -20,6 +22,11 @@ export function ToastHost(): ReactNode {
     hideToast();
     return toast?.action?.onPress();
   });
+
+  // The snackbar is a live region, which only Android's screen reader announces.
+  useEffect(() => {
+    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
 
   /** The snackbar also calls this after its action, which may have shown another toast. */
   function dismissToast(): void {
@@ -42,7 +49,7 @@ export function ToastHost(): ReactNode {
       onDismiss={dismissToast}
       wrapperStyle={[
         styles.wrapper,
-        { bottom: Math.max(BOTTOM_CLEARANCE, keyboardHeight + sizes.topBar) },
+        { bottom: Math.max(BOTTOM_CLEARANCE, keyboardHeight + KEYBOARD_CLEARANCE) },
       ]}
       style={styles.toast}
     >

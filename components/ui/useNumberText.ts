@@ -35,6 +35,7 @@ export function useNumberText(options: NumberInputOptions): NumberText {
   const { value, minimum, maximum, isInteger, onChange, onClear, onValidityChange } = options;
   const { t } = useTranslation();
   const [text, setText] = useState(String(value ?? ''));
+  const [wasEdited, setWasEdited] = useState(false);
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {
     setPreviousValue(value);
@@ -55,6 +56,7 @@ export function useNumberText(options: NumberInputOptions): NumberText {
   function changeText(nextText: string): void {
     const isValid = isValidText(nextText);
     setText(nextText);
+    setWasEdited(true);
     onValidityChange?.(isValid);
     if (!isValid) return;
     const number = parseDecimal(nextText);
@@ -66,10 +68,11 @@ export function useNumberText(options: NumberInputOptions): NumberText {
     minimum,
     maximum,
   });
+  const isUntouched = text === '' && !wasEdited;
   return {
     text,
     changeText,
-    rangeError: isValidText(text) ? undefined : rangeMessage,
+    rangeError: isUntouched || isValidText(text) ? undefined : rangeMessage,
     keyboardType: getKeyboardType(options),
   };
 }

@@ -1,5 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
+import { create } from 'zustand';
+
+const useHandlerCount = create<number>(() => 0);
+
+/** True while a `useBackButton` handler is enabled, which the iOS back swipe would bypass. */
+export function useIsBackHandled(): boolean {
+  return useHandlerCount((count) => count > 0);
+}
 
 /** Handles Android's Back while `isEnabled`. The handler that was enabled last takes priority. */
 export function useBackButton(onBack: () => void, isEnabled = true): void {
@@ -11,6 +19,10 @@ export function useBackButton(onBack: () => void, isEnabled = true): void {
       handleBack();
       return true;
     });
-    return () => subscription.remove();
+    useHandlerCount.setState((count) => count + 1);
+    return () => {
+      subscription.remove();
+      useHandlerCount.setState((count) => count - 1);
+    };
   }, [isEnabled]);
 }
