@@ -38,6 +38,7 @@ function createWorksheetDocx(): Promise<Uint8Array> {
       children: [
         new TextRun('Solve '),
         new OfficeMath({ children: [fraction, new MathRun('=5')] }),
+        new TextRun({ text: ' Answer: x = 14', vanish: true }),
       ],
     }),
     new Paragraph({ children: [picture] }),
@@ -112,7 +113,13 @@ export const scenarios: ScreenshotScenarios = {
     await captureFile('reader-legacy', 'Circular 2009.doc', 'DOC', 'Open in another app');
     await captureFile('reader-unsupported', 'Assembly.mp3', 'ID3', 'Open in another app');
     await captureFile('reader-corrupt', 'Timetable.xlsx', workbook.subarray(0, 900), 'incomplete');
-    await captureFile('reader-docx', 'Worksheet 3.docx', await createWorksheetDocx(), 'Linear');
+    await pickReaderFile(page, 'Worksheet 3.docx', await createWorksheetDocx());
+    await page.getByText('Linear').filter({ visible: true }).first().waitFor();
+    await captureScreenshot('reader-docx');
+    await tapButton(page, 'Details');
+    await captureScreenshot('reader-docx-hidden-text');
+    await tapButton(page, 'Done');
+    await tapButton(page, 'Back');
     await captureScreenshot('reader-recent');
     await tapButton(page, 'More actions for Staff meeting.txt');
     await captureScreenshot('reader-recent-menu');

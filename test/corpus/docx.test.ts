@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import JSZip from 'jszip';
 
+import { summarizeImport } from '@/lib/docx/import/summarizeImport';
 import { parseLatex } from '@/lib/math/expression/parseLatex';
 import { renderEquation } from '@/lib/math/renderEquation';
 import { createEquation, createParagraph } from '@/lib/richText/builders';
@@ -79,14 +80,15 @@ describe.each(entries)('$path', ({ path: filePath, expected }) => {
     expect(() => imported.equations.map(parseLatex)).not.toThrow();
   });
 
-  test('keeps its text through a second export and import', async () => {
+  test('keeps the text of its pages through a second export and import', async () => {
     const removeEquations = (text: string) => text.replace(/\$[^$\n]+\$/g, '$');
 
     const reopened = await importValidDocx(
       await exportPrintable({ ...imported.content, title: '' }),
     );
 
-    expect(removeEquations(reopened.text)).toBe(removeEquations(imported.text));
+    const pageText = summarizeImport({ ...imported, losses: [] }).text;
+    expect(removeEquations(reopened.text)).toBe(removeEquations(pageText));
   });
 });
 

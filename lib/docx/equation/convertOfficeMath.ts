@@ -173,14 +173,20 @@ function stackLatex(base: string, label: string, isAbove: boolean): string {
   return `${isAbove ? '\\overset' : '\\underset'}{${label}}{${base}}`;
 }
 
+function addAccent(base: string, character = '\u0302'): string {
+  const [command, wideCommand = command] = ACCENT_COMMANDS[character] ?? [];
+  if (!command) return stackLatex(base, convertSymbol(character), true);
+  return `${SINGLE_SYMBOL_PATTERN.test(base) ? command : wideCommand}{${base}}`;
+}
+
 function convertLimit(element: XmlElement): string {
   const base = convertArgument(element);
+  const limit = convertArgument(element, 'lim');
+  const isAbove = element.name === 'm:limUpp';
+  // LibreOffice can save an accent as an upper limit.
+  if (isAbove && Object.hasOwn(ACCENT_COMMANDS, limit)) return addAccent(base, limit);
   const name = base.replace(LEADING_WORD_PATTERN, '$1$2');
-  return stackLatex(
-    FUNCTION_NAMES.has(name) ? `\\${name}` : base,
-    convertArgument(element, 'lim'),
-    element.name === 'm:limUpp',
-  );
+  return stackLatex(FUNCTION_NAMES.has(name) ? `\\${name}` : base, limit, isAbove);
 }
 
 function convertGroupCharacter(element: XmlElement): string {
@@ -193,14 +199,6 @@ function convertGroupCharacter(element: XmlElement): string {
   return isContentOnBaseline
     ? stackLatex(content, convertSymbol(character), isCharacterAbove)
     : stackLatex(convertSymbol(character), content, !isCharacterAbove);
-}
-
-function convertAccent(element: XmlElement): string {
-  const character = readMathProperty(element, 'chr') ?? '\u0302';
-  const base = convertArgument(element);
-  const [command, wideCommand = command] = ACCENT_COMMANDS[character] ?? [];
-  if (!command) return stackLatex(base, convertSymbol(character), true);
-  return `${SINGLE_SYMBOL_PATTERN.test(base) ? command : wideCommand}{${base}}`;
 }
 
 function convertBorderBox(element: XmlElement): string {
@@ -230,7 +228,7 @@ const STRUCTURE_CONVERTERS: Record<string, ((element: XmlElement) => string) | u
   'm:limLow': convertLimit,
   'm:limUpp': convertLimit,
   'm:groupChr': convertGroupCharacter,
-  'm:acc': convertAccent,
+  'm:acc': (element) => addAccent(convertArgument(element), readMathProperty(element, 'chr')),
   'm:bar': (element) =>
     `${readMathProperty(element, 'pos') === 'top' ? '\\overline' : '\\underline'}{${convertArgument(element)}}`,
   'm:borderBox': convertBorderBox,

@@ -55,6 +55,7 @@ export const SYMBOL_COMMANDS: Record<string, string | undefined> = {
 
 /** Keyed by combining character. The second command is for a base of several characters. */
 export const ACCENT_COMMANDS: Record<string, [string, string?] | undefined> = {
+  '\u00AF': ['\\bar', '\\overline'],
   '\u0300': ['\\grave'],
   '\u0301': ['\\acute'],
   '\u0302': ['\\hat', '\\widehat'],

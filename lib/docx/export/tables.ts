@@ -103,17 +103,15 @@ export function convertAnswerSpace(
   const columnCount = isGrid ? Math.max(1, Math.floor(widthPt / GRID_SQUARE_PT)) : 1;
   const columnWidthsPt = Array<number>(columnCount).fill(isGrid ? GRID_SQUARE_PT : widthPt);
 
-  function createRow(): TableRow {
-    return new TableRow({
-      height: { rule: 'exact', value: convertToTwips(heightPt / rowCount) },
-      children: columnWidthsPt.map(() => new TableCell({ children: [createSpacer()] })),
-    });
-  }
+  const row = new TableRow({
+    height: { rule: 'exact', value: convertToTwips(heightPt / rowCount) },
+    children: columnWidthsPt.map(() => new TableCell({ children: [createSpacer()] })),
+  });
 
   return createFixedTable(columnWidthsPt, container.listIndentPt, {
     style: getStyleId(ANSWER_SPACE_STYLE_NAMES[style]),
     borders: ANSWER_SPACE_BORDERS[style],
     margins: { left: 0, right: 0 },
-    rows: Array.from({ length: rowCount }, createRow),
+    rows: Array<TableRow>(rowCount).fill(row),
   });
 }

@@ -78,6 +78,8 @@ export function isFillColor(color = 'auto'): boolean {
   return !/^(?:auto|ffffff)$/i.test(color);
 }
 
+/** True for a fill, or for a pattern such as `pct40`. */
 export function hasShading(shading: XmlElement | undefined): boolean {
-  return isFillColor(shading?.attributes[readValue(shading) === 'solid' ? 'w:color' : 'w:fill']);
+  const hasPattern = !/^(?:clear|nil)$/.test(readValue(shading) ?? 'clear');
+  return hasPattern || isFillColor(shading?.attributes['w:fill']);
 }

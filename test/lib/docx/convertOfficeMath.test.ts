@@ -53,6 +53,11 @@ const CASES = [
     write('sPre', write('sub', '6'), write('sup', '14'), write('e', 'C')),
     '{}_{6}^{14}C',
   ],
+  [
+    'a bar saved as a limit',
+    write('limUpp', write('e', 'AB'), write('lim', '¯')),
+    '\\overline{AB}',
+  ],
   ['a cube root', write('rad', write('deg', '3'), write('e', 'x')), '\\sqrt[3]{x}'],
   [
     'a square root',

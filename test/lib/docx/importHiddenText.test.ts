@@ -65,6 +65,7 @@ test('leaves a gap for white text on the white page', async () => {
 test.each([
   ['run', writeParagraph(writeRun('Section A', WHITE + SHADING))],
   ['paragraph', writeParagraph(writeRun('Section A', WHITE), SHADING)],
+  ['pattern', writeParagraph(writeRun('Section A', WHITE), '<w:shd w:val="pct80" w:fill="auto"/>')],
   [
     'cell',
     `<w:tbl><w:tr><w:tc><w:tcPr>${SHADING}</w:tcPr>${writeParagraph(writeRun('Section A', WHITE))}</w:tc></w:tr></w:tbl>`,
