@@ -1,9 +1,11 @@
 import { openWorkspace } from '@/lib/storage/workspace';
 import { registerApp } from '@/registerApp';
 
+import { preserveCoveredScreenLayout } from './phoneBehavior/coveredScreens';
+import { installNativeMeasureLayout } from './phoneBehavior/measureLayout';
+import { preventCanvasClicks } from './phoneBehavior/preventCanvasClicks';
 import { applySeed } from './seeds';
 import { createBrowserServices } from './services';
-import { installNativeMeasureLayout } from './services/measureLayout';
 import { openSeedConnection } from './services/seedConnection';
 
 /** Starts the app with the browser's stand-ins, after loading each `?seed=NAME`. */
@@ -23,5 +25,7 @@ export async function startApp(): Promise<void> {
   history.replaceState(null, '', url);
 
   installNativeMeasureLayout();
+  preserveCoveredScreenLayout();
+  preventCanvasClicks();
   registerApp(services);
 }
