@@ -9,6 +9,8 @@ import type {
   TopLevelNode,
 } from '@/lib/richText/types';
 
+import { hasOnlyTallImages } from './imageBlocks';
+
 export const TAB: TabNode = { type: 'tab' };
 
 function isBlock(node: TopLevelNode): node is BlockNode {
@@ -37,10 +39,10 @@ export function formatTextBlock(block: BlockNode, attrs: Partial<ParagraphAttrs>
   return block;
 }
 
-/** Adds an empty first paragraph to carry the space where `blocks` starts with a list or table. */
+/** Where `blocks` starts with a list, table or tall image, an empty paragraph carries the space. */
 export function addSpaceBefore(blocks: BlockNode[], spaceBeforePt: number): BlockNode[] {
   const [firstBlock, ...otherBlocks] = blocks;
-  return firstBlock?.type === 'paragraph'
+  return firstBlock?.type === 'paragraph' && !hasOnlyTallImages(firstBlock)
     ? [formatTextBlock(firstBlock, { spaceBeforePt }), ...otherBlocks]
     : [createParagraph([], { spaceBeforePt }), ...blocks];
 }

@@ -50,7 +50,9 @@ export function buildOptionBlocks(
 ): BlockNode[] {
   const options = getFilledOptions(question.options);
   const labelWidthPt = calculateLabelWidthPt(options.length, context);
-  const rowWidthPt = context.columnWidthPt - context.marksGutterPt - startPt;
+  // Options have no marks, so in a narrow column they also use the width of the gutter.
+  const endIndentPt = context.layout.columnCount === 1 ? context.marksGutterPt : 0;
+  const rowWidthPt = context.columnWidthPt - endIndentPt - startPt;
   const widestOptionPt = Math.max(
     ...options.map((option) => context.optionWidthsPt.get(option) ?? Infinity),
   );
@@ -66,7 +68,7 @@ export function buildOptionBlocks(
           widthPt: labelWidthPt,
         }),
       )
-      .map((block) => formatTextBlock(block, { endIndentPt: context.marksGutterPt }));
+      .map((block) => formatTextBlock(block, { endIndentPt }));
   }
 
   // Each option has a tab before its label and one before its text; a row omits the first.

@@ -10,6 +10,7 @@ import {
   isStartAlignedParagraph,
   TAB,
 } from './blockFormatting';
+import { separateTallImages } from './imageBlocks';
 import { calculateLabelWidthPt, formatPartLabel } from './itemLabels';
 import { buildMatchBlocks } from './matchBlocks';
 import { buildOptionBlocks } from './optionBlocks';
@@ -24,6 +25,10 @@ interface QuestionPosition {
   partDepth: number;
   /** Set on an alternative whose marks are already printed beside the first one. */
   omitsMarks?: boolean;
+}
+
+function getStemBlocks({ stem }: Question): BlockNode[] {
+  return getPrintedBlocks(stem).flatMap(separateTallImages);
 }
 
 /** True for a line of text that a suffix can follow: no typed tabs, and not an image alone. */
@@ -73,7 +78,7 @@ function buildSingleQuestionBlocks(
       ? `(${[context.t('true'), '/', context.t('false')].join(NO_BREAK_SPACE)})`
       : undefined;
   const blocks = finishStem(
-    getPrintedBlocks(question.stem),
+    getStemBlocks(question),
     { note, marks: position.omitsMarks ? undefined : question.marks },
     context,
   );
@@ -138,7 +143,7 @@ function buildPartBlocks(
   if (attemptCount === null || attemptCount >= parts.length) return partBlocks;
 
   const instruction = createParagraph([
-    createText(context.t('attemptParts', { attemptCount }), 'italic'),
+    createText(context.t('attemptParts', { count: attemptCount }), 'italic'),
   ]);
   return [
     ...finishStem([instruction], { marks: calculateQuestionMarks(question) }, context),
@@ -155,7 +160,7 @@ export function buildQuestionBlocks(
   if (getChildQuestions(question).length === 0)
     return buildSingleQuestionBlocks(question, position, context);
 
-  const leadIn = finishStem(getPrintedBlocks(question.stem), {}, context);
+  const leadIn = finishStem(getStemBlocks(question), {}, context);
   return question.alternatives.length > 0
     ? [...leadIn, ...buildAlternativeBlocks(question.alternatives, position, context)]
     : [...leadIn, ...buildPartBlocks(question, position, context)];

@@ -21,6 +21,7 @@ import {
   keepBlocksTogether,
   TAB,
 } from './blockFormatting';
+import { separateTallImages } from './imageBlocks';
 import type { PrintContext } from './printContext';
 import { buildQuestionBlocks } from './questionBlocks';
 
@@ -64,7 +65,7 @@ function buildSectionInstructions(section: Section, context: PrintContext): Bloc
     .map((line) => line.trim())
     .filter(Boolean);
   if (attemptCount !== null && attemptCount < questionCount)
-    lines.push(t('attemptQuestions', { attemptCount, questionCount }));
+    lines.push(t('attemptQuestions', { count: attemptCount, questionCount }));
 
   const paragraphs = lines.map((line) => createParagraph([createText(line, 'italic')]));
   const isAnnounced = section.title.trim() !== '' || lines.length > 0;
@@ -84,9 +85,11 @@ function buildSectionInstructions(section: Section, context: PrintContext): Bloc
 }
 
 function buildDirectionsBlocks(directions: Directions): BlockNode[] {
-  const blocks = getPrintedBlocks(directions.content).map((block, index) =>
-    index === 0 ? formatTextBlock(block, { spaceBeforePt: ITEM_SPACING_PT }) : block,
-  );
+  const blocks = getPrintedBlocks(directions.content)
+    .flatMap(separateTallImages)
+    .map((block, index) =>
+      index === 0 ? formatTextBlock(block, { spaceBeforePt: ITEM_SPACING_PT }) : block,
+    );
   // A long passage may break across pages, but its end stays with the first question.
   return [
     ...blocks.slice(0, -1),

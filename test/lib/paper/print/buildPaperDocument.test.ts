@@ -2,7 +2,7 @@ import { DEFAULT_PAPER_LAYOUT } from '@/lib/paper/paper';
 import { buildPaperDocument } from '@/lib/paper/print/buildPaperDocument';
 import { arrangeMatchColumns } from '@/lib/paper/print/matchBlocks';
 import { measureOptionWidths } from '@/lib/paper/print/optionBlocks';
-import { convertPlainText } from '@/lib/richText/builders';
+import { convertPlainText, createBlank, createInlineRichText } from '@/lib/richText/builders';
 import { findNodes, getPlainText } from '@/lib/richText/traversal';
 import {
   createOptions,
@@ -257,4 +257,33 @@ test.each([2, 3])('%d pairs typed out of order never print in answer order', (pa
 
     expect(arrangeMatchColumns(question).rightItems).not.toEqual(answers);
   }
+});
+
+describe('a picture in a stem', () => {
+  function createPicture(heightPt) {
+    const attrs = { filePath: 'pictures/cow.jpg', widthPt: heightPt, heightPt, wrap: 'inline' };
+    return { type: 'picture', attrs };
+  }
+
+  function getStemLines(content) {
+    return getQuestionLines(createQuestion({ stem: createInlineRichText(content) }));
+  }
+
+  test('prints below the text and its marks', () => {
+    expect(getStemLines(['Name it.', createPicture(120), ' '])).toEqual(['Name it.\t[1]', ' ']);
+  });
+
+  test('prints below the question number when it comes first', () => {
+    expect(getStemLines([createPicture(120), 'Name it.'])).toEqual(['', '', 'Name it.\t[1]']);
+  });
+
+  test('stays in its line when it is small', () => {
+    expect(getStemLines(['Colour the ', createPicture(24), ' red.'])).toHaveLength(1);
+  });
+
+  test('stays in its line before a blank', () => {
+    const picture = createPicture(120);
+
+    expect(getStemLines([picture, ' + ', picture, ' = ', createBlank()])).toHaveLength(1);
+  });
 });
