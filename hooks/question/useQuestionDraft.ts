@@ -12,6 +12,7 @@ import {
   editDraft,
   findFocusTarget,
   type QuestionEdit,
+  type QuestionEnvironment,
 } from '@/lib/editor/question/questionActions';
 import { convertFromDraft, convertToDraft } from '@/lib/editor/question/questionDraft';
 import {
@@ -19,7 +20,6 @@ import {
   listQuestionFields,
   type QuestionField,
 } from '@/lib/editor/question/questionFields';
-import type { LabelLanguage } from '@/lib/paper/paper';
 import type { Question } from '@/lib/paper/question';
 import {
   findQuestion,
@@ -50,7 +50,7 @@ function getInitialFocus(question: Question): FocusTarget | null {
 /** Holds the question of a form. `onChange` is called after each edit, and never on opening. */
 export function useQuestionDraft(
   initialQuestion: Question,
-  labelLanguage: LabelLanguage,
+  environment: QuestionEnvironment,
   onChange: (question: Question) => void,
 ): QuestionDraftEditor {
   const { generateId } = useServices();
@@ -103,7 +103,7 @@ export function useQuestionDraft(
 
   function applyEdit(edit: QuestionEdit): void {
     const previousDraft = draftStore.getState();
-    const editedDraft = editDraft(previousDraft, edit, { labelLanguage, generateId });
+    const editedDraft = editDraft(previousDraft, edit, { ...environment, generateId });
     commitDraft(editedDraft);
     setFocusTarget(findFocusTarget(previousDraft, edit, editedDraft));
 

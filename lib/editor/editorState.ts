@@ -20,6 +20,11 @@ const blankInputRule = new InputRule(/___$/, (state, _match, start, end) =>
   state.tr.replaceWith(start, end, blank.create()),
 );
 
+/** Further underscores belong to that blank. Input rules see an inline node as U+FFFC. */
+const blankTailInputRule = new InputRule(/\ufffc_$/, (state, _match, start) =>
+  state.doc.nodeAt(start)?.type === blank ? state.tr : null,
+);
+
 /** Creates a field's state with the caret at its end. Enter in a `line` field calls `onSubmit`. */
 export function createEditorState(
   { kind, content }: Pick<EditorField, 'kind' | 'content'>,
@@ -37,7 +42,7 @@ export function createEditorState(
     plugins: [
       createFieldKindPlugin(kind),
       history(),
-      inputRules({ rules: [blankInputRule] }),
+      inputRules({ rules: [blankInputRule, blankTailInputRule] }),
       keymap({
         Enter: kind === 'line' ? submitField : splitListItem(listItem),
         'Shift-Enter': insertNode({ type: 'hardBreak' }),

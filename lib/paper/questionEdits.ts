@@ -11,6 +11,7 @@ import {
   getChildQuestions,
   getFilledOptions,
   type Question,
+  type QuestionType,
 } from './question';
 
 /** Parts (a) may have sub-parts (i), and no further level. */
@@ -70,6 +71,23 @@ export function createFollowingQuestion(previous: Question, generateId: Generate
   const { type, answerSpace } = getFirstLeaf(previous);
   const marks = calculateQuestionMarks(previous);
   return createEmptyQuestion(generateId, { type, answerSpace, ...(marks > 0 && { marks }) });
+}
+
+/**
+ * Sets `type`. `writtenSpaceStyle` is the answer space that the section gives to written answers;
+ * unless the teacher has chosen another style, only short and long questions have it.
+ */
+export function changeQuestionType(
+  question: Question,
+  type: QuestionType,
+  writtenSpaceStyle: Question['answerSpace']['style'],
+): Question {
+  const { answerSpace } = question;
+  const getDefaultStyle = (questionType: QuestionType): typeof writtenSpaceStyle =>
+    questionType === 'short' || questionType === 'long' ? writtenSpaceStyle : 'none';
+  return answerSpace.style === getDefaultStyle(question.type)
+    ? { ...question, type, answerSpace: { ...answerSpace, style: getDefaultStyle(type) } }
+    : { ...question, type };
 }
 
 /** The fields that tie `question` to its position, and so stay when its content moves. */

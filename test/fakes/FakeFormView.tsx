@@ -63,6 +63,7 @@ export default function FakeFormView({ ref, onEvent }: FormViewProps) {
           <>
             <FakeField label={row.label} view={host.getView(row.id)!} />
             {[row.marker, row.picker, row.remove].map(renderControl)}
+            {row.tag && <Text>{row.tag}</Text>}
             {row.error && <Text>{row.error}</Text>}
           </>
         )}

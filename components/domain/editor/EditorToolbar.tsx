@@ -37,7 +37,7 @@ export const EditorToolbar = memo(function EditorToolbar({
         label={t('tools.format')}
         onPress={() => setIsFormatting(true)}
       />
-      <HistoryButtons session={session} />
+      <HistoryButtons session={session} actions={['undo']} />
     </ToolbarRow>
   );
 });

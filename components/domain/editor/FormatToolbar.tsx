@@ -7,6 +7,7 @@ import type { EditorSession } from '@/lib/editor/editorSession';
 import { MARK_TYPES } from '@/lib/richText/types';
 
 import { FormatButtons, type FormatAction } from './FormatButtons';
+import { HistoryButtons } from './HistoryButtons';
 import { ToolbarRow } from './ToolbarRow';
 
 export const TABLE_ACTIONS: FormatAction[] = [
@@ -52,6 +53,7 @@ export function FormatToolbar({ session, onClose }: FormatToolbarProps): ReactNo
       leading={<IconAction icon="chevron-back" label={t('tools.closeFormat')} onPress={onClose} />}
     >
       <FormatButtons session={session} actions={actions} />
+      <HistoryButtons session={session} />
     </ToolbarRow>
   );
 }

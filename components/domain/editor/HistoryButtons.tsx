@@ -9,14 +9,18 @@ const HISTORY_ACTIONS = ['undo', 'redo'] as const;
 
 export interface HistoryButtonsProps {
   session: EditorSession;
+  actions?: readonly (typeof HISTORY_ACTIONS)[number][];
 }
 
 /** Undo and redo for the field that has the caret. */
-export function HistoryButtons({ session }: HistoryButtonsProps): ReactNode {
+export function HistoryButtons({
+  session,
+  actions = HISTORY_ACTIONS,
+}: HistoryButtonsProps): ReactNode {
   const { t } = useTranslation();
   const enabledActions = useStore(session.stateStore, (state) => state.toolbar.enabledActions);
 
-  return HISTORY_ACTIONS.map((action) => (
+  return actions.map((action) => (
     <IconAction
       key={action}
       icon={`arrow-${action}-outline`}

@@ -30,6 +30,11 @@ export function ToolbarRow({ leading, isDense, children }: ToolbarRowProps): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  buttons: { flexGrow: 1, alignItems: 'center', padding: space.xs },
+  buttons: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
   spaced: { gap: space.sm },
 });

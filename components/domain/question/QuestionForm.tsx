@@ -11,7 +11,11 @@ import { useStableCallback } from '@/hooks/app/useStableCallback';
 import { useQuestionDraft } from '@/hooks/question/useQuestionDraft';
 import { useQuestionSubmit } from '@/hooks/question/useQuestionSubmit';
 import { hasError } from '@/lib/editor/question/answerRows';
-import type { QuestionAction, QuestionSheet } from '@/lib/editor/question/questionActions';
+import type {
+  QuestionAction,
+  QuestionEnvironment,
+  QuestionSheet,
+} from '@/lib/editor/question/questionActions';
 import { getTextFieldId } from '@/lib/editor/question/questionFields';
 import { findOutlineNode } from '@/lib/editor/question/questionOutline';
 import { buildQuestionRows } from '@/lib/editor/question/questionRows';
@@ -25,7 +29,7 @@ import { MarksBar } from './MarksBar';
 import { QuestionSheetView } from './QuestionSheetView';
 import { QuestionTopBar } from './QuestionTopBar';
 
-export interface QuestionFormProps {
+export interface QuestionFormProps extends Pick<QuestionEnvironment, 'writtenSpaceStyle'> {
   title: string;
   subtitle?: string;
   /** A failed save is named beside the subtitle. */
@@ -51,7 +55,11 @@ export function QuestionForm(props: QuestionFormProps): ReactNode {
   const { title, subtitle = '', saveStatus, layout, maxImageWidthPt, onAddNext } = props;
   const { labelLanguage, optionLabelStyle } = layout ?? DEFAULT_PAPER_LAYOUT;
   const { t } = useTranslation();
-  const editor = useQuestionDraft(props.initialQuestion, labelLanguage, props.onChange);
+  const editor = useQuestionDraft(
+    props.initialQuestion,
+    { labelLanguage, writtenSpaceStyle: props.writtenSpaceStyle },
+    props.onChange,
+  );
   const { session, draft, activeQuestionId } = editor;
   const { errors, failedSubmitCount, submitQuestion } = useQuestionSubmit(editor, props);
   const [sheet, setSheet] = useState<QuestionSheet | null>(null);

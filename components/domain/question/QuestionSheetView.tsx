@@ -2,11 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '@/components/ui/MenuSheet';
-import type {
-  QuestionAction,
-  QuestionSettings,
-  QuestionSheet,
-} from '@/lib/editor/question/questionActions';
+import type { QuestionAction, QuestionSheet } from '@/lib/editor/question/questionActions';
 import { findOutlineNode } from '@/lib/editor/question/questionOutline';
 import { QUESTION_TYPES, type Question } from '@/lib/paper/question';
 
@@ -38,17 +34,13 @@ export function QuestionSheetView({
   const node = findOutlineNode(draft, questionId);
   const isRoot = questionId === draft.id;
 
-  function changeSettings(settings: QuestionSettings): void {
-    onAction({ type: 'setSettings', questionId, settings });
-  }
-
   switch (sheet.name) {
     case 'settings':
       return (
         <QuestionSettingsSheet
           node={node}
           showsPageBreak={isRoot && isInPaper}
-          onChange={changeSettings}
+          onChange={(settings) => onAction({ type: 'setSettings', questionId, settings })}
           onClose={onClose}
         >
           {isRoot && extraSettings}
@@ -63,7 +55,7 @@ export function QuestionSheetView({
           items={QUESTION_TYPES.map((type) => ({
             label: t(`common:questionTypes.${type}`),
             isChecked: type === node.question.type,
-            onPress: () => changeSettings({ type }),
+            onPress: () => onAction({ type: 'setType', questionId, questionType: type }),
           }))}
           onClose={onClose}
         />

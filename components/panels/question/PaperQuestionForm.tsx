@@ -38,6 +38,7 @@ export function PaperQuestionForm({
   const isInBank =
     bankState.status === 'absent' ? bankState.isEnabled : bankState.status !== 'loading';
   const { layout } = paper;
+  const section = findSection(paper, target.sectionId);
 
   function changeQuestion(question: Question): void {
     setTarget((current) => ({ ...current, question }));
@@ -47,10 +48,11 @@ export function PaperQuestionForm({
   return (
     <QuestionForm
       title={t('title', { number: calculateTargetNumber(paper, target) })}
-      subtitle={findSection(paper, target.sectionId)?.title}
+      subtitle={section?.title}
       saveStatus={saveStatus}
       initialQuestion={target.question}
       layout={layout}
+      writtenSpaceStyle={section?.questionDefaults?.answerSpace.style}
       maxImageWidthPt={calculateColumnWidthPt(layout.pageSetup, layout.columnCount)}
       extraSettings={<SaveToBankFields state={bankState} />}
       extraSettingsSummary={t(isInBank ? 'settings.inBank' : 'settings.notInBank')}

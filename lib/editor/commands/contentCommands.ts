@@ -9,6 +9,20 @@ import type { Alignment, ImageNode, InlineNode } from '@/lib/richText/types';
 
 const { figure, picture } = proseMirrorSchema.nodes;
 
+/** Four options of this width share a row on A4. */
+const LINE_FIELD_PICTURE_WIDTH_PT = 72;
+
+/** A new picture starts small in an option or a match item. */
+function fitNodeToField(node: InlineNode, state: EditorState): InlineNode {
+  if (node.type !== 'picture' || getFieldKind(state) !== 'line') return node;
+  const { widthPt, heightPt } = node.attrs;
+  const scale = Math.min(1, LINE_FIELD_PICTURE_WIDTH_PT / widthPt);
+  return {
+    ...node,
+    attrs: { ...node.attrs, widthPt: widthPt * scale, heightPt: heightPt * scale },
+  };
+}
+
 /**
  * Inserts `inlineNode` and leaves the caret after it. It replaces selected text, or a selected node
  * of its own type; it goes after a selected node of any other type.
@@ -17,7 +31,7 @@ export function insertNode(inlineNode: InlineNode): Command {
   return (state, dispatch) => {
     if (!dispatch) return true;
     const { selection, tr: transaction } = state;
-    const node = proseMirrorSchema.nodeFromJSON(inlineNode);
+    const node = proseMirrorSchema.nodeFromJSON(fitNodeToField(inlineNode, state));
     if (selection instanceof NodeSelection) {
       const isUnchanged = selection.node.hasMarkup(node.type, node.attrs, selection.node.marks);
       if (isUnchanged) return collapseSelection(state, dispatch);

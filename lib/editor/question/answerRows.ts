@@ -8,6 +8,7 @@ import {
   type QuestionErrorCode,
 } from '@/lib/paper/questionValidation';
 import { formatListNumber } from '@/lib/richText/listLabels';
+import { isRichTextEmpty } from '@/lib/richText/traversal';
 import type { NumberStyle } from '@/lib/richText/types';
 
 import { isAssertionReason } from './assertionReason';
@@ -186,7 +187,7 @@ function buildBlankRows(node: OutlineNode): QuestionRow[] {
 }
 
 function buildKeyRows(node: OutlineNode, keyKind: 'answer' | 'solution'): QuestionRow[] {
-  const { id, type } = node.question;
+  const { id, type, answerKey } = node.question;
   const field: QuestionRow = {
     type: 'field',
     id: getTextFieldId(id, 'answerKey'),
@@ -194,10 +195,10 @@ function buildKeyRows(node: OutlineNode, keyKind: 'answer' | 'solution'): Questi
     placeholder: t(type === 'fillBlank' ? 'key.blankPlaceholder' : `key.${keyKind}Placeholder`),
     size: type === 'long' ? 'paragraph' : 'line',
   };
-  // A part is drawn compactly: its placeholder does the caption's job.
-  if (node.path)
-    return [{ ...field, placeholder: t(`key.${keyKind}PartPlaceholder`), size: 'line' }];
-  return [{ type: 'caption', id: 'key', text: t(`key.${keyKind}Caption`) }, field];
+  if (!node.path) return [{ type: 'caption', id: 'key', text: t(`key.${keyKind}Caption`) }, field];
+  // A part has no caption: a placeholder names the field while it is empty, and a tag afterwards.
+  const tag = answerKey && !isRichTextEmpty(answerKey) ? t(`key.${keyKind}`) : undefined;
+  return [{ ...field, placeholder: t(`key.${keyKind}PartPlaceholder`), size: 'line', tag }];
 }
 
 export function buildAnswerRows(node: OutlineNode, context: RowContext): QuestionRow[] {

@@ -2,10 +2,11 @@ import type { GenerateId } from '@/lib/common/ids';
 import type { FocusTarget } from '@/lib/editor/bridge';
 import { i18n } from '@/lib/i18n';
 import type { LabelLanguage } from '@/lib/paper/paper';
-import { getFilledOptions, type Question } from '@/lib/paper/question';
+import { getFilledOptions, type Question, type QuestionType } from '@/lib/paper/question';
 import {
   addAlternative,
   addPart,
+  changeQuestionType,
   hasQuestionContent,
   moveChildQuestion,
   removeChildQuestion,
@@ -27,7 +28,6 @@ import { findOutlineNode } from './questionOutline';
 export type QuestionSettings = Partial<
   Pick<
     Question,
-    | 'type'
     | 'marks'
     | 'correctOptionId'
     | 'trueFalseKey'
@@ -41,6 +41,7 @@ export type QuestionSettings = Partial<
 /** A change to a question, part or alternative, other than to the text of its fields. */
 export type QuestionEdit = { questionId: string } & (
   | { type: 'setSettings'; settings: QuestionSettings }
+  | { type: 'setType'; questionType: QuestionType }
   | { type: 'addItem'; listName: ItemListName }
   | { type: 'removeItem'; listName: ItemListName; itemId: string }
   | { type: 'setMatch'; leftId: string; rightId: string | null }
@@ -60,15 +61,21 @@ export type QuestionAction =
   | { type: 'selectQuestion' | 'insertBlank'; questionId: string }
   | { type: 'openSheet'; sheet: QuestionSheet };
 
-interface EditContext {
+/** What the edits need to know about the question's paper and section. */
+export interface QuestionEnvironment {
   labelLanguage: LabelLanguage;
+  /** The answer space of the section's short and long questions. */
+  writtenSpaceStyle?: Question['answerSpace']['style'];
+}
+
+interface EditContext extends QuestionEnvironment {
   generateId: GenerateId;
 }
 
 function applyEdit(
   root: Question,
   edit: QuestionEdit,
-  { labelLanguage, generateId }: EditContext,
+  { labelLanguage, writtenSpaceStyle = 'none', generateId }: EditContext,
 ): Question {
   const updateTarget = (updater: (question: Question) => Question): Question =>
     updateQuestion(root, edit.questionId, updater);
@@ -76,6 +83,10 @@ function applyEdit(
   switch (edit.type) {
     case 'setSettings':
       return updateTarget((question) => ({ ...question, ...edit.settings }));
+    case 'setType':
+      return updateTarget((question) =>
+        changeQuestionType(question, edit.questionType, writtenSpaceStyle),
+      );
     case 'addItem':
       return updateTarget((question) => addItem(question, edit.listName, generateId));
     case 'removeItem':

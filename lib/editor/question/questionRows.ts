@@ -32,7 +32,7 @@ function buildTypeRow({ id: questionId, type: currentType }: Question): Question
   const controls = QUESTION_TYPES.map((type): FormControl<QuestionAction> => ({
     text: t(`common:questionTypes.${type}`),
     isChecked: type === currentType,
-    action: { type: 'setSettings', questionId, settings: { type } },
+    action: { type: 'setType', questionId, questionType: type },
   }));
   return { type: 'chips', id: 'type', label: t('questionType'), controls };
 }

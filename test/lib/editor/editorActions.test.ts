@@ -1,4 +1,11 @@
-import { AllSelection, NodeSelection, type Command, type EditorState } from 'prosemirror-state';
+import {
+  AllSelection,
+  NodeSelection,
+  type Command,
+  type EditorState,
+  type Transaction,
+} from 'prosemirror-state';
+import type { EditorView } from 'prosemirror-view';
 
 import type { FieldKind } from '@/lib/editor/bridge';
 import {
@@ -152,4 +159,30 @@ test('joins the lines of text that is inserted in a line field', () => {
   expect(getBlocks(runCommands(createState([], 'line'), insertText('one\n\ntwo')))).toEqual([
     createParagraph('one two'),
   ]);
+});
+
+test.each([
+  ['text', { widthPt: 200, heightPt: 100 }],
+  ['line', { widthPt: 72, heightPt: 36 }],
+] as const)('a 200 pt picture enters a %s field at %j', (kind, expectedSize) => {
+  const state = runCommands(createState([createParagraph()], kind), insertNode(PICTURE));
+
+  expect(findNodes(state.doc.toJSON(), 'picture')).toMatchObject([{ attrs: expectedSize }]);
+});
+
+test('a long run of typed underscores becomes one blank', () => {
+  const view = {
+    state: createState([createParagraph()]),
+    dispatch: (transaction: Transaction) => void (view.state = view.state.apply(transaction)),
+  } as EditorView;
+  const plugin = view.state.plugins.find(({ spec }) => spec.isInputRules)!;
+
+  for (const character of '_______.') {
+    const { from, to } = view.state.selection;
+    const insertCharacter = () => view.state.tr.insertText(character);
+    if (!plugin.props.handleTextInput!.call(plugin, view, from, to, character, insertCharacter))
+      view.dispatch(insertCharacter());
+  }
+
+  expect(getBlocks(view.state)).toEqual([createParagraph([createBlank(), '.'])]);
 });

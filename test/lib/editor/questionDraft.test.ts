@@ -15,7 +15,7 @@ import { createOptions, createQuestion, generateTestId } from '@/test/support/fa
 
 const EDIT_CONTEXT = { labelLanguage: 'en', generateId: generateTestId } as const;
 const EDITS = [
-  ...QUESTION_TYPES.map((type) => ({ type: 'setSettings', settings: { type } })),
+  ...QUESTION_TYPES.map((type) => ({ type: 'setType', questionType: type })),
   ...['addPart', 'addPart', 'addAlternative', 'removeQuestion', 'applyAssertionReason'].map(
     (type) => ({ type }),
   ),

@@ -4,7 +4,7 @@ import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
 import { createBlank, createInlineRichText } from '@/lib/richText/builders';
 import { getPlainText } from '@/lib/richText/traversal';
 import { createOptions, createQuestion } from '@/test/support/factories';
-import { pressToastUndo, renderQuestion } from '@/test/support/questionForm';
+import { pressToastUndo, renderNewQuestion, renderQuestion } from '@/test/support/questionForm';
 import { enterText, pressControl } from '@/test/support/renderApp';
 
 function createMcq() {
@@ -125,4 +125,30 @@ test('stores the choices of the settings sheet', async () => {
       hasPageBreakBefore: true,
     },
   ]);
+});
+
+describe('in a section with answer lines', () => {
+  beforeEach(async () => {
+    const answerSpace = { style: 'lines', heightPt: 3 * ANSWER_LINE_HEIGHT_PT } as const;
+    await renderNewQuestion({ questionDefaults: { type: 'short', marks: 1, answerSpace } });
+    await pressControl('Match', 'radio');
+  });
+
+  test('a match question has none', () => {
+    expect(screen.getByText(/^No answer space/)).toBeOnTheScreen();
+  });
+
+  test('a short question has them again', async () => {
+    await pressControl('Short', 'radio');
+
+    expect(screen.getByText(/^3 answer lines/)).toBeOnTheScreen();
+  });
+});
+
+test("tags a part's typed answer, which has no caption", async () => {
+  await renderQuestion(createQuestion({ parts: [createQuestion()] }));
+
+  await enterText('Part (a), Answer', '5 cm');
+
+  expect(screen.getByText('Answer')).toBeOnTheScreen();
 });
