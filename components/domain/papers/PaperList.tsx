@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,10 @@ export interface PaperListProps {
 }
 
 /** The papers, under a search box and a filter by exam type. */
-export function PaperList({ summaries, onOpenMenu }: PaperListProps): ReactNode {
+export const PaperList = memo(function PaperList({
+  summaries,
+  onOpenMenu,
+}: PaperListProps): ReactNode {
   const { t } = useTranslation('papers');
   const [filter, setFilter] = useState(EMPTY_PAPER_FILTER);
   const matches = useMemo(() => filterPapers(summaries, filter), [summaries, filter]);
@@ -55,7 +58,7 @@ export function PaperList({ summaries, onOpenMenu }: PaperListProps): ReactNode 
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { flex: 1, gap: space.sm },

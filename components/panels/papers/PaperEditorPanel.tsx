@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AsyncContent } from '@/components/ui/AsyncContent';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { useIsScreenActive } from '@/hooks/app/useIsScreenActive';
+import { useFrozenValue } from '@/hooks/papers/useFrozenValue';
 import { useEditableRecord } from '@/hooks/storage/useEditableRecord';
 import { PAPER_RECORD } from '@/lib/storage/paperRepository';
 
@@ -17,16 +19,24 @@ export interface PaperEditorPanelProps {
 export function PaperEditorPanel({ paperId }: PaperEditorPanelProps): ReactNode {
   const { t } = useTranslation('papers');
   const { record, saveStatus, updateRecord } = useEditableRecord(PAPER_RECORD, paperId);
+  // Typing in the question form must not re-render the editor that the form covers.
+  const isCovered = !useIsScreenActive();
+  const shownRecord = useFrozenValue(record, isCovered);
+  const shownSaveStatus = useFrozenValue(saveStatus, isCovered);
 
-  if (record.status === 'ready' && record.value) {
+  if (shownRecord.status === 'ready' && shownRecord.value) {
     return (
-      <PaperEditorScreen paper={record.value} updatePaper={updateRecord} saveStatus={saveStatus} />
+      <PaperEditorScreen
+        paper={shownRecord.value}
+        updatePaper={updateRecord}
+        saveStatus={shownSaveStatus}
+      />
     );
   }
   return (
     <Screen tone="papers">
       <TopBar title={t('editor.title')} />
-      <AsyncContent source={record} />
+      <AsyncContent source={shownRecord} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +9,6 @@ import { IconAction } from '@/components/ui/IconAction';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { space } from '@/constants/tokens';
-import { useIsScreenActive } from '@/hooks/app/useIsScreenActive';
 import { openPaperPreview } from '@/hooks/papers/paperNavigation';
 import { useFrozenValue } from '@/hooks/papers/useFrozenValue';
 import { usePaperEditor, type PaperEditor } from '@/hooks/papers/usePaperEditor';
@@ -23,16 +22,15 @@ export interface PaperEditorScreenProps extends Pick<PaperEditor, 'paper' | 'upd
 }
 
 /** The editor of a loaded paper. */
-export function PaperEditorScreen({
+export const PaperEditorScreen = memo(function PaperEditorScreen({
   paper,
   updatePaper,
   saveStatus,
 }: PaperEditorScreenProps): ReactNode {
   const { t } = useTranslation(['papers', 'common']);
   const editor = usePaperEditor(paper, updatePaper);
-  const isScreenActive = useIsScreenActive();
-  // Typing in a sheet or in the question form must not re-render the list that it covers.
-  const outlinePaper = useFrozenValue(paper, editor.sheet !== null || !isScreenActive);
+  // Typing in a sheet must not re-render the list that it covers.
+  const outlinePaper = useFrozenValue(paper, editor.sheet !== null);
   const buttonProps = { onPress: () => openPaperPreview(paper.id), style: styles.button };
 
   const footer = (
@@ -67,7 +65,7 @@ export function PaperEditorScreen({
       <PaperEditorSheet editor={editor} />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, paddingHorizontal: space.md },
