@@ -1,5 +1,9 @@
 import type { StorageServices } from '@/lib/services';
-import { purgeRecordsDeletedBefore } from '@/lib/storage/deletedRecordRepository';
+import {
+  listDeletedRecords,
+  purgeRecords,
+  purgeUnlistedRecordsBefore,
+} from '@/lib/storage/deletedRecordRepository';
 import { clearSpareSlots } from '@/lib/storage/slotState';
 import type { Workspace } from '@/lib/storage/workspace';
 
@@ -22,8 +26,14 @@ export async function deleteStaleFiles(storage: StorageServices): Promise<void> 
 /** Purges expired records, then the figures and files that nothing refers to. */
 export async function cleanUpWorkspace(workspace: Workspace, currentTime: number): Promise<void> {
   const expiryTime = currentTime - DELETED_RECORD_RETENTION_DAYS * DAY_MS;
-  await workspace.database.runTransaction((transaction) =>
-    purgeRecordsDeletedBefore(transaction, expiryTime),
+  const deletedRecords = await listDeletedRecords(workspace.database);
+  const expiredRecords = deletedRecords.filter((record) => record.deletedAt < expiryTime);
+  await workspace.database.runTransaction(
+    async (transaction) => {
+      await purgeRecords(transaction, expiredRecords);
+      await purgeUnlistedRecordsBefore(transaction, expiryTime);
+    },
+    { isSilent: expiredRecords.length === 0 },
   );
   await deleteOrphanedAssets(workspace, currentTime);
 }

@@ -4,7 +4,7 @@ import { i18n } from '@/lib/i18n';
 import type { DeletedRecord } from '@/lib/storage/deletedRecordRepository';
 
 export function formatDateTime(timestamp: number): string {
-  return dayjs(timestamp).format('D MMM YYYY, H:mm');
+  return dayjs(timestamp).format('D\u00A0MMM\u00A0YYYY, H:mm');
 }
 
 export function describeLastBackup(lastBackupTime: number | null, currentTime: number): string {

@@ -50,16 +50,11 @@ export async function purgeRecords(
   }
 }
 
-/** Also purges bank questions, and lesson plans that no lesson on the planner still needs. */
-export async function purgeRecordsDeletedBefore(
+/** Purges what Recently deleted omits: bank questions, and lesson plans that no lesson needs. */
+export async function purgeUnlistedRecordsBefore(
   transaction: Transaction,
   timestamp: number,
 ): Promise<void> {
-  const records = await listDeletedRecords(transaction);
-  await purgeRecords(
-    transaction,
-    records.filter((record) => record.deletedAt < timestamp),
-  );
   await transaction.runAsync('DELETE FROM bank_questions WHERE deleted_at < ?', [timestamp]);
   await transaction.runAsync(
     `DELETE FROM lesson_plans WHERE deleted_at < ?

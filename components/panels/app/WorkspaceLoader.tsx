@@ -1,8 +1,8 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { RecoveryPanel } from '@/components/panels/backup/RecoveryPanel';
 import { LoadingView } from '@/components/ui/LoadingView';
+import { OverlayHost } from '@/components/ui/OverlayHost';
 import { Screen } from '@/components/ui/Screen';
 import { showAutosaveErrorToast } from '@/hooks/app/toastStore';
 import { useAsyncValue } from '@/hooks/app/useAsyncValue';
@@ -10,9 +10,7 @@ import { ServicesContext, useServices } from '@/hooks/app/useServices';
 import { StorageContext, type StorageAccess } from '@/hooks/backup/useStorage';
 import { useWorkspaceCleanup } from '@/hooks/backup/useWorkspaceCleanup';
 import { WorkspaceContext } from '@/hooks/storage/useWorkspace';
-import { deleteStaleFiles } from '@/lib/backup/cleanUpStorage';
-import { activateSlot } from '@/lib/storage/slotState';
-import { flushWorkspace, openWorkspace } from '@/lib/storage/workspace';
+import { loadActiveWorkspace, switchActiveWorkspace } from '@/lib/backup/activeWorkspace';
 
 export interface WorkspaceLoaderProps {
   /** Must remount this component. */
@@ -24,11 +22,7 @@ export interface WorkspaceLoaderProps {
 export function WorkspaceLoader({ onReopen, children }: WorkspaceLoaderProps): ReactNode {
   const services = useServices();
   const openResult = useAsyncValue(
-    useCallback(async () => {
-      // A file that cannot be deleted must not stop the app from starting.
-      await deleteStaleFiles(services).catch(() => undefined);
-      return openWorkspace(services, showAutosaveErrorToast);
-    }, [services]),
+    useCallback(() => loadActiveWorkspace(services, showAutosaveErrorToast), [services]),
   );
   const workspace = openResult.status === 'ready' ? openResult.value : null;
   useWorkspaceCleanup(workspace);
@@ -41,16 +35,11 @@ export function WorkspaceLoader({ onReopen, children }: WorkspaceLoaderProps): R
     () => ({
       storage: services,
       async switchWorkspace(slotIndex, replacedBy) {
-        if (workspace) await flushWorkspace(workspace);
-        await activateSlot(services, slotIndex, replacedBy);
-        try {
-          await workspace?.database.close();
-        } finally {
-          onReopen();
-        }
+        await switchActiveWorkspace(services, slotIndex, replacedBy);
+        onReopen();
       },
     }),
-    [services, workspace, onReopen],
+    [services, onReopen],
   );
 
   if (openResult.status === 'loading') {
@@ -63,9 +52,9 @@ export function WorkspaceLoader({ onReopen, children }: WorkspaceLoaderProps): R
   return (
     <StorageContext value={storageAccess}>
       {openResult.status === 'error' ? (
-        <Portal.Host>
+        <OverlayHost>
           <RecoveryPanel error={openResult.error} onRetry={onReopen} />
-        </Portal.Host>
+        </OverlayHost>
       ) : (
         <ServicesContext value={workspaceServices}>
           <WorkspaceContext value={workspace}>{children}</WorkspaceContext>

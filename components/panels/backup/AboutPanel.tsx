@@ -28,7 +28,7 @@ export function AboutPanel(): ReactNode {
   return (
     <Screen tone="tools">
       <TopBar title={t('about.title')} />
-      <FormScrollView>
+      <FormScrollView tabIndex={0}>
         <View style={styles.identity}>
           <Image aria-hidden source={require('@/assets/icon.png')} style={styles.appIcon} />
           <AppText size="title" weight="medium">

@@ -28,6 +28,7 @@ beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 describe.each([
   ['paper', '/papers/id/questions/question', 'Question'],
+  ['document', '/documents/id', 'Document text'],
   ['bankEntry', '/bank/id', 'Question'],
   ['lessonPlan', '/lesson-plans/id', 'Activities'],
   ['omrTemplate', '/omr/id', 'Title'],
