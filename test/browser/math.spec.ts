@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { openApp } from '@/dev/browser/appPage';
+import { readCenter } from '@/dev/browser/figureStudio';
 import {
   getEquationPreview,
   openMathKeyboard,
@@ -16,6 +17,17 @@ test('a tap in the preview moves the caret there', async ({ page }) => {
   await tapKeys(page, 'Plus');
 
   await expect(getEquationPreview(page)).toHaveAccessibleName('Equation: 12+34');
+});
+
+test('a tap on an empty slot moves the caret into it', async ({ page }) => {
+  await openMathKeyboard(page);
+  await tapKeys(page, 'Fraction');
+
+  const { x, y } = await readCenter(page.getByRole('radio', { name: 'Empty box 2' }));
+  await page.touchscreen.tap(x, y);
+  await tapKeys(page, '3');
+
+  await expect(getEquationPreview(page)).toHaveAccessibleName('Equation: \\frac{}{3}');
 });
 
 test('the preview scrolls to follow the caret', async ({ page }) => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
@@ -14,10 +14,11 @@ export interface EmptyCanvasPromptProps {
 /** Covers an empty canvas until a tool is chosen. */
 export function EmptyCanvasPrompt({ onChooseTemplate }: EmptyCanvasPromptProps): ReactNode {
   const { t } = useTranslation('figure');
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.prompt]}>
-      <Illustration />
+      {!isTextEnlarged && <Illustration />}
       <AppText color={palette.muted} align="center">
         {t('studio.emptyMessage')}
       </AppText>

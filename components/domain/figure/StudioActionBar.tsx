@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconAction } from '@/components/ui/IconAction';
@@ -22,18 +22,21 @@ export function StudioActionBar({ store }: StudioActionBarProps): ReactNode {
   const canUndo = useStore(store, (state) => state.undoStack.length + state.inputs.length > 0);
   const canRedo = useStore(store, (state) => state.redoStack.length > 0);
   const hasSelection = useStore(store, (state) => state.selectedId !== null);
+  // Enlarged labels need the room that the icons take.
+  const showsIcons = useWindowDimensions().fontScale <= 1;
+  const snapIcon = isSnapEnabled ? 'magnet' : 'magnet-outline';
 
   return (
     <View style={styles.bar}>
       <View style={styles.chips}>
         <StudioChip
-          icon="shapes-outline"
+          icon={showsIcons ? 'shapes-outline' : undefined}
           label={t('studio.templates')}
           onPress={() => store.dispatch(showSheet, { kind: 'templates' })}
         />
         <StudioChip
           role="checkbox"
-          icon={isSnapEnabled ? 'magnet' : 'magnet-outline'}
+          icon={showsIcons ? snapIcon : undefined}
           label={t('studio.snap')}
           isOn={isSnapEnabled}
           onPress={() => store.dispatch(toggleSnapping)}

@@ -2,8 +2,6 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useTone } from '@/components/ui/theme';
-import { palette, space } from '@/constants/tokens';
 import { getCaretKey } from '@/lib/math/expression/caret';
 import type { Caret } from '@/lib/math/expression/types';
 import {
@@ -15,6 +13,7 @@ import {
 
 import { BlinkingCaret } from './BlinkingCaret';
 import { CaretScrollView } from './CaretScrollView';
+import { EmptySlot, type EmptySlotProps } from './EmptySlot';
 import { EquationSvg } from './EquationSvg';
 
 export interface EquationPreviewProps {
@@ -36,13 +35,12 @@ export function EquationPreview({
   onSelectCaret,
 }: EquationPreviewProps): ReactNode {
   const { t } = useTranslation('math');
-  const { accent, tint } = useTone(isSlotFlagged ? 'danger' : undefined);
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const touchPointRef = useRef({ x: 0, y: 0 });
 
   const { fontSize, width, height, origin } = fitPreview(layout.rendering, viewport);
 
-  function getFrame(box: CaretBox): Record<'left' | 'top' | 'width' | 'height', number> {
+  function getFrame(box: CaretBox): EmptySlotProps['frame'] {
     return {
       left: origin.left + box.left * fontSize,
       top: origin.top + box.top * fontSize,
@@ -62,7 +60,6 @@ export function EquationPreview({
   const caretBox = layout.caretBoxes.find((box) => box.caretKey === caretKey);
   const caretFrame = caretBox ? getFrame(caretBox) : { left: 0, top: 0, width: 0, height: 0 };
   const emptySlots = layout.caretBoxes.filter((box) => box.isEmptySlot);
-  const activeSlotStyle = { borderWidth: 2, borderColor: accent, backgroundColor: tint };
 
   return (
     <View
@@ -93,13 +90,13 @@ export function EquationPreview({
               </View>
             </Pressable>
             {emptySlots.map((box, index) => (
-              <Pressable
+              <EmptySlot
                 key={box.caretKey}
-                role="radio"
-                aria-label={t('preview.emptySlot', { number: index + 1 })}
-                aria-checked={box === caretBox}
-                onPress={() => onSelectCaret(box.caret)}
-                style={[styles.slot, getFrame(box), box === caretBox && activeSlotStyle]}
+                label={t('preview.emptySlot', { number: index + 1 })}
+                frame={getFrame(box)}
+                isActive={box === caretBox}
+                isFlagged={isSlotFlagged}
+                onSelect={() => onSelectCaret(box.caret)}
               />
             ))}
             {caretBox && !caretBox.isEmptySlot && (
@@ -116,11 +113,4 @@ const styles = StyleSheet.create({
   viewport: { flex: 1 },
   unmeasured: { opacity: 0 },
   artwork: { position: 'absolute', pointerEvents: 'none' },
-  slot: {
-    position: 'absolute',
-    borderRadius: space.xs,
-    borderWidth: 1,
-    borderColor: palette.control,
-    backgroundColor: palette.background,
-  },
 });
