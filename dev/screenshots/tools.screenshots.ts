@@ -49,12 +49,12 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('calculator-empty');
     await tapButton(page, 'History');
     await captureScreenshot('calculator-history-empty');
-    await tapButtons(page, 'Close', '1', '2', 'Multiply', 'Tangent', '3', '0', 'Equals');
-    await tapButtons(page, 'Sine', '3', '0', 'Close bracket', 'Plus', '2', 'Power', '3');
+    await tapButtons(page, 'Close', '1', '2', 'Multiply', 'tan, Tangent', '3', '0', 'Equals');
+    await tapButtons(page, 'sin, Sine', '3', '0', 'Close bracket', 'Plus', '2', 'x y, Power', '3');
     await captureScreenshot('calculator-typing');
     await tapButton(page, 'Equals');
     await captureScreenshot('calculator-result');
-    await tapButtons(page, 'Minus', '6', '9', 'Factorial');
+    await tapButtons(page, 'Minus', '6', '9', 'n!, Factorial');
     await page.getByRole('checkbox', { name: 'Hyperbolic functions' }).tap();
     await page.getByRole('checkbox', { name: 'Second functions' }).tap();
     await captureScreenshot('calculator-second-functions');

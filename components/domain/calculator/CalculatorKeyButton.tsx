@@ -31,6 +31,14 @@ export function CalculatorKeyButton({
   const color = isAccented ? palette.onAccent : palette.text;
   const restingColor = isNumeric ? palette.surface : palette.insetStrong;
 
+  /** Starts with the key's own letters, which a voice control user says to press it. */
+  function getSpokenLabel(): string {
+    if (!name) return face.text;
+    const label = t(`calculator.keys.${name}`);
+    const faceText = [face.prefix, face.text, face.superscript].join(' ').trim();
+    return faceText.length > 1 ? `${faceText}, ${label}` : label;
+  }
+
   function renderText(text: string, ...textStyles: (TextStyle | false | undefined)[]): ReactNode {
     return (
       <AppText
@@ -48,7 +56,7 @@ export function CalculatorKeyButton({
     <Touchable
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
-      aria-label={name ? t(`calculator.keys.${name}`) : face.text}
+      aria-label={getSpokenLabel()}
       onPress={onPress}
       style={[styles.key, { backgroundColor: isAccented ? accent : restingColor }]}
     >

@@ -37,7 +37,7 @@ export function OmrPagesOverlay({ pageSvgs, pageSize, onClose }: OmrPagesOverlay
           />
         </TopBar>
         <ScrollView style={styles.backdrop}>
-          <ScrollView horizontal contentContainerStyle={styles.pages}>
+          <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.pages}>
             {pageSvgs.map((svg, index) => (
               <OmrPageView
                 key={index}

@@ -33,21 +33,23 @@ export function OmrPreview({ template }: OmrPreviewProps): ReactNode {
   if (isKeyboardVisible) return null;
   return (
     <>
-      <Touchable
-        aria-label={t('omr.enlarge')}
-        onPress={() => setIsEnlarged(true)}
-        style={styles.preview}
-      >
+      <View style={styles.preview}>
         <OmrPageView
           svg={pageSvgs[0] ?? ''}
           pageSize={pageSize}
           pageNumber={1}
           width={(height * SHARE_OF_WINDOW_HEIGHT * widthPt) / heightPt}
         />
-        <View style={styles.badge}>
-          <Icon name="expand-outline" />
-        </View>
-      </Touchable>
+        <Touchable
+          aria-label={t('omr.enlarge')}
+          onPress={() => setIsEnlarged(true)}
+          style={StyleSheet.absoluteFill}
+        >
+          <View style={styles.badge}>
+            <Icon name="expand-outline" />
+          </View>
+        </Touchable>
+      </View>
       {isEnlarged && (
         <OmrPagesOverlay
           pageSvgs={pageSvgs}

@@ -5,7 +5,7 @@ import { useCalculatorStore } from '@/hooks/calculator/calculatorStore';
 import { pressControl, renderInApp } from '@/test/support/renderApp';
 
 function pressKeys(...labels: string[]) {
-  for (const label of labels) fireEvent.press(screen.getByLabelText(label));
+  for (const label of labels) fireEvent.press(screen.getByLabelText(new RegExp(`(^|, )${label}$`)));
 }
 
 function getResult() {
