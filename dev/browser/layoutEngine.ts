@@ -1,14 +1,8 @@
 import path from 'node:path';
 
-import { buildSync } from 'esbuild';
+import { bundleBrowserScript } from './bundleBrowserScript';
 
 /** Bundles the layout engine and its fonts as one script that defines `window.showPages`. */
 export function bundleLayoutEngine(): string {
-  const { outputFiles } = buildSync({
-    entryPoints: [path.join(__dirname, 'layoutEngineEntry.ts')],
-    bundle: true,
-    write: false,
-    loader: { '.woff2': 'dataurl' },
-  });
-  return outputFiles.map(({ text }) => text).join('');
+  return bundleBrowserScript(path.join(__dirname, 'layoutEngineEntry.ts'));
 }

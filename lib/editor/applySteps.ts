@@ -2,11 +2,11 @@ import type { Node } from 'prosemirror-model';
 import { Step, Transform } from 'prosemirror-transform';
 
 import { proseMirrorSchema } from '@/lib/richText/schema';
-import type { RichText, TopLevelNode } from '@/lib/richText/types';
+import type { RichText, RichTextNode } from '@/lib/richText/types';
 
 // With both caches, an edit converts only the blocks that it changed.
 const nodesByContent = new WeakMap<RichText, Node>();
-const blocksByNode = new WeakMap<Node, TopLevelNode>();
+const blocksByNode = new WeakMap<Node, RichTextNode>();
 
 function parseContent(content: RichText): Node {
   const root = proseMirrorSchema.nodeFromJSON(content);
@@ -14,8 +14,12 @@ function parseContent(content: RichText): Node {
   return root;
 }
 
-function serializeBlock(node: Node): TopLevelNode {
-  const block = blocksByNode.get(node) ?? (node.toJSON() as TopLevelNode);
+function serializeBlock(node: Node): RichTextNode {
+  const cachedBlock = blocksByNode.get(node);
+  if (cachedBlock) return cachedBlock;
+  const block: RichTextNode = node.firstChild?.isBlock
+    ? { ...node.copy().toJSON(), content: node.children.map(serializeBlock) }
+    : node.toJSON();
   blocksByNode.set(node, block);
   return block;
 }
@@ -27,7 +31,7 @@ function serializeBlock(node: Node): TopLevelNode {
 export function applySteps(content: RichText, steps: unknown[]): RichText {
   const transform = new Transform(nodesByContent.get(content) ?? parseContent(content));
   for (const step of steps) transform.step(Step.fromJSON(proseMirrorSchema, step));
-  const result: RichText = { type: 'doc', content: transform.doc.children.map(serializeBlock) };
+  const result = serializeBlock(transform.doc) as RichText;
   nodesByContent.set(result, transform.doc);
   return result;
 }

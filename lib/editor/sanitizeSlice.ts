@@ -47,10 +47,41 @@ const ATTRIBUTE_GUARDS: Record<string, Guard> = {
   wrap: isOneOf(IMAGE_WRAPS),
 };
 
+const isBoolean = isOneOf([true, false]);
+const isOffset: Guard = (value) => typeof value === 'number' && Math.abs(value) <= MAX_LENGTH_PT;
+const isTabStop: Guard = (value) => {
+  const { positionPt, align } = Object(value);
+  return isOffset(positionPt) && isOneOf(['left', 'center', 'right'])(align);
+};
+
+function isListOf(isItem: Guard): Guard {
+  return (value) => Array.isArray(value) && value.every(isItem);
+}
+
+/** A document also keeps the page layout of pasted blocks, so that a moved question prints alike. */
+const DOCUMENT_ATTRIBUTE_GUARDS: Record<string, Guard> = {
+  ...ATTRIBUTE_GUARDS,
+  direction: isOneOf(['auto', 'ltr', 'rtl']),
+  indentPt: isOffset,
+  endIndentPt: isOffset,
+  firstLineIndentPt: isOffset,
+  spaceBeforePt: isOffset,
+  spaceAfterPt: isOffset,
+  tabStops: isListOf(isTabStop),
+  hasTopBorder: isBoolean,
+  hasBottomBorder: isBoolean,
+  keepWithNext: isBoolean,
+  keepTogether: isBoolean,
+  isLabelBold: isBoolean,
+  hasBorders: isBoolean,
+  columnWeights: isListOf((weight) => Number.isFinite(weight) && Number(weight) > 0),
+};
+
 /** Returns `null` when an attribute that has no default is invalid. */
-function sanitizeAttributes(node: Node): Attrs | null {
+function sanitizeAttributes(node: Node, kind: FieldKind): Attrs | null {
+  const guards = kind === 'document' ? DOCUMENT_ATTRIBUTE_GUARDS : ATTRIBUTE_GUARDS;
   const validAttributes = Object.fromEntries(
-    Object.entries(node.attrs).filter(([name, value]) => ATTRIBUTE_GUARDS[name]?.(value)),
+    Object.entries(node.attrs).filter(([name, value]) => guards[name]?.(value)),
   );
   const isComplete = Object.entries(node.type.spec.attrs ?? {}).every(
     ([name, spec]) => name in validAttributes || 'default' in spec,
@@ -67,7 +98,7 @@ function sanitizeNodes(fragment: Fragment, kind: FieldKind): Node[] {
   return fragment.content.flatMap((node, index) => {
     if (node.isText) return node;
     if (index > 0 && isSpaceParagraph(node)) return [];
-    const attributes = sanitizeAttributes(node);
+    const attributes = sanitizeAttributes(node, kind);
     if (!attributes || (kind !== 'document' && node.type.isInGroup('break'))) return [];
     const type = kind !== 'document' && node.type === heading ? paragraph : node.type;
     return type.create(attributes, sanitizeNodes(node.content, kind), node.marks);

@@ -9,6 +9,7 @@ import type {
   ListNode,
   TableNode,
   TextBlockNode,
+  TopLevelNode,
 } from '@/lib/richText/types';
 
 import { calculateColumnWidth, convertToPixels } from './pageGeometry';
@@ -54,6 +55,9 @@ export interface BlockSection {
   columnWidth: number;
   blocks: Block[];
 }
+
+/** The blocks of each top-level node at the column width that it last had. */
+export type BlockCache = WeakMap<TopLevelNode, Pick<BlockSection, 'columnWidth' | 'blocks'>>;
 
 const BULLETS = '•–';
 const MAX_LIST_INDENT_SHARE = 0.6;
@@ -116,8 +120,23 @@ function flattenNode(
   }
 }
 
+function flattenTopLevelNode(
+  node: BlockNode | ForcedBreakNode,
+  columnWidth: number,
+  cache?: BlockCache,
+): Block[] {
+  const cached = cache?.get(node);
+  if (cached?.columnWidth === columnWidth) return cached.blocks;
+  const blocks = flattenNode(node, createContainer(columnWidth));
+  cache?.set(node, { columnWidth, blocks });
+  return blocks;
+}
+
 /** Splits the body at its section breaks and flattens each section into blocks. */
-export function splitSections({ body, pageSetup, columnCount }: PrintableDocument): BlockSection[] {
+export function splitSections(
+  { body, pageSetup, columnCount }: PrintableDocument,
+  cache?: BlockCache,
+): BlockSection[] {
   const createSection = (count: ColumnCount): BlockSection => ({
     columnCount: count,
     columnWidth: calculateColumnWidth(pageSetup, count),
@@ -130,7 +149,7 @@ export function splitSections({ body, pageSetup, columnCount }: PrintableDocumen
       section = createSection(node.attrs.columns);
       sections.push(section);
     } else {
-      section.blocks.push(...flattenNode(node, createContainer(section.columnWidth)));
+      section.blocks.push(...flattenTopLevelNode(node, section.columnWidth, cache));
     }
   }
   return sections;

@@ -9,6 +9,9 @@ import { buildTextFlow } from './textFlow';
 import { getTextBlockStyle } from './textFormat';
 import type { FloatArea, TextMeasurer } from './textMetrics';
 
+/** The flow that each block last had. A block beside a float has none. */
+export type FlowCache = WeakMap<Block, { top: number; endKeepStrength: number; flow: BlockFlow }>;
+
 /** This many keep-with-next blocks after a heading, such as its instructions, count as part of it. */
 const HEADING_LEAD_BLOCK_COUNT = 2;
 const ROUNDING_TOLERANCE = 1e-6;
@@ -43,7 +46,7 @@ function sortBoxes(boxes: FlowBox[]): FlowBox[] {
 }
 
 /** Stacks the blocks of a section or table cell in one endless column. */
-export function buildFlow(blocks: Block[], measurer: TextMeasurer): Flow {
+export function buildFlow(blocks: Block[], measurer: TextMeasurer, cache?: FlowCache): Flow {
   const buildCellFlow = (cellBlocks: Block[]): Flow => buildFlow(cellBlocks, measurer);
   let bottom = 0;
   let spaceAfterPt = 0;
@@ -74,11 +77,20 @@ export function buildFlow(blocks: Block[], measurer: TextMeasurer): Flow {
     return { boxes: [box], cellFrames: [], bottom: clearTop };
   }
 
+  function getBlockFlow(block: Block, top: number, endKeepStrength: number): BlockFlow {
+    const isCacheable = block.kind !== 'break' && floats.length === 0;
+    const cached = isCacheable ? cache?.get(block) : undefined;
+    if (cached?.top === top && cached.endKeepStrength === endKeepStrength) return cached.flow;
+    const flow = buildBlockFlow(block, top, endKeepStrength);
+    if (isCacheable && floats.length === 0) cache?.set(block, { top, endKeepStrength, flow });
+    return flow;
+  }
+
   const blockFlows = blocks.map((block, index) => {
     if (block.node.type === 'heading') headingIndex = index;
     const { before, after } = getSpacingPt(block);
     const top = index === 0 ? 0 : bottom + convertToPixels(Math.max(0, spaceAfterPt, before));
-    const blockFlow = buildBlockFlow(block, top, getEndKeepStrength(block, index - headingIndex));
+    const blockFlow = getBlockFlow(block, top, getEndKeepStrength(block, index - headingIndex));
     bottom = blockFlow.bottom;
     spaceAfterPt = after;
     return blockFlow;

@@ -24,6 +24,10 @@ export class FakePageView extends FakeFieldView implements DocumentView {
     this.updateState(this.state);
   }
 
+  startTyping() {
+    this.focus();
+  }
+
   override updateState(state: EditorState) {
     super.updateState(state);
     const { textWidthPt, isFocused } = this;

@@ -4,12 +4,14 @@ import { NodeSelection, Selection, TextSelection } from 'prosemirror-state';
 import type { EditorView } from 'prosemirror-view';
 
 import type { ViewportPoint } from '@/components/dom/preview/zoomView';
+import { isContinuationStart } from '@/lib/document/layout/continuationMarks';
 import {
   findAdjacentLine,
   findLineAt,
   findNearestLine,
 } from '@/lib/document/layout/lineNavigation';
 import { listLines, type LocatedLine } from '@/lib/document/layout/locatedBlocks';
+import { convertToPixels } from '@/lib/pagination/pageGeometry';
 
 import type { PageScene } from './pageLayoutEngine';
 import type { PageViewport } from './pageViewport';
@@ -46,24 +48,22 @@ function findPositionOnLine(
   return positions[distances.lastIndexOf(Math.min(...distances))] ?? from;
 }
 
-/** Puts the caret at `point` and returns its line. */
 export function moveCaretToPoint(
   { editorView, viewport, scene }: ShownPages,
   point: ViewportPoint,
-): LocatedLine | undefined {
+): void {
   const line = findNearestLine(
     listLines(scene.texts),
     viewport.convertToCanvas(point),
     scene.layout,
   );
-  if (!line) return undefined;
+  if (!line) return;
   const { state } = editorView;
   const selection = TextSelection.create(
     state.doc,
     findPositionOnLine(editorView, line, point.clientX),
   );
   if (!selection.eq(state.selection)) editorView.dispatch(state.tr.setSelection(selection));
-  return line;
 }
 
 /** Moves the selection's head one line up (-1) or down (1), across columns and pages. */
@@ -92,6 +92,22 @@ export function moveCaretByLine(
   );
 }
 
+/** At a continuation's start, ProseMirror leaves the browser's caret in the previous column. */
+export function moveCaretIntoContinuation(editorView: EditorView): void {
+  const { empty, $head } = editorView.state.selection;
+  const domSelection = getSelection();
+  if (!empty || !isContinuationStart($head) || !editorView.hasFocus() || editorView.composing)
+    return;
+  const previousEnd = editorView.domAtPos($head.pos, -1);
+  if (
+    domSelection?.focusNode !== previousEnd.node ||
+    domSelection.focusOffset !== previousEnd.offset
+  )
+    return;
+  const { node, offset } = editorView.domAtPos($head.pos, 1);
+  if (domSelection.isCollapsed) domSelection.collapse(node, offset);
+}
+
 /** Returns the element that draws the selected image, equation, break or answer space. */
 export function findSelectedElement({ editorView, viewport }: ShownPages): Element | null {
   const { selection } = editorView.state;
@@ -114,4 +130,14 @@ export function revealSelection(pages: ShownPages): void {
     width: fragment.width,
   };
   viewport.revealArea(readCaretArea(editorView, head), column);
+}
+
+/** Zooms in on the caret when its text is too small to read, and calls `onEnd` after the zoom. */
+export function zoomToCaret({ editorView, viewport, scene }: ShownPages, onEnd: () => void): void {
+  const { head } = editorView.state.selection;
+  const line = findLineAt(listLines(scene.texts), head);
+  if (!line) return;
+  const { left: clientX, top: clientY } = readCaretArea(editorView, head);
+  const fontSize = convertToPixels(scene.settings.pageSetup.fontSizePt);
+  viewport.zoomToReadableSize(fontSize, line.fragment.width, { clientX, clientY }, onEnd);
 }

@@ -1,17 +1,15 @@
 import type { EditorView } from 'prosemirror-view';
 
 import { deleteBreakBackward } from '@/lib/document/editing/breakCommands';
-import { getContinuationMark } from '@/lib/document/layout/continuationMarks';
+import { isContinuationStart } from '@/lib/document/layout/continuationMarks';
 
 import { moveCaretByLine, type ShownPages } from './caretGeometry';
 
 /** Deletes the character before a caret at a continuation's start, where the browser would not. */
 function deleteAtPartBoundary({ state, dispatch }: EditorView): boolean {
   const { empty, $head } = state.selection;
-  const { nodeBefore, nodeAfter } = $head;
-  const mark = getContinuationMark(nodeAfter);
-  if (!empty || !mark || !nodeBefore || mark.isInSet(nodeBefore.marks)) return false;
-  const size = Array.from(nodeBefore.text ?? ' ').at(-1)?.length ?? 1;
+  if (!empty || !isContinuationStart($head)) return false;
+  const size = Array.from($head.nodeBefore?.text ?? ' ').at(-1)?.length ?? 1;
   dispatch(state.tr.delete($head.pos - size, $head.pos));
   return true;
 }

@@ -18,7 +18,7 @@ import {
 import type { PageAssets } from '@/lib/document/layout/pageAssets';
 import { PrintNodeConverter } from '@/lib/document/layout/printNodes';
 import type { PrintFont } from '@/lib/page/pageSetup';
-import { layOutDocument } from '@/lib/pagination/layOutDocument';
+import { layOutDocument, type LayoutCache } from '@/lib/pagination/layOutDocument';
 import type { TextMeasurer } from '@/lib/pagination/textMetrics';
 import type { RichText } from '@/lib/richText/types';
 
@@ -45,6 +45,7 @@ export async function loadFontFaces(font: PrintFont): Promise<void> {
 export class PageLayoutEngine {
   private readonly converter: PrintNodeConverter;
   private readonly measurer: TextMeasurer;
+  private readonly layoutCache: LayoutCache = { blocks: new WeakMap(), flows: new WeakMap() };
   private renderAtoms: RenderAtoms;
   private cachedLayout: { doc: Node; layout: EditorLayout } | null = null;
 
@@ -66,7 +67,7 @@ export class PageLayoutEngine {
 
   createScene({ doc, selection }: EditorState, visiblePageIndexes: number[]): PageScene {
     const layout = this.getLayout(doc);
-    const selectionPageIndexes = [selection.$from, selection.$to].map(($end) =>
+    const selectionPageIndexes = [...new Set([selection.$from, selection.$to])].map(($end) =>
       findPageIndex(layout, Selection.near($end).$from),
     );
     const requiredIndexes = [...visiblePageIndexes, ...selectionPageIndexes];
@@ -81,7 +82,11 @@ export class PageLayoutEngine {
   private getLayout(doc: Node): EditorLayout {
     if (this.cachedLayout?.doc !== doc) {
       const body = this.converter.convertNode(doc) as RichText;
-      const layout = layOutDocument({ ...this.settings, title: '', body }, this.measurer);
+      const layout = layOutDocument(
+        { ...this.settings, title: '', body },
+        this.measurer,
+        this.layoutCache,
+      );
       this.cachedLayout = { doc, layout: createEditorLayout(layout, doc, PAGE_GAP) };
     }
     return this.cachedLayout.layout;

@@ -29,9 +29,9 @@ const EDITOR_CSS = `
 .page-text [data-placeholder]::after{content:attr(data-placeholder);position:absolute;inset:0 ${BLOCK_PADDING}px;color:${palette.muted};pointer-events:none}
 .page-text:not(:focus) [data-placeholder]::after{font:32px/1 ${SYSTEM_FONT_STACK}}
 
-.page-break{z-index:1;pointer-events:none;text-align:right;color:${palette.muted};font:500 10px/11px ${SYSTEM_FONT_STACK}}
+.page-break{z-index:1;pointer-events:none;text-align:right;color:${palette.muted};font:500 10px/9px ${SYSTEM_FONT_STACK}}
 .page-break::before{content:"";position:absolute;inset:5px 0 auto;border-top:1px dashed}
-.page-break::after{content:attr(aria-label);position:absolute;top:-6px;right:-48px;padding:0 6px;border:solid transparent;border-width:6px 48px 6px 12px;background:${palette.surface} padding-box;pointer-events:auto}
+.page-break::after{content:attr(aria-label);position:absolute;top:-5px;right:-48px;padding:0 6px;border:solid transparent;border-width:6px 48px 6px 12px;background:${palette.surface} padding-box;pointer-events:auto}
 .page-break:not([data-node=sectionBreak]){pointer-events:auto;font-size:15px;line-height:20px}
 .page-break:not([data-node=sectionBreak])::before{top:14px}
 .page-break:not([data-node=sectionBreak])::after{top:-2px}

@@ -1,8 +1,6 @@
 import { NodeSelection } from 'prosemirror-state';
 
-import { convertToPixels } from '@/lib/pagination/pageGeometry';
-
-import { moveCaretToPoint, type ShownPages } from './caretGeometry';
+import { moveCaretToPoint, zoomToCaret, type ShownPages } from './caretGeometry';
 
 export interface PageTapOptions {
   getPages(): ShownPages | null;
@@ -45,11 +43,9 @@ export function attachPageTaps(
   }
 
   function startTypingAt(pages: ShownPages, event: MouseEvent): void {
-    const line = moveCaretToPoint(pages, event);
+    moveCaretToPoint(pages, event);
     pages.editorView.focus();
-    if (!line || hasPinchedWhileTyping) return;
-    const fontSize = convertToPixels(pages.scene.settings.pageSetup.fontSizePt);
-    pages.viewport.zoomToReadableSize(fontSize, line.fragment.width, event, onZoomEnd);
+    if (!hasPinchedWhileTyping) zoomToCaret(pages, onZoomEnd);
   }
 
   function handleClick(event: MouseEvent): void {

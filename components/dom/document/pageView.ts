@@ -17,7 +17,12 @@ import type { FieldViewOptions } from '@/lib/editor/editorHost';
 import { i18n } from '@/lib/i18n';
 import { getFontStack } from '@/lib/pagination/fonts';
 
-import { revealSelection, type ShownPages } from './caretGeometry';
+import {
+  moveCaretIntoContinuation,
+  revealSelection,
+  zoomToCaret,
+  type ShownPages,
+} from './caretGeometry';
 import { decorateScene } from './pageDecorations';
 import { handleBeforeInput, handlePageKey } from './pageKeys';
 import { createLayer, listFloatItems, listSheetItems, type LayerItem } from './pageLayers';
@@ -74,6 +79,9 @@ export class PageView implements DocumentView {
       passive: true,
       signal,
     });
+    document.addEventListener('selectionchange', () => moveCaretIntoContinuation(this.editorView), {
+      signal,
+    });
     const resizeObserver = new ResizeObserver(() => this.handleResize());
     resizeObserver.observe(viewportElement);
     signal.addEventListener('abort', () => resizeObserver.disconnect());
@@ -105,6 +113,12 @@ export class PageView implements DocumentView {
   focus(): void {
     this.editorView.focus();
     this.revealSelection();
+  }
+
+  startTyping(): void {
+    const wasTyping = this.editorView.hasFocus();
+    this.focus();
+    if (this.pages && !wasTyping) zoomToCaret(this.pages, () => this.revealSelection());
   }
 
   blur(): void {

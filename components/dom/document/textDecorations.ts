@@ -47,7 +47,12 @@ function createWidget(position: number, html: string, mark?: Mark): Decoration {
   const createElement = (): HTMLElement =>
     Object.assign(document.createElement('span'), { innerHTML: html });
   const key = `${mark?.attrs.partIndex}${html}`;
-  return Decoration.widget(position, createElement, { key, side: -1, marks: mark ? [mark] : [] });
+  return Decoration.widget(position, createElement, {
+    key,
+    side: -1,
+    relaxedSide: true,
+    marks: mark ? [mark] : [],
+  });
 }
 
 function buildSpacersHtml({ parts, metrics }: LocatedText, partIndex: number): string {

@@ -19,6 +19,7 @@ const HTML_NUMBER_STYLES: Record<string, NumberStyle> = {
 };
 const HTML_HEADING_LEVELS = [1, 2, 3, 4, 5, 6];
 const MAX_HEADING_LEVEL = 3;
+const DESCRIBED_BLOCK_NAMES = ['paragraph', 'heading', 'orderedList', 'table'];
 
 function readTextBlockAttributes(element: HTMLElement): Attrs {
   return { align: CSS_ALIGNMENTS[element.style.textAlign] ?? 'start' };
@@ -46,7 +47,7 @@ function readEquationAttributes(element: HTMLElement): Attrs | false {
 
 const NODE_RULES: ParseRule[] = [
   ...Object.values(proseMirrorSchema.nodes)
-    .filter((type) => (type.isAtom && !type.isText) || type.name === 'orderedList')
+    .filter((type) => (type.isAtom && !type.isText) || DESCRIBED_BLOCK_NAMES.includes(type.name))
     .map((type) => ({
       tag: `[data-node="${type.name}"]`,
       node: type.name,

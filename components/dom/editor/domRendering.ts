@@ -16,13 +16,18 @@ export const MARK_TAGS: Record<MarkType, string> = {
   superscript: 'sup',
 };
 
-/** The attributes from which `richTextParser` restores a node that HTML has no element for. */
+/** The attributes from which `richTextParser` restores what HTML cannot express of a node. */
 function describeNode(node: Node): Record<string, string> {
   return { 'data-node': node.type.name, 'data-attrs': JSON.stringify(node.attrs) };
 }
 
-function renderTextBlock(tagName: string, { attrs }: Node): DOMOutputSpec {
-  return [tagName, { dir: attrs.direction, style: `text-align: ${attrs.align}` }, 0];
+function renderTextBlock(tagName: string, node: Node): DOMOutputSpec {
+  const { attrs } = node;
+  return [
+    tagName,
+    { ...describeNode(node), dir: attrs.direction, style: `text-align: ${attrs.align}` },
+    0,
+  ];
 }
 
 /** The text is what other apps receive when the node is copied. */
@@ -40,7 +45,7 @@ const NODE_RENDERERS: Record<NodeName, (node: Node) => DOMOutputSpec> = {
   orderedList: (node) => ['ol', { ...describeNode(node), start: node.attrs.start }, 0],
   bulletList: () => ['ul', 0],
   listItem: () => ['li', 0],
-  table: () => ['table', ['tbody', 0]],
+  table: (node) => ['table', describeNode(node), ['tbody', 0]],
   tableRow: () => ['tr', 0],
   tableCell: ({ attrs }) => ['td', { colspan: attrs.colspan, rowspan: attrs.rowspan }, 0],
   answerSpace: renderBlockAtom,

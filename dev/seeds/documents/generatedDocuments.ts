@@ -41,7 +41,7 @@ export function createLongDocument(pageCount: number): PrintableDocument {
     random.createWords(wordCount, wordCount).replace(/Z\d+/g, 'e');
   const createPage = (): TopLevelNode[] => [
     createHeading(2, createText(4)),
-    ...createRange(5).map(() => createParagraph(createText(random.pickInteger(70, 180)))),
+    ...createRange(5).map(() => createParagraph(createText(random.pickInteger(75, 185)))),
     createParagraph([`${createText(20)} `, createEquation('\\frac{a}{b}'), ` ${createText(30)}`]),
     createOrderedList(createRange(4).map(() => [createParagraph(createText(15))])),
   ];

@@ -1,7 +1,5 @@
 import type { Node, ResolvedPos } from 'prosemirror-model';
 import { Selection, type Command, type EditorState, type Transaction } from 'prosemirror-state';
-import { findTable } from 'prosemirror-tables';
-import { canSplit } from 'prosemirror-transform';
 
 import { proseMirrorSchema } from '@/lib/richText/schema';
 import type { ColumnCount } from '@/lib/richText/types';
@@ -23,37 +21,29 @@ export function findSectionBreak({
   return null;
 }
 
-/** Moves the end of the selection out of its table, and out of each node whose edge it is at. */
+/** Returns where a break for the selection goes. It never divides a table or a list item. */
 function findBreakPoint({ doc, selection: { $to } }: EditorState): ResolvedPos {
-  const table = findTable($to);
   const previousBlock = doc.maybeChild($to.index(0) - 1);
   // An empty line stays before the break when it is the only line to type on there.
   const isOnlyLine = $to.parent.childCount === 0 && (!previousBlock || previousBlock.isAtom);
+  const isDivisible = ({ depth, parent, nodeAfter }: ResolvedPos): boolean =>
+    depth === 0 || (depth === 1 && parent.type !== nodes.table && nodeAfter !== null);
 
-  let $point = table ? doc.resolve(table.pos + table.node.nodeSize) : $to;
+  let $point = $to;
   while (!isOnlyLine && $point.depth > 0 && !$point.nodeBefore)
     $point = doc.resolve($point.before());
-  while ($point.depth > 0 && !$point.nodeAfter) $point = doc.resolve($point.after());
+  while (!isDivisible($point)) $point = doc.resolve($point.after());
   return $point;
 }
 
-/** Splits every ancestor of `$point` and returns the top-level position between the halves. */
-function splitAncestors(transaction: Transaction, $point: ResolvedPos): number {
+/** Splits the paragraph or list at `$point`, if any, and returns the position between the halves. */
+function splitBlock(transaction: Transaction, $point: ResolvedPos): number {
   if ($point.depth === 0) return $point.pos;
-  if (!canSplit(transaction.doc, $point.pos, $point.depth))
-    return splitAncestors(transaction, transaction.doc.resolve($point.after()));
-
-  transaction.split($point.pos, $point.depth);
-  const position = $point.pos + $point.depth;
-  for (let depth = 1; depth <= $point.depth; depth++) {
-    const { type, attrs } = $point.node(depth);
-    if (type === nodes.orderedList)
-      transaction.setNodeAttribute(
-        position + depth - 1,
-        'start',
-        attrs.start + $point.indexAfter(depth),
-      );
-  }
+  const position = $point.pos + 1;
+  const { type, attrs } = $point.parent;
+  transaction.split($point.pos);
+  if (type === nodes.orderedList)
+    transaction.setNodeAttribute(position, 'start', attrs.start + $point.index());
   return position;
 }
 
@@ -61,7 +51,7 @@ function splitAncestors(transaction: Transaction, $point: ResolvedPos): number {
 export function insertBreak(breakType: BreakType, columnCount: ColumnCount): Command {
   return (state, dispatch) => {
     const transaction = state.tr;
-    const position = splitAncestors(transaction, findBreakPoint(state));
+    const position = splitBlock(transaction, findBreakPoint(state));
     const nextBlock = transaction.doc.nodeAt(position);
     if (!nextBlock || nextBlock.isAtom) transaction.insert(position, nodes.paragraph.create());
     const breakNode = nodes[breakType].create({ columns: columnCount });

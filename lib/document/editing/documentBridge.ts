@@ -31,7 +31,7 @@ export type DocumentCommand =
   | EditorCommand
   | { type: 'loadSettings'; settings: PageSettings }
   | { type: 'editDocument'; edit: DocumentEdit }
-  | { type: 'focus' };
+  | { type: 'startTyping' };
 
 /** What the toolbar shows about the selection, besides its `ToolbarState`. */
 export interface SelectionContext {

@@ -27,6 +27,8 @@ import { skipRepeats } from './skipRepeats';
 
 export interface DocumentView extends FieldView {
   setSettings(settings: PageSettings): void;
+  /** Takes the focus and shows the caret at a readable size. */
+  startTyping(): void;
 }
 
 /** The WebView's end of the page editor: an `EditorHost` of one field, plus the page settings. */
@@ -69,8 +71,8 @@ export class DocumentHost<View extends DocumentView> {
         return this.editorHost.editActiveField((state, dispatch) =>
           this.createEditCommand(command.edit, state)(state, dispatch),
         );
-      case 'focus':
-        return this.getView()?.focus();
+      case 'startTyping':
+        return this.getView()?.startTyping();
       default:
         return this.editorHost.runCommand(command);
     }

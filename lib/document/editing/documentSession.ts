@@ -47,7 +47,7 @@ export class DocumentSession {
 
   startTyping(): void {
     this.editor.showKeyboard();
-    this.sendCommand({ type: 'focus' });
+    this.sendCommand({ type: 'startTyping' });
   }
 
   stopTyping(): void {

@@ -3,7 +3,7 @@
  * mark, whose element is moved to that part's column. The marks never leave the WebView.
  */
 
-import type { Mark, Node } from 'prosemirror-model';
+import type { Mark, Node, ResolvedPos } from 'prosemirror-model';
 import type { EditorState, Selection, Transaction } from 'prosemirror-state';
 
 import { proseMirrorSchema } from '@/lib/richText/schema';
@@ -14,6 +14,11 @@ const { continuation } = proseMirrorSchema.marks;
 
 export function getContinuationMark(node: Node | null): Mark | undefined {
   return node ? continuation.isInSet(node.marks) : undefined;
+}
+
+export function isContinuationStart({ nodeBefore, nodeAfter }: ResolvedPos): boolean {
+  const mark = getContinuationMark(nodeAfter);
+  return mark !== undefined && nodeBefore !== null && !mark.isInSet(nodeBefore.marks);
 }
 
 function markParts(transaction: Transaction, { parts }: LocatedText): void {

@@ -15,7 +15,7 @@ export interface EditorLayout extends DocumentLayout {
   sectionBreakPositions: number[];
 }
 
-/** `layout` must be that of `doc`. Blocks are matched by order, since one node can occur twice. */
+/** `layout` must be that of `doc`. Its blocks are matched to the nodes by their order. */
 export function createEditorLayout(
   layout: DocumentLayout,
   doc: Node,

@@ -65,7 +65,7 @@ export class PrintNodeConverter {
 
   private convertLeaf(node: Node): RichTextNode {
     const leaf: RichTextNode = node.toJSON();
-    if (leaf.type !== 'equation') return leaf;
+    if (leaf.type !== 'equation') return this.cacheNode(node, leaf, true);
     const isLoaded = this.assets.requestEquation(leaf);
     const printNode = replaceUnsupportedEquations(leaf, this.assets.loaded);
     if (printNode.type !== 'text') return printNode;
