@@ -56,7 +56,7 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'More actions for Question 2');
     await tapButton(page, 'Choose the answer');
     await captureScreenshot('add-many-answer');
-    await tapButton(page, /^Option 2/);
+    await page.getByRole('dialog', { name: 'Choose the answer' }).getByRole('button').nth(2).tap();
     await page.getByRole('radio', { name: 'All' }).tap();
     await tapButton(page, 'Select');
     await tapButton(page, 'Select all');

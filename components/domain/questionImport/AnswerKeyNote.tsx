@@ -5,36 +5,36 @@ import { StyleSheet, View } from 'react-native';
 import { RichTextView } from '@/components/domain/richText/RichTextView';
 import { AppText } from '@/components/ui/AppText';
 import { radii, space, tones } from '@/constants/tokens';
-import { formatBracketedLabel, formatRomanLabel } from '@/lib/paper/print/itemLabels';
+import type { LabelLanguage } from '@/lib/paper/paper';
+import { formatLetterLabel, formatRomanLabel } from '@/lib/paper/print/itemLabels';
 import { arrangeMatchColumns } from '@/lib/paper/print/matchBlocks';
 import type { Question } from '@/lib/paper/question';
 import { joinDetails } from '@/lib/paper/screenLabels';
-import type { NumberStyle } from '@/lib/richText/types';
 
 export interface AnswerKeyNoteProps {
   question: Question;
-  letterStyle: NumberStyle;
+  language: LabelLanguage;
 }
 
-function formatMatchKey(question: Question, letterStyle: NumberStyle): string {
+function formatMatchKey(question: Question, language: LabelLanguage): string {
   const { leftItems, rightItems } = arrangeMatchColumns(question);
   return leftItems
     .flatMap((left, leftIndex) => {
       const rightIndex = rightItems.findIndex(({ id }) => id === question.matchKey[left.id]);
       return rightIndex < 0
         ? []
-        : `${formatBracketedLabel(leftIndex, letterStyle)}–${formatRomanLabel(rightIndex)}`;
+        : `${formatLetterLabel(leftIndex, language)}–${formatRomanLabel(rightIndex)}`;
     })
     .join(', ');
 }
 
 /** What goes to the answer key, and not on the pupils' paper. */
-export function AnswerKeyNote({ question, letterStyle }: AnswerKeyNoteProps): ReactNode {
+export function AnswerKeyNote({ question, language }: AnswerKeyNoteProps): ReactNode {
   const { t } = useTranslation(['questionImport', 'printedPaper']);
   const { type, answerKey, trueFalseKey } = question;
   const shortKey = joinDetails([
     trueFalseKey !== null && t(`printedPaper:${trueFalseKey}`),
-    type === 'match' && formatMatchKey(question, letterStyle),
+    type === 'match' && formatMatchKey(question, language),
   ]);
   if (!answerKey && !shortKey) return null;
 

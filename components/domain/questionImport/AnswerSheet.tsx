@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import type { Question } from '@/lib/paper/question';
-import { getPlainText } from '@/lib/richText/traversal';
 
 import { RichTextChoice } from './RichTextChoice';
 
@@ -25,10 +24,7 @@ export function AnswerSheet({ question, onSelect, onClose }: AnswerSheetProps): 
           <RichTextChoice
             key={id}
             richText={content}
-            accessibilityLabel={t('review.option', {
-              number: index + 1,
-              text: getPlainText(content),
-            })}
+
             icon={id === question.correctOptionId ? 'checkmark-circle' : 'ellipse-outline'}
             onPress={() => onSelect(index)}
           />

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { palette, space } from '@/constants/tokens';
 import { formatMarks } from '@/lib/paper/marks';
 import type { PaperLayout } from '@/lib/paper/paper';
-import { formatBracketedLabel } from '@/lib/paper/print/itemLabels';
+import { formatPartLabel, getLetterStyle } from '@/lib/paper/print/itemLabels';
 import { arrangeMatchColumns } from '@/lib/paper/print/matchBlocks';
 import { getChildQuestions, type Question } from '@/lib/paper/question';
 import { isRichTextEmpty } from '@/lib/richText/traversal';
@@ -30,7 +30,6 @@ export function PrintedQuestion({ question, layout, depth = 0 }: PrintedQuestion
   const { t } = useTranslation('printedPaper', { lng: layout.labelLanguage });
   const { stem, options, correctOptionId, parts, alternatives } = question;
   const type = getChildQuestions(question).length === 0 ? question.type : null;
-  const letterStyle = layout.labelLanguage === 'hi' ? 'devanagariAlpha' : 'lowerAlpha';
   const columns = type === 'match' && arrangeMatchColumns(question);
 
   return (
@@ -62,7 +61,11 @@ export function PrintedQuestion({ question, layout, depth = 0 }: PrintedQuestion
       {columns && (
         <View style={styles.row}>
           <View style={styles.column}>
-            <OptionList options={columns.leftItems} numberStyle={letterStyle} isSingleColumn />
+            <OptionList
+              options={columns.leftItems}
+              numberStyle={getLetterStyle(layout.labelLanguage)}
+              isSingleColumn
+            />
           </View>
           <View style={styles.column}>
             <OptionList options={columns.rightItems} numberStyle="lowerRoman" isSingleColumn />
@@ -70,10 +73,7 @@ export function PrintedQuestion({ question, layout, depth = 0 }: PrintedQuestion
         </View>
       )}
       {parts.map((part, index) => (
-        <LabeledContent
-          key={index}
-          label={formatBracketedLabel(index, depth === 0 ? letterStyle : 'lowerRoman')}
-        >
+        <LabeledContent key={index} label={formatPartLabel(index, depth, layout.labelLanguage)}>
           <PrintedQuestion question={part} layout={layout} depth={depth + 1} />
         </LabeledContent>
       ))}
@@ -87,7 +87,7 @@ export function PrintedQuestion({ question, layout, depth = 0 }: PrintedQuestion
           <PrintedQuestion question={alternative} layout={layout} depth={depth} />
         </Fragment>
       ))}
-      {type && <AnswerKeyNote question={question} letterStyle={letterStyle} />}
+      {type && <AnswerKeyNote question={question} language={layout.labelLanguage} />}
     </View>
   );
 }

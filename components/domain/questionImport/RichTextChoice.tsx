@@ -9,7 +9,6 @@ import type { RichText } from '@/lib/richText/types';
 
 export interface RichTextChoiceProps {
   richText: RichText;
-  accessibilityLabel: string;
   icon: IconName;
   isDisabled?: boolean;
   onPress: () => void;
@@ -18,7 +17,6 @@ export interface RichTextChoiceProps {
 /** A tappable line of a question inside a sheet. */
 export function RichTextChoice({
   richText,
-  accessibilityLabel,
   icon,
   isDisabled = false,
   onPress,
@@ -35,7 +33,7 @@ export function RichTextChoice({
   if (isDisabled) return <View style={styles.row}>{text}</View>;
 
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       {text}
       <Icon name={icon} color={tones.papers.accent} />
     </Touchable>

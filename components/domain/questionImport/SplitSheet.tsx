@@ -7,7 +7,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { palette } from '@/constants/tokens';
 import { getEntryLines, type SplitEntry } from '@/lib/questionImport/entry';
 import { listSplitIndexes } from '@/lib/questionImport/review/reviewEdits';
-import { writePlainText, writeRichText } from '@/lib/questionImport/text/writeLines';
+import { writeRichText } from '@/lib/questionImport/text/writeLines';
 
 import { RichTextChoice } from './RichTextChoice';
 
@@ -30,7 +30,7 @@ export function SplitSheet({ entry, onSelect, onClose }: SplitSheetProps): React
           <RichTextChoice
             key={index}
             richText={writeRichText([line])}
-            accessibilityLabel={t('split.line', { text: writePlainText([line]) })}
+
             icon="cut-outline"
             isDisabled={!splitIndexes.has(index)}
             onPress={() => onSelect(index)}

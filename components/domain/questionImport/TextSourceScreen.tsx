@@ -173,5 +173,7 @@ const styles = StyleSheet.create({
     padding: space.md,
     color: palette.text,
     textAlignVertical: 'top',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
 });

@@ -15,8 +15,11 @@ const USUAL_OPTION_COUNTS = [4, 5];
 /** Of a long lead-in, only the end says what to do with the list. */
 const MAX_PROMPT_LENGTH = 160;
 const CHOICE_PHRASE = /\bwhich\b|\b(?:choose|select|pick|tick)\b|odd one|\bexcept\b|कौन|किस|चुन/i;
-const PARTS_PHRASE =
-  /^(?:answer|attempt|define|describe|differentiate|discuss|distinguish|draw|explain|prove|give reasons?|write (?:short|a) notes?)\b|\b(?:the following|each of|these)\b|निम्न/i;
+const WRITING_COMMAND =
+  /^(?:answer|attempt|define|describe|differentiate|discuss|distinguish|draw|explain|prove|give reasons?|write (?:short|a) notes?)\b/i;
+/** The stem points to every item, unlike "the largest of these" or "the following integral". */
+const LIST_REFERENCE =
+  /(?<!(?:est|one)(?: \w+)? of |among |from )\b(?:the following|these)(?: ?[.:–-]| ?$| (?:\w+ )?\w+s\b| (?:in|into|with|by|using|as|to)\b)|\beach of\b|निम्न/i;
 const LETTER_ANSWER =
   /^(?:option )?\(?(?:[a-eकखगघअबसद]|i{1,3}|iv)(?:[.)](?!.*\((?:b|ii|ख)\))(?!.* (?:b|ii)\))|$)/i;
 
@@ -58,7 +61,7 @@ function classifyByWording(
   if (type === 'mcq') return { kind: 'options', isCertain: true };
   if (type === 'trueFalse' && itemCount > 2 && !asksForChoice)
     return { kind: 'parts', isCertain: true };
-  if (!isCommand(stem)) {
+  if (!isCommand(stem) && !isCommand(stem.split('. ').at(-1) ?? '')) {
     const areOptions = asksForChoice || itemCount <= Math.max(...USUAL_OPTION_COUNTS);
     return {
       kind: areOptions ? 'options' : 'parts',
@@ -66,10 +69,15 @@ function classifyByWording(
     };
   }
   if (asksForChoice && hasUsualCount) return { kind: 'options', isCertain: true };
-  if (PARTS_PHRASE.test(stem) || parseAttemptCount(stem)) return { kind: 'parts', isCertain: true };
-  // "Find x." with four items is an MCQ, but "Simplify:" with four items may be either.
-  const areOptions = hasUsualCount && list.items[0]?.label.style !== 'lowerRoman';
-  return { kind: areOptions ? 'options' : 'parts', isCertain: areOptions === /[.?।]$/.test(stem) };
+  if (LIST_REFERENCE.test(stem) || parseAttemptCount(stem))
+    return { kind: 'parts', isCertain: true };
+  const { style } = list.items[0]?.label ?? {};
+  // "Find the value of x." is complete without its items, but "Simplify:" needs them.
+  const isComplete =
+    /\S \S+ ?[.?।]$|\uFFFC$/.test(stem) && !/^(?:answer|give reasons?)/i.test(stem);
+  if (isComplete && style !== 'lowerRoman') return { kind: 'options', isCertain: hasUsualCount };
+  const couldBeOptions = hasUsualCount && style !== 'lowerRoman' && !WRITING_COMMAND.test(stem);
+  return { kind: couldBeOptions ? 'options' : 'parts', isCertain: !couldBeOptions && !isComplete };
 }
 
 export function classifyList(list: ItemList, context: ParseContext): ListClassification {

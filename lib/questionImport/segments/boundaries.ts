@@ -1,4 +1,4 @@
-/** Finds where a section, a directions block or a question without a number starts. */
+/** Finds where a section or a directions block starts. */
 import { followNumberRun, followsCompleteRow } from './numbering';
 import {
   getRowContent,
@@ -14,19 +14,16 @@ import { extractHeadingMarks, extractMarks } from '../labels/statedMarks';
 import {
   isClosingRemark,
   isInstruction,
-  isPrompt,
   measureInstructionsHeading,
   opensDirections,
   opensPassage,
 } from '../labels/wording';
 import { hasMarkThroughout } from '../text/line';
-import { continuesSentence, endsSentence } from '../text/writeLines';
+import { endsSentence } from '../text/writeLines';
 
 const MAX_TITLE_LENGTH = 60;
 const MAX_SECTION_NOTE_COUNT = 2;
-const MAX_STEM_ROW_COUNT = 6;
 const MAX_PASSAGE_ROW_COUNT = 80;
-const STEM_CAPTION = /^(?:reason|statement|hint|note|given|कारण|कथन)\b|^\(/i;
 
 function hasEmptyStem({ question }: Cursor): boolean {
   if (question?.segment.lines.length !== 1) return false;
@@ -66,7 +63,7 @@ export function startsSection(cursor: Cursor): boolean {
 
   const nextRow =
     rows[index + 1 + listUnlabeledRows(rows, index + 1, MAX_SECTION_NOTE_COUNT).length];
-  const isTask = isTaskHeading(line.text) && !/^[a-z(]/.test(line.text);
+  const isTask = isTaskHeading(line.text) && !/^[a-z(•]/.test(line.text);
   if (row.nextNumberIndex < 0 && !question?.segment.number)
     return (
       isTask && !/[_?]|: ?\S/.test(line.text) && listUnlabeledRows(rows, index + 1, 1).length > 0
@@ -76,6 +73,10 @@ export function startsSection(cursor: Cursor): boolean {
   // Directly under a statement, "True or false" belongs to that statement.
   if (isTask) return !question || restarts || line.followsGap || !/^(?:true|सत्य)/i.test(line.text);
   const marks = extractHeadingMarks(line);
+  const isUnderInstructions = (): boolean =>
+    rows.slice(0, index).some((above) => measureInstructionsHeading(above.line.text) > 0);
+  if (!question && line.isHeading && nextRow === rows[index + 1] && isUnderInstructions())
+    return true;
   if (!question) return Boolean(marks?.marks.factors ?? marks?.marks.each);
   if (line.isHeading || (marks?.marks.factors && marks.line.text && !question.hasAnswer))
     return true;
@@ -103,76 +104,4 @@ export function startsDirections(cursor: Cursor): boolean {
     isNextQuestion(cursor, nextRow) &&
     (followsGap || question.hasItems || /questions|प्रश्नों/.test(text))
   );
-}
-
-/** Returns the option or answer that follows the stem which starts at the cursor. */
-function findRowAfterStem({ rows, index, row }: Cursor, allowsSentences: boolean): Row | undefined {
-  if (row.hasInlineItems || row.hasAnswer) return row;
-  const stemRows = listUnlabeledRows(rows, index, MAX_STEM_ROW_COUNT);
-  const isOneStem = stemRows.every(({ line }, offset) => {
-    const previous = stemRows[offset - 1];
-    return (
-      !previous || continuesSentence(previous.line, line) || (allowsSentences && !line.followsGap)
-    );
-  });
-  const nextRow = rows[index + stemRows.length];
-  if (!isOneStem || !nextRow) return undefined;
-  const isFirstOption =
-    nextRow.item?.value === 1 && !(nextRow.number && isPrompt(getRowContent(nextRow)));
-  return isFirstOption || nextRow.startsWithAnswer ? nextRow : undefined;
-}
-
-function startsFirstQuestion(cursor: Cursor): boolean {
-  const { line, nextNumberIndex } = cursor.row;
-  if (isInstruction(line.text) || measureInstructionsHeading(line.text) > 0) return false;
-  if (/^(?:name|नाम)\W*_/i.test(line.text) || isClosingRemark(line.text)) return false;
-  const rowAfterStem = findRowAfterStem(cursor, false);
-  if (nextNumberIndex < 0)
-    return rowAfterStem !== undefined || isPrompt(line) || /[.।\]]$/.test(line.text);
-  return rowAfterStem !== undefined && (line.text.endsWith('?') || rowAfterStem.hasAnswer);
-}
-
-/** Among numbered questions, only a second set of options shows that a number is missing. */
-function startsQuestionWithLostNumber(cursor: Cursor, previous: Row): boolean {
-  const firstOption = findRowAfterStem(cursor, false)?.item;
-  if (!firstOption) return false;
-  if (previous.hasAnswer) return cursor.row.line.text.endsWith('?');
-  return (
-    previous.item?.style === firstOption.style &&
-    (previous.item.value > 2 || previous.hasInlineItems)
-  );
-}
-
-export function startsUnnumberedQuestion(cursor: Cursor): boolean {
-  const { rows, index, row, question } = cursor;
-  const { line } = row;
-  const previous = rows[index - 1];
-  if (!question && row.item?.value === 1 && row.nextNumberIndex < 0)
-    return !isInstruction(line.text);
-  if (!isUnlabeled(row) || line.role || !/[^\s_\uFFFC]/.test(line.text)) return false;
-  if (!question || !previous) return startsFirstQuestion(cursor);
-  if (previous.isSeparator || extractMarks(line)?.line.text === '') return false;
-  if (question.segment.number)
-    return question.hasItems && startsQuestionWithLostNumber(cursor, previous);
-
-  if (question.hasAnswer) {
-    const followsLetterAnswer = previous.hasAnswer && /[\s(:]\S\)?$/.test(previous.line.text);
-    const isSeparate = line.followsGap || followsLetterAnswer;
-    return (
-      findRowAfterStem(cursor, isSeparate) !== undefined ||
-      (isSeparate && isPrompt(line)) ||
-      line.text.endsWith('?')
-    );
-  }
-  if (!followsCompleteRow(cursor))
-    return (
-      isPrompt(line) &&
-      isPrompt(previous.line) &&
-      /^[A-Z•]/.test(line.text) &&
-      !continuesSentence(previous.line, line)
-    );
-  if (question.hasItems)
-    return line.followsGap || isPrompt(line) || findRowAfterStem(cursor, true) !== undefined;
-  if (previous.line.text.endsWith(':') || STEM_CAPTION.test(line.text)) return false;
-  return line.followsGap || isPrompt(previous.line) || !isPrompt(line);
 }

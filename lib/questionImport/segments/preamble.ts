@@ -1,7 +1,8 @@
 /** Finds the end of a paper's heading and general instructions, whose numbers are not questions. */
-import { startsDirections, startsSection, startsUnnumberedQuestion } from './boundaries';
+import { startsDirections, startsSection } from './boundaries';
 import { followNumberRun, startsNumberedQuestion } from './numbering';
 import { isUnlabeled, type Cursor, type Row } from './segment';
+import { startsUnnumberedQuestion } from './unnumbered';
 import { WORD_PATTERN } from '../labels/questionNumber';
 import { extractMarks } from '../labels/statedMarks';
 import { isInstruction, measureInstructionsHeading } from '../labels/wording';

@@ -3,7 +3,7 @@ import { extractMarks } from '../labels/statedMarks';
 import { isPrompt } from '../labels/wording';
 import { assertQuestionCount } from '../limits';
 import { consumeAnswerKey } from './answerKey';
-import { startsDirections, startsSection, startsUnnumberedQuestion } from './boundaries';
+import { startsDirections, startsSection } from './boundaries';
 import { readInnerNumber, startsNumberedQuestion } from './numbering';
 import { findBodyStart } from './preamble';
 import {
@@ -15,6 +15,7 @@ import {
   type Row,
   type Segment,
 } from './segment';
+import { startsUnnumberedQuestion } from './unnumbered';
 import { sliceLine, type Line } from '../text/line';
 
 /** Longer text under a section's title is a passage. */

@@ -3,6 +3,7 @@ import { sumMarks } from '@/lib/paper/marks';
 import type { TableNode } from '@/lib/richText/types';
 
 import { joinTexts, prependLabel, sliceLine, type Line, createLine } from './line';
+import { bracketMarginMarks } from './marginMarks';
 import { readLines } from './readLines';
 import { parseAnswerLabel } from '../labels/answerLabel';
 import { parseItemLabel } from '../labels/itemLabel';
@@ -119,8 +120,9 @@ function splitRunOnQuestions(line: Line, nextLine: Line | undefined): Line[] {
 }
 
 export function unfoldLayout(lines: Line[]): Line[] {
-  return lines
+  const unfoldedLines = lines
     .flatMap(unfoldTable)
     .flatMap(normalizeBullet)
     .flatMap((line, index, allLines) => splitRunOnQuestions(line, allLines[index + 1]));
+  return bracketMarginMarks(unfoldedLines);
 }

@@ -76,3 +76,20 @@ test('reports a total that differs from the maximum marks', () => {
     summarizeEntries(splitLines('Max. marks: 10', '1. Define mass. [2]')).conflictingTotal,
   ).toBe(10);
 });
+
+test('reads the margin marks of a scanned page, also where a number is lost', () => {
+  const questions = readQuestions(
+    '1.',
+    'What is a cheque ?',
+    '1',
+    'State two uses of a bank.',
+    '2',
+    '3. Define interest. 3',
+  );
+
+  expect(questions).toMatchObject([
+    { stem: 'What is a cheque ?', marks: 1 },
+    { stem: 'State two uses of a bank.', marks: 2 },
+    { stem: 'Define interest.', marks: 3 },
+  ]);
+});

@@ -50,6 +50,16 @@ test.each([
   expect([partCount > 1, options]).toEqual([true, []]);
 });
 
+test.each([
+  'Define velocity.',
+  'Name the largest of these.',
+  'Evaluate the following sum: $1 + 2$',
+])('reads options after the complete command %j', (stem) => {
+  expect(readQuestions(`1. ${stem}`, '(a) p (b) q (c) r (d) s')).toMatchObject([
+    { type: 'mcq', doubts: [] },
+  ]);
+});
+
 test('flags a list that could be options or parts', () => {
   expect(readQuestions('1. Simplify: (a) 2x+x (b) 3y-y (c) 4z+z (d) 5w-w')[0].doubts).toEqual([
     'optionsOrParts',

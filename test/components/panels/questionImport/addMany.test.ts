@@ -104,7 +104,7 @@ describe('in the bank', () => {
 
     await chooseMenuItem('Question 2', 'Merge with the one above');
     await chooseMenuItem('Question 1', 'Split in two');
-    await pressControl('Split before: 2. Define work.');
+    await pressControl('2. Define work.');
     await pressControl('Add 2 questions');
 
     expect(await searchBankStems(app.database)).toEqual(['Define mass.', 'Define work.']);
