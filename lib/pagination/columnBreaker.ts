@@ -1,3 +1,4 @@
+import type { Block } from './blocks';
 import { KEEP_STRENGTH, type FlowBox } from './flow';
 import { getBottom } from './pageGeometry';
 
@@ -12,11 +13,30 @@ export interface ColumnRange {
 /** Returns the range that a column takes. It is empty when the content needs a taller column. */
 export type FillColumn = (startIndex: number, availableHeight: number) => ColumnRange;
 
+interface BreakRule {
+  maxStrength: number;
+  /** Also allows a break between a list and its introduction. */
+  detachesList: boolean;
+}
+
 export const LAYOUT_TOLERANCE = 0.1;
-const BREAKABLE_STRENGTHS = [KEEP_STRENGTH.none, KEEP_STRENGTH.chain, KEEP_STRENGTH.block];
+/** In order of preference. A question leaves its instructions behind rather than split. */
+const BREAK_RULES: BreakRule[] = [
+  { maxStrength: KEEP_STRENGTH.none, detachesList: false },
+  { maxStrength: KEEP_STRENGTH.none, detachesList: true },
+  { maxStrength: KEEP_STRENGTH.chain, detachesList: false },
+  { maxStrength: KEEP_STRENGTH.block, detachesList: false },
+];
 
 function isForcedBreak(box: FlowBox | undefined): boolean {
   return box?.content.kind === 'pageBreak' || box?.content.kind === 'columnBreak';
+}
+
+/** True from a paragraph, such as a section's instructions, to the list item that it introduces. */
+function isListIntroduction(block: Block, nextBlock: Block): boolean {
+  if (block.kind !== 'text' || nextBlock.kind !== 'text') return false;
+  const isKeptParagraph = block.node.type === 'paragraph' && block.node.attrs.keepWithNext;
+  return isKeptParagraph && block.listDepth === 0 && nextBlock.listDepth > 0;
 }
 
 /** For each index, the smallest top among that box and the later ones. */
@@ -38,22 +58,25 @@ export function createColumnBreaker(boxes: FlowBox[], fullHeight: number): FillC
     return getBottom(lastBox) - (remainingTops[startIndex] ?? 0);
   }
 
-  function getStrengthBefore(index: number): number {
-    const previousBox = boxes[index - 1];
-    const nextTop = remainingTops[index];
-    if (!previousBox || nextTop === undefined) return KEEP_STRENGTH.none;
-    const isSideBySide = nextTop < getBottom(previousBox) - LAYOUT_TOLERANCE;
-    return Math.max(previousBox.keepStrength, isSideBySide ? KEEP_STRENGTH.block : 0);
+  function canBreakBefore(index: number, { maxStrength, detachesList }: BreakRule): boolean {
+    const [previousBox, box] = [boxes[index - 1], boxes[index]];
+    if (!previousBox || !box) return true;
+    const isSideBySide = (remainingTops[index] ?? 0) < getBottom(previousBox) - LAYOUT_TOLERANCE;
+    if (isSideBySide && maxStrength < KEEP_STRENGTH.block) return false;
+    return (
+      previousBox.keepStrength <= maxStrength ||
+      (detachesList && isListIntroduction(previousBox.content.block, box.content.block))
+    );
   }
 
   /** Moves the break back to the start of the largest unit that a full column can hold. */
   function findBreakIndex(startIndex: number, overflowIndex: number): number {
-    for (const strength of BREAKABLE_STRENGTHS) {
+    for (const rule of BREAK_RULES) {
       let unitStart = overflowIndex;
-      while (unitStart >= startIndex && getStrengthBefore(unitStart) > strength) unitStart--;
+      while (unitStart >= startIndex && !canBreakBefore(unitStart, rule)) unitStart--;
       if (unitStart < startIndex) continue;
       let unitEnd = overflowIndex + 1;
-      while (getStrengthBefore(unitEnd) > strength) unitEnd++;
+      while (!canBreakBefore(unitEnd, rule)) unitEnd++;
       if (measureHeight(unitStart, unitEnd) <= fullHeight + LAYOUT_TOLERANCE) return unitStart;
     }
     return overflowIndex;

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {
   createHeading,
+  createOrderedList,
   createParagraph,
   createRichText,
   createTable,
@@ -24,6 +25,8 @@ const COLUMN_BREAK = { type: 'columnBreak' } as const;
 const createLines = (text: string, attrs: Partial<ParagraphAttrs> = {}) =>
   createParagraph(text, { ...NO_SPACING, ...attrs });
 const createTitle = (text: string) => createHeading(2, text, NO_SPACING);
+const createQuestion = (text: string) =>
+  createOrderedList([[createLines(text, { keepTogether: true })]]);
 const createCell = (text: string, rowspan = 1) => createTableCell([createLines(text)], 1, rowspan);
 const createSectionBreak = (columns: ColumnCount) =>
   ({ type: 'sectionBreak', attrs: { columns } }) as const;
@@ -98,6 +101,22 @@ describe('keep rules', () => {
     ];
 
     expect(describePages(content, 5)).toEqual(['abc', 'HIqrs', 'tuvw']);
+  });
+
+  test('a question that fits a column only without its heading stays whole', () => {
+    const content = [createLines('a'), createTitle('H'), createLines('I', KEPT)];
+
+    expect(describePages([...content, createQuestion('qrstu')], 5)).toEqual(['aHI', 'qrstu']);
+  });
+
+  test('a question taller than a column starts under its heading', () => {
+    const content = [createTitle('H'), createLines('I', KEPT), createQuestion('qrstuv')];
+
+    expect(describePages(content, 5)).toEqual(['HIqrs', 'tuv']);
+  });
+
+  test('a question splits where keeping it whole would leave its heading last', () => {
+    expect(describePages([createTitle('H'), createQuestion('qrstu')], 5)).toEqual(['Hqrs', 'tu']);
   });
 
   test('a heading before a section break moves to the page of its text', () => {
