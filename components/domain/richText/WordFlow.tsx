@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { space } from '@/constants/tokens';
 import { useEquationRenderings } from '@/hooks/math/useEquationRenderings';
@@ -23,7 +23,8 @@ export interface WordFlowProps {
  */
 export function WordFlow({ items, appearance, numberOfLines }: WordFlowProps): ReactNode {
   const rowRef = useRef<View>(null);
-  const [rowWidth, setRowWidth] = useState(Infinity);
+  const reportedWidthRef = useRef(0);
+  const [rowSize, setRowSize] = useState({ width: Infinity });
   const renderings = useEquationRenderings(
     useMemo(() => items.flatMap((item) => (item.type === 'equation' ? [item.attrs] : [])), [items]),
   );
@@ -35,15 +36,21 @@ export function WordFlow({ items, appearance, numberOfLines }: WordFlowProps): R
       })),
     [items, renderings],
   );
-  const visibleEntries = useLineClamp(entries, { rowRef, rowWidth, numberOfLines });
+  const visibleEntries = useLineClamp(entries, { rowRef, rowSize, numberOfLines });
   // The ellipsis hangs in the row's padding, so it never wraps.
   const ellipsisWidth = numberOfLines === undefined ? 0 : Math.ceil(appearance.fontSize);
+
+  /** A hidden screen has a width of 0 and cannot be measured, so its rows wait until it is shown. */
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0 && layout.width !== reportedWidthRef.current)
+      setRowSize({ width: layout.width });
+    reportedWidthRef.current = layout.width;
+  }
 
   return (
     <View
       ref={rowRef}
-      // A hidden screen reports a width of 0.
-      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width || Infinity)}
+      onLayout={handleLayout}
       style={[styles.row, { paddingRight: ellipsisWidth }]}
     >
       {visibleEntries.map(({ item, rendering }, index) => {
@@ -59,7 +66,7 @@ export function WordFlow({ items, appearance, numberOfLines }: WordFlowProps): R
             latex={item.attrs.latex}
             rendering={rendering}
             isOnOwnLine={item.attrs.isDisplay && numberOfLines === undefined}
-            maxWidth={rowWidth - ellipsisWidth}
+            maxWidth={rowSize.width - ellipsisWidth}
             appearance={appearance}
           />
         );

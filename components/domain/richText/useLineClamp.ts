@@ -9,7 +9,8 @@ const MAX_ITEMS_PER_LINE = 24;
 interface LineClampOptions {
   /** A wrapping row with one child per returned item. */
   rowRef: RefObject<View | null>;
-  rowWidth: number;
+  /** A new object makes the hook measure again. */
+  rowSize: { width: number };
   numberOfLines: number | undefined;
 }
 
@@ -28,12 +29,9 @@ function countVisibleChildren(row: View | null, numberOfLines: number): number {
 /** Returns the memoised `items` that fit on `numberOfLines`. It measures them before the paint. */
 export function useLineClamp<Item>(
   items: Item[],
-  { rowRef, rowWidth, numberOfLines }: LineClampOptions,
+  { rowRef, rowSize, numberOfLines }: LineClampOptions,
 ): Item[] {
-  const input = useMemo(
-    () => ({ items, rowWidth, numberOfLines }),
-    [items, rowWidth, numberOfLines],
-  );
+  const input = useMemo(() => ({ items, rowSize, numberOfLines }), [items, rowSize, numberOfLines]);
   const [result, setResult] = useState<{ input: object; visibleCount: number } | null>(null);
 
   useLayoutEffect(() => {
