@@ -1,5 +1,4 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
-import { requireNativeModule } from 'expo';
 import { Camera } from 'expo-camera';
 import { File, FileMode } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
@@ -15,11 +14,6 @@ import { mlKitRecognizer, visionRecognizer } from './textRecognizers';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
-/** Implemented in modules/content-resolver. Only Android has content URIs. */
-interface ContentResolverModule {
-  getDisplayName(uri: string): Promise<string | null>;
-}
-
 async function readFileRange(
   uri: string,
   startOffset: number,
@@ -34,19 +28,11 @@ async function readFileRange(
   }
 }
 
-async function readDisplayName(uri: string): Promise<string> {
-  const name = await requireNativeModule<ContentResolverModule>('ContentResolver')
-    .getDisplayName(uri)
-    // A provider need not support queries.
-    .catch(() => null);
-  // A document provider encodes a whole path, such as primary:Download/a.pdf, as one segment.
-  return name ?? decodeURIComponent(uri.replace(/\?.*/, '')).replace(/.*[/:]/, '');
-}
-
 async function describeIncomingFile(uri: string): Promise<PickedFile> {
   const file = new File(uri);
   if (!file.exists) throw new Error(`No readable file at ${uri}`);
-  const name = await readDisplayName(uri);
+  // A document provider encodes a whole path, such as primary:Download/a.pdf, as one segment.
+  const name = decodeURIComponent(uri.replace(/\?.*/, '')).replace(/.*[/:]/, '');
   return { uri, name, mimeType: file.type || 'application/octet-stream', sizeBytes: file.size };
 }
 

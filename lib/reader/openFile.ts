@@ -7,12 +7,10 @@ import { listRecentFiles, markRecentFileOpened } from '@/lib/storage/recentFileR
 import { readResource } from '@/lib/storage/resourceRepository';
 
 import { getExternalFile } from './externalFiles';
-import { findFileFormat, getSpecificMimeType } from './fileFormat';
+import { findFileFormat, findFormatByName, getSpecificMimeType } from './fileFormat';
 import { ReaderError } from './readerError';
 import { readFileContent, type FileContent } from './readFileContent';
 import { addRecentFile } from './recentFiles';
-
-const FILE_EXTENSION = /\.[a-z]\w{1,4}$/i;
 
 /** The reader's route parameters, of which one is set. */
 export type FileReference = { resourceId?: string; recentId?: string; externalKey?: string };
@@ -35,8 +33,8 @@ async function describeIncomingFile(uri: string, services: Services): Promise<Pi
   const file = await services.describeIncomingFile(uri).catch((cause: unknown) => {
     throw new ReaderError('missing', `${uri} is not readable: ${String(cause)}`);
   });
-  if (FILE_EXTENSION.test(file.name)) return file;
-  // Without a name from the sending app, `file.name` is an opaque id from the URI.
+  if (findFormatByName(file.name)) return file;
+  // A chat app's URI ends in an opaque id.
   const name = [i18n.t('reader:incomingFileName'), findFileFormat(file)].filter(Boolean).join('.');
   return { ...file, name };
 }

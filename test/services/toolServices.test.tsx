@@ -19,17 +19,11 @@ jest.mock('expo-file-system', () => ({
     contentUri = 'content://app.chalkleaf.teacher/file';
   },
 }));
-jest.mock('expo', () => ({
-  ...jest.requireActual('expo'),
-  requireNativeModule: () => ({ getDisplayName: mockGetDisplayName }),
-}));
 jest.mock('expo-camera', () => ({}));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-text-extractor', () => ({ extractTextFromImage: async () => ['First', 'Second'] }));
 jest.mock('react-native-pdf', () => 'Pdf');
-
-const mockGetDisplayName = jest.fn();
 
 const LEGACY_FILE = { uri: 'file:///cache/a.doc', name: 'a.doc', mimeType: 'application/msword' };
 
@@ -82,18 +76,7 @@ test('offers other iOS apps through the share sheet', async () => {
   expect(shareAsync).toHaveBeenCalledWith(LEGACY_FILE.uri, expect.anything());
 });
 
-test("asks the sending app for an incoming file's name", async () => {
-  mockGetDisplayName.mockResolvedValue('अभ्यास पत्र.pdf');
-
-  const file = await createServices('android').describeIncomingFile(
-    'content://chat.example/item/81',
-  );
-
-  expect(file.name).toBe('अभ्यास पत्र.pdf');
-});
-
-test("takes an incoming file's name from its URI when the app refuses the query", async () => {
-  mockGetDisplayName.mockRejectedValue(new Error('UnsupportedOperationException'));
+test("takes an incoming file's name from a document provider's URI", async () => {
   const uri = 'content://documents.example/document/primary%3ADownload%2FUnit%201.pdf';
 
   expect(await createServices('android').describeIncomingFile(uri)).toMatchObject({
