@@ -1,6 +1,13 @@
 /** Finds where a question without a number starts. */
 import { followsCompleteRow } from './numbering';
-import { getRowContent, isUnlabeled, listUnlabeledRows, type Cursor, type Row } from './segment';
+import {
+  getRowContent,
+  hasPunctuatedNumber,
+  isUnlabeled,
+  listUnlabeledRows,
+  type Cursor,
+  type Row,
+} from './segment';
 import { extractMarks } from '../labels/statedMarks';
 import {
   isClosingRemark,
@@ -10,6 +17,7 @@ import {
 } from '../labels/wording';
 import { continuesSentence } from '../text/writeLines';
 
+const MAX_QUESTION_ROW_COUNT = 80;
 const MAX_STEM_ROW_COUNT = 6;
 const STEM_CAPTION = /^(?:reason|statement|hint|note|given|कारण|कथन)\b|^\(/i;
 
@@ -30,19 +38,23 @@ function findRowAfterStem({ rows, index, row }: Cursor, allowsSentences: boolean
   return isFirstOption || nextRow.startsWithAnswer ? nextRow : undefined;
 }
 
-/** True for a prompt that has marks, beside it or on the next line. */
-function isMarkedPrompt({ rows, index, row }: Cursor): boolean {
+/** True for a prompt with marks, at a point where the numbers around it skip one. */
+function fillsNumberGap({ rows, index, row }: Cursor): boolean {
   const hasMarks = listUnlabeledRows(rows, index, 2).some(
     ({ line }) => extractMarks(line)?.marks.terms,
   );
-  return hasMarks && isPrompt(extractMarks(row.line)?.line ?? row.line);
+  if (!hasMarks || !isPrompt(extractMarks(row.line)?.line ?? row.line)) return false;
+  const previous = rows
+    .slice(Math.max(0, index - MAX_QUESTION_ROW_COUNT), index)
+    .findLast(hasPunctuatedNumber);
+  return rows[row.nextNumberIndex]?.number?.value === (previous?.number?.value ?? 0) + 2;
 }
 
 function startsFirstQuestion(cursor: Cursor): boolean {
   const { line, nextNumberIndex } = cursor.row;
   if (isInstruction(line.text) || measureInstructionsHeading(line.text) > 0) return false;
   if (/^(?:name|नाम)\W*_/i.test(line.text) || isClosingRemark(line.text)) return false;
-  if (isMarkedPrompt(cursor) && cursor.rows[nextNumberIndex]?.number?.value !== 1) return true;
+  if (fillsNumberGap(cursor)) return true;
   const rowAfterStem = findRowAfterStem(cursor, false);
   if (nextNumberIndex < 0)
     return rowAfterStem !== undefined || isPrompt(line) || /[.।\]]$/.test(line.text);
@@ -51,11 +63,8 @@ function startsFirstQuestion(cursor: Cursor): boolean {
 
 /** Among numbered questions, a second set of marks or options shows that a number is missing. */
 function startsQuestionWithLostNumber(cursor: Cursor, previous: Row): boolean {
-  const { rows, row, question } = cursor;
-  const step =
-    (rows[row.nextNumberIndex]?.number?.value ?? NaN) - (question?.segment.number?.value ?? NaN);
-  if (step > 1 && !question?.hasAnswer && extractMarks(previous.line) && isMarkedPrompt(cursor))
-    return true;
+  const { question } = cursor;
+  if (!question?.hasAnswer && extractMarks(previous.line) && fillsNumberGap(cursor)) return true;
   const firstOption = question?.hasItems && findRowAfterStem(cursor, false)?.item;
   if (!firstOption) return false;
   if (previous.hasAnswer) return cursor.row.line.text.endsWith('?');

@@ -4,7 +4,7 @@ import type { GenerateId } from '@/lib/common/ids';
 import type { QuestionType } from '@/lib/paper/question';
 import { convertPlainText } from '@/lib/richText/builders';
 
-import type { QuestionEntry, SplitEntry } from '../entry';
+import { buildDirectionsEntry, type QuestionEntry, type SplitEntry } from '../entry';
 import { buildHeadingEntries } from '../headingEntry';
 import { parseQuestionNumber } from '../labels/questionNumber';
 import { parseSectionLabel } from '../labels/sectionLabel';
