@@ -7,10 +7,12 @@ import { AppText, type AppTextProps } from './AppText';
 
 export interface CaptionedTextProps extends Pick<
   AppTextProps,
-  'size' | 'weight' | 'numberOfLines'
+  'size' | 'weight' | 'color' | 'numberOfLines'
 > {
   text: string;
   caption?: string | null;
+  /** Cuts the text and the caption to two lines each. */
+  isClamped?: boolean;
   /** Shown under the caption. */
   children?: ReactNode;
 }
@@ -19,16 +21,19 @@ export interface CaptionedTextProps extends Pick<
 export function CaptionedText({
   text,
   caption,
+  isClamped = true,
   children,
   ...textProps
 }: CaptionedTextProps): ReactNode {
+  const lineCount = isClamped ? 2 : undefined;
+
   return (
     <View style={styles.texts}>
-      <AppText weight="medium" numberOfLines={2} {...textProps}>
+      <AppText weight="medium" numberOfLines={lineCount} {...textProps}>
         {text}
       </AppText>
       {!!caption && (
-        <AppText size="caption" color={palette.muted} numberOfLines={2}>
+        <AppText size="caption" color={palette.muted} numberOfLines={lineCount}>
           {caption}
         </AppText>
       )}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { palette, sizes, space, tones } from '@/constants/tokens';
 
-import { AppText } from './AppText';
+import { CaptionedText } from './CaptionedText';
 import { Icon, type IconName } from './Icon';
 import { useTone } from './theme';
 import { Touchable } from './Touchable';
@@ -43,16 +43,14 @@ export function ListRow({
       style={styles.row}
     >
       {icon && <Icon name={icon} size="lg" color={isDestructive ? color : accent} />}
-      <View style={styles.texts}>
-        <AppText size="large" color={color}>
-          {label}
-        </AppText>
-        {!!description && (
-          <AppText size="caption" color={palette.muted}>
-            {description}
-          </AppText>
-        )}
-      </View>
+      <CaptionedText
+        text={label}
+        caption={description}
+        isClamped={false}
+        size="large"
+        weight="regular"
+        color={color}
+      />
       {isChecked && <Icon name="checkmark" size="lg" color={accent} />}
     </Touchable>
   );
@@ -66,5 +64,4 @@ const styles = StyleSheet.create({
     gap: space.lg,
     paddingVertical: space.sm,
   },
-  texts: { flex: 1 },
 });

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { palette, radii, sizes, space, textSizes } from '@/constants/tokens';
+import { palette, radii, sizes, space } from '@/constants/tokens';
 
-import { MAX_FONT_SCALE } from './AppText';
+import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconAction } from './IconAction';
 import { useInputText } from './useInputText';
@@ -34,11 +34,10 @@ export function SearchField({
   return (
     <View style={[styles.box, style]}>
       <Icon name="search" color={palette.muted} />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={palette.muted}
         value={text}
         onChangeText={changeText}
         autoFocus={autoFocus}
@@ -46,7 +45,6 @@ export function SearchField({
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
       {text !== '' && (
@@ -75,9 +73,5 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.field,
     paddingHorizontal: space.sm,
-    fontSize: textSizes.large.fontSize,
-    color: palette.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

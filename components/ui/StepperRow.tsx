@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { fontWeights, palette, radii, sizes, space, textSizes } from '@/constants/tokens';
+import { fontWeights, radii, sizes, space } from '@/constants/tokens';
 import { clamp } from '@/lib/common/numbers';
 
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import { AppText } from './AppText';
+import { AppTextInput } from './AppTextInput';
 import { FieldFrame } from './FieldFrame';
 import { IconAction } from './IconAction';
 import { useTone } from './theme';
@@ -48,14 +49,13 @@ export function StepperRow({ label, step = 1, error, ...options }: StepperRowPro
             onPress={() => addToValue(-step)}
           />
         </View>
-        <TextInput
+        <AppTextInput
           aria-label={label}
           value={text}
           onChangeText={changeText}
           keyboardType={keyboardType}
           returnKeyType="done"
           selectTextOnFocus
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.input}
         />
         <View style={[styles.button, { backgroundColor: tint }]}>
@@ -81,11 +81,7 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget + space.lg,
     minHeight: sizes.touchTarget,
     padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     textAlign: 'center',
-    fontSize: textSizes.large.fontSize,
     fontWeight: fontWeights.medium,
-    color: palette.text,
   },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { iconSizes, palette, radii, sizes, space } from '@/constants/tokens';
 
-import { AppText } from './AppText';
+import { CaptionedText } from './CaptionedText';
 import { Icon } from './Icon';
 import { useTone } from './theme';
 import { Touchable } from './Touchable';
@@ -28,14 +28,7 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={styles.texts}>
-        <AppText weight="medium">{label}</AppText>
-        {!!description && (
-          <AppText size="caption" color={palette.muted}>
-            {description}
-          </AppText>
-        )}
-      </View>
+      <CaptionedText text={label} caption={description} isClamped={false} />
       <View style={[styles.track, value && { backgroundColor: accent, alignItems: 'flex-end' }]}>
         <View style={styles.thumb}>
           {value && <Icon name="checkmark" size="sm" color={accent} />}
@@ -47,7 +40,6 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  texts: { flex: 1 },
   track: {
     width: sizes.primaryButton,
     padding: space.xs,

@@ -1,21 +1,20 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { palette, sizes, space, textSizes, tones } from '@/constants/tokens';
+import { sizes, space, tones } from '@/constants/tokens';
 
-import { MAX_FONT_SCALE } from './AppText';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { fieldBoxStyle, FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { useTone } from './theme';
 import { useInputText } from './useInputText';
 
 export interface TextFieldProps
   extends
-    Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'>,
+    Omit<AppTextInputProps, 'style' | 'onFocus' | 'onBlur'>,
     Pick<FieldFrameProps, 'error' | 'hint' | 'style'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  ref?: Ref<TextInput>;
 }
 
 /** A labelled text input. */
@@ -34,11 +33,8 @@ export function TextField({
 
   return (
     <FieldFrame label={label} error={error} hint={hint} style={style}>
-      <TextInput
+      <AppTextInput
         aria-label={label}
-        placeholderTextColor={palette.muted}
-        cursorColor={accent}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         // A multiline input grows, and iOS then scrolls the form to the caret instead of the input.
         scrollEnabled={false}
         {...inputProps}
@@ -62,10 +58,6 @@ const styles = StyleSheet.create({
     ...fieldBoxStyle,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    fontSize: textSizes.large.fontSize,
-    color: palette.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: { minHeight: 2 * sizes.field, paddingVertical: space.md, textAlignVertical: 'top' },
   invalid: { borderColor: tones.danger.accent },

@@ -1,34 +1,30 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 
+import { OverlayHost } from '@/components/ui/OverlayHost';
 import { palette } from '@/constants/tokens';
-import { useHasOverlay } from '@/hooks/app/overlayStore';
 import { useIsBackHandled } from '@/hooks/app/useBackButton';
 import { useSaveOnLeave } from '@/hooks/storage/useSaveOnLeave';
 
 import { renderScreenBoundary } from './ScreenBoundary';
 
-/** The stack of screens, hidden from screen readers while an overlay covers it. */
+/** The stack of screens, under any overlays. */
 export function RootNavigator(): ReactNode {
-  const hasOverlay = useHasOverlay();
   const isBackHandled = useIsBackHandled();
   useSaveOnLeave();
 
   return (
-    <Portal.Host>
-      <View aria-hidden={hasOverlay} collapsable={false} style={styles.screen}>
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            gestureEnabled: !isBackHandled,
-            contentStyle: styles.screen,
-          }}
-          screenLayout={renderScreenBoundary}
-        />
-      </View>
-    </Portal.Host>
+    <OverlayHost>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          gestureEnabled: !isBackHandled,
+          contentStyle: styles.screen,
+        }}
+        screenLayout={renderScreenBoundary}
+      />
+    </OverlayHost>
   );
 }
 
