@@ -6,13 +6,13 @@ import { useStore } from 'zustand';
 
 import { LoadingView } from '@/components/ui/LoadingView';
 import { palette } from '@/constants/tokens';
+import { BASE_WEBVIEW_PROPS } from '@/lib/common/webViewProps';
 import type { EditorViewHandle } from '@/lib/editor/bridge';
 import type { EditorSession } from '@/lib/editor/editorSession';
 
 /** The `dom` prop of an editor's DOM component. */
 export const EDITOR_WEBVIEW_PROPS: DOMProps = {
-  useExpoDOMWebView: false,
-  textZoom: 100,
+  ...BASE_WEBVIEW_PROPS,
   keyboardDisplayRequiresUserAction: false,
   hideKeyboardAccessoryView: true,
   // The page scrolls its own content; iOS would otherwise also shift it for the keyboard.

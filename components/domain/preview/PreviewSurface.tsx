@@ -6,6 +6,7 @@ import PreviewDom from '@/components/dom/preview/PreviewDom';
 import { ErrorView } from '@/components/ui/ErrorView';
 import { palette } from '@/constants/tokens';
 import type { PreviewController } from '@/hooks/preview/usePagePreview';
+import { BASE_WEBVIEW_PROPS } from '@/lib/common/webViewProps';
 
 import { ProgressCover } from './ProgressCover';
 
@@ -26,9 +27,7 @@ export function PreviewSurface({ controller, children }: PreviewSurfaceProps): R
         key={webViewKey}
         {...bridge}
         dom={{
-          // Only react-native-webview can keep Android's font settings out of the layout.
-          useExpoDOMWebView: false,
-          textZoom: 100,
+          ...BASE_WEBVIEW_PROPS,
           minimumFontSize: 1,
           bounces: false,
           overScrollMode: 'never',

@@ -8,6 +8,7 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { palette, space } from '@/constants/tokens';
 import { useServices } from '@/hooks/app/useServices';
+import { BASE_WEBVIEW_PROPS } from '@/lib/common/webViewProps';
 import type { PickedFile } from '@/lib/services/coreServices';
 
 const PdfTextDom = lazy(() => import('@/components/dom/reader/PdfTextDom'));
@@ -49,7 +50,7 @@ export function PdfTextLoader({ file, password, onLoad }: PdfTextLoaderProps): R
             reportProgress={async (fraction) => setProgress(fraction)}
             reportPageTexts={async (pageTexts) => (pageTexts ? onLoad(pageTexts) : reportFailure())}
             dom={{
-              useExpoDOMWebView: false,
+              ...BASE_WEBVIEW_PROPS,
               onContentProcessDidTerminate: reportFailure,
               onRenderProcessGone: reportFailure,
               onError: reportFailure,

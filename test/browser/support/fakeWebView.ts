@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { BASE_WEBVIEW_PROPS } from '@/lib/common/webViewProps';
+
 export interface FakeWebView {
   /** Calls a method of the component's imperative handle. */
   callHandle(methodName: string, ...methodArguments: unknown[]): void;
@@ -37,11 +39,16 @@ export async function installFakeWebView(
     const result = await action(...data.args);
     emitMessage('$$native_action_result', { uid: data.uid, actionId: data.actionId, result });
   });
-  // react-native-webview pastes the JSON between backticks without escaping it.
-  await page.addInitScript(`window.ReactNativeWebView = {
-    injectedObjectJson: function () { return \`${objectJson}\`; },
-    postMessage: function (message) { window.postToNative(message); },
-  };`);
+  await page.addInitScript(
+    'window.ReactNativeWebView = { postMessage: function (message) { window.postToNative(message); } };',
+  );
+  // On Android both arrive only after the load, and the JSON is pasted between backticks unescaped.
+  page.on('load', () => {
+    injectJavaScript(`(function () { ${BASE_WEBVIEW_PROPS.injectedJavaScript} })();`);
+    injectJavaScript(
+      `void (window.ReactNativeWebView.injectedObjectJson = function () { return \`${objectJson}\`; });`,
+    );
+  });
 
   return {
     callHandle(methodName, ...methodArguments) {
