@@ -8,7 +8,10 @@ import {
 
 export interface PreviewHost {
   bridge: PreviewBridge;
-  /** `null` until the page has started. Each restart of the page makes a new one. */
+  /**
+   * Queues commands while the WebView starts, so that equations and images load meanwhile. Each
+   * restart of the page makes a new one, and it is `null` until then.
+   */
   connection: PreviewConnection | null;
   pageIndex: number;
   /** The React key of the WebView. Android cannot reuse one whose process has ended. */
@@ -18,11 +21,13 @@ export interface PreviewHost {
 
 /** The native end of the preview's bridge. */
 export function usePreviewHost(): PreviewHost {
-  const [connection, setConnection] = useState<PreviewConnection | null>(null);
+  const [firstConnection] = useState(createPreviewConnection);
+  const [connection, setConnection] = useState<PreviewConnection | null>(firstConnection);
   const [pageIndex, setPageIndex] = useState(0);
   const [webViewKey, setWebViewKey] = useState(0);
-  // The page asks for its first command before the state above is rendered.
-  const connectionRef = useRef(createPreviewConnection());
+  // A restarted page asks for its first command before the state above is rendered.
+  const connectionRef = useRef(firstConnection);
+  const isFirstStartRef = useRef(true);
 
   const bridge = useMemo(
     (): PreviewBridge => ({
@@ -30,7 +35,8 @@ export function usePreviewHost(): PreviewHost {
       async onEvent(event) {
         switch (event.type) {
           case 'ready':
-            connectionRef.current = createPreviewConnection();
+            if (!isFirstStartRef.current) connectionRef.current = createPreviewConnection();
+            isFirstStartRef.current = false;
             setConnection(connectionRef.current);
             return setPageIndex(0);
           case 'commandSucceeded':

@@ -31,6 +31,15 @@ export interface PreviewLayoutOptions {
 const MEASURING_PROGRESS_SHARE = 0.5;
 let lastLayoutId = 0;
 
+/** Measuring needs only an equation's size, and its SVG is most of what would cross the bridge. */
+function removeEquationSvgs({ equations, images }: RichTextAssets): RichTextAssets {
+  const entries = Object.entries(equations).map(([key, rendering]) => [
+    key,
+    { ...rendering, svg: '' },
+  ]);
+  return { equations: Object.fromEntries(entries), images };
+}
+
 /** Builds a document, loads its equations and images, and has the preview show its pages. */
 export async function createPreviewLayout(
   buildDocument: BuildDocument,
@@ -49,7 +58,8 @@ export async function createPreviewLayout(
     const equations = lines.flat().filter(({ type }) => type === 'equation');
     if (equations.length > 0) measuringShare = MEASURING_PROGRESS_SHARE;
     const assets = await loadAssets(createParagraph(equations), scaleProgress(0, measuringShare));
-    return connection.sendCommand({ type: 'measureWidths', lines, context: { pageSetup, assets } });
+    const context = { pageSetup, assets: removeEquationSvgs(assets) };
+    return connection.sendCommand({ type: 'measureWidths', lines, context });
   });
   const assets = await loadAssets(printable.body, scaleProgress(measuringShare, 1));
   if (signal.aborted) throw new Error('The layout was aborted');
