@@ -35,8 +35,8 @@ export function ListRow({
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'checkbox'}
-      aria-label={label}
-      accessibilityHint={description}
+      // A name must hold all of the visible text.
+      aria-label={description ? undefined : label}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={onPress}

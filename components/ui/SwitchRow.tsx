@@ -22,8 +22,8 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
   return (
     <Touchable
       role="switch"
-      aria-label={label}
-      accessibilityHint={description}
+      // A name must hold all of the visible text.
+      aria-label={description ? undefined : label}
       aria-checked={value}
       onPress={() => onChange(!value)}
       style={styles.row}
