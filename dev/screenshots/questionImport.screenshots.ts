@@ -37,7 +37,7 @@ export const scenarios: ScreenshotScenarios = {
   review: async (page, captureScreenshot) => {
     await openApp(page);
     await tapButton(page, 'Create');
-    await tapButton(page, 'From text or a file');
+    await tapButton(page, /^From text or a file/);
     await captureScreenshot('add-many-empty');
     await pasteText(page, TYPED_PAPER);
     await waitForEquations(page);

@@ -17,7 +17,7 @@ test('twenty pasted MCQs with maths become a shared PDF in at most 8 taps', asyn
   });
 
   await tapButton(page, 'Create');
-  await tapButton(page, 'From text or a file');
+  await tapButton(page, /^From text or a file/);
   await tapButton(page, 'Paste');
   await tapButton(page, 'Add 20 questions');
   await tapButton(page, 'Export');

@@ -54,8 +54,10 @@ export function createBlockLine(block: TableNode | AnswerSpaceNode): Line {
 export function sliceNodes({ nodes }: Line, start: number, end = Infinity): InlineNode[] {
   const slicedNodes: InlineNode[] = [];
   let offset = 0;
-  for (const node of nodes) {
-    if (offset >= end || start >= end) break;
+  // Indexed, because an iterator is slow without a JIT and this runs for every label.
+  for (let index = 0; offset < end && start < end; index++) {
+    const node = nodes[index];
+    if (!node) break;
     const length = node.type === 'text' ? node.text.length : 1;
     if (offset + length > start) {
       slicedNodes.push(
@@ -73,7 +75,7 @@ export function sliceNodes({ nodes }: Line, start: number, end = Infinity): Inli
 export function sliceLine(line: Line, start: number, end = line.text.length): Line {
   const untrimmedText = line.text.slice(start, end);
   const text = untrimmedText.trim();
-  if (text === line.text) return line;
+  if (text.length === line.text.length) return line;
   const textStart = start + untrimmedText.length - untrimmedText.trimStart().length;
   return { ...line, text, nodes: sliceNodes(line, textStart, textStart + text.length) };
 }
@@ -97,6 +99,8 @@ export function replaceMatches(
   pattern: RegExp,
   convertMatch: (match: RegExpExecArray) => InlineNode[] | null,
 ): Line {
+  // `matchAll` copies its pattern, which costs more than this search.
+  if (line.text.search(pattern) < 0) return line;
   const nodes: InlineNode[] = [];
   let offset = 0;
   for (const match of line.text.matchAll(pattern)) {

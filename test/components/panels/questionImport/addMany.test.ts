@@ -87,7 +87,7 @@ describe('in a paper', () => {
 test('deletes a paper that was created from text with one Undo', async () => {
   const app = await renderApp();
   await pressControl('Create');
-  await pressControl('From text or a file');
+  await pressControl(/^From text or a file/);
   await pasteText(app, `Weekly test\n${TWO_QUESTIONS}`);
   await pressControl('Add 2 questions');
   expect(await listPaperSummaries(app.database, [])).toMatchObject([{ title: 'Weekly test' }]);
