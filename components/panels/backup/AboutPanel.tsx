@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { SectionCard } from '@/components/ui/SectionCard';
@@ -28,7 +27,7 @@ export function AboutPanel(): ReactNode {
   return (
     <Screen tone="tools">
       <TopBar title={t('about.title')} />
-      <FormScrollView tabIndex={0}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.identity}>
           <Image aria-hidden source={require('@/assets/icon.png')} style={styles.appIcon} />
           <AppText size="title" weight="medium">
@@ -52,12 +51,13 @@ export function AboutPanel(): ReactNode {
             </View>
           ))}
         </SectionCard>
-      </FormScrollView>
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   identity: { alignItems: 'center', gap: space.xxs, paddingVertical: space.sm },
   appIcon: {
     width: APP_ICON_SIZE,
