@@ -1,3 +1,5 @@
+import type { ParagraphChild } from 'docx';
+
 import type { PageSetup } from '@/lib/page/pageSetup';
 import type { RenderedEquation, RichTextAssets } from '@/lib/richText/assets';
 
@@ -9,6 +11,8 @@ export interface ExportContext {
   /** Returns a PNG file of an equation that Office math cannot express. */
   rasterizeEquation: (rendering: RenderedEquation) => Uint8Array;
   listRegistry: ListRegistry;
+  /** An equation that recurs is converted once. */
+  convertedEquations: Map<string, ParagraphChild>;
 }
 
 /** The column or table cell that holds a block, and the lists around the block. */

@@ -69,7 +69,13 @@ export async function exportDocx(
 ): Promise<Uint8Array> {
   const { pageSetup } = printable;
   const listRegistry = new ListRegistry();
-  const context = { pageSetup, assets, rasterizeEquation, listRegistry };
+  const context: ExportContext = {
+    pageSetup,
+    assets,
+    rasterizeEquation,
+    listRegistry,
+    convertedEquations: new Map(),
+  };
   const sections = await convertSections(printable, context, createProgressReporter(onProgress));
 
   const file = new Document({

@@ -1,6 +1,7 @@
 import { Tab, TextRun, type IRunOptions, type ParagraphChild } from 'docx';
 
 import type { PageSetup } from '@/lib/page/pageSetup';
+import { getEquationKey } from '@/lib/richText/assets';
 import type { BlankNode, InlineNode, MarkType, TextNode } from '@/lib/richText/types';
 
 import { STYLE_NAMES, UNDERSCORE_WIDTHS_EM } from '../conventions';
@@ -18,6 +19,8 @@ const MARK_OPTIONS: Record<MarkType, IRunOptions> = {
   subscript: { subScript: true },
   superscript: { superScript: true },
 };
+/** Shared, because a paper has a tab after each label and before each mark. */
+const PLAIN_TAB_RUN = new TextRun({ children: [new Tab()] });
 
 function createRun({ marks = [] }: InlineNode, options: IRunOptions): TextRun {
   return new TextRun(Object.assign({}, options, ...marks.map(({ type }) => MARK_OPTIONS[type])));
@@ -48,8 +51,13 @@ export function convertInline(
   switch (node.type) {
     case 'text':
       return convertText(node, context.pageSetup);
-    case 'equation':
-      return [convertEquation(node, maxWidthPt, context)];
+    case 'equation': {
+      const key = `${maxWidthPt} ${getEquationKey(node.attrs)}`;
+      const equation =
+        context.convertedEquations.get(key) ?? convertEquation(node, maxWidthPt, context);
+      context.convertedEquations.set(key, equation);
+      return [equation];
+    }
     case 'figure':
     case 'picture':
       return [convertImage(node, maxWidthPt, context)];
@@ -58,6 +66,6 @@ export function convertInline(
     case 'hardBreak':
       return [createRun(node, { break: 1 })];
     case 'tab':
-      return [createRun(node, { children: [new Tab()] })];
+      return [node.marks ? createRun(node, { children: [new Tab()] }) : PLAIN_TAB_RUN];
   }
 }
