@@ -34,6 +34,24 @@ function defineNodeProject(displayName, directories) {
   };
 }
 
+const nativeConfig = {
+  ...sharedConfig,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
+};
+
+/** Runs the production entry with the platform's own files and `Platform.OS`. */
+function defineEntryProject(platform) {
+  return {
+    ...nativeConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    transform: require(`jest-expo/${platform}/jest-preset`).transform,
+    testMatch: ['<rootDir>/test/entry/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupEntry.ts'],
+  };
+}
+
 module.exports = {
   // A first run transpiles React Native inside the first test of each worker.
   testTimeout: 180_000,
@@ -43,16 +61,13 @@ module.exports = {
     defineNodeProject('corpus', ['corpus']),
     defineNodeProject('interop', ['interop']),
     {
-      ...sharedConfig,
+      ...nativeConfig,
       displayName: 'app',
       preset: 'jest-expo',
-      resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['<rootDir>/test/{acceptance,components,hooks,services}/**/*.test.{ts,tsx}'],
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup',
-        '@shopify/react-native-skia/jestSetup.js',
-      ],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
     },
+    defineEntryProject('android'),
+    defineEntryProject('ios'),
   ],
 };

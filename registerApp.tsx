@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { ServicesContext } from '@/hooks/app/useServices';
@@ -17,5 +18,7 @@ export function registerApp(services: Services): void {
     );
   }
 
+  // `AppRoot` hides the splash screen.
+  void preventAutoHideAsync();
   registerRootComponent(App);
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
 
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useAppFonts } from '@/hooks/app/useAppFonts';
@@ -11,6 +12,10 @@ import { WorkspaceProvider } from './WorkspaceProvider';
 /** Loads the fonts and the workspace in parallel, then shows the screens. */
 export function AppRoot(): ReactNode {
   const areFontsReady = useAppFonts();
+
+  useEffect(() => {
+    if (areFontsReady) hideSplashScreen();
+  }, [areFontsReady]);
 
   return (
     <AppProviders>
