@@ -5,6 +5,8 @@ import {
   createLongDocument,
   createPrintableDocument,
 } from '@/dev/seeds/documents/generatedDocuments';
+import { createRandomPaper } from '@/dev/seeds/pagination/randomPapers';
+import { buildPaperDocument } from '@/lib/paper/print/buildPaperDocument';
 import {
   createEquation,
   createOrderedList,
@@ -12,7 +14,8 @@ import {
   createTable,
   createTableCell,
 } from '@/lib/richText/builders';
-import { getPlainText } from '@/lib/richText/traversal';
+import { findNodes, getPlainText } from '@/lib/richText/traversal';
+import type { RichText } from '@/lib/richText/types';
 import {
   BOUNDARIES,
   COLUMN_WORDS,
@@ -58,17 +61,15 @@ async function pinchOut(page: Page) {
 
 /** Backspace as Android's keyboards send it: an input event with no usable key event. */
 function sendAndroidBackspace(page: Page) {
-  return page
-    .getByRole('textbox')
-    .evaluate((element) =>
-      element.dispatchEvent(
-        new InputEvent('beforeinput', {
-          inputType: 'deleteContentBackward',
-          bubbles: true,
-          cancelable: true,
-        }),
-      ),
-    );
+  return page.getByRole('textbox').evaluate((element) =>
+    element.dispatchEvent(
+      new InputEvent('beforeinput', {
+        inputType: 'deleteContentBackward',
+        bubbles: true,
+        cancelable: true,
+      }),
+    ),
+  );
 }
 
 async function composeWord(page: Page, drafts: string[]) {
@@ -183,7 +184,7 @@ for (const { name, partIndex } of BOUNDARIES) {
         await page.keyboard.press(key);
       expect(await readSavedText(page)).not.toContain(before);
 
-      await page.keyboard.press('Control+z');
+      await page.keyboard.press('ControlOrMeta+z');
 
       expect(await readSavedBody(page)).toEqual(createThreeColumnDocument().body);
     });
@@ -299,6 +300,21 @@ test('a paste keeps headings and formatting, and requests nothing', async ({ pag
     { content: [{ text: 'Rays', marks: [{ type: 'bold' }] }] },
   ]);
   expect(requestedUrls).toEqual([]);
+});
+
+test('cutting and pasting a paper keeps its tab stops, indents and tables', async ({ page }) => {
+  const printable = buildPaperDocument(createRandomPaper(1));
+  await openPageEditor(page, printable);
+  await page.getByRole('textbox').focus();
+  await page.keyboard.press('ControlOrMeta+a');
+
+  await page.keyboard.press('ControlOrMeta+x');
+  expect(await readSavedText(page)).toBe('');
+  await page.keyboard.press('ControlOrMeta+v');
+
+  const listLayouts = (body: RichText) =>
+    [...findNodes(body, 'paragraph'), ...findNodes(body, 'table')].map(({ attrs }) => attrs);
+  expect(listLayouts(await readSavedBody(page))).toEqual(listLayouts(printable.body));
 });
 
 test('a paste of fifty pages is laid out and saved whole', async ({ page }) => {

@@ -147,6 +147,7 @@ export class PageView implements DocumentView {
       attributes: () => ({
         class: 'page-text',
         role: 'textbox',
+        tabindex: '0',
         'aria-label': i18n.t('documents:bodyLabel'),
         'aria-multiline': 'true',
         'aria-busy': String(!this.engine || this.assets.isLoading),

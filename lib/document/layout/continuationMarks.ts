@@ -35,6 +35,13 @@ function markComposedText(transaction: Transaction, { $head }: Selection): void 
   if (mark && head > $head.pos) transaction.addMark($head.pos, head, mark);
 }
 
+/** Keeps the formatting chosen for the next character, in the part that now holds the caret. */
+function restoreStoredMarks(transaction: Transaction, storedMarks: readonly Mark[]): void {
+  const contentMarks = continuation.removeFromSet(storedMarks);
+  const partMark = continuation.isInSet(transaction.selection.$head.marks());
+  transaction.ensureMarks(partMark?.addToSet(contentMarks) ?? contentMarks);
+}
+
 export interface Composition {
   /** The selection before the composition's latest edit, if this update is such an edit. */
   previousSelection: Selection | null;
@@ -58,7 +65,8 @@ export function applyContinuationMarks(
   }
   if (composition?.previousSelection) markComposedText(transaction, composition.previousSelection);
   if (!transaction.docChanged) return state;
-  return state.apply(transaction.setStoredMarks(state.storedMarks).setMeta('addToHistory', false));
+  if (state.storedMarks) restoreStoredMarks(transaction, state.storedMarks);
+  return state.apply(transaction.setMeta('addToHistory', false));
 }
 
 /** Removes every trace of continuation marks from steps in their JSON form. */
