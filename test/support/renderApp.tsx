@@ -21,9 +21,11 @@ async function renderRoutes(
   const database = await openDatabase(await services.openSqliteConnection());
   if (seed) await database.runTransaction(seed);
 
+  // The app keeps one open workspace for each services object, so a restart needs a new one.
+  const launchServices = { ...services };
   renderRouter(routes, {
     initialUrl: path,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+    wrapper: ({ children }) => <ServicesContext value={launchServices}>{children}</ServicesContext>,
   });
   await advanceTime(0);
   return { services, database };

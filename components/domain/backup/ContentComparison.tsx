@@ -22,7 +22,7 @@ export function ContentComparison({
   const { t } = useTranslation('backup');
 
   return (
-    <View>
+    <View tabIndex={0}>
       <View aria-hidden style={styles.header}>
         {currentCounts && (
           <AppText size="caption" color={palette.muted} style={styles.count}>
