@@ -24,7 +24,7 @@ export async function tapRadio(page: Page, name: string): Promise<void> {
   await page.getByRole('radio', { name, exact: true }).tap();
 }
 
-export async function tapSwitch(page: Page, name: string): Promise<void> {
+export async function tapSwitch(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('switch', { name, exact: true }).tap();
 }
 

@@ -29,7 +29,7 @@ export const scenarios: ScreenshotScenarios = {
   picker: async (page, captureScreenshot) => {
     await openApp(page, { seed: 'sample' });
     await tapButton(page, 'New paper');
-    await tapButton(page, 'Class test');
+    await tapButton(page, /^Class test/);
     await page.getByLabel('Exam title').fill('Weekly test');
     await tapButton(page, 'Done');
     await tapButton(page, 'From bank to Section B');

@@ -9,7 +9,7 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('papers-empty');
     await tapButton(page, 'Create');
     await captureScreenshot('papers-create');
-    await tapButton(page, 'Board pattern');
+    await tapButton(page, /^Board pattern/);
     await page.getByLabel('Exam title').fill('Pre-board examination');
     await captureScreenshot('paper-details');
     await page.getByRole('button', { name: 'Add logo' }).scrollIntoViewIfNeeded();

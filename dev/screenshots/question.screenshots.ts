@@ -20,7 +20,7 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('question-mcq');
     await tapButton(page, 'Question settings');
     await tapRadio(page, 'Lines');
-    await tapSwitch(page, 'Save to bank');
+    await tapSwitch(page, /^Save to bank/);
     await captureScreenshot('question-settings');
     await tapButton(page, 'Close');
     await getField(page, 'Option C').tap();

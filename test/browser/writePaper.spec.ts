@@ -16,7 +16,7 @@ test('exports a paper that was typed before a reload', async ({ page }) => {
   test.slow();
   await openApp(page);
   await tapButton(page, 'Create');
-  await tapButton(page, 'Blank paper');
+  await tapButton(page, /^Blank paper/);
   await getField(page, 'Exam title').fill('Weekly test');
   await tapButton(page, 'Done');
 
