@@ -6,6 +6,8 @@ export type AngleMode = (typeof ANGLE_MODES)[number];
 const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Above this, 15 digits no longer tell a multiple of π/2 from its neighbours. */
 const MAX_EXACT_RADIANS = 1e6;
+/** A larger angle has too few digits left to fix its position within a turn. */
+const MAX_ANGLE = 1e12;
 
 interface UnitVector {
   sine: number;
@@ -28,6 +30,7 @@ function removeFullTurns(degrees: number): number {
 
 /** Exact at right angles, so that cos 90° is 0 and tan 90° divides by zero. */
 function calculateUnitVector(angle: number, angleMode: AngleMode): UnitVector {
+  if (Math.abs(angle) > MAX_ANGLE) return { sine: NaN, cosine: NaN };
   if (angleMode === 'deg') {
     const degrees = removeFullTurns(removeBinaryNoise(angle));
     const quarterTurnCount = Math.round(degrees / 90);

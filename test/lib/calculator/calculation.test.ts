@@ -97,6 +97,7 @@ test.each([
   'sqrt(-1)^0',
   '1/(0.3-0.1-0.2)',
   '1E300!',
+  'sin(10^23)',
   '1E300C1E299',
 ])('%s is a domain error', (source) => {
   expect(getDisplayText(source)).toBe('Error');
