@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import type { GenerateId } from '@/lib/common/ids';
-import { DEFAULT_PAGE_SETUP, pageSetupSchema } from '@/lib/page/pageSetup';
+import { DEFAULT_PAGE_SETUP } from '@/lib/page/pageSetup';
+import { pageSetupSchema } from '@/lib/page/pageSetupSchema';
 import { createRichText } from '@/lib/richText/builders';
 import { columnCountSchema, richTextSchema } from '@/lib/richText/validation';
 

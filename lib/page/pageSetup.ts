@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import type { ColumnCount } from '@/lib/richText/types';
 
 export const POINTS_PER_MM = 72 / 25.4;
@@ -18,14 +16,12 @@ export const PAGE_DIMENSIONS: Record<PageSize, { widthPt: number; heightPt: numb
 export const PRINT_FONTS = ['serif', 'sans'] as const;
 export type PrintFont = (typeof PRINT_FONTS)[number];
 
-export const pageSetupSchema = z.object({
-  pageSize: z.enum(PAGE_SIZES),
-  marginsPt: z.object({ top: z.number(), right: z.number(), bottom: z.number(), left: z.number() }),
-  font: z.enum(PRINT_FONTS),
-  fontSizePt: z.number(),
-});
-
-export type PageSetup = z.infer<typeof pageSetupSchema>;
+export interface PageSetup {
+  pageSize: PageSize;
+  marginsPt: { top: number; right: number; bottom: number; left: number };
+  font: PrintFont;
+  fontSizePt: number;
+}
 
 export function createUniformMargins(marginPt: number): PageSetup['marginsPt'] {
   return { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt };
