@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
-import { fieldBoxStyle, FieldFrame } from '@/components/ui/FieldFrame';
 import { IconAction } from '@/components/ui/IconAction';
 import { Screen } from '@/components/ui/Screen';
+import { TextArea } from '@/components/ui/TextArea';
 import { TopBar } from '@/components/ui/TopBar';
-import { palette, space, textSizes } from '@/constants/tokens';
+import { space } from '@/constants/tokens';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useBackButton } from '@/hooks/app/useBackButton';
 
@@ -65,16 +64,13 @@ export function TextReview({
           onPress={() => requestExit(onRetake)}
         />
       </TopBar>
-      <FieldFrame label={t('ocr.reviewLabel')} hint={t('ocr.reviewHint')} style={styles.field}>
-        <TextInput
-          aria-label={t('ocr.reviewLabel')}
-          multiline
-          value={text}
-          onChangeText={setText}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.input}
-        />
-      </FieldFrame>
+      <TextArea
+        label={t('ocr.reviewLabel')}
+        hint={t('ocr.reviewHint')}
+        value={text}
+        onChangeText={setText}
+        style={styles.field}
+      />
       {pendingExit && (
         <ConfirmPrompt
           title={t('ocr.discardTitle')}
@@ -93,13 +89,5 @@ export function TextReview({
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: space.sm },
   action: { flex: 1 },
-  field: { flex: 1, padding: space.lg, paddingTop: space.xs },
-  input: {
-    ...fieldBoxStyle,
-    ...textSizes.large,
-    flex: 1,
-    padding: space.md,
-    color: palette.text,
-    textAlignVertical: 'top',
-  },
+  field: { padding: space.lg, paddingTop: space.xs },
 });
