@@ -14,7 +14,7 @@ import { useTransfer, type Transfer } from './useTransfer';
 
 export interface RestoreFlow {
   /** Picks a file and checks it, which sets `stagedRestore` or `errorCode`. */
-  pickBackup: AsyncAction<[]>;
+  pickBackup: () => Promise<void>;
   transfer: Transfer | null;
   stagedRestore: StagedRestore | null;
   /** One action for both decisions, so that a slot is never cleared while it is being activated. */
@@ -33,13 +33,15 @@ export function useRestore(): RestoreFlow {
   const [errorCode, setErrorCode] = useState<BackupErrorCode | null>(null);
 
   async function pickAndStageBackup(): Promise<void> {
-    const file = await pickFile();
-    if (!file) return;
-    const result = await runTransfer(t('restore.progress'), (options) =>
-      stageRestore(storage, file, options).finally(() =>
+    // The picker can take a minute to copy a large file. The dialog stops a backup from starting
+    // meanwhile, since the two would delete each other's scratch databases.
+    const result = await runTransfer(t('restore.progress'), async (options) => {
+      const file = await pickFile();
+      if (!file) return null;
+      return stageRestore(storage, file, options).finally(() =>
         storage.fileStore.deleteTemporaryFile(file.uri),
-      ),
-    );
+      );
+    });
     if (result) setStagedRestore(result);
     else await clearSpareSlots(storage);
   }
@@ -61,7 +63,7 @@ export function useRestore(): RestoreFlow {
   }
 
   return {
-    pickBackup: useAsyncAction(pickAndStageBackup, showStagingError),
+    pickBackup: useAsyncAction(pickAndStageBackup, showStagingError).run,
     transfer,
     stagedRestore,
     finishRestore: useAsyncAction(applyDecision, showStorageErrorToast),

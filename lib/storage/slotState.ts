@@ -5,13 +5,15 @@
 import type { StorageServices } from '@/lib/services';
 import type { FileStore } from '@/lib/services/fileStore';
 
+import { SlotLimitError } from './errors';
 import { clearSlot, SLOT_INDICES } from './workspaceSlot';
 
 const MARKER_DIRECTORY = 'slot-state';
-/** `REVISION_ACTIVE`, optionally followed by `_PREVIOUS_REPLACEDBY_REPLACEDAT`. */
-const MARKER_NAME_PATTERN = /^(\d+)_(\d)(?:_(\d)_(restore|undo|reset)_(\d+))?$/;
+/** `REVISION_ACTIVE`, followed by `_INDEX_REPLACEDBY_REPLACEDAT` for each previous slot. */
+const MARKER_NAME_PATTERN = /^(\d+)_(\d)/;
+const PREVIOUS_SLOT_PATTERN = /_(\d)_(restore|undo|reset)_(\d+)/g;
 
-/** The workspace that was active before the current one. */
+/** A workspace that was active earlier. It is kept until the teacher deletes it. */
 export interface PreviousSlot {
   slotIndex: number;
   replacedBy: 'restore' | 'undo' | 'reset';
@@ -20,7 +22,8 @@ export interface PreviousSlot {
 
 export interface SlotState {
   activeSlotIndex: number;
-  previousSlot: PreviousSlot | null;
+  /** Most recently replaced first. */
+  previousSlots: PreviousSlot[];
 }
 
 interface Marker {
@@ -28,30 +31,29 @@ interface Marker {
   state: SlotState;
 }
 
-const INITIAL_STATE: SlotState = { activeSlotIndex: 0, previousSlot: null };
+const INITIAL_STATE: SlotState = { activeSlotIndex: 0, previousSlots: [] };
 
 function parseMarkerName(name: string): Marker | null {
   const match = MARKER_NAME_PATTERN.exec(name);
   if (!match) return null;
-  const [, revision, activeSlotIndex, previousSlotIndex, replacedBy, replacedAt] = match;
-  const previousSlot = {
-    slotIndex: Number(previousSlotIndex),
-    replacedBy: replacedBy as PreviousSlot['replacedBy'],
-    replacedAt: Number(replacedAt),
-  };
+  const [, revision, activeSlotIndex] = match;
+  const previousSlots = [...name.matchAll(PREVIOUS_SLOT_PATTERN)].map(
+    ([, slotIndex, replacedBy, replacedAt]) => ({
+      slotIndex: Number(slotIndex),
+      replacedBy: replacedBy as PreviousSlot['replacedBy'],
+      replacedAt: Number(replacedAt),
+    }),
+  );
   return {
     revision: Number(revision),
-    state: {
-      activeSlotIndex: Number(activeSlotIndex),
-      previousSlot: replacedBy ? previousSlot : null,
-    },
+    state: { activeSlotIndex: Number(activeSlotIndex), previousSlots },
   };
 }
 
-function formatMarkerPath({ revision, state: { activeSlotIndex, previousSlot } }: Marker): string {
-  const previousFields = previousSlot
-    ? [previousSlot.slotIndex, previousSlot.replacedBy, previousSlot.replacedAt]
-    : [];
+function formatMarkerPath({ revision, state: { activeSlotIndex, previousSlots } }: Marker): string {
+  const previousFields = previousSlots.map(
+    ({ slotIndex, replacedBy, replacedAt }) => `${slotIndex}_${replacedBy}_${replacedAt}`,
+  );
   return `${MARKER_DIRECTORY}/${[revision, activeSlotIndex, ...previousFields].join('_')}`;
 }
 
@@ -78,10 +80,9 @@ export async function writeSlotState(fileStore: FileStore, state: SlotState): Pr
   );
 }
 
-function listSpareSlotIndices({ activeSlotIndex, previousSlot }: SlotState): number[] {
-  return SLOT_INDICES.filter(
-    (slotIndex) => slotIndex !== activeSlotIndex && slotIndex !== previousSlot?.slotIndex,
-  );
+function listSpareSlotIndices({ activeSlotIndex, previousSlots }: SlotState): number[] {
+  const usedIndices = [activeSlotIndex, ...previousSlots.map((slot) => slot.slotIndex)];
+  return SLOT_INDICES.filter((slotIndex) => !usedIndices.includes(slotIndex));
 }
 
 /** Clears nothing without a marker, so a lost marker never makes the active slot look spare. */
@@ -94,28 +95,40 @@ export async function clearSpareSlots(storage: StorageServices): Promise<void> {
 /** Returns the index of an empty slot. */
 export async function prepareSpareSlot(storage: StorageServices): Promise<number> {
   const state = await readSlotState(storage.fileStore);
+  const [slotIndex] = listSpareSlotIndices(state);
+  if (slotIndex === undefined)
+    throw new SlotLimitError(`All ${SLOT_INDICES.length} slots are used`);
   // The marker lets the next launch clear the slot if the app is killed before activating it.
   await writeSlotState(storage.fileStore, state);
   await clearSpareSlots(storage);
-  return Math.min(...listSpareSlotIndices(state));
+  return slotIndex;
 }
 
-/** Atomically makes `slotIndex` the active slot, and the active slot the previous one. */
+/** Atomically makes `slotIndex` the active slot, and the active slot a previous one. */
 export async function activateSlot(
   { fileStore, getCurrentTime }: StorageServices,
   slotIndex: number,
   replacedBy: PreviousSlot['replacedBy'],
 ): Promise<void> {
-  const { activeSlotIndex } = await readSlotState(fileStore);
+  const { activeSlotIndex, previousSlots } = await readSlotState(fileStore);
   if (slotIndex === activeSlotIndex) return;
   await writeSlotState(fileStore, {
     activeSlotIndex: slotIndex,
-    previousSlot: { slotIndex: activeSlotIndex, replacedBy, replacedAt: getCurrentTime() },
+    previousSlots: [
+      { slotIndex: activeSlotIndex, replacedBy, replacedAt: getCurrentTime() },
+      ...previousSlots.filter((slot) => slot.slotIndex !== slotIndex),
+    ],
   });
 }
 
-export async function discardPreviousSlot(storage: StorageServices): Promise<void> {
-  const { activeSlotIndex } = await readSlotState(storage.fileStore);
-  await writeSlotState(storage.fileStore, { activeSlotIndex, previousSlot: null });
+export async function discardPreviousSlot(
+  storage: StorageServices,
+  slotIndex: number,
+): Promise<void> {
+  const { activeSlotIndex, previousSlots } = await readSlotState(storage.fileStore);
+  await writeSlotState(storage.fileStore, {
+    activeSlotIndex,
+    previousSlots: previousSlots.filter((slot) => slot.slotIndex !== slotIndex),
+  });
   await clearSpareSlots(storage);
 }

@@ -3,8 +3,10 @@ import { unpackTar } from 'modern-tar';
 
 import { createBackup } from '@/lib/backup/createBackup';
 import { stageRestore } from '@/lib/backup/stageRestore';
+import { SlotLimitError } from '@/lib/storage/errors';
 import { PAPER_RECORD, readPaper } from '@/lib/storage/paperRepository';
 import { discardPreviousSlot } from '@/lib/storage/slotState';
+import { SLOT_INDICES } from '@/lib/storage/workspaceSlot';
 import { launchDevice, launchDeviceWithPaper, type TestDevice } from '@/test/support/device';
 import { createPaper, TEST_TIME } from '@/test/support/factories';
 
@@ -180,21 +182,32 @@ describe('the previous workspace', () => {
     expect(await device.dumpWorkspace()).toEqual(expectedDump);
   });
 
-  test('is the only one kept after repeated restores', async () => {
+  test('survives restoring the wrong backup and then the right one', async () => {
     const device = await launchDeviceWithPaper('original');
+    const expectedDump = await device.dumpWorkspace();
+    await device.restoreBackup(await saveBackupOfPaper('wrong'));
+    await device.restoreBackup(await saveBackupOfPaper('right'));
 
-    for (const paperId of ['first', 'second', 'third']) {
-      await device.restoreBackup(await saveBackupOfPaper(paperId));
-    }
+    await device.switchToPreviousSlot(1);
 
-    const pictureNames = listDeviceFiles(device).flatMap((path) => /\w+\.png$/.exec(path) ?? []);
-    expect(pictureNames.sort()).toEqual(['second.png', 'third.png']);
+    expect(await device.dumpWorkspace()).toEqual(expectedDump);
+  });
+
+  test('is not overwritten when every slot is used', async () => {
+    const device = await launchDeviceWithPaper('original');
+    const file = await saveBackupOfPaper('restored');
+    for (let count = 1; count < SLOT_INDICES.length; count++) await device.restoreBackup(file);
+    const expectedPaths = listDeviceFiles(device);
+
+    await expect(device.restoreBackup(file)).rejects.toThrow(SlotLimitError);
+
+    expect(listDeviceFiles(device)).toEqual(expectedPaths);
   });
 
   test('leaves no file behind when it is discarded', async () => {
     const device = await restoreOnAnotherDevice(await launchDevice());
 
-    await discardPreviousSlot(device.storage);
+    await discardPreviousSlot(device.storage, 0);
 
     expect(listDeviceFiles(device).filter((path) => !path.includes('slot-1'))).toEqual([]);
   });

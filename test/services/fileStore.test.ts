@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
-import { readSlotState, writeSlotState } from '@/lib/storage/slotState';
+import { readSlotState, writeSlotState, type SlotState } from '@/lib/storage/slotState';
 import { deviceDatabaseFiles } from '@/services/databaseFiles';
 import { deviceFileStore } from '@/services/fileStore';
 
@@ -40,11 +40,17 @@ test('leaves no file after a failed chunked write', async () => {
 });
 
 test('stores the slot state', async () => {
-  const previousSlot = { slotIndex: 0, replacedBy: 'restore', replacedAt: 5 } as const;
+  const state: SlotState = {
+    activeSlotIndex: 1,
+    previousSlots: [
+      { slotIndex: 2, replacedBy: 'undo', replacedAt: 9 },
+      { slotIndex: 0, replacedBy: 'restore', replacedAt: 5 },
+    ],
+  };
 
-  await writeSlotState(deviceFileStore, { activeSlotIndex: 1, previousSlot });
+  await writeSlotState(deviceFileStore, state);
 
-  expect(await readSlotState(deviceFileStore)).toEqual({ activeSlotIndex: 1, previousSlot });
+  expect(await readSlotState(deviceFileStore)).toEqual(state);
 });
 
 test.each([

@@ -94,9 +94,9 @@ export class TestDevice {
     await this.relaunch();
   }
 
-  async switchToPreviousSlot() {
-    const { previousSlot } = await readSlotState(this.storage.fileStore);
-    await activateSlot(this.storage, previousSlot!.slotIndex, 'undo');
+  async switchToPreviousSlot(listIndex = 0) {
+    const { previousSlots } = await readSlotState(this.storage.fileStore);
+    await activateSlot(this.storage, previousSlots[listIndex]!.slotIndex, 'undo');
     await this.relaunch();
   }
 }

@@ -35,7 +35,7 @@ export function RestoreOverlays({ restoreFlow, currentDatabase }: RestoreOverlay
       title={t('restore.refusedTitle')}
       message={t(`restore.errors.${errorCode}`)}
       confirmLabel={t('restore.chooseAnother')}
-      onConfirm={restoreFlow.pickBackup.run}
+      onConfirm={restoreFlow.pickBackup}
       onClose={restoreFlow.dismissError}
     >
       <NoticeBanner tone="success" icon="checkmark-circle" message={t('restore.unchanged')} />

@@ -7,7 +7,6 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { palette } from '@/constants/tokens';
 import { useAsyncValue } from '@/hooks/app/useAsyncValue';
-import { usePreviousSlot } from '@/hooks/backup/usePreviousSlot';
 import { formatDateTime } from '@/lib/backup/labels';
 import type { StagedRestore } from '@/lib/backup/stageRestore';
 import { countContents, countRecordsEditedAfter } from '@/lib/backup/workspaceContents';
@@ -33,7 +32,6 @@ export function RestoreSheet({
   onClose,
 }: RestoreSheetProps): ReactNode {
   const { t } = useTranslation('backup');
-  const { previousSlot } = usePreviousSlot();
   const currentQuery = useAsyncValue(
     useCallback(
       async () =>
@@ -55,12 +53,6 @@ export function RestoreSheet({
       <AppText color={palette.muted}>
         {t('restore.confirmMessage', { date: formatDateTime(createdAt) })}
       </AppText>
-      {previousSlot && (
-        <NoticeBanner
-          tone="danger"
-          message={t('restore.replacesPrevious', { date: formatDateTime(previousSlot.replacedAt) })}
-        />
-      )}
       {!!current?.newerRecordCount && (
         <NoticeBanner message={t('restore.newerRecords', { count: current.newerRecordCount })} />
       )}

@@ -15,7 +15,7 @@ export interface SwitchWorkspacePromptProps {
 
 /** Asks before the active and the previous workspace are swapped. */
 export function SwitchWorkspacePrompt({
-  previousSlot: { slotIndex, replacedBy, replacedAt },
+  previousSlot: { slotIndex, replacedAt },
   onClose,
 }: SwitchWorkspacePromptProps): ReactNode {
   const { t } = useTranslation('backup');
@@ -23,7 +23,7 @@ export function SwitchWorkspacePrompt({
 
   function switchToPreviousSlot(): Promise<void> {
     return switchWorkspace(slotIndex, 'undo').then(
-      () => showToast(t(replacedBy === 'restore' ? 'previous.undone' : 'previous.switched')),
+      () => showToast(t('previous.switched')),
       showStorageErrorToast,
     );
   }

@@ -19,7 +19,6 @@ export function BackupPanel(): ReactNode {
   const { t } = useTranslation('backup');
   const { database } = useWorkspace();
   const restoreFlow = useRestore();
-  const { pickBackup } = restoreFlow;
 
   return (
     <Screen tone="tools" footer={<BackupActions />}>
@@ -29,9 +28,9 @@ export function BackupPanel(): ReactNode {
         <PreviousWorkspaceCard />
         <CardRow
           title={t('restore.title')}
-          subtitle={t(pickBackup.isRunning ? 'restore.opening' : 'restore.description')}
+          subtitle={t('restore.description')}
           leading={<IconTile icon="folder-open" variant="tinted" />}
-          onPress={() => pickBackup.run()}
+          onPress={restoreFlow.pickBackup}
         />
         <ContentsCard />
       </FormScrollView>

@@ -8,12 +8,13 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
 import { ErrorView } from '@/components/ui/ErrorView';
 import { Screen } from '@/components/ui/Screen';
-import { usePreviousSlot } from '@/hooks/backup/usePreviousSlot';
+import { showStorageErrorToast } from '@/hooks/backup/showStorageErrorToast';
+import { usePreviousSlots } from '@/hooks/backup/usePreviousSlots';
 import { useRawCopyExport } from '@/hooks/backup/useRawCopyExport';
 import { useRestore } from '@/hooks/backup/useRestore';
 import { useStorage } from '@/hooks/backup/useStorage';
 import { useTransfer } from '@/hooks/backup/useTransfer';
-import { isStorageFullError, NewerDatabaseError } from '@/lib/storage/errors';
+import { isDiskIoError, isStorageFullError, NewerDatabaseError } from '@/lib/storage/errors';
 import { prepareSpareSlot } from '@/lib/storage/slotState';
 
 export interface RecoveryPanelProps {
@@ -22,23 +23,30 @@ export interface RecoveryPanelProps {
   onRetry: () => void;
 }
 
-function classifyOpenError(error: unknown): 'newer' | 'storageFull' | 'unreadable' {
+function classifyOpenError(error: unknown): 'newer' | 'storageFull' | 'diskIo' | 'unreadable' {
   if (error instanceof NewerDatabaseError) return 'newer';
-  return isStorageFullError(error) ? 'storageFull' : 'unreadable';
+  if (isStorageFullError(error)) return 'storageFull';
+  return isDiskIoError(error) ? 'diskIo' : 'unreadable';
 }
 
 /** Replaces the app when its database does not open. No action here changes that database. */
 export function RecoveryPanel({ error, onRetry }: RecoveryPanelProps): ReactNode {
   const { t } = useTranslation(['backup', 'common']);
   const { storage, switchWorkspace } = useStorage();
-  const { previousSlot } = usePreviousSlot();
+  const [previousSlot] = usePreviousSlots().previousSlots;
   const { transfer, runTransfer } = useTransfer();
   const rawCopyExport = useRawCopyExport(runTransfer);
   const restoreFlow = useRestore();
-  const [isPromptOpen, setIsPromptOpen] = useState(false);
-  const closePrompt = (): void => setIsPromptOpen(false);
+  const [prompt, setPrompt] = useState<'switch' | 'reset' | null>(null);
+  const closePrompt = (): void => setPrompt(null);
   const cause = classifyOpenError(error);
   const hasFreeSpace = cause !== 'storageFull';
+
+  function resetWorkspace(): Promise<void> {
+    return prepareSpareSlot(storage)
+      .then((slotIndex) => switchWorkspace(slotIndex, 'reset'))
+      .catch(showStorageErrorToast);
+  }
 
   const footer = hasFreeSpace && (
     <>
@@ -52,8 +60,7 @@ export function RecoveryPanel({ error, onRetry }: RecoveryPanelProps): ReactNode
         label={t('restore.title')}
         icon="folder-open-outline"
         variant="tinted"
-        isBusy={restoreFlow.pickBackup.isRunning}
-        onPress={restoreFlow.pickBackup.run}
+        onPress={restoreFlow.pickBackup}
       />
     </>
   );
@@ -68,27 +75,36 @@ export function RecoveryPanel({ error, onRetry }: RecoveryPanelProps): ReactNode
           isCompact={hasFreeSpace}
           onPress={onRetry}
         />
-        {hasFreeSpace && (
+        {hasFreeSpace && previousSlot && (
           <ActionButton
-            label={t(previousSlot ? 'recovery.switchBack' : 'recovery.reset')}
+            label={t('recovery.switchBack')}
             variant="text"
             tone="neutral"
             isCompact
-            onPress={() => setIsPromptOpen(true)}
+            onPress={() => setPrompt('switch')}
+          />
+        )}
+        {hasFreeSpace && (
+          <ActionButton
+            label={t('recovery.reset')}
+            variant="text"
+            tone="neutral"
+            isCompact
+            onPress={() => setPrompt('reset')}
           />
         )}
       </ErrorView>
       {transfer && <TransferDialog {...transfer} />}
       <RestoreOverlays restoreFlow={restoreFlow} currentDatabase={null} />
-      {isPromptOpen && previousSlot && (
+      {prompt === 'switch' && previousSlot && (
         <SwitchWorkspacePrompt previousSlot={previousSlot} onClose={closePrompt} />
       )}
-      {isPromptOpen && !previousSlot && (
+      {prompt === 'reset' && (
         <ConfirmPrompt
           title={t('recovery.resetTitle')}
           message={t('recovery.resetMessage')}
           confirmLabel={t('recovery.resetConfirm')}
-          onConfirm={async () => switchWorkspace(await prepareSpareSlot(storage), 'reset')}
+          onConfirm={resetWorkspace}
           onClose={closePrompt}
         />
       )}

@@ -136,13 +136,26 @@ test('lists the original papers after a restore is undone', async () => {
   expect(await screen.findByText('Original')).toBeOnTheScreen();
 });
 
-test('warns that a second restore deletes the work set aside', async () => {
+test('lists the original papers after two restores are reverted', async () => {
   const { pickBackup } = await renderRestoredApp();
   await navigateTo('/backup');
-
   await pickBackup(await saveBackupWithPaper('From another backup'));
+  await pressControl('Restore');
+  await navigateTo('/backup');
 
-  expect(screen.getByText(/set aside on 13 Jan 2027, 10:00 will be deleted/)).toBeOnTheScreen();
+  await pressControl('Switch to it');
+  await pressControl('Go back to it');
+
+  expect(await screen.findByText('Original')).toBeOnTheScreen();
+});
+
+test('offers no backup while the picker is still copying a file to restore', async () => {
+  const { services } = await renderBackupScreen();
+  services.pickFile.mockReturnValue(new Promise(() => undefined));
+
+  await pressControl(/Restore a backup/);
+
+  expect(screen.queryByRole('button', { name: 'Save to files' })).toBeNull();
 });
 
 test('deletes the work set aside on request', async () => {

@@ -37,6 +37,18 @@ test('opens on a second try after storage was full', async () => {
   expect(await screen.findByRole('heading', { name: 'Papers' })).toBeOnTheScreen();
 });
 
+test.each(['disk I/O error', 'unable to open database file'])(
+  'suggests freeing space when SQLite reports "%s"',
+  async (message) => {
+    const device = new TestDevice();
+    jest.spyOn(device.storage, 'openSqliteConnection').mockRejectedValue(new Error(message));
+
+    await renderDevice(device, '/');
+
+    expect(screen.getByText("Your phone's storage may be full")).toBeOnTheScreen();
+  },
+);
+
 test('saves a copy of an unreadable database', async () => {
   const { services } = await renderUnreadableDatabase();
 
@@ -54,6 +66,18 @@ test('restores a backup in place of an unreadable database', async () => {
   await pressControl('Restore');
 
   expect(await screen.findByText('From the backup')).toBeOnTheScreen();
+});
+
+test('keeps an unreadable database after starting afresh and then restoring', async () => {
+  const { services, pickBackup } = await renderUnreadableDatabase();
+  await pressControl('Start afresh');
+  await pressControl('Open Chalkleaf empty');
+  await navigateTo('/backup');
+  await pickBackup(await saveBackupWithPaper('From the backup'));
+
+  await pressControl('Restore');
+
+  expect(await services.databaseFiles.listDataFiles(DEFAULT_DATABASE_NAME)).toHaveLength(1);
 });
 
 test('can return to an unreadable database after starting afresh', async () => {
