@@ -8,7 +8,8 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 export interface FieldButtonProps {
-  accessibilityLabel: string;
+  /** Says which field this is. The visible value is the button's name. */
+  accessibilityHint: string;
   icon?: IconName;
   onPress: () => void;
   /** The field's current value. */
@@ -17,13 +18,13 @@ export interface FieldButtonProps {
 
 /** A form field whose value is edited on another screen. */
 export function FieldButton({
-  accessibilityLabel,
+  accessibilityHint,
   icon,
   onPress,
   children,
 }: FieldButtonProps): ReactNode {
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.box}>
+    <Touchable accessibilityHint={accessibilityHint} onPress={onPress} style={styles.box}>
       {icon && <Icon name={icon} color={palette.muted} />}
       <View style={styles.content}>{children}</View>
       <Icon name="chevron-forward" color={palette.muted} />

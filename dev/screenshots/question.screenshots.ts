@@ -18,7 +18,7 @@ export const scenarios: ScreenshotScenarios = {
     await openQuestionForm(page, 'trigonometry');
     await waitForEmbeddedNodes(page);
     await captureScreenshot('question-mcq');
-    await tapButton(page, 'Question settings');
+    await tapButton(page, /^Question settings/);
     await tapRadio(page, 'Lines');
     await tapSwitch(page, /^Save to bank/);
     await captureScreenshot('question-settings');
@@ -54,7 +54,7 @@ export const scenarios: ScreenshotScenarios = {
     await openQuestionForm(page, 'case-study');
     await captureScreenshot('question-parts');
     await getField(page, 'Part (b), Choice 2, Question').tap();
-    await page.getByRole('button', { name: 'Question settings' }).scrollIntoViewIfNeeded();
+    await page.getByRole('button', { name: /^Question settings/ }).scrollIntoViewIfNeeded();
     await captureScreenshot('question-unequal-alternatives');
     await tapButton(page, 'More actions for Part (a)');
     await captureScreenshot('question-part-menu');

@@ -58,7 +58,10 @@ export function FormRowView({ row }: FormRowViewProps): ReactNode {
       );
     case 'link':
       return (
-        <FormButton control={row.control} className="form-link">
+        <FormButton
+          control={{ ...row.control, label: `${row.control.text} ${row.description}` }}
+          className="form-link"
+        >
           <FormIcon name="options" />
           <span>
             {row.control.text}

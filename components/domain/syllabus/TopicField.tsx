@@ -35,7 +35,7 @@ export function TopicField({ label, value, onChange }: TopicFieldProps): ReactNo
   return (
     <FieldFrame label={label}>
       <FieldButton
-        accessibilityLabel={`${label}, ${displayText}`}
+        accessibilityHint={label}
         icon="library-outline"
         onPress={() => setIsPickerOpen(true)}
       >

@@ -28,7 +28,7 @@ export function InstructionsField({
   return (
     <FieldFrame label={t('details.instructions')}>
       <FieldButton
-        accessibilityLabel={t('details.editInstructions')}
+        accessibilityHint={t('details.editInstructions')}
         onPress={() => setIsEditorOpen(true)}
       >
         {isRichTextEmpty(value) ? (

@@ -32,7 +32,7 @@ test('saves a question with its topic and tags', async () => {
   const database = await openQuestionSettings();
 
   await pressControl('Save to bank', 'switch');
-  await pressControl(/^Topic,/);
+  await pressControl('Choose a topic');
   await pressControl('Geometry', 'radio');
   await enterText('Tags', 'easy');
   await advanceTime(AUTOSAVE_DELAY_MS);

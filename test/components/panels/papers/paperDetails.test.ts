@@ -45,7 +45,7 @@ test('saves every header field', async () => {
 test('saves the general instructions', async () => {
   const { readSavedPaper } = await openDetails();
 
-  await pressControl('Edit general instructions');
+  await pressControl('Add instructions');
   await enterText('General instructions', 'Use a blue pen.');
 
   expect(getPlainText((await readSavedPaper()).instructions)).toBe('Use a blue pen.');

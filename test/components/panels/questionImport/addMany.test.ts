@@ -48,6 +48,14 @@ describe('in a paper', () => {
     expect(getPaperQuestions(await app.readSavedPaper())).toHaveLength(2);
   });
 
+  test('names the details of a heading that the paper will not take', async () => {
+    await pasteText(await openInPaper(), `Annual exam\nSubject: Physics\n${TWO_QUESTIONS}`);
+
+    expect(
+      await screen.findByText('Not added, as your paper has its own: Annual exam'),
+    ).toBeOnTheScreen();
+  });
+
   test('sets the type and marks of many questions at once', async () => {
     const app = await openInPaper();
     await pasteText(app, TWO_QUESTIONS);
@@ -69,7 +77,7 @@ describe('in a paper', () => {
     const app = await openInPaper();
     await pasteText(app, TWO_QUESTIONS);
     await chooseMenuItem('Question 2', 'Type, marks and topic');
-    await pressControl(/^Topic,/);
+    await pressControl('Choose a topic');
     await pressControl('Geometry', 'radio');
     await pressControl('Apply');
     await pressControl('Add 2 questions');
@@ -108,6 +116,22 @@ describe('in the bank', () => {
     await pressControl('Add 2 questions');
 
     expect(await searchBankStems(app.database)).toEqual(['Define mass.', 'Define work.']);
+  });
+
+  test('marks a section heading as not added', async () => {
+    await pasteText(await openInBank(), `Section A\n${TWO_QUESTIONS}`);
+
+    expect(await screen.findByText('Not added')).toBeOnTheScreen();
+  });
+
+  test('keeps a heading that the teacher makes directions', async () => {
+    const app = await openInBank();
+    await pasteText(app, 'Mechanics\n1. Define mass.');
+
+    await chooseMenuItem('Heading', 'Make it directions');
+    await pressControl('Add 1 question');
+
+    expect(await searchBankStems(app.database)).toEqual(['Mechanics\nDefine mass.']);
   });
 
   test('adds a repeated question once and says so', async () => {
