@@ -27,7 +27,7 @@ const LEVEL_WORDS: Record<SyllabusLevel, string> = {
   class: 'class|grade|std|कक्षा',
   subject: 'subject|विषय',
   unit: 'unit|module|इकाई',
-  chapter: 'chapter|ch|lesson|अध्याय|पाठ',
+  chapter: 'chapter|ch(?!\\d+(?:[a-z]| and | is ))|lesson|अध्याय|पाठ',
   topic: 'topic',
 };
 const LEVEL_LABELS = SYLLABUS_LEVELS.map((level) => ({
@@ -39,21 +39,23 @@ const LEVEL_LABELS = SYLLABUS_LEVELS.map((level) => ({
 }));
 const BULLET = /^(?:#{1,6} +|[-*+–o] +|[•◦▪●○■·➢>] *)/;
 const NUMBER_LABELS: [string, RegExp][] = [
-  ['1.1.1', /^\d+(?:\.\d+){2,}\.?\s+/],
-  ['1.1', /^\d+\.\d+\.?\s+/],
+  ['1.1.1', /^\d+(?:\.\d+){2,}\.?(?:\s+|(?=[A-Z][a-z]{2}))/],
+  ['1.1', /^\d+\.\d+\.?(?:\s+|(?=[A-Z][a-z]{2}))/],
   ['1', /^(?:\(?\d{1,3}[.)](?!\d)\s*|\d{1,2}\s+(?=[A-Z][a-zA-Z]|[\u0900-\u097F]))/],
   ['i', /^\(?[ivx]+[.)]\s+/],
   ['I', /^\(?[IVX]+[.)]\s+/],
   ['a', /^\(?[a-zक-ञ][.)]\s+/],
   ['A', /^\(?[A-Z][.)]\s+(?![A-Z]\.)/],
 ];
+const LEADING_NUMBER = /^[\s#*•-]*[\d०-९]+[\s.)]/;
 const PERIOD_WORD = '(?:periods?|pds?|classes|lectures?|hours?|hrs?|कालांश|पीरियड)\\.?';
 const PERIODS = new RegExp(
-  `[\\s:,|–—-]*(?:[[(] ?(\\d+) ?(?:${PERIOD_WORD})? ?[\\])](?: ?${PERIOD_WORD})?|(?<![\\d.])(\\d+) ?${PERIOD_WORD}|[[(]?${PERIOD_WORD} ?[:=–-]? ?(\\d+)[\\])]?|(?:\\t| [–—-] |\\.{3,}) *(\\d+))$`,
+  `[\\s:,|–—-]*(?:[[(] ?(\\d+) ?(?:${PERIOD_WORD})? ?[\\])](?: ?${PERIOD_WORD})?|(?<![\\d.])(\\d+) ?${PERIOD_WORD}|[[(]?${PERIOD_WORD} ?[:=–-]? ?(\\d+)[\\])]?|(?:\\t| [–—-] |\\.{3,}) *(\\d+))[.,;]?$`,
   'i',
 );
 
-function parseLine(source: string): OutlineLine | null {
+/** In an outline that has no numbering, the 3 of "3 Dimensional shapes" is part of the name. */
+function parseLine(source: string, isNumbered: boolean): OutlineLine | null {
   const indent = source
     .slice(0, source.length - source.trimStart().length)
     .replaceAll('\t', TAB_SPACES).length;
@@ -70,8 +72,9 @@ function parseLine(source: string): OutlineLine | null {
   const end = text.length - (hasPeriods ? periods[0].length : 0);
 
   const named = LEVEL_LABELS.find(({ pattern }) => pattern.test(text));
+  const numberLabels = isNumbered || !/^\d+\s/.test(text) ? NUMBER_LABELS : [];
   const [numberStyle = '', numberPattern] =
-    NUMBER_LABELS.find(([, pattern]) => pattern.test(text)) ?? [];
+    numberLabels.find(([, pattern]) => pattern.test(text)) ?? [];
   const labelLength =
     named?.level === 'class' ? 0 : ((named?.pattern ?? numberPattern)?.exec(text)?.[0].length ?? 0);
   return {
@@ -116,8 +119,10 @@ export function isOutlineTooLong(text: string): boolean {
 
 export function parseOutline(text: string): OutlineItem[] {
   const ancestors: OutlineLine[] = [];
-  return splitLines(text)
-    .flatMap((source) => parseLine(source) ?? [])
+  const sources = splitLines(text);
+  const isNumbered = sources.filter((source) => LEADING_NUMBER.test(source)).length > 1;
+  return sources
+    .flatMap((source) => parseLine(source, isNumbered) ?? [])
     .map((line) => {
       const depth = findDepth(line, ancestors);
       ancestors.splice(depth, Infinity, line);

@@ -94,3 +94,15 @@ test('keeps the children of a removed item', () => {
     'Sound',
   ]);
 });
+
+test.each(['CH4 and its uses', '3 Dimensional shapes'])('keeps all of the name %j', (name) => {
+  expect(parseOutline(`Revision\n${name}`)[1].name).toBe(name);
+});
+
+test('reads a number with no space after it, and periods before a full stop', () => {
+  expect(parseOutline('2. Geometry\n2.1Triangles (15).')[1]).toMatchObject({
+    name: 'Triangles',
+    plannedPeriods: 15,
+    depth: 1,
+  });
+});
