@@ -11,6 +11,12 @@ import {
 
 import type { ScreenshotScenarios } from './scenario';
 
+const PAPER_WITH_CHOICE = `Annual exam
+Question 1 is compulsory. Attempt any one of the rest.
+1. Define work. [4]
+2. Explain refraction. [6]
+3. Explain resonance. [6]`;
+
 async function pasteText(page: Page, text: string): Promise<void> {
   await writeClipboardText(page, text);
   await tapButton(page, 'Paste');
@@ -99,6 +105,17 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Add 12 questions');
     await page.getByRole('searchbox').waitFor();
     await captureScreenshot('add-many-added-to-bank');
+  },
+
+  omissions: async (page, captureScreenshot) => {
+    await openApp(page, { path: '/papers/four-items', seed: 'outline' });
+    await tapButton(page, 'Add many questions to Section A');
+    await pasteText(page, PAPER_WITH_CHOICE);
+    await captureScreenshot('add-many-heading-in-paper');
+    await openApp(page, { path: '/bank' });
+    await tapButton(page, 'Add many questions');
+    await pasteText(page, TYPED_PAPER);
+    await captureScreenshot('add-many-heading-in-bank');
   },
 
   outline: async (page, captureScreenshot) => {

@@ -67,6 +67,19 @@ export function createPaperFromEntries(
   };
 }
 
+/** Returns the `details` for which `paper` has another value, and which are therefore not added. */
+export function findConflictingDetails(paper: Paper, details: PaperDetails): PaperDetails {
+  const normalizeValue = (value: unknown): string => JSON.stringify(value).toLowerCase();
+  const names = DETAIL_NAMES.filter(
+    (name) =>
+      name !== 'instructions' &&
+      details[name] &&
+      paper[name] &&
+      normalizeValue(details[name]) !== normalizeValue(paper[name]),
+  );
+  return Object.fromEntries(names.map((name) => [name, details[name]]));
+}
+
 function fillDetails(paper: Paper, { instructions, ...details }: PaperDetails): Paper {
   const missingDetails = Object.entries(details).filter(
     ([name]) => !paper[name as keyof PaperDetails],

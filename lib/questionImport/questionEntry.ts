@@ -11,11 +11,21 @@ import { parseDraft } from './question/parseDraft';
 import { clearMarks, findStatedTotal, hasStatedMarks } from './question/shareMarks';
 import { listTokenLines, type Token } from './question/token';
 import { tokenizeQuestion } from './question/tokenize';
-import { hasMarkThroughout, removeMark, sliceLine, type Line } from './text/line';
+import { hasMarkThroughout, joinTexts, removeMark, sliceLine, type Line } from './text/line';
 
 /** Text that may give the answer away in a form that is not understood. */
 const POSSIBLE_ANSWER =
-  /\bans\b|\b(?:answer|option) (?:is )?\(?[a-d]\)?(?: is correct|\.?$)|[✅✔]|^• \[x\]|^(?:→|=>|👉)/i;
+  /\bans\b|\b(?:answer|option) (?:is )?\(?[a-d]\)?(?: is correct|\.?$)|[✅✔]|^• \[x\]|^(?:→|=>|👉)|^\(?d[.)] (?!only )[^(]+ [[(][a-d][\])]$/i;
+/** Unlabelled text after a question mark or a blank: "What is H2O? - Water", "____. (Delhi)". */
+const POSSIBLE_TRAILING_ANSWER =
+  /\? ?[–—-] ?[^\s_]|\? (?:Answer [A-Z]|उत्तर (?!.*(?:िए|दें)))|_[.।]? ?\([A-Z][^/,()]+\)$/;
+
+function hasPossibleAnswer(tokens: Token[], { stem }: Draft): boolean {
+  return (
+    listTokenLines(tokens).some(({ text }) => POSSIBLE_ANSWER.test(text)) ||
+    POSSIBLE_TRAILING_ANSWER.test(joinTexts(stem))
+  );
+}
 
 export function createQuestionSource(
   lines: Line[],
@@ -101,11 +111,7 @@ export function buildQuestionEntry(
   if (statedTotal !== null && statedTotal !== calculateQuestionMarks(question))
     doubts.add('marksMismatch');
   if (!isQuestionComplete(question)) doubts.add('incomplete');
-  if (
-    !question.correctOptionId &&
-    listTokenLines(tokens).some(({ text }) => POSSIBLE_ANSWER.test(text))
-  )
-    doubts.add('possibleAnswer');
+  if (!question.correctOptionId && hasPossibleAnswer(tokens, draft)) doubts.add('possibleAnswer');
 
   return {
     kind: 'question',

@@ -4,6 +4,7 @@ import { convertDevanagariDigits } from '@/lib/common/numbers';
 import { areMarksValid } from '@/lib/paper/questionValidation';
 
 import type { SectionEntry } from './entry';
+import { listSectionSymbols, type Choice } from './labels/choice';
 import { parseItemLabel } from './labels/itemLabel';
 import { parseSectionLabel } from './labels/sectionLabel';
 import {
@@ -12,7 +13,7 @@ import {
   parseMarksEach,
   type StatedMarks,
 } from './labels/statedMarks';
-import { COUNT, findNamedType, isCommand, parseAttemptCount } from './labels/wording';
+import { COUNT, findNamedType, isCommand } from './labels/wording';
 import { joinTexts, removeMatch, type Line } from './text/line';
 import { writePlainText } from './text/writeLines';
 
@@ -21,12 +22,12 @@ export interface SectionContext {
   restartsNumbering: boolean;
   /** The paper's heading and general instructions. */
   headingLines: Line[];
-  isOnlySection: boolean;
+  choice: Choice | null;
 }
 
 /** Printing writes this sentence from `attemptCount`. */
 const ATTEMPT_SENTENCE = new RegExp(
-  `[[(]?(?:attempt|answer) any (?:${COUNT})(?: questions?)?(?: (?:out )?of(?: the following)?(?: (?:${COUNT}))?(?: questions)?)?(?:[.:]?[\\])]|[.:]|$)`,
+  `[[(]?(?:attempt|answer) any (?:${COUNT})(?: questions?)?(?: (?:out )?of(?: the following)?(?: (?:${COUNT}))?(?: questions)?| from this section)?(?:[.:]?[\\])]|[.:]|$)|^किन्हीं (?:${COUNT}) प्रश्नों के उत्तर (?:दीजिए|दें)।?$`,
   'i',
 );
 const TRAILING_SEPARATOR = /[,|–—-]$/;
@@ -35,9 +36,7 @@ const TRAILING_SEPARATOR = /[,|–—-]$/;
 function findGeneralMarks(headingLines: Line[], symbol: string | undefined): number | null {
   const sentences = writePlainText(headingLines).split(/\n|[.।] /);
   const marks = sentences.flatMap((sentence) => {
-    const symbols = [
-      ...sentence.matchAll(/(?:section|part|खंड|खण्ड)[ –-]+['"]?([^\s'",:]{1,3})(?![a-z])/gi),
-    ].map((match) => match[1]?.toUpperCase());
+    const symbols = listSectionSymbols(sentence);
     const namesQuestions = /\d ?(?:to|से|[–-]) ?Q?\.?\d/.test(sentence);
     const applies =
       symbols.length === 0 ? !namesQuestions : symbols.every((other) => other === symbol);
@@ -65,14 +64,16 @@ export function buildSectionEntry(
   context: SectionContext,
   generateId: GenerateId,
 ): SectionEntry {
-  const { questionCount, restartsNumbering, headingLines, isOnlySection } = context;
+  const { questionCount, restartsNumbering, headingLines, choice } = context;
   const text = joinTexts(lines);
   const extractions = lines.map(extractHeadingMarks);
   const allMarks = extractions.flatMap((extraction) => extraction?.marks ?? []);
   const marks = allMarks.find(({ factors, each }) => factors ?? each) ?? allMarks[0] ?? null;
-  const attemptCount =
-    parseAttemptCount(text) ?? (isOnlySection ? parseAttemptCount(joinTexts(headingLines)) : null);
-  const count = Math.min(attemptCount ?? questionCount, questionCount);
+  const { compulsoryCount = 0, attemptCount: chosenCount = null } = choice ?? {};
+  const count = Math.min(compulsoryCount + (chosenCount ?? questionCount), questionCount);
+  // With compulsory questions, the choice and the stated total reach beyond this section.
+  const attemptCount = compulsoryCount === 0 ? chosenCount : null;
+  const statedMarks = compulsoryCount === 0 ? allMarks.find(({ total }) => total)?.total : null;
 
   const labelPatterns = attemptCount
     ? [ATTEMPT_SENTENCE, TRAILING_SEPARATOR]
@@ -91,7 +92,7 @@ export function buildSectionEntry(
       attemptCount,
       restartsNumbering,
     },
-    statedMarks: allMarks.find(({ total }) => total)?.total ?? null,
+    statedMarks: statedMarks ?? null,
     defaults: {
       type: findNamedType(text),
       marks:
@@ -99,5 +100,21 @@ export function buildSectionEntry(
         deriveMarksEach(marks, count) ??
         findGeneralMarks(headingLines, parseSectionLabel(lines[0]?.text ?? '')?.symbol),
     },
+  };
+}
+
+/** A section's choice covers all its questions, so those after compulsory ones get their own. */
+export function buildChoiceSection(
+  { defaults }: SectionEntry,
+  attemptCount: number,
+  generateId: GenerateId,
+): SectionEntry {
+  return {
+    kind: 'section',
+    id: generateId(),
+    lines: [],
+    fields: { title: '', instructions: '', attemptCount, restartsNumbering: false },
+    statedMarks: null,
+    defaults,
   };
 }

@@ -6,10 +6,11 @@ import { CardList } from '@/components/ui/CardList';
 import { useScrollReset } from '@/components/ui/useScrollReset';
 import type { SourceFile } from '@/hooks/questionImport/useImportSource';
 import type { ImportDestination, Review } from '@/hooks/questionImport/useReview';
+import type { Paper } from '@/lib/paper/paper';
 import type { SplitEntry } from '@/lib/questionImport/entry';
 import { getEntryName } from '@/lib/questionImport/review/getEntryName';
 
-import { HeadingDetails } from './HeadingDetails';
+import { HeadingCard } from './HeadingCard';
 import type { LabelLayout } from './PrintedQuestion';
 import { QuestionCard } from './QuestionCard';
 import { ReviewNotices } from './ReviewNotices';
@@ -19,6 +20,8 @@ import { TextCard } from './TextCard';
 export interface EntryListProps {
   review: Review;
   destination: ImportDestination;
+  /** The existing paper that takes the questions. */
+  paper?: Paper;
   layout: LabelLayout;
   file?: SourceFile;
   onOpenMenu: (entry: SplitEntry) => void;
@@ -28,6 +31,7 @@ export interface EntryListProps {
 export function EntryList({
   review,
   destination,
+  paper,
   layout,
   file,
   onOpenMenu,
@@ -44,19 +48,19 @@ export function EntryList({
     switch (entry.kind) {
       case 'heading':
         return (
-          <TextCard
+          <HeadingCard
             {...headerProps}
-            icon="school-outline"
-            caption={t(`review.headingUse.${destination}`)}
-          >
-            <HeadingDetails details={entry.details} />
-          </TextCard>
+            details={entry.details}
+            destination={destination}
+            paper={paper}
+          />
         );
       case 'section':
         return (
           <SectionHeading
             {...headerProps}
             entry={entry}
+            destination={destination}
             marks={summary.marksBySectionId.get(entry.id) ?? 0}
           />
         );
@@ -92,7 +96,9 @@ export function EntryList({
       keyExtractor={({ id }) => id}
       getItemType={({ kind }) => kind}
       renderItem={renderEntry}
-      ListHeaderComponent={<ReviewNotices summary={summary} file={file} />}
+      ListHeaderComponent={
+        <ReviewNotices summary={summary} destination={destination} file={file} />
+      }
     />
   );
 }

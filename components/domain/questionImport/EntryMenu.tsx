@@ -6,7 +6,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/hooks/app/useServices';
 import type { ImportDestination, Review } from '@/hooks/questionImport/useReview';
-import type { QuestionOverrides, SplitEntry } from '@/lib/questionImport/entry';
+import { getEntryLines, type QuestionOverrides, type SplitEntry } from '@/lib/questionImport/entry';
 import { getEntryName } from '@/lib/questionImport/review/getEntryName';
 import {
   applyOverrides,
@@ -40,6 +40,7 @@ export function EntryMenu({ review, entry, destination, onClose }: EntryMenuProp
   const name = getEntryName(entry, review.questionNumbers);
   const entryIds = new Set([entry.id]);
   const question = entry.kind === 'question' ? entry.question : null;
+  const hasText = getEntryLines(entry).length > 0;
   const previous = entries[entries.indexOf(entry) - 1];
   const next = entries[entries.indexOf(entry) + 1];
 
@@ -103,20 +104,21 @@ export function EntryMenu({ review, entry, destination, onClose }: EntryMenuProp
             onPress={() => overrideFields({ listKind: 'options', type: undefined })}
           />
         )}
-        {question ? (
+        {question && (
           <ListRow
             icon="options-outline"
             label={t('actions.settings')}
             onPress={() => setStep('settings')}
           />
-        ) : (
+        )}
+        {!question && hasText && (
           <ListRow
             icon="help-circle-outline"
             label={t('actions.makeQuestion')}
             onPress={() => finishEdit(convertToQuestion(entries, entry, generateId))}
           />
         )}
-        {previous && acceptsMerge(previous) && (
+        {hasText && previous && acceptsMerge(previous) && (
           <ListRow
             icon="arrow-up"
             label={t('actions.mergeUp')}
@@ -133,7 +135,7 @@ export function EntryMenu({ review, entry, destination, onClose }: EntryMenuProp
         {listSplitIndexes(entry).length > 0 && (
           <ListRow icon="cut-outline" label={t('actions.split')} onPress={() => setStep('split')} />
         )}
-        {canConvertToDirections(entry) && (
+        {hasText && canConvertToDirections(entry) && (
           <ListRow
             icon="reader-outline"
             label={t('actions.makeDirections')}

@@ -6,18 +6,20 @@ import { ImportLossBanner } from '@/components/domain/docx/ImportLossBanner';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { space } from '@/constants/tokens';
 import type { SourceFile } from '@/hooks/questionImport/useImportSource';
+import type { ImportDestination } from '@/hooks/questionImport/useReview';
 import { formatMarksLabel } from '@/lib/paper/marksLabel';
 import type { EntrySummary } from '@/lib/questionImport/review/summarizeEntries';
 
 export interface ReviewNoticesProps {
   summary: EntrySummary;
+  destination: ImportDestination;
   file?: SourceFile;
 }
 
 /** The warnings that concern the whole import. */
-export function ReviewNotices({ summary, file }: ReviewNoticesProps): ReactNode {
+export function ReviewNotices({ summary, destination, file }: ReviewNoticesProps): ReactNode {
   const { t } = useTranslation('questionImport');
-  const { questionCount, conflictingTotal, totalMarks } = summary;
+  const { questionCount, conflictingTotal, hasUnappliedChoice, totalMarks } = summary;
   const sheetNames = file?.skippedSheetNames.join(', ');
   const messages = [
     questionCount === 0 && t('review.noQuestions'),
@@ -26,6 +28,7 @@ export function ReviewNotices({ summary, file }: ReviewNoticesProps): ReactNode 
         stated: formatMarksLabel(conflictingTotal),
         total: formatMarksLabel(totalMarks),
       }),
+    hasUnappliedChoice && destination !== 'bank' && t('review.unappliedChoice'),
     !!sheetNames && t('review.skippedSheets', { names: sheetNames }),
   ];
 

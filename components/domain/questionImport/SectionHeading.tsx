@@ -6,6 +6,7 @@ import { CaptionedText } from '@/components/ui/CaptionedText';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Tag } from '@/components/ui/Tag';
 import { space } from '@/constants/tokens';
+import type { ImportDestination } from '@/hooks/questionImport/useReview';
 import { formatMarksLabel } from '@/lib/paper/marksLabel';
 import { joinDetails } from '@/lib/paper/screenLabels';
 import type { SectionEntry } from '@/lib/questionImport/entry';
@@ -14,11 +15,18 @@ import { EntryHeader, type EntryHeaderProps } from './EntryHeader';
 
 export interface SectionHeadingProps extends Omit<EntryHeaderProps, 'children'> {
   entry: SectionEntry;
+  destination: ImportDestination;
   marks: number;
 }
 
 /** A section's title above its cards, with a warning when its marks are not as stated. */
-export function SectionHeading({ entry, marks, name, onOpenMenu }: SectionHeadingProps): ReactNode {
+export function SectionHeading({
+  entry,
+  destination,
+  marks,
+  name,
+  onOpenMenu,
+}: SectionHeadingProps): ReactNode {
   const { t } = useTranslation('questionImport');
   const { statedMarks, fields } = entry;
   const total = formatMarksLabel(marks);
@@ -32,7 +40,11 @@ export function SectionHeading({ entry, marks, name, onOpenMenu }: SectionHeadin
       <View style={styles.heading}>
         <EntryHeader name={name} onOpenMenu={onOpenMenu}>
           <CaptionedText text={name} caption={caption} size="large" weight="medium" />
-          <Tag label={total} />
+          {destination === 'bank' ? (
+            <Tag label={t('review.sectionInBank')} tone="warning" />
+          ) : (
+            <Tag label={total} />
+          )}
         </EntryHeader>
       </View>
       {statedMarks !== null && statedMarks !== marks && (

@@ -49,7 +49,7 @@ export function PaperImporter({ editor, sectionId }: PaperImporterProps): ReactN
   return (
     <QuestionImporter
       destination="paper"
-      layout={paper.layout}
+      paper={paper}
       onSubmit={addQuestions}
       onClose={closeSheet}
     />

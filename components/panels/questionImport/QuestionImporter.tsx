@@ -14,7 +14,7 @@ import { ReviewScreen, type ReviewScreenProps } from './ReviewScreen';
 
 export interface QuestionImporterProps extends Pick<
   ReviewScreenProps,
-  'destination' | 'layout' | 'onSubmit'
+  'destination' | 'paper' | 'onSubmit'
 > {
   onClose: () => void;
 }

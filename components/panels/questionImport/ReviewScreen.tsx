@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryList } from '@/components/domain/questionImport/EntryList';
 import { EntryMenu } from '@/components/domain/questionImport/EntryMenu';
-import type { LabelLayout } from '@/components/domain/questionImport/PrintedQuestion';
 import { ReviewSummary } from '@/components/domain/questionImport/ReviewSummary';
 import { ReviewTopBar } from '@/components/domain/questionImport/ReviewTopBar';
 import { SelectionActions } from '@/components/domain/questionImport/SelectionActions';
@@ -14,15 +13,15 @@ import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useBackButton } from '@/hooks/app/useBackButton';
 import type { SourceFile } from '@/hooks/questionImport/useImportSource';
 import { useReview, type ImportDestination } from '@/hooks/questionImport/useReview';
-import { DEFAULT_PAPER_LAYOUT } from '@/lib/paper/paper';
+import { DEFAULT_PAPER_LAYOUT, type Paper } from '@/lib/paper/paper';
 import { deriveLabelLayout } from '@/lib/questionImport/addToPaper';
 import type { SplitEntry } from '@/lib/questionImport/entry';
 
 export interface ReviewScreenProps {
   initialEntries: SplitEntry[];
   destination: ImportDestination;
-  /** That of the paper which takes the questions. Without it, the labels follow the text. */
-  layout?: LabelLayout;
+  /** The existing paper that takes the questions. Without it, the labels follow the text. */
+  paper?: Paper;
   file?: SourceFile;
   /** If it rejects, the review stays open. */
   onSubmit: (entries: SplitEntry[]) => Promise<void>;
@@ -33,7 +32,7 @@ export interface ReviewScreenProps {
 export function ReviewScreen({
   initialEntries,
   destination,
-  layout,
+  paper,
   file,
   onSubmit,
   onBack,
@@ -41,7 +40,7 @@ export function ReviewScreen({
   const { t } = useTranslation(['questionImport', 'common']);
   const review = useReview(initialEntries);
   const [labelLayout] = useState(
-    () => layout ?? { ...DEFAULT_PAPER_LAYOUT, ...deriveLabelLayout(initialEntries) },
+    () => paper?.layout ?? { ...DEFAULT_PAPER_LAYOUT, ...deriveLabelLayout(initialEntries) },
   );
   const [menuEntry, setMenuEntry] = useState<SplitEntry | null>(null);
   const [isConfirmingBack, setIsConfirmingBack] = useState(false);
@@ -75,6 +74,7 @@ export function ReviewScreen({
       <EntryList
         review={review}
         destination={destination}
+        paper={paper}
         layout={labelLayout}
         file={file}
         onOpenMenu={setMenuEntry}

@@ -40,8 +40,10 @@ const LEADING_LABEL = new RegExp(
   ].join('|')})`,
   'i',
 );
+/** "Answer - …" and "Sol. …" are labels only after a complete sentence. */
+const LABEL_AFTER_SENTENCE = `(?<=(?:[?।]|(?:[a-z]{3}|_)\\.)\\s{1,9})(?:${WORD} ?[–—→-](?= )|(?:answer|soln?)\\.(?= [^[(\\d]))`;
 const INLINE_LABEL = new RegExp(
-  `(?<=[\\s?.।])(?:[–—-] )?${DECORATION}[[(]?(?:${WORD}\\.? ?(?::-(?!\\d)|[:：])|ans(?:${PUNCTUATION}|\\.|${LONE_ITEM})|(?:answer|उत्तर) ?[–=-](?= ?\\(?(?:${ITEM_SYMBOL})\\)?$))`,
+  `(?<=[\\s?.।])(?:[–—-] )?${DECORATION}[[(]?(?:${WORD}\\.? ?(?::-(?!\\d)|[:：])|ans(?:${PUNCTUATION}|\\.|${LONE_ITEM})|${LABEL_AFTER_SENTENCE}|(?:answer|उत्तर) ?[–=-](?= ?\\(?(?:${ITEM_SYMBOL})\\)?$))`,
   'gi',
 );
 /** Before a label, these make it part of a sentence: "Choose the correct answer: …". */

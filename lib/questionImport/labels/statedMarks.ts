@@ -40,10 +40,11 @@ const MARKS_AT_END = new RegExp(
     `(?<!(?:\\b(?:and|or|of|is|in|to|by|from|equation|figure)|और|तथा|[-+×÷=&,]))\\s\\(${NUMBER}\\)`,
     `(?:${AFTER_SENTENCE} *| [–—-]+ ?)(?:${NUMBER} ?(?:${UNIT}|M)|${UNIT} ?[:=-] ?${NUMBER})\\.?`,
     `(?<!(?:\\b(?:and|or|of|is|in|to|be|than|mass|with)|[-+×=,])) ${NUMBER}M`,
+    `(?<=[a-z]{3}[.?]|।) ${NUMBER}m`,
     `(?<=[.?।|])(?: *\\t\\s*| {2,})${NUMBER}|(?<=[?।]) \\d`,
   ].join('|')})$`,
 );
-const MARKS_ENDING = /[\])\d½¼¾MsSkKtक]\.?$/;
+const MARKS_ENDING = /[\])\d½¼¾mMsSkKtक]\.?$/;
 /** No marks label is longer, so `MARKS_AT_END` is tried on this many characters only. */
 const MAX_LABEL_LENGTH = 48;
 const SECTION_PRODUCT = new RegExp(`[[(]? ?${PRODUCT} ?[\\])]?`);

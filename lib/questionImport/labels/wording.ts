@@ -31,14 +31,14 @@ const ATTEMPT_COUNT = new RegExp(
   'i',
 );
 /** With these, the count covers only some of the questions, which a section cannot express. */
-const PARTIAL_CHOICE = /remaining|the rest|is compulsory|from each|शेष/i;
+const PARTIAL_CHOICE = /remaining|the rest|other questions|is compulsory|from each|शेष/i;
 const COMMAND =
   /^(?:answer|attempt|arrange|balance|calculate|change|classify|compare|complete|compute|construct|convert|define|derive|describe|determine|differentiate|discuss|distinguish|draw|evaluate|expand|explain|express|factori[sz]e|fill|find|give|hence|identify|integrate|justify|label|list|mention|name|plot|prove|read|rewrite|show|simplify|sketch|solve|state|translate|verify|write)\b|(?:िए|िये|करें|करो|लिखें|लिखो|दें|ाइए|ाइये|ाओ) ?[।|:.–-]*$/i;
 const INTERROGATIVE = /^(?:what|why|how|which|who|whom|whose|where|when) /i;
 const INSTRUCTIONS_HEADING =
   /^(?:(?:general|important) )?(?:instructions?(?: (?:to|for) (?:the )?\w+)?|notes?|n\.b\.|(?:सामान्य |आवश्यक )?निर्देश|नोट) ?(?:[:–-][ -]*|$)/i;
 const INSTRUCTION =
-  /\b(?:all (?:the )?questions|(?:is|are) compulsory|not (?:allowed|permitted)|question paper|this paper|(?:each|every) question|carr(?:y|ies) \S+ marks?|negative marking|answer[ -](?:sheet|book)|your (?:name|roll)|neatly|rough work|the (?:following )?instructions|internal choice|any \w+ questions)|अनिवार्य ह|प्रश्न[ -]?पत्र में|प्रत्येक प्रश्न|सभी प्रश्न/i;
+  /\b(?:all (?:the )?questions|(?:is|are) compulsory|not (?:allowed|permitted)|question paper|this paper|(?:each|every) question|carr(?:y|ies) \S+ marks?|negative marking|answer[ -](?:sheet|book)|your (?:name|roll)|neatly|rough work|the (?:following )?instructions|internal choice|any \w+ (?:other |more )?questions|any \w+ of the (?:rest|remaining))|अनिवार्य ह|प्रश्न[ -]?पत्र में|प्रत्येक प्रश्न|सभी प्रश्न/i;
 const DIRECTIONS =
   /^\(?(?:directions?\s*(?:[:(–-]|for\b)|निर्देश ?[:(–-]|(?:for )?(?:questions?|Q\.?|प्रश्न) ?(?:nos?\.? |numbers? |संख्या )?\d+ ?(?:to|and|&|से|और|[–-]) ?(?:Q\.? ?)?\d)/i;
 const PASSAGE =

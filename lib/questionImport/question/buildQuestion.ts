@@ -12,6 +12,7 @@ import {
   type ResolvedAnswer,
 } from './resolveAnswer';
 import { findStatedTotal, sharePartMarks } from './shareMarks';
+import { separateTruthValue } from './trailingTruthValue';
 import type { Answer } from '../labels/answerLabel';
 import { findNamedType } from '../labels/wording';
 import { hasBlank, joinTexts, removeMatch, type Line } from '../text/line';
@@ -91,15 +92,12 @@ function buildMatchFields(
   return { type: 'match', matchLeftItems, matchRightItems, matchKey: Object.fromEntries(idPairs) };
 }
 
-function buildWrittenFields(
-  { stem, answers }: Draft,
-  marks: number,
-  context: BuildContext,
-): Partial<Question> {
+function buildWrittenFields(draft: Draft, marks: number, context: BuildContext): Partial<Question> {
   const { chosenType, namedType } = context;
-  const isNamedTrueFalse = [chosenType, namedType, findNamedType(joinTexts(stem))].includes(
+  const isNamedTrueFalse = [chosenType, namedType, findNamedType(joinTexts(draft.stem))].includes(
     'trueFalse',
   );
+  const { stem, answers } = separateTruthValue(draft, isNamedTrueFalse);
   const truth = resolveAnswers(answers, (lines) => resolveTruthValue(lines, isNamedTrueFalse));
   if ((chosenType ?? 'trueFalse') === 'trueFalse' && (isNamedTrueFalse || truth.value !== null)) {
     const statement = writeRichText(stem.map((line) => removeMatch(line, TRUE_FALSE_LABEL)));

@@ -17,6 +17,7 @@ const ANSWER_LABEL = new RegExp(
 );
 const FURTHER_LABEL =
   /^(?:(?:and|or|&|\/|और|या|तथा) ?\(?|\(?(?=.\)?(?:$|,| and )))[a-eकखगघ1-5](?![\w\u0900-\u097F])/i;
+const NEGATION = /^(?:is (?:wrong|incorrect|not)\b|(?:सही )?नहीं|गलत है)/i;
 const TRUTH_VALUE =
   /^\(?(?:(true|t|सत्य|सही)|false|f|असत्य|गलत|ग़लत)\)?(?:$|\s*[.,:;।–—-]+\s*| (?=\())/i;
 
@@ -50,6 +51,18 @@ function findOptionByLabel({ style, value }: ItemNumber, options: DraftOption[])
   return couldBeValue || index < 0 ? null : index;
 }
 
+/** True when `line` ends with the label and text of an option other than the one at `index`. */
+function endsWithOtherOption(line: Line, options: DraftOption[], index: number): boolean {
+  return findItemLabels(line.text).some((label) => {
+    const otherIndex = findOptionByLabel(label, options);
+    return (
+      otherIndex !== null &&
+      otherIndex !== index &&
+      otherIndex === findOptionByText([sliceLine(line, label.end)], options, true)
+    );
+  });
+}
+
 export function resolveOption(
   [line, ...otherLines]: Line[],
   options: DraftOption[],
@@ -68,7 +81,12 @@ export function resolveOption(
   if (wholeTextIndex !== null && rest.text) return { value: wholeTextIndex, remainder: otherLines };
   const textIndex = wholeTextIndex ?? findOptionByText([rest], options, true);
   if (textIndex === null ? FURTHER_LABEL.test(rest.text) : textIndex !== labelIndex) return null;
-  return { value: labelIndex, remainder: textIndex === null ? [rest, ...otherLines] : otherLines };
+  const remainder = textIndex === null ? [rest, ...otherLines] : otherLines;
+  const nextLine = remainder.find(({ text }) => text);
+  const isContradicted =
+    nextLine &&
+    (NEGATION.test(nextLine.text) || endsWithOtherOption(nextLine, options, labelIndex));
+  return isContradicted ? null : { value: labelIndex, remainder };
 }
 
 /** `allowsLetter` accepts T and F, which elsewhere may be a symbol such as fluorine's. */

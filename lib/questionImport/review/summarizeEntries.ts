@@ -2,12 +2,16 @@ import { calculateSectionMarks, sumMarks } from '@/lib/paper/marks';
 import { createEmptySection, type Section } from '@/lib/paper/paper';
 
 import { isEntryDoubtful, listQuestionEntries, type PaperDetails, type SplitEntry } from '../entry';
+import { mentionsChoice } from '../labels/choice';
+import { joinTexts } from '../text/line';
 
 export interface EntrySummary {
   questionCount: number;
   totalMarks: number;
   /** The maximum marks that the heading states, when they differ from `totalMarks`. */
   conflictingTotal: number | null;
+  /** True when the instructions offer a choice that `totalMarks` does not allow for. */
+  hasUnappliedChoice: boolean;
   marksBySectionId: Map<string, number>;
   doubtfulIds: Set<string>;
   unmarkedIds: Set<string>;
@@ -31,6 +35,14 @@ export function getPaperDetails(entries: SplitEntry[]): PaperDetails {
   return entries.find((entry) => entry.kind === 'heading')?.details ?? {};
 }
 
+function hasUnappliedChoice(entries: SplitEntry[]): boolean {
+  const headings = entries.filter((entry) => entry.kind === 'heading' || entry.kind === 'section');
+  return (
+    headings.some(({ lines }) => mentionsChoice(joinTexts(lines))) &&
+    !headings.some((entry) => entry.kind === 'section' && entry.fields.attemptCount)
+  );
+}
+
 export function summarizeEntries(entries: SplitEntry[]): EntrySummary {
   const questions = listQuestionEntries(entries);
   const marksBySectionId = new Map(
@@ -42,6 +54,7 @@ export function summarizeEntries(entries: SplitEntry[]): EntrySummary {
     questionCount: questions.length,
     totalMarks,
     conflictingTotal: targetMarks === totalMarks ? null : targetMarks,
+    hasUnappliedChoice: targetMarks !== totalMarks && hasUnappliedChoice(entries),
     marksBySectionId,
     doubtfulIds: new Set(entries.filter(isEntryDoubtful).map(({ id }) => id)),
     unmarkedIds: new Set(questions.filter(({ hasMarks }) => !hasMarks).map(({ id }) => id)),

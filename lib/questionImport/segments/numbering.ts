@@ -89,10 +89,11 @@ function startsWithoutPunctuation(cursor: Cursor, value: number | null): boolean
   const asksSomething = isPrompt(getRowContent(row)) || rows[index + 1]?.item?.value === 1;
   if (!question) return asksSomething && (value === 1 || /^\d+\s+[A-Z]/.test(row.line.text));
   const isUsualPattern = question.segment.number?.pattern === UNPUNCTUATED_PATTERN;
+  const fillsGap = rows[row.nextNumberIndex]?.number?.value === getExpectedValue(question) + 1;
   return (
     value === getExpectedValue(question) &&
     followsCompleteRow(cursor) &&
-    (asksSomething || isUsualPattern)
+    (asksSomething || isUsualPattern || fillsGap)
   );
 }
 

@@ -3,7 +3,7 @@ import { startsDirections, startsSection } from './boundaries';
 import { followNumberRun, startsNumberedQuestion } from './numbering';
 import { isUnlabeled, type Cursor, type Row } from './segment';
 import { startsUnnumberedQuestion } from './unnumbered';
-import { WORD_PATTERN } from '../labels/questionNumber';
+import { parseQuestionNumber, WORD_PATTERN } from '../labels/questionNumber';
 import { extractMarks } from '../labels/statedMarks';
 import { isInstruction, measureInstructionsHeading } from '../labels/wording';
 import { hasBlank } from '../text/line';
@@ -44,8 +44,12 @@ export function findBodyStart(rows: Row[]): number {
   for (const [index, row] of rows.entries()) {
     const cursor = { rows, index, row, question: null };
     const { text } = row.line;
-    if (measureInstructionsHeading(text) === text.length && bodyStart === null) {
+    const headingLength = measureInstructionsHeading(text);
+    if (headingLength === text.length && bodyStart === null) {
       nextInstructionValue = 1;
+    } else if (headingLength > 0 && parseQuestionNumber(text.slice(headingLength))?.value === 1) {
+      // The first instruction shares its line with the heading.
+      nextInstructionValue = 2;
     } else if (startsNumberedQuestion(cursor)) {
       const value = row.number?.value ?? 0;
       const isInList = value === nextInstructionValue && (bodyStart === null || value > 1);
@@ -56,10 +60,7 @@ export function findBodyStart(rows: Row[]): number {
     } else if (row.section) {
       // Of several section headings with no question between them, the earlier ones are a summary.
       bodyStart = index;
-    } else if (
-      measureInstructionsHeading(text) === 0 &&
-      (startsSection(cursor) || startsDirections(cursor))
-    ) {
+    } else if (headingLength === 0 && (startsSection(cursor) || startsDirections(cursor))) {
       bodyStart ??= index;
     } else if (startsUnnumberedQuestion(cursor)) {
       return bodyStart ?? index;

@@ -1,6 +1,6 @@
 /** The third stage: groups lines into a heading, sections, directions and questions. */
 import { extractMarks } from '../labels/statedMarks';
-import { isPrompt } from '../labels/wording';
+import { isInstruction, isPrompt } from '../labels/wording';
 import { assertQuestionCount } from '../limits';
 import { consumeAnswerKey } from './answerKey';
 import { startsDirections, startsSection } from './boundaries';
@@ -24,7 +24,7 @@ const MAX_SECTION_LINE_COUNT = 4;
 
 function isSectionNote({ line, item }: Row, section: Segment): boolean {
   return (
-    !item &&
+    (!item || isInstruction(line.text)) &&
     !line.block &&
     line.nodes.every(({ type }) => type === 'text') &&
     line.text.length <= MAX_SECTION_NOTE_LENGTH &&

@@ -6,6 +6,7 @@ import { convertPlainText } from '@/lib/richText/builders';
 
 import { buildDirectionsEntry, type QuestionEntry, type SplitEntry } from '../entry';
 import { buildHeadingEntries } from '../headingEntry';
+import { parseChoice } from '../labels/choice';
 import { parseQuestionNumber } from '../labels/questionNumber';
 import { parseSectionLabel } from '../labels/sectionLabel';
 import { assertQuestionCount, assertTextSize } from '../limits';
@@ -14,7 +15,7 @@ import { buildSectionEntry } from '../sectionEntry';
 import { clarifyAnswers } from './answerColumn';
 import type { Column, ColumnRole, TableHeader } from './columns';
 import { buildRowLines } from './rowLines';
-import type { Line } from '../text/line';
+import { joinTexts, type Line } from '../text/line';
 import { readLines } from '../text/readLines';
 
 /** MCQ and match are absent, because a row's content decides those. */
@@ -98,7 +99,7 @@ export function splitRows(
         questionCount: 0,
         restartsNumbering: false,
         headingLines: [],
-        isOnlySection: false,
+        choice: parseChoice(joinTexts(lines)),
       };
       entries.push(buildSectionEntry(lines, context, generateId));
       sectionTitle = title;

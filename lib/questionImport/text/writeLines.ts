@@ -67,11 +67,20 @@ function normalizeSpaces(node: InlineNode): InlineNode[] {
     .map((text) => (text === '\t' ? { type: 'tab' } : { ...node, text }));
 }
 
+/** The hyphen stays, as "well-known" and "den-sity" cannot be told apart. */
+function breaksWord(previous: Line, line: Line): boolean {
+  return /[a-z]{2}-$/.test(previous.text.slice(-3)) && /^(?!and |or )[a-z]{2}/.test(line.text);
+}
+
 function buildBlock(firstLine: Line, otherLines: Line[]): BlockNode {
   if (firstLine.block) return firstLine.block;
   const nodes = [
     ...firstLine.nodes,
-    ...otherLines.flatMap((line) => [createText(' '), ...line.nodes]),
+    ...otherLines.flatMap((line, index) =>
+      breaksWord(otherLines[index - 1] ?? firstLine, line)
+        ? line.nodes
+        : [createText(' '), ...line.nodes],
+    ),
   ];
   const align = (isDisplayed(firstLine) && firstLine.align) || 'start';
   return createParagraph(mergeTextNodes(nodes).flatMap(normalizeSpaces), { align });

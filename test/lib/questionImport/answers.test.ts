@@ -35,14 +35,20 @@ test('marks no option when there is no answer', () => {
   expect(readQuestions(createMcq(1))).toMatchObject([{ answerIndex: null, doubts: [] }]);
 });
 
-test.each(['e', 'a and c', '(a), (c)', '(a) Venus', 'A rocky planet'])(
-  'keeps the unclear answer %j as text',
-  (answer) => {
-    expect(readQuestions(createMcq(1), `Ans: ${answer}`)).toMatchObject([
-      { answerIndex: null, key: answer, doubts: ['unclearAnswer'] },
-    ]);
-  },
-);
+test.each([
+  'e',
+  'a and c',
+  '(a), (c)',
+  '(a) Venus',
+  'A rocky planet',
+  '(a) Mars and (c) Earth',
+  '(a) Mars\n(c) Earth',
+  '(a) is wrong, (b) is right',
+])('keeps the unclear answer %j as text', (answer) => {
+  expect(readQuestions(createMcq(1), `Ans: ${answer}`)).toMatchObject([
+    { answerIndex: null, key: answer, doubts: ['unclearAnswer'] },
+  ]);
+});
 
 test('marks no option for a number that is one label and another value', () => {
   expect(
@@ -94,6 +100,46 @@ test.each([
 test('reads a true/false answer and keeps its reason', () => {
   expect(readQuestions('1. The moon is a star.', 'Ans: False. It is a satellite.')).toMatchObject([
     { question: { type: 'trueFalse', trueFalseKey: false }, key: 'It is a satellite.' },
+  ]);
+});
+
+test.each(['Answer - Nine', 'Answer. Nine', 'Sol. Nine', 'उत्तर - Nine'])(
+  'moves %j from the end of the stem to the key',
+  (answer) => {
+    expect(readQuestions(`1. What is 3 squared? ${answer}`)).toMatchObject([
+      { stem: 'What is 3 squared?', key: 'Nine' },
+    ]);
+  },
+);
+
+test.each([' False', ' - False', ' (False)', '\nFALSE', ' [असत्य]'])(
+  'takes %j after a statement as its answer',
+  (answer) => {
+    expect(readQuestions(`1. Fish can fly.${answer}`)).toMatchObject([
+      { stem: 'Fish can fly.', question: { type: 'trueFalse', trueFalseKey: false } },
+    ]);
+  },
+);
+
+test.each([
+  'Show that it is false.',
+  'Find the force (F).',
+  'Evaluate bool(False)',
+  'Fish can fly. True - False',
+])('finds no truth value in %j', (stem) => {
+  expect(readQuestions(`1. ${stem}`)).toMatchObject([{ stem, question: { trueFalseKey: null } }]);
+});
+
+test.each(['What is H2O? - Water', 'The capital is ____. (Delhi)', 'Why?\nAnswer It is hot.'])(
+  'flags the unlabelled answer in %j',
+  (stem) => {
+    expect(readQuestions(`1. ${stem}`)).toMatchObject([{ stem, doubts: ['possibleAnswer'] }]);
+  },
+);
+
+test('flags a letter in the margin after the last option', () => {
+  expect(readQuestions(`${createMcq(1)} [b]`)).toMatchObject([
+    { answerIndex: null, doubts: ['possibleAnswer'] },
   ]);
 });
 

@@ -5,6 +5,7 @@ test.each([
   ['[2]', 2],
   ['(2 marks)', 2],
   ['2M', 2],
+  ['2m', 2],
   ['[1½]', 1.5],
   ['(2)', 2],
   ['[Marks: 4]', 4],
@@ -24,6 +25,7 @@ test.each([
   'Name the winner. [2019]',
   'Ravi scored 20 marks',
   'The molarity is 2M',
+  'The rope measures 2m',
   'Verify that 5 × 2 = 10',
 ])('finds no marks in %j', (stem) => {
   expect(readQuestions(`1. ${stem}`)).toMatchObject([{ stem, marks: null }]);

@@ -114,3 +114,13 @@ test.each([
 ])('refuses input past a limit with %s', (code, text) => {
   expect(() => splitLines(text)).toThrow(expect.objectContaining({ code }));
 });
+
+test('starts a question at a scanned "2," between 1 and 3', () => {
+  expect(readQuestions('1. Define mass.', '2, A rod is heated.', '3. Define work.')).toHaveLength(
+    3,
+  );
+});
+
+test('joins a word that a line end broke at its hyphen', () => {
+  expect(readQuestions('1. Name a well-', 'known poet.')[0].stem).toBe('Name a well-known poet.');
+});

@@ -28,6 +28,7 @@ test.each([
   'सामान्य निर्देश\n1. साफ़ लिखिए।\n2. सभी प्रश्न अनिवार्य हैं।',
   'Instructions:\n(i) Use a blue pen.\n(ii) Show your working.',
   'Instructions: Use a blue pen.',
+  'N.B.: (1) Use a blue pen.\n(2) Draw diagrams.',
 ])('finds no question in %j', (instructions) => {
   expect(listStems(splitLines(instructions, '1. Define mass.', '2. Define work.'))).toEqual([
     'Define mass.',

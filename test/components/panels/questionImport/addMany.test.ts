@@ -121,7 +121,7 @@ describe('in the bank', () => {
   test('marks a section heading as not added', async () => {
     await pasteText(await openInBank(), `Section A\n${TWO_QUESTIONS}`);
 
-    expect(await screen.findByText('Not added')).toBeOnTheScreen();
+    expect(await screen.findByText('Heading not added')).toBeOnTheScreen();
   });
 
   test('keeps a heading that the teacher makes directions', async () => {

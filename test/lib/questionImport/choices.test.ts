@@ -1,0 +1,83 @@
+import { assembleSections, summarizeEntries } from '@/lib/questionImport/review/summarizeEntries';
+import { splitLines } from '@/test/support/questionImport';
+
+const FIRST_QUESTION = '1. Define mass. [4]';
+const OTHER_QUESTIONS = [2, 3, 4, 5].map((number) => `${number}. Explain it. [10]`).join('\n');
+
+function splitSingleSection(instructions: string) {
+  return splitLines(instructions, FIRST_QUESTION, OTHER_QUESTIONS);
+}
+
+function splitTwoSections(instructions: string) {
+  return splitLines(instructions, 'Section A', FIRST_QUESTION, 'Section B', OTHER_QUESTIONS);
+}
+
+test.each([
+  'Question 1 is compulsory, attempt any 2 of the rest.',
+  'Answer Question 1 (compulsory) and any two other questions.',
+  'Answer Question 1 and any two of the remaining questions.',
+  'Question 1 is compulsory.\nAttempt any 2 questions from the\nremaining four questions.',
+  'N.B.: (1) Q.1 is compulsory.\n(2) Attempt any two out of the remaining four questions.',
+  'Note: Attempt three questions in all. Question No. 1 is compulsory.',
+  'Note: Q. No. 1 is compulsory. Answer any two from Q. 2 to Q. 5.',
+  'Note: Questions 1 and 2 are compulsory. Answer any one of the others.',
+  'नोट: प्रश्न १ अनिवार्य है। शेष में से किन्हीं दो प्रश्नों के उत्तर दीजिए।',
+])('counts the compulsory questions and the chosen ones under %j', (instructions) => {
+  expect(summarizeEntries(splitSingleSection(instructions))).toMatchObject({
+    questionCount: 5,
+    totalMarks: 24,
+    hasUnappliedChoice: false,
+  });
+});
+
+test("gives the questions after a section's compulsory one a section of their own", () => {
+  const entries = splitLines(
+    'Section B',
+    'Q.2 is compulsory. Answer any two from the remaining.',
+    OTHER_QUESTIONS,
+  );
+
+  expect(assembleSections(entries)).toMatchObject([
+    { title: 'Section B', attemptCount: null, items: [{}] },
+    { title: '', attemptCount: 2, items: [{}, {}, {}] },
+  ]);
+});
+
+test.each([
+  'Attempt all questions from Section A and any two questions from Section B.',
+  'Note: Answer any two questions from each section.',
+  'Instructions:\n1. Section B has 4 questions. Attempt any 2 questions.',
+])('applies the general instruction %j to its section', (instructions) => {
+  expect(summarizeEntries(splitTwoSections(instructions)).totalMarks).toBe(24);
+});
+
+test.each(['Attempt any two questions from this Section.', 'किन्हीं दो प्रश्नों के उत्तर दीजिए।'])(
+  'leaves %j to be printed from the attempt count',
+  (sentence) => {
+    expect(assembleSections(splitLines('Section B', sentence, OTHER_QUESTIONS))).toMatchObject([
+      { instructions: '', attemptCount: 2 },
+    ]);
+  },
+);
+
+test('does not apply a choice among sub-parts to the section', () => {
+  const entries = splitTwoSections('Note: In Section B, attempt any 2 out of 3 sub-parts.');
+
+  expect(summarizeEntries(entries).totalMarks).toBe(44);
+});
+
+test.each([
+  'Note: Question 1 is compulsory. Attempt any three questions.',
+  'Note: Question 3 is compulsory. Attempt any two of the rest.',
+])('reports the choice %j as not applied', (instructions) => {
+  expect(summarizeEntries(splitSingleSection(instructions))).toMatchObject({
+    totalMarks: 44,
+    hasUnappliedChoice: true,
+  });
+});
+
+test('reports a choice that spans sections as not applied', () => {
+  expect(summarizeEntries(splitTwoSections('Attempt any two questions.')).hasUnappliedChoice).toBe(
+    true,
+  );
+});
