@@ -41,6 +41,7 @@ describe.each<[string, RegExp, DamageFile]>([
   ['a corrupt schema', /malformed/, (filePath) => overwriteRange(filePath, 100, 100)],
   ['a corrupt table', /malformed/, (filePath, offset) => overwriteRange(filePath, offset, 100)],
   ['a truncated file', /malformed/, (filePath) => truncateSync(filePath, 3 * PAGE_SIZE_BYTES)],
+  ['an empty file', /database is empty/, (filePath) => truncateSync(filePath, 0)],
   [
     'a newer version',
     /exceeds the supported version/,
