@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { AUTOSAVE_DELAY_MS, AUTOSAVE_RETRY_DELAY_MS } from '@/lib/storage/autosave';
 import { EDITABLE_KINDS } from '@/test/support/editableRecords';
-import { advanceTime, enterText, renderApp } from '@/test/support/renderApp';
+import { advanceTime, enterText, pressControl, renderApp } from '@/test/support/renderApp';
 import { navigateTo } from '@/test/support/renderDevice';
 import { fillStorage, freeStorage } from '@/test/support/storageFaults';
 
@@ -81,6 +81,26 @@ describe.each([
     await advanceTime(AUTOSAVE_RETRY_DELAY_MS);
     expect(await readSavedJson()).toContain(LONG_TEXT);
   });
+});
+
+test('saves questions imported into a paper once there is room', async () => {
+  const { kind, createRecord } = EDITABLE_KINDS.paper;
+  const { database, services } = await renderApp({
+    path: '/papers/id',
+    seed: (transaction) => kind.write(transaction, createRecord('id', 'Original')),
+  });
+  await fillStorage(database);
+  services.readClipboardText.mockResolvedValueOnce(`1. ${LONG_TEXT}`);
+  await pressControl('Add many questions to Section A');
+  await pressControl('Paste');
+  await pressControl('Add 1 question');
+  await navigateTo('/about');
+  await screen.findByText(/^Storage is full/);
+
+  await freeStorage(database);
+  await advanceTime(AUTOSAVE_RETRY_DELAY_MS);
+
+  expect(JSON.stringify(await kind.read(database, 'id'))).toContain(LONG_TEXT);
 });
 
 test.each(['/papers/id', '/papers/id/preview'])('%s keeps the updated date', async (path) => {

@@ -57,5 +57,7 @@ async function restoreBackup() {
   writeSync(process.stdout.fd, `${callCount}\n`);
 }
 
+// SIGKILL leaves the page cache intact, so waiting for the disk would only slow the test.
+fs.fsyncSync = () => undefined;
 interceptFileWrites();
 void (taskName === 'save' ? saveUntilKilled() : restoreBackup());

@@ -271,6 +271,16 @@ describe('Import DOCX', () => {
     expect(await countStored()).toEqual({ documentCount: 0, pictureCount: 0 });
   });
 
+  test('stores no document when storage is too full for its picture', async () => {
+    const { services, countStored } = await renderWithFile(await createPictureFile());
+    jest.spyOn(services.fileStore, 'copyFile').mockRejectedValue(new Error('ENOSPC'));
+
+    await runImport();
+
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+    expect(await countStored()).toEqual({ documentCount: 0, pictureCount: 0 });
+  });
+
   test('stores nothing after Cancel', async () => {
     const bytes = await createPictureFile();
     const { services, countStored } = await renderWithFile(bytes);
