@@ -58,6 +58,12 @@ export const scenarios: ScreenshotScenarios = {
     await openBackupFromTabs(page);
     await page.getByRole('button', { name: 'Switch to it' }).waitFor();
     await captureScreenshot('restore-undone');
+    await pickBackup(page, backup);
+    await tapButton(page, 'Restore');
+    await waitForHeading(page, 'Papers');
+    await openBackupFromTabs(page);
+    await page.getByRole('button', { name: 'Undo restore' }).waitFor();
+    await captureScreenshot('backup-restored-twice');
 
     await delayFileReads(page);
     await tapButton(page, 'Save to files');
@@ -88,6 +94,12 @@ export const scenarios: ScreenshotScenarios = {
   'newer database': async (page, captureScreenshot) => {
     await openApp(page, { seed: 'newer-database' });
     await captureScreenshot('recovery-newer');
+  },
+  'full storage': async (page, captureScreenshot) => {
+    await openApp(page, { path: '/?storage=full' });
+    await captureScreenshot('recovery-storage-full');
+    await openApp(page, { path: '/?storage=failed' });
+    await captureScreenshot('recovery-disk-error');
   },
   'unreadable database': async (page, captureScreenshot) => {
     await openApp(page, { seed: 'unreadable-database' });
