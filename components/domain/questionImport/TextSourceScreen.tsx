@@ -1,19 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TextScanner } from '@/components/domain/ocr/TextScanner';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
-import { fieldBoxStyle, FieldFrame } from '@/components/ui/FieldFrame';
 import { IconAction } from '@/components/ui/IconAction';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Screen } from '@/components/ui/Screen';
+import { TextArea } from '@/components/ui/TextArea';
 import { TopBar } from '@/components/ui/TopBar';
 import { useInputText } from '@/components/ui/useInputText';
-import { palette, space, textSizes } from '@/constants/tokens';
+import { space } from '@/constants/tokens';
 import { showToast, showUndoToast } from '@/hooks/app/toastStore';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useBackButton } from '@/hooks/app/useBackButton';
@@ -122,23 +121,14 @@ export function TextSourceScreen({
           </View>
         )}
         {!!errorMessage && <NoticeBanner tone="danger" message={errorMessage} />}
-        <FieldFrame
+        <TextArea
           label={labels.field}
           hint={isKeyboardVisible ? undefined : labels.hint}
-          style={styles.field}
-        >
-          <TextInput
-            aria-label={labels.field}
-            multiline
-            autoCorrect={false}
-            placeholder={labels.placeholder}
-            placeholderTextColor={palette.muted}
-            value={text}
-            onChangeText={changeText}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={styles.input}
-          />
-        </FieldFrame>
+          autoCorrect={false}
+          placeholder={labels.placeholder}
+          value={text}
+          onChangeText={changeText}
+        />
       </View>
       {overlay === 'scanner' && <TextScanner onSubmit={appendText} onClose={closeOverlay} />}
       {overlay === 'discard' && (
@@ -165,15 +155,4 @@ const styles = StyleSheet.create({
     paddingBottom: space.md,
   },
   tiles: { flexDirection: 'row', gap: space.md },
-  field: { flex: 1 },
-  input: {
-    ...fieldBoxStyle,
-    ...textSizes.body,
-    flex: 1,
-    padding: space.md,
-    color: palette.text,
-    textAlignVertical: 'top',
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
 });
