@@ -1,4 +1,4 @@
-import type { BrowserContextOptions, Page } from '@playwright/test';
+import type { BrowserContextOptions, Locator, Page } from '@playwright/test';
 
 const START_TIMEOUT_MS = 120_000;
 
@@ -40,6 +40,19 @@ export async function openApp(page: Page, { path = '/', seed }: AppLocation = {}
   await Promise.race([firstScreen, rejectOnStartFailure(page)]);
 }
 
+/** Also finds a row by its label alone, although its name goes on with its description. */
+export function findControl(
+  page: Page,
+  role: 'button' | 'checkbox' | 'radio' | 'switch',
+  name: string | RegExp,
+): Locator {
+  const describedRow = page
+    .getByRole(role, { name })
+    .and(page.locator(':not([aria-label])'))
+    .filter({ has: page.getByText(name, { exact: true }) });
+  return page.getByRole(role, { name, exact: true }).or(describedRow);
+}
+
 export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).tap();
+  await findControl(page, 'button', name).tap();
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openApp, type AppLocation } from './appPage';
+import { findControl, openApp, type AppLocation } from './appPage';
 
 /** Opens the app at 10:00 on Wednesday 13 January 2027, so that a seeded week shows every status. */
 export async function openAppMidweek(page: Page, location: AppLocation): Promise<void> {
@@ -13,5 +13,5 @@ export async function tapChoice(
   name: string | RegExp,
   role: 'radio' | 'checkbox' = 'radio',
 ): Promise<void> {
-  await page.getByRole(role, { name, exact: true }).tap();
+  await findControl(page, role, name).tap();
 }

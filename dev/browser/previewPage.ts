@@ -10,8 +10,9 @@ const SUBTITLE_PATTERN = /Page 1 of (\d+)$/;
 /** Waits for a preview screen's pages and returns the page count of its subtitle. */
 export async function readPreviewPageCount(page: Page): Promise<number> {
   const subtitle = page.getByText(SUBTITLE_PATTERN).filter({ visible: true }).first();
-  const text = await subtitle.innerText({ timeout: EXPORT_TIMEOUT_MS });
-  return Number(SUBTITLE_PATTERN.exec(text)?.[1]);
+  // The first page's footer can match first, and it has no `innerText` until it is drawn.
+  const text = await subtitle.textContent({ timeout: EXPORT_TIMEOUT_MS });
+  return Number(SUBTITLE_PATTERN.exec(text ?? '')?.[1]);
 }
 
 export async function selectExportFormat(page: Page, format: 'pdf' | 'docx'): Promise<void> {

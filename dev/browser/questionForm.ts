@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { openApp } from './appPage';
+import { findControl, openApp } from './appPage';
 
 export function getField(page: Page, label: string): Locator {
   return page.getByRole('textbox', { name: label, exact: true });
@@ -25,7 +25,7 @@ export async function tapRadio(page: Page, name: string): Promise<void> {
 }
 
 export async function tapSwitch(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('switch', { name, exact: true }).tap();
+  await findControl(page, 'switch', name).tap();
 }
 
 /** Waits until the editor has drawn every equation and image. */

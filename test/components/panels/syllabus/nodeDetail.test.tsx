@@ -52,7 +52,7 @@ test.each([
 ])('opens "%s" at %s', async (label, pathname) => {
   await renderLinkedNode();
 
-  await pressLabel(label);
+  await pressControl(label);
 
   expect(screen).toHavePathname(pathname);
 });
@@ -69,11 +69,11 @@ test('returns from a child node to its parent', async () => {
 test('restores an unlinked paper with Undo', async () => {
   await renderLinkedNode();
   await pressLabel('Unlink Unit test');
-  expect(screen.queryByLabelText('Unit test')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Unit test' })).toBeNull();
 
   await pressControl('Undo');
 
-  expect(screen.getByLabelText('Unit test')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Unit test' })).toBeOnTheScreen();
 });
 
 test('copies an attached file to a path that takes only its extension', async () => {
@@ -90,7 +90,7 @@ test('opens an attached file in the reader', async () => {
   const { database } = await attachFile();
   const [resource] = await listResources(database);
 
-  await pressLabel(PICKED_FILE.name);
+  await pressControl(PICKED_FILE.name);
 
   expect(screen).toHavePathnameWithParams(`/reader?resourceId=${resource?.id}`);
 });
