@@ -1,6 +1,6 @@
 import { deleteSelection, toggleMark } from 'prosemirror-commands';
 import { redo, undo } from 'prosemirror-history';
-import { liftListItem, sinkListItem } from 'prosemirror-schema-list';
+import { liftListItem } from 'prosemirror-schema-list';
 import type { Command, EditorState } from 'prosemirror-state';
 import { addColumnAfter, addRowAfter, deleteTable } from 'prosemirror-tables';
 
@@ -14,7 +14,7 @@ import {
   insertNode,
   setAlignment,
 } from './commands/contentCommands';
-import { findSelectedList, toggleList } from './commands/listCommands';
+import { findSelectedList, indentListItem, toggleList } from './commands/listCommands';
 import { deleteColumn, deleteRow, exitTable, insertTable } from './commands/tableCommands';
 import { requireBlockField } from './fieldKind';
 
@@ -61,7 +61,7 @@ export const EDITOR_ACTIONS = {
   superscript: defineMarkAction('superscript'),
   bulletList: defineListAction('bulletList'),
   orderedList: defineListAction('orderedList'),
-  indent: { command: sinkListItem(proseMirrorSchema.nodes.listItem) },
+  indent: { command: indentListItem },
   outdent: { command: liftListItem(proseMirrorSchema.nodes.listItem) },
   alignStart: defineAlignmentAction('start'),
   alignCenter: defineAlignmentAction('center'),

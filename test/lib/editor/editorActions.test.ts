@@ -84,6 +84,29 @@ test('lifts an item out when its list type is chosen again', () => {
   expect(getBlocks(runCommands(state, 'bulletList'))).toEqual([createParagraph('a')]);
 });
 
+test.each([
+  ['decimal', 'lowerAlpha'],
+  ['lowerAlpha', 'lowerRoman'],
+  ['devanagariDigit', 'devanagariAlpha'],
+] as const)('numbers a new sublist of a %s list in %s', (numberStyle, expectedStyle) => {
+  const list = createOrderedList([[createParagraph('a')], [createParagraph('b')]], { numberStyle });
+
+  const state = runCommands(createState([list]), 'indent');
+
+  expect(findNodes(state.doc.toJSON(), 'orderedList')[1].attrs.numberStyle).toBe(expectedStyle);
+});
+
+test('keeps the number style of a sublist that an indented item joins', () => {
+  const sublist = createOrderedList([[createParagraph('b')]], { numberStyle: 'upperRoman' });
+  const list = createOrderedList([[createParagraph('a'), sublist], [createParagraph('c')]]);
+
+  const state = runCommands(createState([list]), 'indent');
+
+  expect(findNodes(state.doc.toJSON(), 'orderedList')[1]).toEqual(
+    createOrderedList([[createParagraph('b')], [createParagraph('c')]], sublist.attrs),
+  );
+});
+
 test('centres the paragraph at the caret', () => {
   expect(getBlocks(runCommands(createState([createParagraph('a')]), 'alignCenter'))).toEqual([
     createParagraph('a', { align: 'center' }),
