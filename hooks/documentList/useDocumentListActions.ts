@@ -6,6 +6,7 @@ import { useServices } from '@/hooks/app/useServices';
 import { useRecordDeletion } from '@/hooks/storage/useRecordDeletion';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import { createDocumentRecord } from '@/lib/document/document';
+import { getDocumentTitle } from '@/lib/document/documentSummary';
 import {
   DOCUMENT_RECORD,
   setDocumentDeletedAt,
@@ -41,7 +42,9 @@ export function useDocumentListActions(): DocumentListActions {
   const duplicateAction = useAsyncAction(async (documentId: string) => {
     const record = await recordStore.loadRecord(DOCUMENT_RECORD, documentId);
     if (!record) return;
-    const title = t('list.copyTitle', { title: record.title || t('common:untitledDocument') });
+    const title = t('list.copyTitle', {
+      title: getDocumentTitle(record) || t('common:untitledDocument'),
+    });
     const copy = { ...record, id: generateId(), title, updatedAt: getCurrentTime() };
     await database.runTransaction((transaction) =>
       writeDocumentCopy(transaction, copy, documentId),

@@ -1,10 +1,12 @@
 import { getChildNodes, getPlainText } from '@/lib/richText/traversal';
-import type { RichText, RichTextNode } from '@/lib/richText/types';
+import type { RichTextNode, TopLevelNode } from '@/lib/richText/types';
 import { normalizeSearchText } from '@/lib/storage/textSearch';
 
 import type { DocumentRecord } from './document';
 
 const EXCERPT_LENGTH = 160;
+/** Up to 60 characters, ending at a word's end when there is one. */
+const DEFAULT_TITLE_PATTERN = /^.{1,60}(?= |$)|^.{60}/u;
 
 /** What the Documents list shows and searches. */
 export interface DocumentSummary extends Pick<
@@ -22,24 +24,34 @@ function getExcerptText(node: RichTextNode): string {
   return `${getChildNodes(node).map(getExcerptText).join('')} `;
 }
 
-function buildExcerpt(body: RichText): string {
-  let text = '';
-  for (const node of body.content) {
-    if (text.length >= EXCERPT_LENGTH) break;
-    const line = getExcerptText(node).replace(/\s+/g, ' ').trim();
-    text = [text, line].filter(Boolean).join(/[.,:;?!।]$/.test(text) ? ' ' : ' · ');
-  }
-  return [...text].slice(0, EXCERPT_LENGTH).join('');
+function getBlockText(block: TopLevelNode): string {
+  return getExcerptText(block).replace(/\s+/g, ' ').trim();
 }
 
-export function summarizeDocument({
-  id,
-  title,
-  body,
-  importedFrom,
-  updatedAt,
-}: DocumentRecord): DocumentSummary {
-  const excerpt = buildExcerpt(body);
+/** A document without a title takes its first words as one. Returns '' when it has neither. */
+export function getDocumentTitle({ title, body }: DocumentRecord): string {
+  if (title) return title;
+  const firstBlock = body.content.find(getBlockText);
+  return (firstBlock && DEFAULT_TITLE_PATTERN.exec(getBlockText(firstBlock))?.[0]) ?? '';
+}
+
+/** Leaves out a first line that only repeats `title`, unless nothing follows it. */
+function buildExcerpt(blocks: TopLevelNode[], title: string): string {
+  let text = '';
+  let titleLine = '';
+  for (const block of blocks) {
+    if (text.length >= EXCERPT_LENGTH) break;
+    const line = getBlockText(block);
+    if (!text && line === title) titleLine = line;
+    else text = [text, line].filter(Boolean).join(/[.,:;?!।]$/.test(text) ? ' ' : ' · ');
+  }
+  return [...(text || titleLine)].slice(0, EXCERPT_LENGTH).join('');
+}
+
+export function summarizeDocument(record: DocumentRecord): DocumentSummary {
+  const { id, body, importedFrom, updatedAt } = record;
+  const title = getDocumentTitle(record);
+  const excerpt = buildExcerpt(body.content, title);
   const searchText = normalizeSearchText(`${title} ${excerpt}`);
   return { id, title, excerpt, importedFrom, updatedAt, searchText };
 }

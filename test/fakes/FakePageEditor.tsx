@@ -9,7 +9,7 @@ import { FakeField } from './FakeField';
 import { FakePageView } from './fakePageView';
 
 /** Stands in for the page editor's WebView: the real host behind an asynchronous JSON bridge. */
-export default function FakePageEditor({ ref, onEvent }: PageEditorDomProps) {
+export default function FakePageEditor({ ref, onEvent, dom }: PageEditorDomProps) {
   function emitEvent(event: DocumentEvent) {
     const eventJson = JSON.stringify(event);
     void Promise.resolve().then(() => onEvent(JSON.parse(eventJson)));
@@ -29,6 +29,8 @@ export default function FakePageEditor({ ref, onEvent }: PageEditorDomProps) {
   useEffect(() => onEvent({ type: 'ready' }), [onEvent]);
 
   return (
-    <View testID="page-editor">{view && <FakeField label="Document text" view={view} />}</View>
+    <View testID="page-editor" {...{ onRenderProcessGone: dom?.onRenderProcessGone }}>
+      {view && <FakeField label="Document text" view={view} />}
+    </View>
   );
 }

@@ -12,6 +12,7 @@ import { useStableCallback } from '@/hooks/app/useStableCallback';
 import { useDocumentSession } from '@/hooks/document/useDocumentSession';
 import { openDocumentPreview } from '@/hooks/documentList/documentNavigation';
 import type { DocumentRecord } from '@/lib/document/document';
+import { getDocumentTitle } from '@/lib/document/documentSummary';
 import type { SaveStatus } from '@/lib/storage/autosave';
 
 import { DocumentToolbar } from './DocumentToolbar';
@@ -32,6 +33,7 @@ export interface DocumentEditorProps {
 export function DocumentEditor({ record, saveStatus, onChange }: DocumentEditorProps): ReactNode {
   const { t } = useTranslation(['docx', 'common']);
   const session = useDocumentSession(record, onChange);
+  const shownTitle = getDocumentTitle(record);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheetName(null);
 
@@ -62,7 +64,7 @@ export function DocumentEditor({ record, saveStatus, onChange }: DocumentEditorP
     <Screen tone="documents" footer={footer}>
       <DocumentTopBar
         session={session}
-        title={record.title || t('common:untitledDocument')}
+        title={shownTitle || t('common:untitledDocument')}
         saveStatus={saveStatus}
         onLeave={goBack}
         onRename={openRenameSheet}
@@ -73,7 +75,7 @@ export function DocumentEditor({ record, saveStatus, onChange }: DocumentEditorP
         <TextPrompt
           title={t('list.renameTitle')}
           label={t('list.titleLabel')}
-          initialValue={record.title}
+          initialValue={shownTitle}
           onSubmit={(title) => onChange({ title })}
           onClose={closeSheet}
         />

@@ -28,7 +28,12 @@ export const DocumentToolbar = memo(function DocumentToolbar({
   );
   const [openGroup, setOpenGroup] = useState<ToolGroup | null>(null);
   const isInTable = enabledActions.includes('deleteTable');
-  if (openGroup === 'table' && !isInTable) setOpenGroup(null);
+  const [wasInTable, setWasInTable] = useState(isInTable);
+  if (isInTable !== wasInTable) {
+    setWasInTable(isInTable);
+    if (isInTable && openGroup === 'insert') setOpenGroup('table');
+    if (!isInTable && openGroup === 'table') setOpenGroup(null);
+  }
 
   if (selectedImage) return <SelectedImageToolbar session={session} image={selectedImage} />;
   if (context.selectedBlockType)

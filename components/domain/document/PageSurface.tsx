@@ -1,4 +1,4 @@
-import { memo, useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,6 +10,7 @@ import { ErrorView } from '@/components/ui/ErrorView';
 import { LoadingView } from '@/components/ui/LoadingView';
 import { palette } from '@/constants/tokens';
 import { useStableCallback } from '@/hooks/app/useStableCallback';
+import { useRestartableWebView } from '@/hooks/editor/useRestartableWebView';
 import type { DocumentEvent } from '@/lib/document/editing/documentBridge';
 import type { DocumentSession } from '@/lib/document/editing/documentSession';
 
@@ -28,7 +29,7 @@ export interface PageSurfaceProps {
 export const PageSurface = memo(function PageSurface({ session }: PageSurfaceProps): ReactNode {
   const { t } = useTranslation('documents');
   const viewRef = useRef(null);
-  const [retryCount, setRetryCount] = useState(0);
+  const { webViewKey, webViewProps, restartWebView } = useRestartableWebView(WEBVIEW_PROPS);
   const { status, view } = useStore(session.stateStore);
   const handleEvent = useStableCallback((event: DocumentEvent) => session.handleEvent(event));
   const resizeImage = useStableCallback((widthPt: number) =>
@@ -38,10 +39,10 @@ export const PageSurface = memo(function PageSurface({ session }: PageSurfacePro
   return (
     <EditorFrame session={session.editor} viewRef={viewRef}>
       <MemoizedPageEditorDom
-        key={retryCount}
+        key={webViewKey}
         ref={viewRef}
         onEvent={handleEvent}
-        dom={WEBVIEW_PROPS}
+        dom={webViewProps}
       />
       {view.imageFrame && (
         <ResizeHandles
@@ -58,7 +59,7 @@ export const PageSurface = memo(function PageSurface({ session }: PageSurfacePro
             <ErrorView
               title={t('openFailedTitle')}
               message={t('openFailedMessage')}
-              onRetry={() => setRetryCount(retryCount + 1)}
+              onRetry={restartWebView}
             />
           )}
         </View>

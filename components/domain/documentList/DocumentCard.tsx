@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { CardRow } from '@/components/ui/CardRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { Tag } from '@/components/ui/Tag';
-import { palette, space } from '@/constants/tokens';
+import { TagRow } from '@/components/ui/TagRow';
+import { palette } from '@/constants/tokens';
 import { useServices } from '@/hooks/app/useServices';
 import { openDocument } from '@/hooks/documentList/documentNavigation';
 import { formatRelativeDate } from '@/lib/common/dates';
@@ -35,22 +35,12 @@ export const DocumentCard = memo(function DocumentCard({
       <AppText color={palette.muted} numberOfLines={1}>
         {summary.excerpt || t('list.emptyExcerpt')}
       </AppText>
-      <View style={styles.details}>
+      <TagRow>
         {summary.importedFrom !== null && <Tag label={t('list.fromWord')} />}
         <AppText size="caption" color={palette.muted}>
           {formatRelativeDate(summary.updatedAt, getCurrentTime())}
         </AppText>
-      </View>
+      </TagRow>
     </CardRow>
   );
-});
-
-const styles = StyleSheet.create({
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.sm,
-    marginTop: space.xs,
-  },
 });

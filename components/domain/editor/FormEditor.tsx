@@ -7,6 +7,7 @@ import { MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { useTone } from '@/components/ui/theme';
 import { useServices } from '@/hooks/app/useServices';
 import { useStableCallback } from '@/hooks/app/useStableCallback';
+import { useRestartableWebView } from '@/hooks/editor/useRestartableWebView';
 import type { EditorViewHandle } from '@/lib/editor/bridge';
 import type { EditorSession } from '@/lib/editor/editorSession';
 import type { FormCommand, FormEvent, FormLayout } from '@/lib/editor/formLayout';
@@ -35,6 +36,7 @@ export function FormEditor<Action>({
   const { accent, tint } = useTone();
   const { fontScale } = useWindowDimensions();
   const viewRef = useRef<EditorViewHandle>(null);
+  const { webViewKey, webViewProps } = useRestartableWebView(EDITOR_WEBVIEW_PROPS);
   const loadCount = useStore(session.stateStore, (state) => state.loadCount);
   // Comparing by value keeps a keystroke from resending an equal layout.
   const layoutJson = JSON.stringify(layout);
@@ -52,13 +54,14 @@ export function FormEditor<Action>({
   return (
     <EditorFrame session={session} viewRef={viewRef}>
       <MemoizedFormView
+        key={webViewKey}
         ref={viewRef}
         accentColor={accent}
         tintColor={tint}
         fontScale={Math.min(fontScale, MAX_FONT_SCALE)}
         columnWidthPt={maxImageWidthPt}
         onEvent={handleEvent}
-        dom={EDITOR_WEBVIEW_PROPS}
+        dom={webViewProps}
       />
       <InsertToolOverlay session={session} maxImageWidthPt={maxImageWidthPt} />
     </EditorFrame>

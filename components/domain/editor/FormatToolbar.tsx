@@ -11,12 +11,12 @@ import { HistoryButtons } from './HistoryButtons';
 import { ToolbarRow } from './ToolbarRow';
 
 export const TABLE_ACTIONS: FormatAction[] = [
-  'addRow',
   'addColumn',
-  'deleteRow',
-  'deleteColumn',
-  'deleteTable',
+  'addRow',
   'exitTable',
+  'deleteColumn',
+  'deleteRow',
+  'deleteTable',
 ];
 const BLOCK_ACTIONS: FormatAction[] = ['insertBlank', 'insertTable', 'bulletList', 'orderedList'];
 const NESTING_ACTIONS: FormatAction[] = ['indent', 'outdent'];

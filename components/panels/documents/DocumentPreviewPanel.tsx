@@ -6,6 +6,7 @@ import { AsyncContent } from '@/components/ui/AsyncContent';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useEditableRecord } from '@/hooks/storage/useEditableRecord';
+import { getDocumentTitle } from '@/lib/document/documentSummary';
 import { DOCUMENT_RECORD } from '@/lib/storage/documentRepository';
 
 export interface DocumentPreviewPanelProps {
@@ -17,7 +18,7 @@ export function DocumentPreviewPanel({ documentId }: DocumentPreviewPanelProps):
   const { t } = useTranslation(['preview', 'common']);
   const { record } = useEditableRecord(DOCUMENT_RECORD, documentId);
   const value = record.status === 'ready' ? record.value : null;
-  const title = value?.title || t('common:untitledDocument');
+  const title = (value && getDocumentTitle(value)) || t('common:untitledDocument');
   const buildDocument = useMemo(() => value && (async () => ({ ...value, title })), [value, title]);
 
   if (buildDocument) return <ExportPreview tone="documents" buildDocument={buildDocument} />;

@@ -110,9 +110,9 @@ export class DocumentHost<View extends DocumentView> {
 
   private createSettingsCommand(changes: Partial<PageSettings>): Command {
     return (state, dispatch) => {
-      dispatch?.(
-        state.tr.step(new PageSettingsStep(this.settings, { ...this.settings, ...changes })),
-      );
+      const settings = { ...this.settings, ...changes };
+      if (JSON.stringify(settings) === JSON.stringify(this.settings)) return false;
+      dispatch?.(state.tr.step(new PageSettingsStep(this.settings, settings)));
       return true;
     };
   }

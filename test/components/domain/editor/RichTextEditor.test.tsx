@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { RichTextEditor } from '@/components/domain/editor/RichTextEditor';
 import { createInlineRichText } from '@/lib/richText/builders';
@@ -40,10 +40,20 @@ test('reports no change when nothing is edited', async () => {
   expect(callLog).toEqual(['closed']);
 });
 
+test('shows the text in a new WebView after its renderer process ends', async () => {
+  await renderEditor('Read');
+  const field = screen.getByLabelText('Directions');
+
+  act(() => screen.UNSAFE_getByType(FakeFormView).props.dom.onRenderProcessGone());
+
+  expect(await screen.findByDisplayValue('Read')).toBeOnTheScreen();
+  expect(field).not.toBeOnTheScreen();
+});
+
 test('passes the WebView no prop that a template literal would alter', async () => {
   await renderEditor('\\frac "a" `${6*7}`');
 
-  const { ref: _ref, ...props } = screen.UNSAFE_getByType(FakeFormView).props;
+  const { ref: _ref, dom: _dom, ...props } = screen.UNSAFE_getByType(FakeFormView).props;
 
   expect(JSON.stringify(props)).not.toMatch(/[\\`$]/);
 });

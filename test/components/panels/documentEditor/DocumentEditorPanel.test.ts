@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -41,6 +41,25 @@ test('saves typed text without being asked', async () => {
   expect(screen.getByText('Saved · Page 1 of 1')).toBeOnTheScreen();
 });
 
+test('shows the typed text in a new WebView after its renderer process ends', async () => {
+  await openDocumentEditor();
+  await typeInDocument('Light');
+  const webView = screen.getByTestId('page-editor');
+
+  fireEvent(webView, 'renderProcessGone');
+
+  expect(await screen.findByDisplayValue('Light')).toBeOnTheScreen();
+  expect(webView).not.toBeOnTheScreen();
+});
+
+test('names an untitled document after its first line', async () => {
+  await openDocumentEditor({ title: '' });
+
+  await typeInDocument('Light');
+
+  expect(screen.getByRole('heading', { name: 'Light' })).toBeOnTheScreen();
+});
+
 test('renames the document from its title', async () => {
   const { readSavedRecord } = await openDocumentEditor();
 
@@ -58,6 +77,15 @@ test('shows the heading level at the caret', async () => {
   await pressControl('Heading 2', 'switch');
 
   expect(screen.getByRole('switch', { name: 'Heading 2' })).toBeChecked();
+});
+
+test('shows the table tools as soon as a table is inserted', async () => {
+  await openDocumentEditor();
+  await pressControl('Insert');
+
+  await pressControl('Table');
+
+  expect(screen.getByRole('button', { name: 'Add row' })).toBeOnTheScreen();
 });
 
 test('offers the table tools inside a table', async () => {
@@ -94,6 +122,15 @@ test('undoes a change of columns', async () => {
   await pressControl('Undo');
 
   expect((await readSavedRecord()).columnCount).toBe(1);
+});
+
+test('has nothing to undo after an unchanged page setup is applied', async () => {
+  await openDocumentEditor();
+  await openPageSetup();
+
+  await pressControl('Apply');
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 
 test('saves the page size and margins', async () => {
