@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { ExportPreview, type ExportPreviewProps } from '@/components/domain/preview/ExportPreview';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { BASE_WEBVIEW_PROPS } from '@/lib/common/webViewProps';
 import { DEFAULT_PAGE_SETUP } from '@/lib/page/pageSetup';
 import type { BuildDocument } from '@/lib/pagination/previewLayout';
 import {
@@ -50,6 +51,12 @@ async function killWebView() {
   fireEvent(screen.getByTestId('preview-pages'), 'renderProcessGone');
   await advanceTime(0);
 }
+
+test('gives the WebView the props without which Android shows no page', async () => {
+  await renderPreview();
+
+  expect(screen.getByTestId('preview-pages').props).toMatchObject(BASE_WEBVIEW_PROPS);
+});
 
 describe('exporting', () => {
   test('says what to do about a document that is too large for one PDF', async () => {
