@@ -33,7 +33,7 @@ function getEndKeepStrength(block: Block, distanceFromHeading: number): number {
   return distanceFromHeading <= HEADING_LEAD_BLOCK_COUNT ? KEEP_STRENGTH.line : KEEP_STRENGTH.chain;
 }
 
-function sortBoxes(boxes: FlowBox[]): FlowBox[] {
+function sortBoxes(boxes: FlowBox[]): void {
   boxes.sort((first, second) => {
     const difference = getBottom(first) - getBottom(second);
     return Math.abs(difference) < ROUNDING_TOLERANCE ? 0 : difference;
@@ -42,7 +42,23 @@ function sortBoxes(boxes: FlowBox[]): FlowBox[] {
   boxes.forEach((box, index) => {
     if (box.content.kind === 'float') box.keepStrength = boxes[index - 1]?.keepStrength ?? 0;
   });
-  return boxes;
+}
+
+/** It runs on every keystroke, so it avoids `flatMap` and sorts only when it must. */
+function joinFlows(flows: Flow[]): Flow {
+  const joinedFlow: Flow = { boxes: [], cellFrames: [] };
+  let previousBottom = -Infinity;
+  let needsSorting = false;
+  for (const { boxes, cellFrames } of flows) {
+    for (const box of boxes) {
+      needsSorting ||= getBottom(box) < previousBottom || box.content.kind === 'float';
+      previousBottom = getBottom(box);
+      joinedFlow.boxes.push(box);
+    }
+    for (const frame of cellFrames) joinedFlow.cellFrames.push(frame);
+  }
+  if (needsSorting) sortBoxes(joinedFlow.boxes);
+  return joinedFlow;
 }
 
 /** Stacks the blocks of a section or table cell in one endless column. */
@@ -96,8 +112,5 @@ export function buildFlow(blocks: Block[], measurer: TextMeasurer, cache?: FlowC
     return blockFlow;
   });
 
-  return {
-    boxes: sortBoxes(blockFlows.flatMap((blockFlow) => blockFlow.boxes)),
-    cellFrames: blockFlows.flatMap((blockFlow) => blockFlow.cellFrames),
-  };
+  return joinFlows(blockFlows);
 }
