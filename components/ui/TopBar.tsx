@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { palette, sizes, space } from '@/constants/tokens';
 import { navigateBack } from '@/hooks/app/navigateBack';
@@ -28,7 +28,7 @@ export function TopBar({
   const { t } = useTranslation();
 
   return (
-    <View style={styles.bar}>
+    <View style={topBarStyle}>
       <View style={styles.side}>
         <IconAction
           icon={leaveIcon === 'back' ? 'chevron-back' : 'close'}
@@ -51,14 +51,15 @@ export function TopBar({
   );
 }
 
+export const topBarStyle: ViewStyle = {
+  minHeight: sizes.topBar,
+  flexDirection: 'row',
+  alignItems: 'center',
+  paddingHorizontal: space.sm,
+  marginVertical: space.xxs,
+};
+
 const styles = StyleSheet.create({
-  bar: {
-    minHeight: sizes.topBar,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.sm,
-    marginVertical: space.xxs,
-  },
   side: { minWidth: 2 * sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   actions: { justifyContent: 'flex-end' },
   titles: { flex: 1 },

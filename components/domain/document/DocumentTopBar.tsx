@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
+import { topBarStyle } from '@/components/ui/TopBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { palette, sizes, space, tones } from '@/constants/tokens';
 import type { DocumentSession } from '@/lib/document/editing/documentSession';
@@ -40,7 +41,7 @@ export const DocumentTopBar = memo(function DocumentTopBar({
   const saveText = t(`common:saveStatus.${saveStatus}`);
 
   return (
-    <View style={styles.bar}>
+    <View style={topBarStyle}>
       <IconAction icon="chevron-back" label={t('common:back')} onPress={onLeave} />
       <View style={styles.titles}>
         <View style={styles.titleRow}>
@@ -89,13 +90,6 @@ export const DocumentTopBar = memo(function DocumentTopBar({
 });
 
 const styles = StyleSheet.create({
-  bar: {
-    minHeight: sizes.topBar,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.sm,
-    marginVertical: space.xxs,
-  },
   titles: {
     flex: 1,
     minHeight: sizes.touchTarget,
