@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { openApp, tapButton } from '@/dev/browser/appPage';
-import { openNewDocument, openSampleDocument, waitForPages } from '@/dev/browser/documentEditor';
+import {
+  getDocumentText,
+  openNewDocument,
+  openSampleDocument,
+  waitForPages,
+} from '@/dev/browser/documentEditor';
 import { tapRadio } from '@/dev/browser/questionForm';
 
 import type { ScreenshotScenarios } from './scenario';
@@ -64,10 +69,34 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('document-editor-column-break');
   },
 
+  async emptyColumns(page, captureScreenshot) {
+    await openNewDocument(page);
+    await tapButton(page, 'Layout');
+    await tapRadio(page, 'Three');
+    await tapButton(page, 'Close');
+    await captureScreenshot('document-editor-empty-columns');
+  },
+
   async paper(page, captureScreenshot) {
     await openApp(page, { path: '/papers/class-test/document', seed: 'sample' });
     await waitForPages(page);
     await captureScreenshot('document-editor-from-paper');
+  },
+
+  async loading(page, captureScreenshot) {
+    await openApp(page, { path: '/documents' });
+    await page.evaluate(() => void (FontFace.prototype.load = () => new Promise(() => undefined)));
+    await tapButton(page, 'New document');
+    await getDocumentText(page).waitFor({ state: 'attached' });
+    await captureScreenshot('document-editor-loading');
+  },
+
+  async layoutFailure(page, captureScreenshot) {
+    await openApp(page, { path: '/documents' });
+    await page.route(/\.woff2/, (route) => route.abort());
+    await tapButton(page, 'New document');
+    await page.getByText("The pages couldn't be shown").waitFor();
+    await captureScreenshot('document-editor-layout-failed');
   },
 
   async missing(page, captureScreenshot) {

@@ -90,6 +90,14 @@ test('narrows a wide picture, in proportion, on going from one column to three',
   expect((await measurePicture(page)).aspectRatio).toBeCloseTo(2, 1);
 });
 
+test('outlines the columns that the text has not reached', async ({ page }) => {
+  const printable = createPrintableDocument([createParagraph('Alpha')]);
+
+  await openPageEditor(page, { ...printable, columnCount: 3 });
+
+  await expect(page.locator('.page-empty-column')).toHaveCount(2);
+});
+
 test('scales a picture taller than a page to fit it', async ({ page }) => {
   await openPageEditor(page, createPictureDocument(300, 3000));
 

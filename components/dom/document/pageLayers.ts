@@ -1,5 +1,6 @@
 /** The parts of the pages that are not editable text: the sheets behind it and the wrapped images. */
 
+import { locateEmptyColumns } from '@/lib/document/layout/emptyColumns';
 import { convertPrintOffset } from '@/lib/document/layout/printNodes';
 import { formatAreaStyle } from '@/lib/pagination/html/css';
 import {
@@ -39,7 +40,7 @@ export function createLayer(canvas: HTMLElement, className = ''): (items: LayerI
   };
 }
 
-/** Lists each shown page with its borders, answer lines, table grid and footer. */
+/** Lists each shown page with its borders, answer lines, table grid, empty columns and footer. */
 export function listSheetItems({ layout, pageIndexes, settings }: PageScene): LayerItem[] {
   const { geometry, pagePitch } = layout;
   const context = { pageSetup: settings.pageSetup, assets: { equations: {}, images: {} } };
@@ -50,10 +51,13 @@ export function listSheetItems({ layout, pageIndexes, settings }: PageScene): La
         .filter(({ content }) => content.kind !== 'line' && content.kind !== 'float')
         .map((box) => buildBoxHtml(box.content, locateOnPage(box, fragment, geometry), context)),
     );
+    const emptyColumns = locateEmptyColumns(layout, pageIndex).map(
+      (area) => `<div class="page-empty-column" style="${formatAreaStyle(area)}"></div>`,
+    );
     return {
       key: pageIndex,
       html:
-        strokes.join('') +
+        [...strokes, ...emptyColumns].join('') +
         buildRulesHtml(fragments, geometry) +
         buildFooterHtml(settings.footer, pageIndex, layout),
       attributes: {

@@ -17,6 +17,7 @@ const EDITOR_CSS = `
 .page-canvas .page-layer>*{position:absolute}
 .page-canvas .page-preview{pointer-events:none}
 .page-canvas .page-float{z-index:1}
+.page-empty-column{border:3px dashed ${palette.border};border-radius:${radii.sm}px}
 .page-text{position:absolute;inset:0;outline:none;caret-color:${accent};white-space:pre-wrap;line-break:auto;-webkit-nbsp-mode:normal;-webkit-user-select:text;user-select:text}
 .page-text :is(ol,ul,li,table,tbody,tr,td){display:block;margin:0;padding:0}
 .page-text :is(p,h1,h2,h3,div):not(.page-block){display:none}
