@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { AUTOSAVE_DELAY_MS } from '@/lib/storage/autosave';
 import { listLessonPlans, readLessonPlan } from '@/lib/storage/lessonPlanRepository';
@@ -33,7 +33,7 @@ test('stores nothing for a new plan that is left untouched', async () => {
 test('names an untitled plan after its topic', async () => {
   const { database } = await renderPlanning('/lesson-plans/new', { nodes: NODE_CHAIN });
 
-  await pressLabel(/^Syllabus topic/);
+  fireEvent.press(await screen.findByHintText('Syllabus topic'));
   await pressLabel('Factorising');
   await pressLabel('Save');
 

@@ -56,7 +56,7 @@ test('gives a lesson plan the group that the timetable has in its slot', async (
   });
 
   await pressLabel('Thu 14 Jan, period 1, Free, 9 A');
-  await pressLabel('Triangles');
+  await pressControl('Triangles');
 
   expect(screen.getByLabelText('Thu 14 Jan, period 1, Triangles, 9 A, Planned')).toBeOnTheScreen();
 });

@@ -31,7 +31,7 @@ test('moves the whole day when the first period starts later', async () => {
 test('changes one time alone when later times are set not to move', async () => {
   await renderPlanning('/planner/settings');
   await pressLabel('Edit periods');
-  await pressLabel('Move later times too');
+  await pressControl('Move later times too', 'switch');
 
   await pickDateTime(/^Period 1 starts/, '2027-01-13T07:50');
 
