@@ -48,7 +48,7 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, /^Factorising/);
     await page.getByText('Scheduled lessons').waitFor();
     await captureScreenshot('lesson-plan-form');
-    await tapButton(page, /^Syllabus topic/);
+    await tapButton(page, /^Factorising/);
     await captureScreenshot('lesson-plan-topic-picker');
     await tapButton(page, 'Close');
     await tapButton(page, 'More actions');
