@@ -9,4 +9,9 @@ CREATE TABLE documents (
   search_text TEXT NOT NULL,
   content TEXT NOT NULL
 );
+
+-- Covers the list query, which then reads none of the pages that hold content.
+CREATE INDEX documents_summary ON documents (
+  deleted_at, updated_at, id, title, excerpt, imported_from, search_text
+);
 `;

@@ -10,7 +10,12 @@ CREATE TABLE papers (
   search_text TEXT NOT NULL,
   updated_at INTEGER NOT NULL,
   deleted_at INTEGER,
-  -- Last, so that reading the summary columns never loads its overflow pages.
   content TEXT NOT NULL
+);
+
+-- Covers the list query, which then reads none of the pages that hold content.
+CREATE INDEX papers_summary ON papers (
+  deleted_at, updated_at, id, title, exam_type, class_name, subject, total_marks, question_count,
+  search_text
 );
 `;
