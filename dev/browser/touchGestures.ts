@@ -11,6 +11,8 @@ export interface FingerPath {
 }
 
 const MOVE_STEP_COUNT = 12;
+/** A finger that lifts while moving starts a fling, during which Chromium drops the next tap. */
+const RELEASE_DELAY_MS = 150;
 
 /** Sends real touch events: one path is a drag, two are a pinch or a two-finger pan. */
 export async function dragFingers(page: Page, paths: FingerPath[], holdMs = 0): Promise<void> {
@@ -33,6 +35,7 @@ export async function dragFingers(page: Page, paths: FingerPath[], holdMs = 0): 
       touchPoints: getTouchPoints(step / MOVE_STEP_COUNT),
     });
   }
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

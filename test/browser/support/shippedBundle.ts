@@ -17,7 +17,6 @@ function exportAndroidBundle(outputDirectory: string) {
     'entry-file': 'index.ts',
     'bundle-output': path.join(outputDirectory, 'index.android.bundle'),
     'assets-dest': path.join(outputDirectory, 'resources'),
-    'max-workers': '2',
   };
   const cliArguments = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
   runExpoCli(['export:embed', ...cliArguments], PROJECT_DIRECTORY);
