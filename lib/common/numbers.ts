@@ -5,6 +5,10 @@ export function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
+export function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
 export function convertDevanagariDigits(text: string): string {
   return text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO_CODE));
 }

@@ -8,7 +8,7 @@ export interface Corner {
   y: -1 | 1;
 }
 
-export const MIN_IMAGE_WIDTH_PT = 24;
+const MIN_IMAGE_WIDTH_PT = 24;
 
 /** Returns `frame` with `corner` dragged by `translation`: same proportions, opposite corner fixed. */
 export function resizeFrame(

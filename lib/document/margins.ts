@@ -8,7 +8,7 @@ export const OPPOSITE_MARGIN_SIDES: [MarginSide, MarginSide][] = [
 ];
 
 /** The width and height that margins must leave: enough for three columns of a few words. */
-export const MIN_CONTENT_LENGTH_MM = 80;
+const MIN_CONTENT_LENGTH_MM = 80;
 
 export function convertToMillimetres(lengthPt: number): number {
   return Math.round((10 * lengthPt) / POINTS_PER_MM) / 10;

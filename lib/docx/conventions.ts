@@ -23,6 +23,9 @@ export const ANSWER_SPACE_STYLE_NAMES: Record<AnswerSpaceStyle, string> = {
   grid: 'Answer Grid',
 };
 
+/** Word numbers list levels from 0. */
+export const MAX_LIST_LEVEL = 8;
+
 /** Word's styles for the further paragraphs of a list item, from the outermost list inwards. */
 export const LIST_CONTINUATION_STYLE_NAMES = [
   'List Continue',

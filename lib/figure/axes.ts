@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/common/numbers';
+
 import { GRID_SIZE, type Axes } from './figure';
 import { EPSILON, type Vector } from './vector';
 
@@ -69,7 +71,7 @@ export function convertToAxisValues(axes: Axes, { x, y }: Vector): AxisValues {
 
 /** Formats `value` to a thousandth of `step`, with a true minus sign. */
 export function formatAxisValue(value: number, step: number): string {
-  const decimalCount = Math.min(20, Math.max(2, 3 - Math.floor(Math.log10(step))));
+  const decimalCount = clamp(3 - Math.floor(Math.log10(step)), 2, 20);
   return String(Number(value.toFixed(decimalCount))).replace('-', '−');
 }
 

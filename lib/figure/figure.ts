@@ -119,7 +119,6 @@ export type FigureObject = z.infer<typeof objectSchema>;
 export type ObjectKind = FigureObject['kind'];
 export type ObjectOf<Kind extends ObjectKind> = Extract<FigureObject, { kind: Kind }>;
 export type PointObject = ObjectOf<'point'>;
-export type LabelledObject = Extract<FigureObject, { label: string }>;
 export type CurveReference = z.infer<typeof curve>;
 export type Constraint = z.infer<typeof constraintSchema>;
 export type Shading = z.infer<typeof shading>;

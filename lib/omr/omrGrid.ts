@@ -10,7 +10,7 @@ export const MARKER_SIZE = 14;
 export const BOX_GAP = 6;
 export const BOX_PADDING = 4;
 export const BOX_HEADING_HEIGHT = 18;
-export const ROW_GROUP_SIZE = 5;
+const ROW_GROUP_SIZE = 5;
 
 /** As shares of the pitch. */
 export const BUBBLE_DIAMETER_RATIO = 0.8;

@@ -1,7 +1,8 @@
 import type { ColumnCount } from '@/lib/richText/types';
 
-export const POINTS_PER_MM = 72 / 25.4;
-export const PIXELS_PER_POINT = 96 / 72;
+export const POINTS_PER_INCH = 72;
+export const POINTS_PER_MM = POINTS_PER_INCH / 25.4;
+export const PIXELS_PER_POINT = 96 / POINTS_PER_INCH;
 export const COLUMN_GAP_PT = 20;
 
 export const PAGE_SIZES = ['A4', 'Letter'] as const;

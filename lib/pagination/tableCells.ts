@@ -1,4 +1,4 @@
-import { clamp } from '@/lib/common/numbers';
+import { clamp, sumValues } from '@/lib/common/numbers';
 import { PIXELS_PER_POINT } from '@/lib/page/pageSetup';
 import { locateCells, measureTable } from '@/lib/richText/tableGeometry';
 import type { TableCellNode, TableNode } from '@/lib/richText/types';
@@ -19,9 +19,7 @@ export function locateTableCells(table: TableNode, tableWidth: number): LocatedC
   const { rows } = locateCells(table.content.map((row) => row.content ?? []));
   const { columnWidthsPt } = measureTable(table, tableWidth / PIXELS_PER_POINT);
   const sumWidths = (startIndex: number, endIndex: number): number =>
-    convertToPixels(
-      columnWidthsPt.slice(startIndex, endIndex).reduce((sum, width) => sum + width, 0),
-    );
+    convertToPixels(sumValues(columnWidthsPt.slice(startIndex, endIndex)));
 
   return rows.flatMap((cells, rowIndex) =>
     cells.map(({ cell, columnIndex }) => ({

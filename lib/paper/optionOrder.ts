@@ -18,7 +18,7 @@ const CROSS_REFERENCE_PATTERNS = [
 ];
 
 /** True when an option only makes sense in its position: "None of these", "Both A and B". */
-export function hasCrossReferencingOptions(question: Question): boolean {
+function hasCrossReferencingOptions(question: Question): boolean {
   return question.options.some(({ content }) => {
     const text = getPlainText(content).trim();
     return CROSS_REFERENCE_PATTERNS.some((pattern) => pattern.test(text));

@@ -9,7 +9,6 @@ import { richTextSchema } from '@/lib/richText/validation';
 import { questionSchema, type Question } from './question';
 
 export const EXAM_TYPES = ['classTest', 'worksheet', 'practicePaper', 'schoolExam'] as const;
-export type ExamType = (typeof EXAM_TYPES)[number];
 
 export const MAX_DURATION_MIN = 1440;
 export const MAX_TARGET_MARKS = 2000;
@@ -25,7 +24,7 @@ export const OPTION_LABEL_STYLES = [
 export const LABEL_LANGUAGES = ['en', 'hi'] as const;
 export type LabelLanguage = (typeof LABEL_LANGUAGES)[number];
 
-export const paperLayoutSchema = z.object({
+const paperLayoutSchema = z.object({
   pageSetup: pageSetupSchema,
   columnCount: z.literal([1, 2]),
   optionLabelStyle: z.enum(OPTION_LABEL_STYLES),
@@ -35,7 +34,7 @@ export const paperLayoutSchema = z.object({
 });
 export type PaperLayout = z.infer<typeof paperLayoutSchema>;
 
-export const paperLogoSchema = z.object({ filePath: z.string(), aspectRatio: z.number() });
+const paperLogoSchema = z.object({ filePath: z.string(), aspectRatio: z.number() });
 export type PaperLogo = z.infer<typeof paperLogoSchema>;
 
 /** An unnumbered passage or instruction for the questions that follow it. */

@@ -31,7 +31,7 @@ export function findQuestion(root: Question, questionId: string): Question | und
   return flattenQuestion(root).find(({ id }) => id === questionId);
 }
 
-export function findParentQuestion(root: Question, questionId: string): Question | undefined {
+function findParentQuestion(root: Question, questionId: string): Question | undefined {
   return flattenQuestion(root).find((parent) =>
     getChildQuestions(parent).some(({ id }) => id === questionId),
   );

@@ -1,4 +1,4 @@
-import { PIXELS_PER_POINT } from '@/lib/page/pageSetup';
+import { PIXELS_PER_POINT, POINTS_PER_INCH } from '@/lib/page/pageSetup';
 import type { ImageAttrs } from '@/lib/richText/types';
 
 import { fitSize, type Size } from './cropRegion';
@@ -6,7 +6,7 @@ import { fitSize, type Size } from './cropRegion';
 export type PrintedSize = Pick<ImageAttrs, 'widthPt' | 'heightPt'>;
 
 export const STORED_LONG_EDGE_PX = 2000;
-export const PRINT_PIXELS_PER_POINT = 300 / 72;
+export const PRINT_PIXELS_PER_POINT = 300 / POINTS_PER_INCH;
 
 /** About 200 dpi across an A4 page, which keeps a photo under 500 kB. */
 const EXPORT_LONG_EDGE_PX = 1400;

@@ -1,7 +1,7 @@
 export const MAX_QUESTION_COUNT = 2000;
 export const MAX_TEXT_LENGTH = 1_000_000;
-export const MAX_LINE_COUNT = 40_000;
-export const MAX_LINE_LENGTH = 50_000;
+const MAX_LINE_COUNT = 40_000;
+const MAX_LINE_LENGTH = 50_000;
 
 export type QuestionImportErrorCode =
   'tooManyQuestions' | 'textTooLong' | 'noText' | 'pdf' | 'legacy' | 'unsupported';

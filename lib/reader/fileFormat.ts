@@ -16,8 +16,8 @@ const MIME_TYPES = { ...READABLE_MIME_TYPES, ...LEGACY_MIME_TYPES };
 export type FileFormat = keyof typeof MIME_TYPES;
 const FILE_FORMATS = Object.keys(MIME_TYPES) as FileFormat[];
 
-export const MAX_PDF_SIZE_MB = 100;
-export const MAX_TEXT_SIZE_MB = 5;
+const MAX_PDF_SIZE_MB = 100;
+const MAX_TEXT_SIZE_MB = 5;
 
 const SIZE_LIMITS_MB: Partial<Record<FileFormat, number>> = {
   pdf: MAX_PDF_SIZE_MB,

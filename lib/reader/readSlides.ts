@@ -1,5 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
+import { buildDataUrl } from '@/lib/common/buildDataUrl';
 import { yieldToEventLoop, type ProgressListener } from '@/lib/common/scheduling';
 import { openOfficeArchive, type OfficeArchive } from '@/lib/office/archive';
 import { FileFormatError } from '@/lib/office/fileFormatError';
@@ -42,7 +43,7 @@ function readPicture(shape: XmlElement, context: SlideContext): SlideBlock[] {
       aspectRatio: hasSize ? widthEmu / heightEmu : DEFAULT_ASPECT_RATIO,
       widthRatio: widthEmu / context.slideWidthEmu || 1,
       readDataUri: async () =>
-        `data:image/${subtype};base64,${toBase64(await context.archive.readBytes(path))}`,
+        buildDataUrl(`image/${subtype}`, toBase64(await context.archive.readBytes(path))),
     },
   ];
 }

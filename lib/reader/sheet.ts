@@ -4,8 +4,8 @@ import { yieldToEventLoop } from '@/lib/common/scheduling';
 
 import { ReaderError } from './readerError';
 
-export const MAX_ROW_COUNT = 100_000;
-export const MAX_COLUMN_COUNT = 1000;
+const MAX_ROW_COUNT = 100_000;
+const MAX_COLUMN_COUNT = 1000;
 
 /** The rows that have been parsed so far, as displayed text. `rows[0][0]` is A1. */
 export interface SheetRows {

@@ -1,3 +1,4 @@
+import { sumValues } from '@/lib/common/numbers';
 import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
 
 import type { TableCellNode, TableNode } from './types';
@@ -32,10 +33,6 @@ export function locateCells(cellRows: TableCellNode[][]): TableGrid {
     return locatedCells;
   });
   return { columnCount: nextFreeRowIndexes.length, rows, coveredColumnCounts };
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 export function measureTable(table: TableNode, widthPt: number): TableMeasurement {

@@ -1,4 +1,8 @@
-import type { RichTextNode } from './types';
+import type { BlockNode, RichTextNode, TopLevelNode } from './types';
+
+export function isBlockNode(node: TopLevelNode): node is BlockNode {
+  return node.type !== 'pageBreak' && node.type !== 'columnBreak' && node.type !== 'sectionBreak';
+}
 
 export function getChildNodes(node: RichTextNode): RichTextNode[] {
   return ('content' in node && node.content) || [];

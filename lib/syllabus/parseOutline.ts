@@ -4,7 +4,7 @@ import { convertDevanagariDigits } from '@/lib/common/numbers';
 import { MAX_PLANNED_PERIODS, SYLLABUS_LEVELS, type SyllabusLevel } from './syllabusNode';
 
 export const MAX_OUTLINE_LINE_COUNT = 2000;
-export const MAX_OUTLINE_LENGTH = 200_000;
+const MAX_OUTLINE_LENGTH = 200_000;
 
 export interface OutlineItem {
   name: string;

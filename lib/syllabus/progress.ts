@@ -8,7 +8,7 @@ export interface Progress {
   taughtPeriods: number;
 }
 
-export const EMPTY_PROGRESS: Progress = { plannedPeriods: 0, taughtPeriods: 0 };
+const EMPTY_PROGRESS: Progress = { plannedPeriods: 0, taughtPeriods: 0 };
 
 /** A number of taught lessons whose plans link directly to `nodeId`. */
 export interface TaughtCount {

@@ -1,7 +1,7 @@
 import { i18n } from '@/lib/i18n';
+import { BYTES_PER_MB } from '@/lib/office/limits';
 
-const BYTES_PER_KILOBYTE = 1024;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+const BYTES_PER_KB = 1024;
 
 /** A file that was copied into app storage. */
 export interface Resource {
@@ -21,7 +21,7 @@ export function buildResourcePath(resourceId: string, fileName: string): string 
 }
 
 export function formatFileSize(sizeBytes: number): string {
-  return sizeBytes < BYTES_PER_MEGABYTE
-    ? i18n.t('syllabus:files.kilobytes', { size: Math.ceil(sizeBytes / BYTES_PER_KILOBYTE) })
-    : i18n.t('syllabus:files.megabytes', { size: (sizeBytes / BYTES_PER_MEGABYTE).toFixed(1) });
+  return sizeBytes < BYTES_PER_MB
+    ? i18n.t('syllabus:files.kilobytes', { size: Math.ceil(sizeBytes / BYTES_PER_KB) })
+    : i18n.t('syllabus:files.megabytes', { size: (sizeBytes / BYTES_PER_MB).toFixed(1) });
 }

@@ -10,7 +10,7 @@ import { addSourceImage } from './pictureServices';
 export const RECOGNIZED_TEXT = 'State Ohm’s law.';
 
 /** What `loadBannerAd` resolves to in a test of a loaded ad. */
-export function FakeBannerAd() {
+function FakeBannerAd() {
   return <Text>Test advertisement</Text>;
 }
 

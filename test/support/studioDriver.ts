@@ -19,7 +19,7 @@ import {
 
 export type Position = [x: number, y: number];
 
-export const estimateLabelWidth = (text: string) => 0.55 * text.length;
+const estimateLabelWidth = (text: string) => 0.55 * text.length;
 
 /** Drives the studio by touch. Until the view is moved, canvas dp equal figure units. */
 export class StudioDriver {

@@ -1,9 +1,8 @@
 import { DOMParser, type Attrs, type NodeType, type ParseRule } from 'prosemirror-model';
 
+import { MARK_TAGS } from '@/lib/richText/markTags';
 import { proseMirrorSchema } from '@/lib/richText/schema';
 import type { Alignment, NumberStyle } from '@/lib/richText/types';
-
-import { MARK_TAGS } from './domRendering';
 
 const CSS_ALIGNMENTS: Record<string, Alignment> = {
   center: 'center',

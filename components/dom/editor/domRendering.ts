@@ -3,18 +3,11 @@
 import { DOMSerializer, type DOMOutputSpec, type Node } from 'prosemirror-model';
 import type { MarkViewConstructor, NodeViewConstructor } from 'prosemirror-view';
 
+import { MARK_TAGS } from '@/lib/richText/markTags';
 import { getPlainText } from '@/lib/richText/traversal';
-import type { MarkType, RichTextNode } from '@/lib/richText/types';
+import type { RichTextNode } from '@/lib/richText/types';
 
 type NodeName = Exclude<RichTextNode['type'], 'doc' | 'text'>;
-
-export const MARK_TAGS: Record<MarkType, string> = {
-  bold: 'strong',
-  italic: 'em',
-  underline: 'u',
-  subscript: 'sub',
-  superscript: 'sup',
-};
 
 /** The attributes from which `richTextParser` restores what HTML cannot express of a node. */
 function describeNode(node: Node): Record<string, string> {

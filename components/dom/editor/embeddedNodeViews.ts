@@ -1,6 +1,7 @@
 import type { Node } from 'prosemirror-model';
 import type { NodeView, NodeViewConstructor } from 'prosemirror-view';
 
+import { buildDataUrl } from '@/lib/common/buildDataUrl';
 import type { AssetCache } from '@/lib/editor/assetCache';
 import type { FieldViewOptions } from '@/lib/editor/editorHost';
 import { i18n } from '@/lib/i18n';
@@ -47,7 +48,7 @@ function drawImage(element: HTMLElement, image: ImageNode, asset: ImageAsset): v
   // Reusing the element keeps the previous size on screen until the new one has decoded.
   const imageElement = element.querySelector('img') ?? new Image();
   imageElement.alt = '';
-  imageElement.src = `data:${asset.mimeType};base64,${asset.base64}`;
+  imageElement.src = buildDataUrl(asset.mimeType, asset.base64);
   element.replaceChildren(imageElement);
 }
 

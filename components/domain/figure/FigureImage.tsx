@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { Image, PixelRatio } from 'react-native';
 
+import { buildDataUrl } from '@/lib/common/buildDataUrl';
 import type { Figure } from '@/lib/figure/figure';
 import type { Graphics } from '@/lib/figure/graphics';
 import { rasterizeFigure } from '@/lib/figure/render/rasterizeFigure';
@@ -26,7 +27,7 @@ export function FigureImage({
   const uri = useMemo(() => {
     const pixelsPerPoint = scale * Math.max(MIN_PIXEL_RATIO, PixelRatio.get());
     const base64 = rasterizeFigure(graphics, figure, { widthPt, heightPt }, pixelsPerPoint);
-    return `data:image/png;base64,${base64}`;
+    return buildDataUrl('image/png', base64);
   }, [graphics, figure, widthPt, heightPt, scale]);
 
   return (

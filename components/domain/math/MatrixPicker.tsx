@@ -8,6 +8,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useTone } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { palette, radii, sizes, space } from '@/constants/tokens';
+import { createRange } from '@/lib/common/createRange';
 import {
   buildMatrixLatex,
   MAX_MATRIX_SIZE,
@@ -15,7 +16,7 @@ import {
 } from '@/lib/math/keyboard/templates';
 
 const ENVIRONMENTS: MatrixEnvironment[] = ['bmatrix', 'pmatrix', 'vmatrix'];
-const COUNTS = Array.from({ length: MAX_MATRIX_SIZE }, (_, index) => index + 1);
+const COUNTS = createRange(MAX_MATRIX_SIZE, 1);
 
 export interface MatrixPickerProps {
   initialEnvironment: MatrixEnvironment;

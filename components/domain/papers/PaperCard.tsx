@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { CardRow } from '@/components/ui/CardRow';
 import { Tag } from '@/components/ui/Tag';
-import { palette, space } from '@/constants/tokens';
+import { TagRow } from '@/components/ui/TagRow';
+import { palette } from '@/constants/tokens';
 import { useServices } from '@/hooks/app/useServices';
 import { openPaper } from '@/hooks/papers/paperNavigation';
 import { usePaperFault } from '@/hooks/papers/usePaperFault';
@@ -41,7 +41,7 @@ export const PaperCard = memo(function PaperCard({
       onPress={() => openPaper(summary.id)}
       onOpenMenu={() => onOpenMenu(summary)}
     >
-      <View style={styles.tags}>
+      <TagRow>
         <Tag label={t(`examTypes.${summary.examType}`)} />
         {fault === 'malformed' && <Tag tone="danger" icon="warning" label={t('list.damaged')} />}
         {fault === 'unsaved' && <Tag tone="warning" label={t('common:saveStatus.failed')} />}
@@ -50,18 +50,7 @@ export const PaperCard = memo(function PaperCard({
             {formatRelativeDate(summary.updatedAt, getCurrentTime())}
           </AppText>
         )}
-      </View>
+      </TagRow>
     </CardRow>
   );
-});
-
-const styles = StyleSheet.create({
-  tags: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    rowGap: space.xs,
-    marginTop: space.xs,
-  },
 });

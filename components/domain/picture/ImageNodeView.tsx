@@ -8,6 +8,7 @@ import { palette, radii, sizes, space } from '@/constants/tokens';
 import { useAsyncValue } from '@/hooks/app/useAsyncValue';
 import { useServices } from '@/hooks/app/useServices';
 import { useImageLoader } from '@/hooks/picture/useImageLoader';
+import { buildDataUrl } from '@/lib/common/buildDataUrl';
 import { PIXELS_PER_POINT } from '@/lib/page/pageSetup';
 import { fitSize } from '@/lib/picture/cropRegion';
 import { getImageKey } from '@/lib/richText/assets';
@@ -35,7 +36,7 @@ export function ImageNodeView({ node, maxWidth, maxHeight }: ImageNodeViewProps)
       }
       const asset = (await loadImages([node]))[key];
       const isLoaded = asset?.status === 'loaded';
-      return { key, uri: isLoaded ? `data:${asset.mimeType};base64,${asset.base64}` : null };
+      return { key, uri: isLoaded ? buildDataUrl(asset.mimeType, asset.base64) : null };
     }, [node, fileStore, loadImages]),
   );
 

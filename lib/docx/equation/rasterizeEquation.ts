@@ -1,6 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '@/lib/figure/graphics';
+import { parseNumbers } from '@/lib/math/rendering/transform';
 import { parseXml, type XmlElement } from '@/lib/office/xml';
 import type { RenderedEquation } from '@/lib/richText/assets';
 
@@ -15,10 +16,6 @@ export function canRasterizeEquation({ svg }: RenderedEquation): boolean {
   return !svg.includes('<text');
 }
 
-function parseNumbers(attribute = ''): number[] {
-  return attribute.match(/-?[\d.]+/g)?.map(Number) ?? [];
-}
-
 function drawPath(skia: SkiaApi, canvas: SkCanvas, { attributes }: XmlElement): void {
   const path = skia.Path.MakeFromSVGString(attributes.d ?? '');
   if (!path) return;
@@ -27,7 +24,7 @@ function drawPath(skia: SkiaApi, canvas: SkCanvas, { attributes }: XmlElement): 
     paint.setStyle(STROKE_STYLE);
     paint.setStrokeWidth(Number(attributes['stroke-width']));
   }
-  const [scaleX = 1, , , scaleY = 1, x = 0, y = 0] = parseNumbers(attributes.transform);
+  const [scaleX = 1, , , scaleY = 1, x = 0, y = 0] = parseNumbers(attributes.transform ?? '');
   canvas.save();
   canvas.translate(x, y);
   canvas.scale(scaleX, scaleY);
@@ -41,7 +38,7 @@ export function rasterizeEquation(
   { svg, widthEm, heightEm }: RenderedEquation,
 ): Uint8Array {
   const root = parseXml(svg);
-  const [left = 0, top = 0, width = 1, height = 1] = parseNumbers(root.attributes.viewBox);
+  const [left = 0, top = 0, width = 1, height = 1] = parseNumbers(root.attributes.viewBox ?? '');
   const scale = Math.min(PIXELS_PER_EM, MAX_EDGE_PX / Math.max(widthEm, heightEm));
   const widthPx = Math.max(1, Math.ceil(widthEm * scale));
   const heightPx = Math.max(1, Math.ceil(heightEm * scale));

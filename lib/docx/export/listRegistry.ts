@@ -1,12 +1,10 @@
 import type { ILevelsOptions } from 'docx';
 
+import { MAX_LIST_LEVEL , NUMBER_FORMATS } from '@/lib/docx/conventions';
 import { formatListLabel } from '@/lib/richText/listLabels';
 import type { ListNode, OrderedListNode } from '@/lib/richText/types';
 
-import { NUMBER_FORMATS } from '../conventions';
 import { convertToTwips } from '../units';
-
-const MAX_LEVEL = 8;
 
 export interface ListPosition {
   listDepth: number;
@@ -27,7 +25,7 @@ export function hasFixedLabels(list: OrderedListNode): boolean {
 }
 
 function buildLevel(list: ListNode, { listDepth, listIndentPt }: ListPosition): ILevelsOptions {
-  const level = Math.min(listDepth, MAX_LEVEL);
+  const level = Math.min(listDepth, MAX_LIST_LEVEL);
   const paragraph = {
     indent: {
       left: convertToTwips(listIndentPt + list.attrs.indentPt),

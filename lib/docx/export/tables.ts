@@ -9,6 +9,7 @@ import {
   type Paragraph,
 } from 'docx';
 
+import { sumValues } from '@/lib/common/numbers';
 import { POINTS_PER_MM } from '@/lib/page/pageSetup';
 import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
 import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
@@ -47,7 +48,7 @@ function createFixedTable(
     ...options,
     layout: 'fixed',
     columnWidths,
-    width: { type: 'dxa', size: columnWidths.reduce((sum, width) => sum + width, 0) },
+    width: { type: 'dxa', size: sumValues(columnWidths) },
     indent: { type: 'dxa', size: convertToTwips(indentPt) },
   });
 }

@@ -12,7 +12,7 @@ export const PLACEHOLDER_KINDS = [
 export type PlaceholderKind = (typeof PLACEHOLDER_KINDS)[number];
 
 /** In the order of the report: missing content, then moved content, then appearance. */
-export const LOSS_KINDS = [
+const LOSS_KINDS = [
   ...PLACEHOLDER_KINDS,
   'hiddenText',
   'legacyFont',

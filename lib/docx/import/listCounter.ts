@@ -1,12 +1,11 @@
 import { clamp } from '@/lib/common/numbers';
+import { MAX_LIST_LEVEL , NUMBER_FORMATS } from '@/lib/docx/conventions';
 import { findChild, findChildren, type XmlElement } from '@/lib/office/xml';
 import { formatListNumber } from '@/lib/richText/listLabels';
 import { NUMBER_STYLES, type NumberStyle } from '@/lib/richText/types';
 
-import { NUMBER_FORMATS } from '../conventions';
 import { readInteger, readValue } from './properties';
 
-const MAX_LEVEL = 8;
 const MAX_START = 32_767;
 
 export type ItemLabel =
@@ -70,7 +69,7 @@ export class ListCounter {
     const readStart = (index: number): number =>
       clamp(readInteger(findChild(findDefinition(index), 'w:start')) ?? 0, 0, MAX_START);
 
-    const level = clamp(readInteger(findChild(numbering, 'w:ilvl')) ?? 0, 0, MAX_LEVEL);
+    const level = clamp(readInteger(findChild(numbering, 'w:ilvl')) ?? 0, 0, MAX_LIST_LEVEL);
     const definition = findDefinition(level);
     if (!definition) return undefined;
 

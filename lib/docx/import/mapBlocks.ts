@@ -1,7 +1,7 @@
 import { createParagraph, createTable, createTableCell, createText } from '@/lib/richText/builders';
 import { formatListLabel } from '@/lib/richText/listLabels';
 import { locateCells } from '@/lib/richText/tableGeometry';
-import { getChildNodes } from '@/lib/richText/traversal';
+import { getChildNodes, isBlockNode } from '@/lib/richText/traversal';
 import type {
   BlockNode,
   InlineNode,
@@ -13,7 +13,7 @@ import type {
 import { addLoss, type FlatBlock, type Marker, type PartContext } from './importContext';
 import type { MammothElement, MammothTable } from './mammothTree';
 import { appendBlock, mapParagraph } from './mapParagraph';
-import { isBlockNode, nestLists } from './nestLists';
+import { nestLists } from './nestLists';
 
 /** Returns the content of `node` on one line, with a tab between table cells. */
 function flattenToLine(node: RichTextNode): InlineNode[] {

@@ -1,4 +1,5 @@
 import { DEFAULT_LIST_INDENT_PT } from '@/lib/richText/attributes';
+import { isBlockNode } from '@/lib/richText/traversal';
 import type { BlockNode, ListNode, TopLevelNode } from '@/lib/richText/types';
 
 import { roundToTwips } from '../units';
@@ -13,10 +14,6 @@ interface OpenList {
   lastEntry: ListEntry;
   /** The sum of this list's indent and those of the lists around it. */
   totalIndentPt: number;
-}
-
-export function isBlockNode(node: TopLevelNode): node is BlockNode {
-  return node.type !== 'pageBreak' && node.type !== 'columnBreak' && node.type !== 'sectionBreak';
 }
 
 /** People nest lists by level, or by indenting a separate list. */

@@ -1,5 +1,5 @@
 import type { XmlElement } from '@/lib/office/xml';
-import { POINTS_PER_MM } from '@/lib/page/pageSetup';
+import { POINTS_PER_INCH, POINTS_PER_MM } from '@/lib/page/pageSetup';
 
 import { TWIPS_PER_POINT } from '../units';
 
@@ -8,7 +8,7 @@ export type Properties = Record<string, XmlElement | undefined>;
 
 const POINTS_PER_UNIT: Record<string, number | undefined> = {
   pt: 1,
-  in: 72,
+  in: POINTS_PER_INCH,
   cm: 10 * POINTS_PER_MM,
   mm: POINTS_PER_MM,
   pc: 12,

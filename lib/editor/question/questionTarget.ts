@@ -11,7 +11,7 @@ import { createEmptyQuestion, type Question } from '@/lib/paper/question';
 import { createFollowingQuestion, hasQuestionContent } from '@/lib/paper/questionEdits';
 
 /** The id in the route of a question that is not in the paper yet. */
-export const NEW_QUESTION_ID = 'new';
+const NEW_QUESTION_ID = 'new';
 
 /** The question that the form has open and its location in the paper. */
 export interface QuestionTarget extends ItemLocation {

@@ -1,3 +1,4 @@
+import { createRange } from '@/lib/common/createRange';
 import { clamp } from '@/lib/common/numbers';
 import { convertToPosition, formatAxisValue } from '@/lib/figure/axes';
 import { AXES_ID, GRID_SIZE, type Axes } from '@/lib/figure/figure';
@@ -33,7 +34,7 @@ interface AxisLayout {
 function listTickIndexes({ minimum, maximum, step }: AxisLayout): number[] {
   const firstIndex = Math.ceil(minimum / step - EPSILON);
   const tickCount = Math.floor(maximum / step + EPSILON) - firstIndex + 1;
-  return Array.from({ length: tickCount }, (_, offset) => firstIndex + offset);
+  return createRange(tickCount, firstIndex);
 }
 
 function addNumber(context: SceneContext, label: string, tick: Vector, direction: number): void {

@@ -1,3 +1,4 @@
+import { buildDataUrl } from '@/lib/common/buildDataUrl';
 import { escapeMarkup } from '@/lib/common/escapeMarkup';
 import { PAGE_DIMENSIONS } from '@/lib/page/pageSetup';
 import { convertToPixels } from '@/lib/pagination/pageGeometry';
@@ -82,7 +83,7 @@ function buildEquationHtml({ attrs }: EquationNode, context: InlineContext): str
 function buildImageArtwork(node: ImageNode, { assets }: InlineContext): string {
   const asset = assets.images[getImageKey(node)];
   return asset?.status === 'loaded'
-    ? `<img alt="" src="data:${asset.mimeType};base64,${asset.base64}">`
+    ? `<img alt="" src="${buildDataUrl(asset.mimeType, asset.base64)}">`
     : MISSING_IMAGE_SVG;
 }
 

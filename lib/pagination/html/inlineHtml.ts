@@ -1,16 +1,8 @@
 import { escapeMarkup } from '@/lib/common/escapeMarkup';
 import type { PositionedNode } from '@/lib/pagination/inlineContent';
-import type { MarkType } from '@/lib/richText/types';
+import { MARK_TAGS } from '@/lib/richText/markTags';
 
 import { buildAtomHtml, type InlineContext } from './atomHtml';
-
-const MARK_TAGS: Record<MarkType, string> = {
-  bold: 'strong',
-  italic: 'em',
-  underline: 'u',
-  subscript: 'sub',
-  superscript: 'sup',
-};
 
 /** The HTML parser drops or merges these, which would shift every later offset. */
 const CONTROL_CHARACTERS = /[\p{Cc}\u2028\u2029]/gu;

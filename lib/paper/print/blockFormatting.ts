@@ -1,25 +1,20 @@
 import { createParagraph, createText } from '@/lib/richText/builders';
-import { isRichTextEmpty } from '@/lib/richText/traversal';
+import { isBlockNode, isRichTextEmpty } from '@/lib/richText/traversal';
 import type {
   BlockNode,
   ParagraphAttrs,
   ParagraphNode,
   RichText,
   TabNode,
-  TopLevelNode,
 } from '@/lib/richText/types';
 
 import { hasOnlyTallImages } from './imageBlocks';
 
 export const TAB: TabNode = { type: 'tab' };
 
-function isBlock(node: TopLevelNode): node is BlockNode {
-  return node.type !== 'pageBreak' && node.type !== 'columnBreak' && node.type !== 'sectionBreak';
-}
-
 /** Returns the blocks of `richText` without the empty lines before and after them. */
 export function getPrintedBlocks(richText: RichText): BlockNode[] {
-  const blocks = richText.content.filter(isBlock);
+  const blocks = richText.content.filter(isBlockNode);
   const hasContent = blocks.map((block) => !isRichTextEmpty(block));
   return blocks.slice(hasContent.indexOf(true), hasContent.lastIndexOf(true) + 1);
 }

@@ -24,7 +24,7 @@ export function findStatedTotal(draft: Draft): number | null {
 }
 
 /** Divides `total` into `count` shares, the larger first: 3 into 1½ and 1½, or 5 into 2, 2 and 1. */
-export function divideMarks(total: number, count: number): number[] {
+function divideMarks(total: number, count: number): number[] {
   if (Number.isInteger((total * 2) / count)) return Array<number>(count).fill(total / count);
   const unit =
     SHARE_UNITS.find((size) => Number.isInteger(total / size) && total / size >= count) ??

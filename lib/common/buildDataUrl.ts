@@ -1,0 +1,3 @@
+export function buildDataUrl(mimeType: string, base64: string): string {
+  return `data:${mimeType};base64,${base64}`;
+}
