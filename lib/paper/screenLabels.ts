@@ -1,14 +1,10 @@
+import { joinDetails } from '@/lib/common/joinDetails';
 import { i18n } from '@/lib/i18n';
 
 import { calculateQuestionMarks, formatMarks } from './marks';
 import { formatMarksLabel } from './marksLabel';
 import { getPaperTitle, type Paper, type Section } from './paper';
 import type { Question } from './question';
-
-/** Joins the non-empty `details` into one line: "Class 10 · 18 questions". */
-export function joinDetails(details: (string | false | null)[]): string {
-  return details.filter((detail) => detail && detail.trim()).join(' · ');
-}
 
 export function getPaperName(paper: Paper): string {
   return getPaperTitle(paper) || i18n.t('untitledPaper');

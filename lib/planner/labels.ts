@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { joinDetails } from '@/lib/common/joinDetails';
 import { i18n } from '@/lib/i18n';
 
 import type { DisplayStatus, LessonSummary } from './lesson';
@@ -7,13 +8,7 @@ import type { LessonPlanSummary } from './lessonPlan';
 import { getPeriodNumber, type Period } from './plannerSetup';
 import type { Slot } from './slot';
 
-/** Joins the parts of a caption, leaving out the absent ones. */
-export function joinDetails(
-  details: (string | null | undefined | false)[],
-  separator = ' · ',
-): string {
-  return details.filter(Boolean).join(separator);
-}
+export { joinDetails };
 
 /** Formats `08:00` as `8:00`. */
 export function formatTime(time: string): string {

@@ -1,3 +1,4 @@
+import { joinDetails } from '@/lib/common/joinDetails';
 import { i18n } from '@/lib/i18n';
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import { createReportCell, createReportDocument } from '@/lib/page/reportDocument';
@@ -11,7 +12,7 @@ import type { TopLevelNode } from '@/lib/richText/types';
 import type { SyllabusNode } from '@/lib/syllabus/syllabusNode';
 import { formatNodePath } from '@/lib/syllabus/syllabusTree';
 
-import { formatSlot, joinDetails } from './labels';
+import { formatSlot } from './labels';
 import { isPlaced, type LessonSummary } from './lesson';
 import { getPlanTitle, PLAN_SECTIONS, type LessonPlan } from './lessonPlan';
 import type { Period } from './plannerSetup';

@@ -1,3 +1,4 @@
+import { joinDetails } from '@/lib/common/joinDetails';
 import { i18n } from '@/lib/i18n';
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import { createReportDocument } from '@/lib/page/reportDocument';
@@ -11,7 +12,7 @@ import {
 import type { ParagraphNode, TableCellNode } from '@/lib/richText/types';
 
 import type { LocalDateTime } from './calendar';
-import { formatDateRange, formatPeriodTimes, formatShortDate, joinDetails } from './labels';
+import { formatDateRange, formatPeriodTimes, formatShortDate } from './labels';
 import {
   getDisplayStatus,
   listSlotLessons,

@@ -1,7 +1,8 @@
+import { joinDetails } from '@/lib/common/joinDetails';
 import { i18n } from '@/lib/i18n';
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import { createReportCell, createReportDocument } from '@/lib/page/reportDocument';
-import { formatDateRange, joinDetails } from '@/lib/planner/labels';
+import { formatDateRange } from '@/lib/planner/labels';
 import type { GroupSummary } from '@/lib/planner/plannerSetup';
 import { createHeading, createParagraph, createTable } from '@/lib/richText/builders';
 import type { TableCellNode, TopLevelNode } from '@/lib/richText/types';

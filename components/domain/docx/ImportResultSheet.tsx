@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { palette } from '@/constants/tokens';
 import type { StoredImport } from '@/hooks/docx/useImportWriter';
+import { joinDetails } from '@/lib/common/joinDetails';
 import { findNodes } from '@/lib/richText/traversal';
 
 import { ImportedFileRow } from './ImportedFileRow';
@@ -26,7 +27,7 @@ export function ImportResultSheet({
   onClose,
 }: ImportResultSheetProps): ReactNode {
   const { t } = useTranslation('docx');
-  const keptContent = COUNTED_NODE_TYPES.flatMap((type) => {
+  const countLabels = COUNTED_NODE_TYPES.flatMap((type) => {
     const count = findNodes(record.body, type).length;
     return count > 0 ? [t(`import.${type}Count`, { count })] : [];
   });
@@ -46,7 +47,7 @@ export function ImportResultSheet({
         icon="checkmark"
         tone="success"
         name={record.title}
-        detail={keptContent.join(' · ')}
+        detail={joinDetails(countLabels)}
       />
       <ImportLossBanner losses={losses} />
       <AppText size="caption" color={palette.muted}>

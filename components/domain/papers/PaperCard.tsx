@@ -10,9 +10,9 @@ import { useServices } from '@/hooks/app/useServices';
 import { openPaper } from '@/hooks/papers/paperNavigation';
 import { usePaperFault } from '@/hooks/papers/usePaperFault';
 import { formatRelativeDate } from '@/lib/common/dates';
+import { joinDetails } from '@/lib/common/joinDetails';
 import { formatClassLabel } from '@/lib/paper/classLabel';
 import type { PaperSummary } from '@/lib/paper/paperSummary';
-import { joinDetails } from '@/lib/paper/screenLabels';
 
 import { MarksTile } from './MarksTile';
 

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Tag } from '@/components/ui/Tag';
 import { palette, space } from '@/constants/tokens';
+import { joinDetails } from '@/lib/common/joinDetails';
 import type { Question } from '@/lib/paper/question';
 import { isQuestionComplete } from '@/lib/paper/questionValidation';
-import { describeQuestion, joinDetails } from '@/lib/paper/screenLabels';
+import { describeQuestion } from '@/lib/paper/screenLabels';
 
 export interface QuestionDetailsProps {
   question: Question;

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '@/components/ui/MenuSheet';
+import { joinDetails } from '@/lib/common/joinDetails';
 import { calculateSectionMarks } from '@/lib/paper/marks';
 import { formatMarksLabel } from '@/lib/paper/marksLabel';
 import { getSectionQuestions, type Section } from '@/lib/paper/paper';
-import { getSectionName, joinDetails } from '@/lib/paper/screenLabels';
+import { getSectionName } from '@/lib/paper/screenLabels';
 
 export interface SectionChoiceSheetProps {
   title: string;

@@ -10,6 +10,7 @@ import { useIsScreenActive } from '@/hooks/app/useIsScreenActive';
 import { useStableCallback } from '@/hooks/app/useStableCallback';
 import { useQuestionDraft } from '@/hooks/question/useQuestionDraft';
 import { useQuestionSubmit } from '@/hooks/question/useQuestionSubmit';
+import { joinDetails } from '@/lib/common/joinDetails';
 import { hasError } from '@/lib/editor/question/answerRows';
 import type {
   QuestionAction,
@@ -22,7 +23,6 @@ import { buildQuestionRows } from '@/lib/editor/question/questionRows';
 import { calculateQuestionMarks } from '@/lib/paper/marks';
 import { DEFAULT_PAPER_LAYOUT, type PaperLayout } from '@/lib/paper/paper';
 import type { Question } from '@/lib/paper/question';
-import { joinDetails } from '@/lib/paper/screenLabels';
 import type { SaveStatus } from '@/lib/storage/autosave';
 
 import { MarksBar } from './MarksBar';

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { RichTextView } from '@/components/domain/richText/RichTextView';
 import { AppText } from '@/components/ui/AppText';
 import { radii, space, tones } from '@/constants/tokens';
+import { joinDetails } from '@/lib/common/joinDetails';
 import type { LabelLanguage } from '@/lib/paper/paper';
 import { formatLetterLabel, formatRomanLabel } from '@/lib/paper/print/itemLabels';
 import { arrangeMatchColumns } from '@/lib/paper/print/matchBlocks';
 import type { Question } from '@/lib/paper/question';
-import { joinDetails } from '@/lib/paper/screenLabels';
 
 export interface AnswerKeyNoteProps {
   question: Question;

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { space } from '@/constants/tokens';
 import { createRange } from '@/lib/common/createRange';
-import { joinDetails } from '@/lib/paper/screenLabels';
+import { joinDetails } from '@/lib/common/joinDetails';
 import type { QuestionTable } from '@/lib/questionImport/splitFile';
 import { countColumns, formatColumnName } from '@/lib/reader/sheet';
 

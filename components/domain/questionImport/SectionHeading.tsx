@@ -7,8 +7,8 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Tag } from '@/components/ui/Tag';
 import { space } from '@/constants/tokens';
 import type { ImportDestination } from '@/hooks/questionImport/useReview';
+import { joinDetails } from '@/lib/common/joinDetails';
 import { formatMarksLabel } from '@/lib/paper/marksLabel';
-import { joinDetails } from '@/lib/paper/screenLabels';
 import type { SectionEntry } from '@/lib/questionImport/entry';
 
 import { EntryHeader, type EntryHeaderProps } from './EntryHeader';

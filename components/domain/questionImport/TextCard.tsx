@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { palette, space } from '@/constants/tokens';
-import { joinDetails } from '@/lib/paper/screenLabels';
+import { joinDetails } from '@/lib/common/joinDetails';
 
 import { entryCardStyle } from './entryCardStyle';
 import { EntryHeader, type EntryHeaderProps } from './EntryHeader';

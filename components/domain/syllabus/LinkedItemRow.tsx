@@ -11,7 +11,7 @@ import { useServices } from '@/hooks/app/useServices';
 import { useTransactionAction } from '@/hooks/storage/useTransactionAction';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import { formatRelativeDate } from '@/lib/common/dates';
-import { joinDetails } from '@/lib/planner/labels';
+import { joinDetails } from '@/lib/common/joinDetails';
 import { deleteLink, insertLink, type LinkedItem } from '@/lib/storage/syllabusLinkRepository';
 
 const TARGET_KINDS = {

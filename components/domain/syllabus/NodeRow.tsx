@@ -10,7 +10,7 @@ import { IconAction } from '@/components/ui/IconAction';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { Touchable } from '@/components/ui/Touchable';
 import { palette, sizes, space } from '@/constants/tokens';
-import { joinDetails } from '@/lib/planner/labels';
+import { joinDetails } from '@/lib/common/joinDetails';
 import type { SyllabusOverview } from '@/lib/storage/progressRepository';
 import { calculatePercent, getNodeProgress } from '@/lib/syllabus/progress';
 import { formatPercent, formatPeriodCounts } from '@/lib/syllabus/progressLabels';

@@ -6,7 +6,7 @@ import { CaptionedText } from '@/components/ui/CaptionedText';
 import { IconAction } from '@/components/ui/IconAction';
 import { palette, space } from '@/constants/tokens';
 import { createRange } from '@/lib/common/createRange';
-import { joinDetails } from '@/lib/paper/screenLabels';
+import { joinDetails } from '@/lib/common/joinDetails';
 import type { OutlineRow } from '@/lib/syllabus/outlineTree';
 
 import { TreeCardRow } from './TreeCardRow';

@@ -1,6 +1,6 @@
+import { joinDetails } from '@/lib/common/joinDetails';
 import { isOptionOrderLocked } from '@/lib/paper/optionOrder';
 import { getChildQuestions, type Question } from '@/lib/paper/question';
-import { joinDetails } from '@/lib/paper/screenLabels';
 import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
 
 import { t } from './formText';

@@ -1,7 +1,7 @@
+import { joinDetails } from '@/lib/common/joinDetails';
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import { getSectionQuestions, type Paper, type Section } from '@/lib/paper/paper';
 import { getChildQuestions, type Question } from '@/lib/paper/question';
-import { joinDetails } from '@/lib/paper/screenLabels';
 import { buildPaperVariant } from '@/lib/paper/variants';
 import {
   createParagraph,

@@ -1,13 +1,13 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/hi';
 
+import { joinDetails } from '@/lib/common/joinDetails';
 import { calculateColumnWidthPt } from '@/lib/page/pageSetup';
 import type { PageFooter } from '@/lib/page/printableDocument';
 import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
 import { formatClassLabel } from '@/lib/paper/classLabel';
 import { calculatePaperMarks, formatMarks } from '@/lib/paper/marks';
 import type { Paper, PaperLogo } from '@/lib/paper/paper';
-import { joinDetails } from '@/lib/paper/screenLabels';
 import {
   createBlank,
   createHeading,

@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
 
+import { joinDetails } from '@/lib/common/joinDetails';
 import { i18n } from '@/lib/i18n';
 import { formatClassLabel } from '@/lib/paper/classLabel';
 import { formatMarksLabel } from '@/lib/paper/marksLabel';
 import type { Paper } from '@/lib/paper/paper';
-import { joinDetails } from '@/lib/paper/screenLabels';
 
 import { findConflictingDetails } from '../addToPaper';
 import type { PaperDetails } from '../entry';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { LogoTile } from '@/components/domain/papers/LogoTile';
 import { CardRow } from '@/components/ui/CardRow';
+import { joinDetails } from '@/lib/common/joinDetails';
 import { formatClassLabel } from '@/lib/paper/classLabel';
 import type { Paper } from '@/lib/paper/paper';
-import { joinDetails } from '@/lib/paper/screenLabels';
 
 export interface PaperHeaderCardProps {
   paper: Paper;

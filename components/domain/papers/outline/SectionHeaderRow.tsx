@@ -7,10 +7,10 @@ import type { DraggableRowProps } from '@/components/ui/DragList';
 import { Tag } from '@/components/ui/Tag';
 import { palette, space } from '@/constants/tokens';
 import type { PaperEditor } from '@/hooks/papers/usePaperEditor';
+import { joinDetails } from '@/lib/common/joinDetails';
 import { calculateSectionMarks } from '@/lib/paper/marks';
 import { formatMarksLabel } from '@/lib/paper/marksLabel';
 import { getSectionQuestions, type Section } from '@/lib/paper/paper';
-import { joinDetails } from '@/lib/paper/screenLabels';
 import { describeSectionWarnings } from '@/lib/paper/structureWarnings';
 
 import { OutlineRowFrame } from './OutlineRowFrame';
