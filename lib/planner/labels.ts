@@ -3,12 +3,11 @@ import dayjs from 'dayjs';
 import { joinDetails } from '@/lib/common/joinDetails';
 import { i18n } from '@/lib/i18n';
 
+import { abbreviateGroupName } from './gridLabels';
 import type { DisplayStatus, LessonSummary } from './lesson';
 import type { LessonPlanSummary } from './lessonPlan';
 import { getPeriodNumber, type Period } from './plannerSetup';
 import type { Slot } from './slot';
-
-export { joinDetails };
 
 /** Formats `08:00` as `8:00`. */
 export function formatTime(time: string): string {
@@ -55,13 +54,17 @@ export function formatSlot(periods: Period[], { date, periodId }: Slot): string 
 export function describeLesson(lesson: LessonSummary, status: DisplayStatus): string {
   return joinDetails(
     [
-      lesson.title,
-      lesson.groupName,
+      formatCellText(lesson),
       i18n.t(`planner:status.${status}`),
       lesson.hasConflict && i18n.t('planner:conflict'),
     ],
     ', ',
   );
+}
+
+/** The text that the week grid shows for a lesson. */
+export function formatCellText({ groupName, title }: LessonSummary): string {
+  return joinDetails([abbreviateGroupName(groupName ?? ''), title], ' ');
 }
 
 /** Describes an empty slot for screen readers. `note` names its holiday or timetable group. */

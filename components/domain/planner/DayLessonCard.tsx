@@ -8,7 +8,7 @@ import { cardSurfaceStyle } from '@/components/ui/SurfaceCard';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, space, tones } from '@/constants/tokens';
 import { useLessonActions } from '@/hooks/planner/useLessonActions';
-import { describeLesson, formatLessonDetails } from '@/lib/planner/labels';
+import { formatLessonDetails } from '@/lib/planner/labels';
 import type { DisplayStatus, LessonSummary } from '@/lib/planner/lesson';
 
 import { LessonTags } from './LessonTags';
@@ -26,11 +26,7 @@ export function DayLessonCard({ lesson, status, onPress }: DayLessonCardProps): 
 
   return (
     <View style={styles.card}>
-      <Touchable
-        aria-label={describeLesson(lesson, status)}
-        onPress={onPress}
-        style={styles.summary}
-      >
+      <Touchable onPress={onPress} style={styles.summary}>
         <CaptionedText text={lesson.title} size="large" caption={formatLessonDetails(lesson)}>
           <LessonTags status={status} hasConflict={lesson.hasConflict} />
         </CaptionedText>

@@ -7,7 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { palette } from '@/constants/tokens';
-import { formatPlanCounts, joinDetails } from '@/lib/planner/labels';
+import { joinDetails } from '@/lib/common/joinDetails';
+import { formatPlanCounts } from '@/lib/planner/labels';
 import { searchLessonPlans, type LessonPlanSummary } from '@/lib/planner/lessonPlan';
 
 const MAX_ROW_COUNT = 20;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { tones } from '@/constants/tokens';
+import { joinDetails } from '@/lib/common/joinDetails';
 import type { LocalDateTime } from '@/lib/planner/calendar';
-import { describeFreeSlot, describeLesson, formatSlot } from '@/lib/planner/labels';
+import { describeFreeSlot, describeLesson, formatCellText, formatSlot } from '@/lib/planner/labels';
 import { getDisplayStatus, listSlotLessons } from '@/lib/planner/lesson';
 import { findHoliday } from '@/lib/planner/plannerSetup';
 import type { PlannerWeek } from '@/lib/planner/plannerWeek';
@@ -51,15 +52,18 @@ export function SlotCell({ week, slot, now, ...cellProps }: SlotCellProps): Reac
   const { hasConflict } = firstLesson;
   const { tone, icon } =
     STATUS_STYLES[hasConflict ? 'conflict' : getDisplayStatus(firstLesson, periods, now)];
-  const descriptions = lessons.map((lesson) =>
-    describeLesson(lesson, getDisplayStatus(lesson, periods, now)),
-  );
   const visibleLessons = hasConflict
     ? lessons.filter((lesson) => lesson.hasConflict)
     : [firstLesson];
+  const descriptions = lessons.map((lesson) =>
+    describeLesson(lesson, getDisplayStatus(lesson, periods, now)),
+  );
+  // Voice control finds a cell only if its label holds all of the visible text, in order.
+  const conflictText = hasConflict && visibleLessons.map(formatCellText).join(', ');
+  const label = joinDetails([slotLabel, conflictText, descriptions.join('; ')], ', ');
 
   return (
-    <GridCell {...cellProps} label={`${slotLabel}, ${descriptions.join('; ')}`} tone={tone}>
+    <GridCell {...cellProps} label={label} tone={tone}>
       {visibleLessons.map((lesson, index) => (
         // An index key lets the next week reuse these views.
         <GridLesson key={index} lesson={lesson} color={tones[tone].accent} icon={icon} />

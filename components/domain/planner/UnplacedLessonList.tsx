@@ -13,7 +13,8 @@ import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { palette, space } from '@/constants/tokens';
 import { useLessonActions } from '@/hooks/planner/useLessonActions';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
-import { formatShortDate, joinDetails } from '@/lib/planner/labels';
+import { joinDetails } from '@/lib/common/joinDetails';
+import { formatShortDate } from '@/lib/planner/labels';
 import type { LessonSummary } from '@/lib/planner/lesson';
 import { listUnplacedLessons } from '@/lib/storage/lessonRepository';
 

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useLessonActions } from '@/hooks/planner/useLessonActions';
+import { joinDetails } from '@/lib/common/joinDetails';
 import { getWeekday } from '@/lib/planner/calendar';
-import { formatWeekday, joinDetails } from '@/lib/planner/labels';
+import { formatWeekday } from '@/lib/planner/labels';
 import type { Lesson } from '@/lib/planner/lesson';
 import { findHoliday, getPeriodNumber } from '@/lib/planner/plannerSetup';
 import { isSlotPast } from '@/lib/planner/slot';

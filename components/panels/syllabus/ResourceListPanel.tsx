@@ -19,7 +19,7 @@ import { navigateBack } from '@/hooks/app/navigateBack';
 import { useServices } from '@/hooks/app/useServices';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
-import { joinDetails } from '@/lib/planner/labels';
+import { joinDetails } from '@/lib/common/joinDetails';
 import {
   deleteResource,
   listResources,

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { useServices } from '@/hooks/app/useServices';
+import { joinDetails } from '@/lib/common/joinDetails';
 import { listWeekdays } from '@/lib/planner/calendar';
-import { formatWeekday, joinDetails } from '@/lib/planner/labels';
+import { formatWeekday } from '@/lib/planner/labels';
 import { createGroup, type PlannerSetup, type TeachingGroup } from '@/lib/planner/plannerSetup';
 
 import { GroupEditor } from './GroupEditor';

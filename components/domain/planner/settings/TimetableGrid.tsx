@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { GridCell } from '@/components/domain/planner/GridCell';
 import { GridText } from '@/components/domain/planner/GridText';
 import { PeriodGrid } from '@/components/domain/planner/PeriodGrid';
+import { joinDetails } from '@/lib/common/joinDetails';
 import { toggleItem } from '@/lib/common/toggleItem';
 import { listWeekdays } from '@/lib/planner/calendar';
-import { formatWeekday, joinDetails } from '@/lib/planner/labels';
+import { formatWeekday } from '@/lib/planner/labels';
 import {
   findTimetableGroup,
   getPeriodNumber,

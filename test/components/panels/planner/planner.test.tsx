@@ -58,7 +58,7 @@ test('gives a lesson plan the group that the timetable has in its slot', async (
   await pressLabel('Thu 14 Jan, period 1, Free, 9 A');
   await pressControl('Triangles');
 
-  expect(screen.getByLabelText('Thu 14 Jan, period 1, Triangles, 9 A, Planned')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Thu 14 Jan, period 1, 9 A Triangles, Planned')).toBeOnTheScreen();
 });
 
 test('shows a planned lesson as not marked once its period ends', async () => {
@@ -191,7 +191,7 @@ describe('Push back', () => {
     });
     await pressLabel('Next week');
     await pressLabel('Next week');
-    await pressLabel(/^Mon 25 Jan, period 1, First/);
+    await pressLabel(/^Mon 25 Jan, period 1, .*First/);
     await pressLabel('Push back');
     return database;
   }
