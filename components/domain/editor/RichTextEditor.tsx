@@ -20,7 +20,6 @@ const FIELD_ID = 'content';
 export interface RichTextEditorProps {
   title: string;
   initialValue: RichText;
-  placeholder?: string;
   maxImageWidthPt: number;
   /** Called after every edit. */
   onChange: (value: RichText) => void;
@@ -32,7 +31,6 @@ export interface RichTextEditorProps {
 export function RichTextEditor({
   title,
   initialValue,
-  placeholder,
   maxImageWidthPt,
   onChange,
   onClose,
@@ -61,7 +59,7 @@ export function RichTextEditor({
         type: 'field',
         id: FIELD_ID,
         label: title,
-        placeholder: placeholder ?? t('richTextPlaceholder'),
+        placeholder: t('richTextPlaceholder'),
         size: 'page',
       },
     ],

@@ -1,9 +1,9 @@
 import type { ILevelsOptions } from 'docx';
 
-import { MAX_LIST_LEVEL , NUMBER_FORMATS } from '@/lib/docx/conventions';
 import { formatListLabel } from '@/lib/richText/listLabels';
 import type { ListNode, OrderedListNode } from '@/lib/richText/types';
 
+import { MAX_LIST_LEVEL, NUMBER_FORMATS } from '../conventions';
 import { convertToTwips } from '../units';
 
 export interface ListPosition {

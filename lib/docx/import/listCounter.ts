@@ -1,9 +1,9 @@
 import { clamp } from '@/lib/common/numbers';
-import { MAX_LIST_LEVEL , NUMBER_FORMATS } from '@/lib/docx/conventions';
 import { findChild, findChildren, type XmlElement } from '@/lib/office/xml';
 import { formatListNumber } from '@/lib/richText/listLabels';
 import { NUMBER_STYLES, type NumberStyle } from '@/lib/richText/types';
 
+import { MAX_LIST_LEVEL, NUMBER_FORMATS } from '../conventions';
 import { readInteger, readValue } from './properties';
 
 const MAX_START = 32_767;
