@@ -17,7 +17,7 @@ export interface CaptionedTextProps extends Pick<
   children?: ReactNode;
 }
 
-/** A row's text with a muted caption under it. It takes the row's spare width. */
+/** A row's text with a muted caption under it. It takes the row's remaining width. */
 export function CaptionedText({
   text,
   caption,

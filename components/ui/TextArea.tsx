@@ -11,7 +11,7 @@ export interface TextAreaProps
   label: string;
 }
 
-/** A labelled, scrolling text input that takes its parent's spare height. */
+/** A labelled, scrolling text input that takes its parent's remaining height. */
 export function TextArea({ label, hint, style, ...inputProps }: TextAreaProps): ReactNode {
   return (
     <FieldFrame label={label} hint={hint} style={[styles.frame, style]}>

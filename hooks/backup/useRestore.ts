@@ -6,7 +6,7 @@ import { useAsyncAction, type AsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
 import { BackupError, type BackupErrorCode } from '@/lib/backup/backupError';
 import { stageRestore, type StagedRestore } from '@/lib/backup/stageRestore';
-import { clearSpareSlots } from '@/lib/storage/slotState';
+import { clearUnusedSlots } from '@/lib/storage/slotState';
 
 import { showStorageErrorToast } from './showStorageErrorToast';
 import { useStorage } from './useStorage';
@@ -43,7 +43,7 @@ export function useRestore(): RestoreFlow {
       );
     });
     if (result) setStagedRestore(result);
-    else await clearSpareSlots(storage);
+    else await clearUnusedSlots(storage);
   }
 
   function showStagingError(error: unknown): void {
@@ -58,7 +58,7 @@ export function useRestore(): RestoreFlow {
       showToast(t('restore.done'));
     } else {
       setStagedRestore(null);
-      await clearSpareSlots(storage);
+      await clearUnusedSlots(storage);
     }
   }
 

@@ -13,7 +13,7 @@ type Renderings = RichTextAssets['equations'];
  */
 export function useEquationRenderings(equations: EquationNode['attrs'][]): Renderings {
   const cache = getEquationCache(useWorkspace().database);
-  const cachedRenderings = useMemo(() => cache.peekRenderings(equations), [cache, equations]);
+  const cachedRenderings = useMemo(() => cache.getCachedRenderings(equations), [cache, equations]);
   const [loadedRenderings, setLoadedRenderings] = useState<Renderings>({});
 
   useEffect(() => {

@@ -12,7 +12,7 @@ import {
 } from '@/lib/questionImport/review/summarizeEntries';
 
 export type ImportDestination = 'newPaper' | 'paper' | 'bank';
-export type ReviewFilter = 'all' | 'doubtful' | 'unmarked';
+export type ReviewFilter = 'all' | 'flagged' | 'unmarked';
 
 export interface Review {
   entries: SplitEntry[];

@@ -4,7 +4,7 @@ import {
   purgeRecords,
   purgeUnlistedRecordsBefore,
 } from '@/lib/storage/deletedRecordRepository';
-import { clearSpareSlots } from '@/lib/storage/slotState';
+import { clearUnusedSlots } from '@/lib/storage/slotState';
 import type { Workspace } from '@/lib/storage/workspace';
 
 import { deleteOrphanedAssets } from './orphanedAssets';
@@ -20,7 +20,7 @@ export async function deleteStaleFiles(storage: StorageServices): Promise<void> 
     storage.getCurrentTime() - TEMPORARY_FILE_RETENTION_MS,
   );
   await deleteScratchDatabases(storage);
-  await clearSpareSlots(storage);
+  await clearUnusedSlots(storage);
 }
 
 /** Purges expired records, then the figures and files that nothing refers to. */

@@ -4,7 +4,7 @@ import type { DatabaseReader } from '@/lib/storage/database';
 import { isStorageFullError, NewerDatabaseError } from '@/lib/storage/errors';
 import { assertIntegrity, listTableColumns } from '@/lib/storage/schemaInspection';
 import { writeSetting } from '@/lib/storage/settingRepository';
-import { clearSpareSlots, prepareSpareSlot } from '@/lib/storage/slotState';
+import { clearUnusedSlots, prepareUnusedSlot } from '@/lib/storage/slotState';
 import { getSlotDatabaseName } from '@/lib/storage/workspaceSlot';
 
 import { BackupError } from './backupError';
@@ -13,7 +13,7 @@ import { deleteScratchDatabases, runWithDatabase, SCRATCH_DATABASE_NAME } from '
 import type { TransferOptions } from './transferProgress';
 import { countContents, LAST_BACKUP_TIME, type ContentCounts } from './workspaceContents';
 
-/** A verified backup in a spare slot. `activateSlot` completes the restore. */
+/** A verified backup in an unused slot. `activateSlot` completes the restore. */
 export interface StagedRestore {
   slotIndex: number;
   createdAt: number;
@@ -74,14 +74,14 @@ export async function stageRestore(
   file: StoredFile,
   options: TransferOptions = {},
 ): Promise<StagedRestore> {
-  const slotIndex = await prepareSpareSlot(storage);
+  const slotIndex = await prepareUnusedSlot(storage);
   try {
     const manifest = await extractBackup(storage, file, slotIndex, options);
     const createdAt = Date.parse(manifest.createdAt);
     const counts = await prepareDatabase(storage, slotIndex, createdAt).catch(throwDatabaseError);
     return { slotIndex, createdAt, counts };
   } catch (error) {
-    await clearSpareSlots(storage);
+    await clearUnusedSlots(storage);
     throw error;
   }
 }

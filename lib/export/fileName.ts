@@ -1,6 +1,6 @@
 import { i18n } from '@/lib/i18n';
 
-/** At four UTF-8 bytes each, this leaves room for a suffix within the 255-byte name limit. */
+/** At four UTF-8 bytes each, this leaves space for a suffix within the 255-byte name limit. */
 const MAX_CODE_POINT_COUNT = 60;
 /** Characters that file systems reserve or that change the meaning of a file URI. */
 const RESERVED_CHARACTERS = /[\\/:*?"<>|#%[\]^`{}\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;

@@ -21,7 +21,7 @@ export class EquationCache {
   }
 
   /** Returns those renderings of `equations` that are in memory. */
-  peekRenderings(equations: Equation[]): Renderings {
+  getCachedRenderings(equations: Equation[]): Renderings {
     const renderings: Renderings = {};
     for (const key of equations.map(getEquationKey)) {
       const rendering = this.memory.get(key);
@@ -31,7 +31,7 @@ export class EquationCache {
   }
 
   async loadRenderings(equations: Equation[], onProgress?: ProgressListener): Promise<Renderings> {
-    const renderings = this.peekRenderings(equations);
+    const renderings = this.getCachedRenderings(equations);
     const isMissing = (equation: Equation): boolean => !renderings[getEquationKey(equation)];
 
     if (equations.some(isMissing)) {

@@ -52,8 +52,8 @@ export function resolveTextFormat(block: TextBlock, fontSizePt: number): TextFor
     labelWidth,
     Math.min(listIndent + convertToPixels(indentPt), maxIndent),
   );
-  const spareWidth = Math.max(0, maxIndent - startIndent);
-  const endIndent = clamp(convertToPixels(endIndentPt), 0, spareWidth);
+  const remainingWidth = Math.max(0, maxIndent - startIndent);
+  const endIndent = clamp(convertToPixels(endIndentPt), 0, remainingWidth);
 
   return {
     fontSize,
@@ -64,7 +64,7 @@ export function resolveTextFormat(block: TextBlock, fontSizePt: number): TextFor
     firstLineIndent: clamp(
       convertToPixels(firstLineIndentPt),
       labelWidth - startIndent,
-      spareWidth - endIndent,
+      remainingWidth - endIndent,
     ),
     left: direction === 'ltr' ? startIndent : endIndent,
     width: containerWidth - startIndent - endIndent,

@@ -4,12 +4,12 @@ import type { Paper, Section } from '@/lib/paper/paper';
 import type { Question, QuestionType } from '@/lib/paper/question';
 import type { NumberStyle, RichText } from '@/lib/richText/types';
 
-import type { Doubt } from './doubts';
 import { opensDirections, opensPassage } from './labels/wording';
 import type { ListKind } from './question/draft';
 import type { Segment } from './segments/segment';
 import type { Line } from './text/line';
 import { writeRichText } from './text/writeLines';
+import type { EntryWarning } from './warnings';
 
 /** What a section's heading says about each of its questions. */
 export interface QuestionDefaults {
@@ -43,7 +43,7 @@ export interface QuestionEntry {
   hasMarks: boolean;
   /** How the text labelled the options. */
   optionStyle: NumberStyle | null;
-  doubts: Doubt[];
+  warnings: EntryWarning[];
 }
 
 export type PaperDetails = Partial<
@@ -84,15 +84,15 @@ export interface DirectionsEntry {
   lines: Line[];
   content: RichText;
   /** True for text that is here only because it is nothing else, such as a chat greeting. */
-  isDoubtful: boolean;
+  isFlagged: boolean;
 }
 
 /** One card of the review. A section holds the entries up to the next section. */
 export type SplitEntry = HeadingEntry | SectionEntry | DirectionsEntry | QuestionEntry;
 
 export function buildDirectionsEntry(lines: Line[], generateId: GenerateId): DirectionsEntry {
-  const isDoubtful = !lines.some(({ text }) => opensDirections(text) || opensPassage(text));
-  return { kind: 'directions', id: generateId(), lines, content: writeRichText(lines), isDoubtful };
+  const isFlagged = !lines.some(({ text }) => opensDirections(text) || opensPassage(text));
+  return { kind: 'directions', id: generateId(), lines, content: writeRichText(lines), isFlagged };
 }
 
 export function listQuestionEntries(entries: SplitEntry[]): QuestionEntry[] {
@@ -103,8 +103,8 @@ export function getEntryLines(entry: SplitEntry): Line[] {
   return entry.kind === 'question' ? entry.source.lines : entry.lines;
 }
 
-export function isEntryDoubtful(entry: SplitEntry): boolean {
+export function isEntryFlagged(entry: SplitEntry): boolean {
   return entry.kind === 'question'
-    ? entry.doubts.length > 0
-    : entry.kind === 'directions' && entry.isDoubtful;
+    ? entry.warnings.length > 0
+    : entry.kind === 'directions' && entry.isFlagged;
 }

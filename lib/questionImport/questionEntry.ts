@@ -3,7 +3,6 @@ import type { GenerateId } from '@/lib/common/ids';
 import { calculateQuestionMarks } from '@/lib/paper/marks';
 import { isQuestionComplete } from '@/lib/paper/questionValidation';
 
-import { DOUBTS } from './doubts';
 import { NO_DEFAULTS, type QuestionEntry, type QuestionSource } from './entry';
 import { buildQuestion } from './question/buildQuestion';
 import type { Draft, ParseContext } from './question/draft';
@@ -12,6 +11,7 @@ import { clearMarks, findStatedTotal, hasStatedMarks } from './question/shareMar
 import { listTokenLines, type Token } from './question/token';
 import { tokenizeQuestion } from './question/tokenize';
 import { hasMarkThroughout, joinTexts, removeMark, sliceLine, type Line } from './text/line';
+import { ENTRY_WARNINGS } from './warnings';
 
 /** Text that may give the answer away in a form that is not understood. */
 const POSSIBLE_ANSWER =
@@ -34,7 +34,7 @@ export function createQuestionSource(
   return {
     number: null,
     keyAnswers: [],
-    doubts: [],
+    warnings: [],
     defaults: NO_DEFAULTS,
     overrides: {},
     labels: EMPTY_BANK_LABELS,
@@ -86,9 +86,9 @@ export function buildQuestionEntry(
   id = generateId(),
 ): QuestionEntry {
   const { defaults, overrides } = source;
-  const doubts = new Set(source.doubts);
+  const warnings = new Set(source.warnings);
   const tokens = tokenizeQuestion(removeQuestionLabel(source));
-  const context = { namedType: defaults.type, chosenType: overrides.type, doubts };
+  const context = { namedType: defaults.type, chosenType: overrides.type, warnings };
   const parsedDraft = parseSource(source, tokens, {
     ...context,
     depth: 0,
@@ -103,15 +103,15 @@ export function buildQuestionEntry(
   const chosenOption = question.options[overrides.correctOptionIndex ?? -1];
   if (chosenOption) {
     question.correctOptionId = chosenOption.id;
-    doubts.delete('unclearAnswer');
-    doubts.delete('emphasizedOption');
+    warnings.delete('unclearAnswer');
+    warnings.delete('emphasizedOption');
   }
-  if (overrides.marks) doubts.delete('unreadableMarks');
+  if (overrides.marks) warnings.delete('unreadableMarks');
   const statedTotal = overrides.marks ?? findStatedTotal(draft);
   if (statedTotal !== null && statedTotal !== calculateQuestionMarks(question))
-    doubts.add('marksMismatch');
-  if (!isQuestionComplete(question)) doubts.add('incomplete');
-  if (!question.correctOptionId && hasPossibleAnswer(tokens, draft)) doubts.add('possibleAnswer');
+    warnings.add('marksMismatch');
+  if (!isQuestionComplete(question)) warnings.add('incomplete');
+  if (!question.correctOptionId && hasPossibleAnswer(tokens, draft)) warnings.add('possibleAnswer');
 
   return {
     kind: 'question',
@@ -120,6 +120,6 @@ export function buildQuestionEntry(
     question,
     hasMarks: hasStatedMarks(draft) || (overrides.marks ?? defaults.marks) !== null,
     optionStyle: draft.options[0]?.label.style ?? null,
-    doubts: DOUBTS.filter((doubt) => doubts.has(doubt)),
+    warnings: ENTRY_WARNINGS.filter((warning) => warnings.has(warning)),
   };
 }

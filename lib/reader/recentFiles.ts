@@ -56,11 +56,11 @@ export async function addRecentFile(
     throw error;
   }
 
-  const keptFiles = olderFiles
+  const retainedFiles = olderFiles
     .filter((older) => older.name !== name || older.sizeBytes !== sizeBytes)
     .slice(0, MAX_RECENT_FILE_COUNT - 1);
   for (const older of olderFiles) {
-    if (!keptFiles.includes(older)) await removeRecentFile(older, database, fileStore);
+    if (!retainedFiles.includes(older)) await removeRecentFile(older, database, fileStore);
   }
   return recentFile;
 }

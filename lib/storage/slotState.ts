@@ -6,7 +6,7 @@ import type { StorageServices } from '@/lib/services';
 import type { FileStore } from '@/lib/services/fileStore';
 
 import { SlotLimitError } from './errors';
-import { clearSlot, SLOT_INDICES } from './workspaceSlot';
+import { clearSlot, SLOT_INDEXES } from './workspaceSlot';
 
 const MARKER_DIRECTORY = 'slot-state';
 /** `REVISION_ACTIVE`, followed by `_INDEX_REPLACEDBY_REPLACEDAT` for each previous slot. */
@@ -80,27 +80,27 @@ export async function writeSlotState(fileStore: FileStore, state: SlotState): Pr
   );
 }
 
-function listSpareSlotIndices({ activeSlotIndex, previousSlots }: SlotState): number[] {
-  const usedIndices = [activeSlotIndex, ...previousSlots.map((slot) => slot.slotIndex)];
-  return SLOT_INDICES.filter((slotIndex) => !usedIndices.includes(slotIndex));
+function listUnusedSlotIndexes({ activeSlotIndex, previousSlots }: SlotState): number[] {
+  const usedIndexes = [activeSlotIndex, ...previousSlots.map((slot) => slot.slotIndex)];
+  return SLOT_INDEXES.filter((slotIndex) => !usedIndexes.includes(slotIndex));
 }
 
-/** Clears nothing without a marker, so a lost marker never makes the active slot look spare. */
-export async function clearSpareSlots(storage: StorageServices): Promise<void> {
+/** Clears nothing without a marker, so a lost marker never makes the active slot look unused. */
+export async function clearUnusedSlots(storage: StorageServices): Promise<void> {
   const [marker] = await listMarkers(storage.fileStore);
   if (!marker) return;
-  for (const slotIndex of listSpareSlotIndices(marker.state)) await clearSlot(storage, slotIndex);
+  for (const slotIndex of listUnusedSlotIndexes(marker.state)) await clearSlot(storage, slotIndex);
 }
 
 /** Returns the index of an empty slot. */
-export async function prepareSpareSlot(storage: StorageServices): Promise<number> {
+export async function prepareUnusedSlot(storage: StorageServices): Promise<number> {
   const state = await readSlotState(storage.fileStore);
-  const [slotIndex] = listSpareSlotIndices(state);
+  const [slotIndex] = listUnusedSlotIndexes(state);
   if (slotIndex === undefined)
-    throw new SlotLimitError(`All ${SLOT_INDICES.length} slots are used`);
+    throw new SlotLimitError(`All ${SLOT_INDEXES.length} slots are used`);
   // The marker lets the next launch clear the slot if the app is killed before activating it.
   await writeSlotState(storage.fileStore, state);
-  await clearSpareSlots(storage);
+  await clearUnusedSlots(storage);
   return slotIndex;
 }
 
@@ -130,5 +130,5 @@ export async function discardPreviousSlot(
     activeSlotIndex,
     previousSlots: previousSlots.filter((slot) => slot.slotIndex !== slotIndex),
   });
-  await clearSpareSlots(storage);
+  await clearUnusedSlots(storage);
 }

@@ -3,7 +3,7 @@ import { DEFAULT_DATABASE_NAME } from '@/lib/services/databaseFiles';
 import type { FileStore, StoredFile } from '@/lib/services/fileStore';
 
 /** A slot holds one workspace: the active one, a previous one or a staged restore. */
-export const SLOT_INDICES = [0, 1, 2, 3, 4, 5];
+export const SLOT_INDEXES = [0, 1, 2, 3, 4, 5];
 
 /** The directories that backups and the clean-up cover. No other is writable. */
 const FILE_DIRECTORIES = ['pictures', 'resources', 'recent'];

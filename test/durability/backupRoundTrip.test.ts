@@ -6,7 +6,7 @@ import { stageRestore } from '@/lib/backup/stageRestore';
 import { SlotLimitError } from '@/lib/storage/errors';
 import { PAPER_RECORD, readPaper } from '@/lib/storage/paperRepository';
 import { discardPreviousSlot } from '@/lib/storage/slotState';
-import { SLOT_INDICES } from '@/lib/storage/workspaceSlot';
+import { SLOT_INDEXES } from '@/lib/storage/workspaceSlot';
 import { launchDevice, launchDeviceWithPaper, type TestDevice } from '@/test/support/device';
 import { createPaper, TEST_TIME } from '@/test/support/factories';
 
@@ -196,7 +196,7 @@ describe('the previous workspace', () => {
   test('is not overwritten when every slot is used', async () => {
     const device = await launchDeviceWithPaper('original');
     const file = await saveBackupOfPaper('restored');
-    for (let count = 1; count < SLOT_INDICES.length; count++) await device.restoreBackup(file);
+    for (let count = 1; count < SLOT_INDEXES.length; count++) await device.restoreBackup(file);
     const expectedPaths = listDeviceFiles(device);
 
     await expect(device.restoreBackup(file)).rejects.toThrow(SlotLimitError);

@@ -13,7 +13,7 @@ const DIALOG_MAX_WIDTH = 360;
 
 export type TransferDialogProps = Transfer;
 
-/** Blocks the screen while an archive is written or read. A stray tap does not cancel it. */
+/** Blocks the screen while an archive is written or read. An accidental tap does not cancel it. */
 export function TransferDialog({ title, fraction, onCancel }: TransferDialogProps): ReactNode {
   const { t } = useTranslation(['backup', 'common']);
 

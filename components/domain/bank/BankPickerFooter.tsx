@@ -35,7 +35,7 @@ export function BankPickerFooter({
   const { questions } = selection;
   const [sectionId, setSectionId] = useState(initialSectionId);
   const [isChoosingSection, setIsChoosingSection] = useState(false);
-  // With the keyboard open, a second row would leave a small phone no room for results.
+  // With the keyboard open, a second row would leave a small phone no space for results.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const section = findSection(paper, sectionId);
   const name = section ? getSectionName(section, paper.sections.indexOf(section)) : '';

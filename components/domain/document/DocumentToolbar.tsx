@@ -15,7 +15,7 @@ export interface DocumentToolbarProps {
   onOpenLayout: () => void;
 }
 
-/** The bar above the keyboard. A group of tools replaces its row, so that the page keeps its room. */
+/** The bar above the keyboard. A group of tools replaces its row, so that the page keeps its height. */
 export const DocumentToolbar = memo(function DocumentToolbar({
   session,
   onOpenLayout,

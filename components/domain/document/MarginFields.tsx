@@ -21,7 +21,7 @@ export interface MarginFieldsProps {
   onValidityChange: (side: MarginSide, isValid: boolean) => void;
 }
 
-/** The fields of two opposite margins. When they leave no room, the one edited last says so. */
+/** The fields of two opposite margins. When they leave no space, the one edited last says so. */
 export function MarginFields({
   sides,
   pageSetup,

@@ -22,7 +22,7 @@ export function StudioActionBar({ store }: StudioActionBarProps): ReactNode {
   const canUndo = useStore(store, (state) => state.undoStack.length + state.inputs.length > 0);
   const canRedo = useStore(store, (state) => state.redoStack.length > 0);
   const hasSelection = useStore(store, (state) => state.selectedId !== null);
-  // Enlarged labels need the room that the icons take.
+  // Enlarged labels need the space that the icons take.
   const showsIcons = useWindowDimensions().fontScale <= 1;
   const snapIcon = isSnapEnabled ? 'magnet' : 'magnet-outline';
 

@@ -37,7 +37,7 @@ export function MarksStepper({ initialMarks, isInvalid, onChange }: MarksStepper
     onChange(areMarksValid(marks) ? marks : 0);
   }
 
-  function stepTo(marks: number): void {
+  function stepToMarks(marks: number): void {
     changeText(formatMarks(clamp(marks, LOWEST_STEP, MAX_QUESTION_MARKS)));
   }
 
@@ -49,7 +49,7 @@ export function MarksStepper({ initialMarks, isInvalid, onChange }: MarksStepper
         color={accent}
         label={t('common:fields.decrease', { label })}
         isDisabled={typedMarks <= LOWEST_STEP}
-        onPress={() => stepTo(Math.ceil(typedMarks) - 1)}
+        onPress={() => stepToMarks(Math.ceil(typedMarks) - 1)}
       />
       <View>
         <AppText
@@ -79,7 +79,7 @@ export function MarksStepper({ initialMarks, isInvalid, onChange }: MarksStepper
         color={accent}
         label={t('common:fields.increase', { label })}
         isDisabled={typedMarks >= MAX_QUESTION_MARKS}
-        onPress={() => stepTo(Math.floor(typedMarks) + 1)}
+        onPress={() => stepToMarks(Math.floor(typedMarks) + 1)}
       />
     </View>
   );

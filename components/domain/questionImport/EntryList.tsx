@@ -69,7 +69,7 @@ export function EntryList({
           <TextCard
             {...headerProps}
             icon="reader-outline"
-            warning={entry.isDoubtful ? t('review.notQuestion') : undefined}
+            warning={entry.isFlagged ? t('review.notQuestion') : undefined}
             caption={destination === 'bank' ? t('review.directionsInBank') : null}
           >
             <RichTextView richText={entry.content} />

@@ -36,7 +36,7 @@ export const QuestionCard = memo(function QuestionCard({
   onOpenMenu,
 }: QuestionCardProps): ReactNode {
   const { t } = useTranslation('questionImport');
-  const { question, doubts, hasMarks, source } = entry;
+  const { question, warnings, hasMarks, source } = entry;
   const { syllabusNodeId, tags } = source.labels;
   const isSelecting = isSelected !== undefined;
   const name = formatItemName(number);
@@ -68,12 +68,12 @@ export const QuestionCard = memo(function QuestionCard({
           ))}
         </View>
       )}
-      {doubts.length > 0 && (
+      {warnings.length > 0 && (
         <NoticeBanner
-          message={doubts
-            .map((doubt) => t(`doubts.${doubt}`, { number: source.number?.value }))
+          message={warnings
+            .map((warning) => t(`warnings.${warning}`, { number: source.number?.value }))
             .join(' ')}
-          style={styles.doubts}
+          style={styles.warnings}
         />
       )}
       {isSelecting && (
@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   selected: { borderColor: tones.papers.accent },
   description: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.sm },
-  doubts: { marginTop: space.sm },
+  warnings: { marginTop: space.sm },
 });

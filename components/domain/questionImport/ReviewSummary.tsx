@@ -16,7 +16,7 @@ export interface ReviewSummaryProps {
 export function ReviewSummary({ review }: ReviewSummaryProps): ReactNode {
   const { t } = useTranslation('questionImport');
   const { summary, filter, setFilter } = review;
-  const { questionCount, totalMarks, doubtfulIds } = summary;
+  const { questionCount, totalMarks, flaggedIds } = summary;
   const totals = [
     {
       value: questionCount,
@@ -29,12 +29,12 @@ export function ReviewSummary({ review }: ReviewSummaryProps): ReactNode {
       tone: tones.papers,
     },
     {
-      value: doubtfulIds.size,
+      value: flaggedIds.size,
       label: t('review.toCheck'),
-      tone: doubtfulIds.size > 0 ? tones.warning : tones.success,
+      tone: flaggedIds.size > 0 ? tones.warning : tones.success,
     },
   ];
-  const choices = (['doubtful', 'unmarked'] as const).flatMap((value): Choice<ReviewFilter>[] => {
+  const choices = (['flagged', 'unmarked'] as const).flatMap((value): Choice<ReviewFilter>[] => {
     const count = summary[`${value}Ids`].size;
     return count > 0 ? [{ value, label: t(`review.filters.${value}`, { count }) }] : [];
   });

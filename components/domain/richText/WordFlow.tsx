@@ -19,7 +19,7 @@ export interface WordFlowProps {
 
 /**
  * Words and equations in a wrapping row, aligned on their baselines. A view inside `Text` would
- * not do: Android and iOS stand it on the baseline and reserve no room for a denominator.
+ * not do: Android and iOS stand it on the baseline and reserve no space for a denominator.
  */
 export function WordFlow({ items, appearance, numberOfLines }: WordFlowProps): ReactNode {
   const rowRef = useRef<View>(null);

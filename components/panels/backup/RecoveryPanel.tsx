@@ -15,7 +15,7 @@ import { useRestore } from '@/hooks/backup/useRestore';
 import { useStorage } from '@/hooks/backup/useStorage';
 import { useTransfer } from '@/hooks/backup/useTransfer';
 import { isDiskIoError, isStorageFullError, NewerDatabaseError } from '@/lib/storage/errors';
-import { prepareSpareSlot } from '@/lib/storage/slotState';
+import { prepareUnusedSlot } from '@/lib/storage/slotState';
 
 export interface RecoveryPanelProps {
   /** The reason that the workspace did not open. */
@@ -43,7 +43,7 @@ export function RecoveryPanel({ error, onRetry }: RecoveryPanelProps): ReactNode
   const hasFreeSpace = cause !== 'storageFull';
 
   function resetWorkspace(): Promise<void> {
-    return prepareSpareSlot(storage)
+    return prepareUnusedSlot(storage)
       .then((slotIndex) => switchWorkspace(slotIndex, 'reset'))
       .catch(showStorageErrorToast);
   }

@@ -25,9 +25,9 @@ function createLayout(seed: number, random: RandomSource): PaperLayout {
   const pageSize: PageSize = seed % 2 === 0 ? 'A4' : 'Letter';
   const font = random.pickItem(PRINT_FONTS);
   if (endsWithFullPage(seed)) {
-    const spareHeightPt =
+    const remainingHeightPt =
       PAGE_DIMENSIONS[pageSize].heightPt - FULL_PAGE_LINE_COUNT * LINE_HEIGHT_PT;
-    const marginsPt = createUniformMargins(spareHeightPt / 2);
+    const marginsPt = createUniformMargins(remainingHeightPt / 2);
     return { ...DEFAULT_PAPER_LAYOUT, pageSetup: { pageSize, font, fontSizePt: 12, marginsPt } };
   }
   const marginsPt = createUniformMargins(random.pickInteger(28, 72));

@@ -7,7 +7,7 @@ import type { HeadingAttrs, ImageWrap } from '@/lib/richText/types';
 
 const { heading, paragraph } = proseMirrorSchema.nodes;
 
-/** An inline image wider than this share of the text would leave no room to wrap around it. */
+/** An inline image wider than this share of the text would leave no space to wrap around it. */
 const MAX_WRAPPED_WIDTH_SHARE = 0.6;
 
 export function getHeadingLevel({ selection }: EditorState): HeadingAttrs['level'] | null {

@@ -35,15 +35,15 @@ export function findPageIndex(layout: EditorLayout, $position: ResolvedPos): num
   );
 }
 
-function weighDistance(distance: number): number {
+function getWeightedDistance(distance: number): number {
   return distance > NEAR_DISTANCE ? distance * FAR_DISTANCE_WEIGHT : distance;
 }
 
 function scoreDistance(line: LocatedLine, { x, y }: CanvasPoint): number {
   const { left, width } = line.container;
   return (
-    weighDistance(Math.abs(x - clamp(x, left, left + width))) +
-    weighDistance(Math.max(0, line.top - y)) +
+    getWeightedDistance(Math.abs(x - clamp(x, left, left + width))) +
+    getWeightedDistance(Math.max(0, line.top - y)) +
     Math.max(0, y - getBottom(line))
   );
 }

@@ -107,7 +107,7 @@ export async function readHeadersAndFooters(
     ...new Set([...footerParts, ...headerParts].flatMap((part) => part.pageNumberPatterns)),
   ];
   const pageNumberPattern = patterns.find(({ length }) => length <= MAX_PATTERN_LENGTH) ?? '';
-  // The footer has room for one short pattern. The words of any other stay as paragraphs.
+  // The footer has space for one short pattern. The words of any other stay as paragraphs.
   const otherLines = patterns
     .filter((pattern) => pattern !== pageNumberPattern)
     .map((pattern) =>

@@ -13,7 +13,7 @@ import { addLoss, type ImportContext } from './importContext';
 import { parseLengthPt, readInteger, readValue } from './properties';
 
 const SIZE_TOLERANCE_PT = 3;
-/** Leaves room for three columns on either page size. */
+/** Leaves space for three columns on either page size. */
 const MAX_MARGIN_PT = 170;
 
 function findPageSize(section: XmlElement | undefined): PageSize | undefined {

@@ -23,7 +23,7 @@ import type { SceneContext } from './scene';
 const [DOWN, LEFT, UP] = [Math.PI / 2, Math.PI, (3 * Math.PI) / 2];
 /** Among gaps that differ by less than about twice this angle, the outward one wins. */
 const OUTWARD_PREFERENCE = 0.2;
-/** Obstacles this close together leave no room for a label. */
+/** Obstacles this close together leave no space for a label. */
 const OBSTACLE_SPACING = Math.PI / 4;
 const LABEL_REACH_EM = 1.4;
 

@@ -17,7 +17,7 @@ const MIN_ZOOM = 0.25;
 const MAX_ZOOM = 6;
 const MAX_FITTED_ZOOM = 1.6;
 const FIT_MARGIN_DP = 12;
-/** Extra room at the top, where buttons cover a corner of the canvas. */
+/** Extra space at the top, where buttons cover a corner of the canvas. */
 const FIT_TOP_INSET_DP = 28;
 const FIT_ITERATION_COUNT = 3;
 

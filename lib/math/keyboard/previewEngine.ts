@@ -19,7 +19,7 @@ import { createTypesetter, type MarkedBox } from '@/lib/math/rendering/typesette
 
 import type { PreviewLayout } from './previewLayout';
 
-/** Reserves the room in which the preview draws an empty slot. */
+/** Reserves the space in which the preview draws an empty slot. */
 const SLOT_PLACEHOLDER = '\\phantom{\\rule[-0.12em]{0.9em}{0.92em}}';
 const SLOT_INSET_EM = 0.08;
 const CARET_ASCENT_EM = 0.78;
@@ -90,7 +90,7 @@ function measureCaret(root: Row, caret: Caret, boxes: Map<string, MarkedBox>): B
   return { left: edge, right: edge, top, bottom };
 }
 
-/** Renders `root` with room for its empty slots, and locates every caret position in it. */
+/** Renders `root` with space for its empty slots, and locates every caret position in it. */
 export function layoutExpression(root: Row): PreviewLayout {
   const { rendering, bounds, markedBoxes } = typeset(markRow(root, []), true);
   const toPreviewSpace = { ...IDENTITY_TRANSFORM, x: -bounds.left, y: -bounds.top };

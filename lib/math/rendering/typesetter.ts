@@ -55,7 +55,7 @@ class MeasuredSvgOutput extends SVG<LiteElement, LiteText, LiteDocument> {
     return super.createRoot(wrapper);
   }
 
-  /** The height and depth leave room for Devanagari vowel signs. */
+  /** The height and depth leave space for Devanagari vowel signs. */
   override measureTextNode(text: LiteElement): UnknownBBox {
     return { w: estimateAdvanceEm(this.adaptor.textContent(text)), h: 0.92, d: 0.28 };
   }

@@ -16,7 +16,7 @@ export interface InlineContext extends RenderContext {
   tabWidthsByOffset?: Record<number, number>;
 }
 
-/** Leaves room on the page for a heading and a few lines beside the tallest image. */
+/** Leaves space on the page for a heading and a few lines beside the tallest image. */
 const MAX_PAGE_HEIGHT_SHARE = 0.85;
 const EQUATION_PADDING = 0.5;
 const DISPLAY_EQUATION_PADDING = 4;

@@ -19,7 +19,7 @@ import { buildLineHtml } from './lineHtml';
 import { buildAnswerRowHtml, buildCellFrameHtml, buildColumnRuleHtml } from './strokeHtml';
 
 const FOOTER_HEIGHT = 20;
-/** The share of the spare bottom margin that lies above the footer. */
+/** The share of the remaining bottom margin that lies above the footer. */
 const FOOTER_GAP_SHARE = 0.3;
 
 /** Converts a box or cell frame of `fragment` from flow coordinates to page coordinates. */

@@ -1,7 +1,7 @@
 import type { Paper } from '@/lib/paper/paper';
 import { getPaperName } from '@/lib/paper/screenLabels';
 
-/** Leaves room in a file name for the suffixes, which tell a key from a pupil's copy. */
+/** Leaves space in a file name for the suffixes, which tell a key from a pupil's copy. */
 const MAX_TITLE_LENGTH_BEFORE_SUFFIX = 36;
 
 /** Names an exported copy: "Half-yearly maths - Set B - Answer key". */

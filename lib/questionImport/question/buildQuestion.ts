@@ -18,7 +18,7 @@ import { findNamedType } from '../labels/wording';
 import { hasBlank, joinTexts, removeMatch, type Line } from '../text/line';
 import { continuesSentence, writeRichText } from '../text/writeLines';
 
-export interface BuildContext extends Pick<ParseContext, 'namedType' | 'chosenType' | 'doubts'> {
+export interface BuildContext extends Pick<ParseContext, 'namedType' | 'chosenType' | 'warnings'> {
   generateId: GenerateId;
 }
 
@@ -74,9 +74,9 @@ function buildChoiceFields(
     value === null ? tickedIndexes : [value, ...tickedIndexes],
   );
   const correctOptionId = (otherIndexes.length === 0 && options[index]?.id) || null;
-  if (correctOptionId) context.doubts.delete('emphasizedOption');
+  if (correctOptionId) context.warnings.delete('emphasizedOption');
   else if (index >= 0 || answers.some(({ isSolution }) => !isSolution))
-    context.doubts.add('unclearAnswer');
+    context.warnings.add('unclearAnswer');
   return { type: 'mcq', options, correctOptionId, answerKey };
 }
 
@@ -190,7 +190,7 @@ export function buildQuestion(
   );
   const hasUnmarkedPart = partMarks.includes(null) && partMarks.some(Boolean);
   const isUneven = new Set(shares).size > 1 && draft.marks?.terms?.length !== children.length;
-  if (hasUnmarkedPart || isUneven) context.doubts.add('unevenMarks');
+  if (hasUnmarkedPart || isUneven) context.warnings.add('unevenMarks');
   return {
     ...group,
     parts: children.map((child, index) =>

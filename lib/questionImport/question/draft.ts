@@ -1,7 +1,7 @@
 import { sumMarks } from '@/lib/paper/marks';
 import type { QuestionType } from '@/lib/paper/question';
 
-import type { Doubt } from '../doubts';
+import type { EntryWarning } from '../warnings';
 import { listTokenAnswers, listTokenLines, type Token } from './token';
 import type { Answer } from '../labels/answerLabel';
 import type { ItemNumber } from '../labels/itemLabel';
@@ -47,7 +47,7 @@ export interface ParseContext {
   namedType: QuestionType | null;
   /** The type that the teacher chose. */
   chosenType?: QuestionType;
-  doubts: Set<Doubt>;
+  warnings: Set<EntryWarning>;
 }
 
 /** Takes the marks out of `sourceLines`. Marks on several lines add up. */

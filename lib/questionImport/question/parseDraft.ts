@@ -136,11 +136,12 @@ export function parseDraft(tokens: Token[], context: ParseContext): Draft {
     return parseMatch(tokens) ?? createDraft(tokens);
   }
   if (!list) {
-    if (tokens.filter(({ kind }) => kind === 'item').length > 1) context.doubts.add('strayLabels');
+    if (tokens.filter(({ kind }) => kind === 'item').length > 1)
+      context.warnings.add('unorderedLabels');
     return createDraft(tokens);
   }
   const { kind, isCertain } = classifyList(list, context);
-  if (!isCertain) context.doubts.add('optionsOrParts');
+  if (!isCertain) context.warnings.add('optionsOrParts');
   if (kind === 'options') return parseOptions(list, context);
   return context.depth < MAX_PART_DEPTH ? parseParts(list, context) : createDraft(tokens);
 }

@@ -45,7 +45,7 @@ function splitRow(line: Line): Line[] {
   ];
 }
 
-/** Returns `null` unless every line has its place in one of two columns. */
+/** Returns `null` unless every line belongs to one of two columns. */
 function readColumns(lines: Line[]): Columns | null {
   const columns: Columns = [[], []];
   const leftStyle = parseItemLabel(lines[0]?.text ?? '')?.style;

@@ -23,14 +23,14 @@ function createOption({ label, tokens }: ListItem): DraftOption {
 }
 
 /** One option in bold would give the answer away, yet it is no proof of the answer. */
-function removeLoneEmphasis(options: DraftOption[], { doubts }: ParseContext): void {
+function removeLoneEmphasis(options: DraftOption[], { warnings }: ParseContext): void {
   for (const markType of EMPHASIS_MARKS) {
     const [option, ...others] = options.filter(({ lines }) =>
       lines.some((line) => hasMarkThroughout(line, markType)),
     );
     if (!option || others.length > 0) continue;
     option.lines = option.lines.map((line) => removeMark(line, markType));
-    doubts.add('emphasizedOption');
+    warnings.add('emphasizedOption');
   }
 }
 
@@ -52,7 +52,7 @@ export function parseOptions({ leadIn, items }: ItemList, context: ParseContext)
   const draft = createDraft(leadIn);
   const options = items.map(createOption);
   const trailing = separateMarks(takeTrailingLines(options));
-  if (trailing.lines.some(({ text }) => text.length > 1)) context.doubts.add('trailingText');
+  if (trailing.lines.some(({ text }) => text.length > 1)) context.warnings.add('trailingText');
 
   // The question's marks may follow its last option, but are never the whole of it.
   const lastLines = options.at(-1)?.lines ?? [];
@@ -65,7 +65,7 @@ export function parseOptions({ leadIn, items }: ItemList, context: ParseContext)
   removeLoneEmphasis(options, context);
   options.sort((left, right) => left.label.value - right.label.value);
   if (options.some(({ label, lines }, index) => label.value !== index + 1 || lines.length === 0))
-    context.doubts.add('missingOption');
+    context.warnings.add('missingOption');
 
   return {
     ...draft,

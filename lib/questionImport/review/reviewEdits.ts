@@ -79,7 +79,7 @@ export function mergeEntries(
           lines,
           number: joinsDirections ? null : source.number,
           keyAnswers: sources.flatMap(({ keyAnswers }) => keyAnswers),
-          doubts: [],
+          warnings: [],
           overrides: sources.length > 1 ? {} : source.overrides,
         },
         generateId,
@@ -142,7 +142,7 @@ export function convertToDirections(
   generateId: GenerateId,
 ): SplitEntry[] {
   return replaceEntry(entries, entry, [
-    { ...buildDirectionsEntry(getEntryLines(entry), generateId), isDoubtful: false },
+    { ...buildDirectionsEntry(getEntryLines(entry), generateId), isFlagged: false },
   ]);
 }
 

@@ -1,7 +1,7 @@
 import { calculateSectionMarks, sumMarks } from '@/lib/paper/marks';
 import { createEmptySection, type Section } from '@/lib/paper/paper';
 
-import { isEntryDoubtful, listQuestionEntries, type PaperDetails, type SplitEntry } from '../entry';
+import { isEntryFlagged, listQuestionEntries, type PaperDetails, type SplitEntry } from '../entry';
 import { mentionsChoice } from '../labels/choice';
 import { joinTexts } from '../text/line';
 
@@ -13,7 +13,7 @@ export interface EntrySummary {
   /** True when the instructions offer a choice that `totalMarks` does not allow for. */
   hasUnappliedChoice: boolean;
   marksBySectionId: Map<string, number>;
-  doubtfulIds: Set<string>;
+  flaggedIds: Set<string>;
   unmarkedIds: Set<string>;
 }
 
@@ -56,7 +56,7 @@ export function summarizeEntries(entries: SplitEntry[]): EntrySummary {
     conflictingTotal: targetMarks === totalMarks ? null : targetMarks,
     hasUnappliedChoice: targetMarks !== totalMarks && hasUnappliedChoice(entries),
     marksBySectionId,
-    doubtfulIds: new Set(entries.filter(isEntryDoubtful).map(({ id }) => id)),
+    flaggedIds: new Set(entries.filter(isEntryFlagged).map(({ id }) => id)),
     unmarkedIds: new Set(questions.filter(({ hasMarks }) => !hasMarks).map(({ id }) => id)),
   };
 }

@@ -146,7 +146,7 @@ function assignEntries(entries: SectionKeyEntry[], segments: Segment[]): void {
       openAnswer.lines.push(entry.source);
     } else {
       question?.keyAnswers.push(createAnswer(entry.source, true));
-      if (entry.number !== null) question?.doubts.push('unmatchedKey');
+      if (entry.number !== null) question?.warnings.push('unmatchedKey');
     }
   }
 }

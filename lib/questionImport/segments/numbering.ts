@@ -86,14 +86,14 @@ function continuesInnerList(
 
 function startsWithoutPunctuation(cursor: Cursor, value: number | null): boolean {
   const { rows, index, row, question } = cursor;
-  const asksSomething = isPrompt(getRowContent(row)) || rows[index + 1]?.item?.value === 1;
-  if (!question) return asksSomething && (value === 1 || /^\d+\s+[A-Z]/.test(row.line.text));
+  const hasPromptOrItems = isPrompt(getRowContent(row)) || rows[index + 1]?.item?.value === 1;
+  if (!question) return hasPromptOrItems && (value === 1 || /^\d+\s+[A-Z]/.test(row.line.text));
   const isUsualPattern = question.segment.number?.pattern === UNPUNCTUATED_PATTERN;
   const fillsGap = rows[row.nextNumberIndex]?.number?.value === getExpectedValue(question) + 1;
   return (
     value === getExpectedValue(question) &&
     followsCompleteRow(cursor) &&
-    (asksSomething || isUsualPattern || fillsGap)
+    (hasPromptOrItems || isUsualPattern || fillsGap)
   );
 }
 

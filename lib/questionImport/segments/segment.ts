@@ -1,4 +1,3 @@
-import type { Doubt } from '../doubts';
 import { findInlineAnswerLabels, parseAnswerLabel, type Answer } from '../labels/answerLabel';
 import { parseItemLabel, type ItemLabel } from '../labels/itemLabel';
 import {
@@ -9,6 +8,7 @@ import {
 import { parseSectionLabel, type SectionLabel } from '../labels/sectionLabel';
 import { isSeparator } from '../labels/wording';
 import { sliceLine, type Line } from '../text/line';
+import type { EntryWarning } from '../warnings';
 
 /** A line with every label that it could start with. Its neighbours decide which one applies. */
 export interface Row {
@@ -31,7 +31,7 @@ export interface Segment {
   number: QuestionNumber | null;
   /** From a key that follows the questions. */
   keyAnswers: Answer[];
-  doubts: Doubt[];
+  warnings: EntryWarning[];
 }
 
 /** What has been read of the question that is still open. */
@@ -56,7 +56,7 @@ export function createSegment(
   lines: Line[],
   number: QuestionNumber | null = null,
 ): Segment {
-  return { kind, lines, number, keyAnswers: [], doubts: [] };
+  return { kind, lines, number, keyAnswers: [], warnings: [] };
 }
 
 function createRow(line: Line, previousLine: Line | undefined): Row {

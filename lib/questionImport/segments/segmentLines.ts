@@ -60,14 +60,14 @@ function recordRow(question: OpenQuestion, row: Row): void {
 
 function flagNumbers(questions: Segment[]): void {
   const usesNumbers = questions.some(({ number }) => number);
-  questions.forEach(({ number, lines, doubts }, index) => {
+  questions.forEach(({ number, lines, warnings }, index) => {
     const previous = questions[index - 1];
     const step = (number?.value ?? NaN) - (previous?.number?.value ?? NaN);
-    if (!Number.isNaN(step) && step !== 1 && number?.value !== 1) doubts.push('skippedNumber');
+    if (!Number.isNaN(step) && step !== 1 && number?.value !== 1) warnings.push('skippedNumber');
     if (number) return;
     const isEvident =
       lines.length > 1 || lines.some((line) => isPrompt(line) || extractMarks(line));
-    if (usesNumbers || !isEvident) doubts.push('noNumber');
+    if (usesNumbers || !isEvident) warnings.push('noNumber');
   });
 }
 

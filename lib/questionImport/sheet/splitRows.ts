@@ -52,7 +52,7 @@ function buildRowQuestion(row: string[], columns: Column[], generateId: Generate
   const type = TYPE_NAMES.find(([, pattern]) => pattern.test(typeName))?.[0] ?? null;
   const source = createQuestionSource(lines, {
     number: parseQuestionNumber(lines[0]?.text ?? ''),
-    doubts: getCellText(row, columns, 'marks') && !lines[0]?.rowMarks ? ['unreadableMarks'] : [],
+    warnings: getCellText(row, columns, 'marks') && !lines[0]?.rowMarks ? ['unreadableMarks'] : [],
     defaults: { type, marks: null },
     labels: { syllabusNodeId: null, tags: parseTags(getCellText(row, columns, 'tag')) },
   });

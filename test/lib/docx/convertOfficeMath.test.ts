@@ -9,125 +9,182 @@ function writeMathRun(text: string, propertiesXml = '') {
 }
 
 /** A child that does not start with a tag is the text of a run. */
-function write(name: string, ...children: string[]) {
+function writeElement(name: string, ...children: string[]) {
   const content = children.map((child) => (child.startsWith('<') ? child : writeMathRun(child)));
   return `<m:${name}>${content.join('')}</m:${name}>`;
 }
 
 function writeProperties(name: string, values: Record<string, string>) {
-  return write(
+  return writeElement(
     `${name}Pr`,
     ...Object.entries(values).map(([key, value]) => `<m:${key} m:val="${value}"/>`),
   );
 }
 
-const HALF = write('f', write('num', '1'), write('den', '2'));
+const HALF = writeElement('f', writeElement('num', '1'), writeElement('den', '2'));
 
 function writeMatrix(...rows: string[][]) {
-  return write('m', ...rows.map((cells) => write('mr', ...cells.map((cell) => write('e', cell)))));
+  return writeElement(
+    'm',
+    ...rows.map((cells) => writeElement('mr', ...cells.map((cell) => writeElement('e', cell)))),
+  );
 }
 
 const CASES = [
   [
     'inner brackets',
-    write('f', write('num', '1'), write('den', '2', write('d', write('e', 'n−k+1')))),
+    writeElement(
+      'f',
+      writeElement('num', '1'),
+      writeElement('den', '2', writeElement('d', writeElement('e', 'n−k+1'))),
+    ),
     '\\frac{1}{2(n-k+1)}',
   ],
   [
     'a linear fraction',
-    write('f', writeProperties('f', { type: 'lin' }), write('num', 'a+b'), write('den', 'c')),
+    writeElement(
+      'f',
+      writeProperties('f', { type: 'lin' }),
+      writeElement('num', 'a+b'),
+      writeElement('den', 'c'),
+    ),
     '\\frac{a+b}{c}',
   ],
   [
     'both scripts',
-    write('sSubSup', write('e', 'x'), write('sub', '1'), write('sup', '2')),
+    writeElement(
+      'sSubSup',
+      writeElement('e', 'x'),
+      writeElement('sub', '1'),
+      writeElement('sup', '2'),
+    ),
     'x_{1}^{2}',
   ],
   [
     'a power of a power',
-    write('sSup', write('e', write('sSup', write('e', 'x'), write('sup', '2'))), write('sup', '3')),
+    writeElement(
+      'sSup',
+      writeElement('e', writeElement('sSup', writeElement('e', 'x'), writeElement('sup', '2'))),
+      writeElement('sup', '3'),
+    ),
     '{x^{2}}^{3}',
   ],
   [
     'scripts before a base',
-    write('sPre', write('sub', '6'), write('sup', '14'), write('e', 'C')),
+    writeElement(
+      'sPre',
+      writeElement('sub', '6'),
+      writeElement('sup', '14'),
+      writeElement('e', 'C'),
+    ),
     '{}_{6}^{14}C',
   ],
   [
     'a bar saved as a limit',
-    write('limUpp', write('e', 'AB'), write('lim', '¯')),
+    writeElement('limUpp', writeElement('e', 'AB'), writeElement('lim', '¯')),
     '\\overline{AB}',
   ],
-  ['a cube root', write('rad', write('deg', '3'), write('e', 'x')), '\\sqrt[3]{x}'],
+  [
+    'a cube root',
+    writeElement('rad', writeElement('deg', '3'), writeElement('e', 'x')),
+    '\\sqrt[3]{x}',
+  ],
   [
     'a square root',
-    write('rad', writeProperties('rad', { degHide: '1' }), write('deg'), write('e', 'x')),
+    writeElement(
+      'rad',
+      writeProperties('rad', { degHide: '1' }),
+      writeElement('deg'),
+      writeElement('e', 'x'),
+    ),
     '\\sqrt{x}',
   ],
   [
     'the default n-ary operator',
-    write('nary', write('sub'), write('sup'), write('e', 'xdx')),
+    writeElement('nary', writeElement('sub'), writeElement('sup'), writeElement('e', 'xdx')),
     '\\int xdx',
   ],
   [
     'a sum',
-    write(
+    writeElement(
       'nary',
       writeProperties('nary', { chr: '∑' }),
-      write('sub', 'i=1'),
-      write('sup', 'n'),
-      write('e', 'i'),
+      writeElement('sub', 'i=1'),
+      writeElement('sup', 'n'),
+      writeElement('e', 'i'),
     ),
     '\\sum_{i=1}^{n}i',
   ],
-  ['brackets around a fraction', write('d', write('e', HALF)), '\\left(\\frac{1}{2}\\right)'],
+  [
+    'brackets around a fraction',
+    writeElement('d', writeElement('e', HALF)),
+    '\\left(\\frac{1}{2}\\right)',
+  ],
   [
     'a determinant that holds a fraction',
-    write(
+    writeElement(
       'd',
       writeProperties('d', { begChr: '|', endChr: '|' }),
-      write('e', writeMatrix([HALF, '2', '3'], ['4', '5', '6'], ['7', '8', '9'])),
+      writeElement('e', writeMatrix([HALF, '2', '3'], ['4', '5', '6'], ['7', '8', '9'])),
     ),
     '\\begin{vmatrix}\\frac{1}{2} & 2 & 3 \\\\ 4 & 5 & 6 \\\\ 7 & 8 & 9\\end{vmatrix}',
   ],
   [
     'an equation array',
-    write('eqArr', write('e', 'x&amp;=1'), write('e', 'y&amp;=2')),
+    writeElement('eqArr', writeElement('e', 'x&amp;=1'), writeElement('e', 'y&amp;=2')),
     '\\begin{aligned}x&=1 \\\\ y&=2\\end{aligned}',
   ],
   [
     'cases',
-    write(
+    writeElement(
       'd',
       writeProperties('d', { begChr: '{', endChr: '' }),
-      write('e', write('eqArr', write('e', '1,&amp;x≥0'), write('e', '0,&amp;x&lt;0'))),
+      writeElement(
+        'e',
+        writeElement('eqArr', writeElement('e', '1,&amp;x≥0'), writeElement('e', '0,&amp;x&lt;0')),
+      ),
     ),
     '\\begin{cases}1,&x\\ge0 \\\\ 0,&x<0\\end{cases}',
   ],
-  ['a function', write('func', write('fName', 'sin'), write('e', 'x')), '\\sin x'],
+  [
+    'a function',
+    writeElement('func', writeElement('fName', 'sin'), writeElement('e', 'x')),
+    '\\sin x',
+  ],
   [
     'a function that LaTeX lacks',
-    write('func', write('fName', 'cosec'), write('e', 'θ')),
+    writeElement('func', writeElement('fName', 'cosec'), writeElement('e', 'θ')),
     '\\operatorname{cosec}\\theta',
   ],
   [
     'a limit',
-    write(
+    writeElement(
       'func',
-      write('fName', write('limLow', write('e', 'lim'), write('lim', 'x→0'))),
-      write('e', 'x'),
+      writeElement(
+        'fName',
+        writeElement('limLow', writeElement('e', 'lim'), writeElement('lim', 'x→0')),
+      ),
+      writeElement('e', 'x'),
     ),
     '\\lim_{x\\to0}x',
   ],
   [
     'a vector',
-    write('acc', writeProperties('acc', { chr: '\u20D7' }), write('e', 'AB')),
+    writeElement('acc', writeProperties('acc', { chr: '\u20D7' }), writeElement('e', 'AB')),
     '\\overrightarrow{AB}',
   ],
-  ['a bar', write('bar', writeProperties('bar', { pos: 'top' }), write('e', '3')), '\\overline{3}'],
+  [
+    'a bar',
+    writeElement('bar', writeProperties('bar', { pos: 'top' }), writeElement('e', '3')),
+    '\\overline{3}',
+  ],
   [
     'a labelled arrow',
-    write('groupChr', writeProperties('groupChr', { chr: '→', vertJc: 'bot' }), write('e', '∆')),
+    writeElement(
+      'groupChr',
+      writeProperties('groupChr', { chr: '→', vertJc: 'bot' }),
+      writeElement('e', '∆'),
+    ),
     '\\xrightarrow{\\Delta}',
   ],
   ['a function name typed as ordinary letters', '2sinθ', '2\\sin\\theta'],
@@ -144,7 +201,7 @@ const CASES = [
 ];
 
 test.each(CASES)('converts %s', (_, content, expected) => {
-  expect(convertOfficeMath(parseXml(write('oMath', content)))).toBe(expected);
+  expect(convertOfficeMath(parseXml(writeElement('oMath', content)))).toBe(expected);
 });
 
 test.each(CASES)(

@@ -30,9 +30,9 @@ test('removing period 2 of 6 unplaces only its lessons, and the others keep thei
       createTestLesson(MONDAY, number, { title: `Lesson ${number}` }),
     ),
   });
-  const keptPeriods = (await listPeriods(database)).filter(({ id }) => id !== 'period-2');
+  const remainingPeriods = (await listPeriods(database)).filter(({ id }) => id !== 'period-2');
 
-  await database.runTransaction((transaction) => replacePeriods(transaction, keptPeriods));
+  await database.runTransaction((transaction) => replacePeriods(transaction, remainingPeriods));
 
   const { lessons, setup } = await readPlannerWeek(database, MONDAY);
   const startTimes = lessons.map(({ title, periodId }) => [

@@ -32,7 +32,7 @@ test.each(['b) Venus ✅', '*b) Venus', 'b) Venus (correct)'])('takes the tick o
 });
 
 test('marks no option when there is no answer', () => {
-  expect(readQuestions(createMcq(1))).toMatchObject([{ answerIndex: null, doubts: [] }]);
+  expect(readQuestions(createMcq(1))).toMatchObject([{ answerIndex: null, warnings: [] }]);
 });
 
 test.each([
@@ -46,7 +46,7 @@ test.each([
   '(a) is wrong, (b) is right',
 ])('keeps the unclear answer %j as text', (answer) => {
   expect(readQuestions(createMcq(1), `Ans: ${answer}`)).toMatchObject([
-    { answerIndex: null, key: answer, doubts: ['unclearAnswer'] },
+    { answerIndex: null, key: answer, warnings: ['unclearAnswer'] },
   ]);
 });
 
@@ -57,13 +57,13 @@ test('marks no option for a number that is one label and another value', () => {
 });
 
 test('removes the bold from a single option without taking it as the answer', () => {
-  const [{ question, answerIndex, doubts }] = readQuestions(
+  const [{ question, answerIndex, warnings }] = readQuestions(
     '1. Which is hottest?',
     'a) Mars',
     'b) **Venus**',
   );
 
-  expect([findNodes(question.options[1].content, 'text'), answerIndex, doubts]).toEqual([
+  expect([findNodes(question.options[1].content, 'text'), answerIndex, warnings]).toEqual([
     [{ type: 'text', text: 'Venus' }],
     null,
     ['emphasizedOption'],
@@ -133,13 +133,13 @@ test.each([
 test.each(['What is H2O? - Water', 'The capital is ____. (Delhi)', 'Why?\nAnswer It is hot.'])(
   'flags the unlabelled answer in %j',
   (stem) => {
-    expect(readQuestions(`1. ${stem}`)).toMatchObject([{ stem, doubts: ['possibleAnswer'] }]);
+    expect(readQuestions(`1. ${stem}`)).toMatchObject([{ stem, warnings: ['possibleAnswer'] }]);
   },
 );
 
 test('flags a letter in the margin after the last option', () => {
   expect(readQuestions(`${createMcq(1)} [b]`)).toMatchObject([
-    { answerIndex: null, doubts: ['possibleAnswer'] },
+    { answerIndex: null, warnings: ['possibleAnswer'] },
   ]);
 });
 
@@ -180,7 +180,7 @@ test('follows the section headings of a key where numbers restart', () => {
 test('marks no option for a key entry that fits two questions', () => {
   expect(readQuestions(...RESTARTING_PAPER, '1. c')).toMatchObject([
     { answerIndex: null },
-    { answerIndex: null, key: '1. c', doubts: ['unmatchedKey'] },
+    { answerIndex: null, key: '1. c', warnings: ['unmatchedKey'] },
   ]);
 });
 

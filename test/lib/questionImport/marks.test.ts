@@ -54,9 +54,9 @@ test('takes marks after only the last part as the total', () => {
 });
 
 test('flags parts that do not add up to the stated total', () => {
-  expect(readQuestions('1. Answer these. [5]', '(a) Why? [1]', '(b) How? [2]')[0].doubts).toEqual([
-    'marksMismatch',
-  ]);
+  expect(readQuestions('1. Answer these. [5]', '(a) Why? [1]', '(b) How? [2]')[0].warnings).toEqual(
+    ['marksMismatch'],
+  );
 });
 
 test.each([

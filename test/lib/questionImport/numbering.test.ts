@@ -88,11 +88,11 @@ test('flags a question whose number a scan lost', () => {
     '(a) Na (b) Cl (c) S',
   );
 
-  expect(questions[1]).toMatchObject({ stem: 'Which is a metal?', doubts: ['noNumber'] });
+  expect(questions[1]).toMatchObject({ stem: 'Which is a metal?', warnings: ['noNumber'] });
 });
 
 test('flags a skipped number', () => {
-  expect(readQuestions('1. Define mass.', '3. Define weight.')[1].doubts).toEqual([
+  expect(readQuestions('1. Define mass.', '3. Define weight.')[1].warnings).toEqual([
     'skippedNumber',
   ]);
 });

@@ -56,12 +56,12 @@ test.each([
   'Evaluate the following sum: $1 + 2$',
 ])('reads options after the complete command %j', (stem) => {
   expect(readQuestions(`1. ${stem}`, '(a) p (b) q (c) r (d) s')).toMatchObject([
-    { type: 'mcq', doubts: [] },
+    { type: 'mcq', warnings: [] },
   ]);
 });
 
 test('flags a list that could be options or parts', () => {
-  expect(readQuestions('1. Simplify: (a) 2x+x (b) 3y-y (c) 4z+z (d) 5w-w')[0].doubts).toEqual([
+  expect(readQuestions('1. Simplify: (a) 2x+x (b) 3y-y (c) 4z+z (d) 5w-w')[0].warnings).toEqual([
     'optionsOrParts',
   ]);
 });

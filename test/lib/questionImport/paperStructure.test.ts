@@ -62,7 +62,7 @@ test('keeps a passage between questions as directions', () => {
 
   expect(entries).toMatchObject([
     { kind: 'question' },
-    { kind: 'directions', isDoubtful: false },
+    { kind: 'directions', isFlagged: false },
     { kind: 'question' },
   ]);
 });
@@ -76,5 +76,5 @@ test("flags a chat assistant's opening and closing remarks", () => {
     'Let me know if you need more!',
   );
 
-  expect(entries).toMatchObject([{ isDoubtful: true }, { kind: 'question' }, { isDoubtful: true }]);
+  expect(entries).toMatchObject([{ isFlagged: true }, { kind: 'question' }, { isFlagged: true }]);
 });

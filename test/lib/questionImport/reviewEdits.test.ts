@@ -47,7 +47,7 @@ test('splits a part off as a question', () => {
 test('turns options into parts and keeps the total', () => {
   expect(
     overrideAll('1. Simplify: [4] (a) p (b) q (c) r (d) s', { listKind: 'parts' }),
-  ).toMatchObject([{ partCount: 4, options: [], marks: 4, doubts: [] }]);
+  ).toMatchObject([{ partCount: 4, options: [], marks: 4, warnings: [] }]);
 });
 
 test('turns parts into options', () => {

@@ -151,7 +151,7 @@ test('reads options that are laid out in a table', () => {
 test('reads the exported board exam back as 38 questions and 80 marks, with nothing to check', async () => {
   const summary = summarizeEntries(await splitExportedPaper(createBoardExam()));
 
-  expect(summary).toMatchObject({ questionCount: 38, totalMarks: 80, doubtfulIds: new Set() });
+  expect(summary).toMatchObject({ questionCount: 38, totalMarks: 80, flaggedIds: new Set() });
 });
 
 test.each([

@@ -58,7 +58,7 @@ test('takes the text of an option cell literally', async () => {
 
 test('follows the answer past an empty option cell', async () => {
   expect(await readCsvQuestions('Question,A,B,C,Answer', 'Which?,x,,z,C')).toMatchObject([
-    { options: ['x', 'z'], answerIndex: 1, doubts: ['missingOption'] },
+    { options: ['x', 'z'], answerIndex: 1, warnings: ['missingOption'] },
   ]);
 });
 
@@ -84,7 +84,7 @@ test('keeps an unknown column in the key, where it cannot give an answer away', 
 
 test('flags a marks cell that is not a number', async () => {
   expect(await readCsvQuestions('Question,Marks', 'Why?,n/a')).toMatchObject([
-    { marks: null, doubts: ['unreadableMarks'] },
+    { marks: null, warnings: ['unreadableMarks'] },
   ]);
 });
 

@@ -9,7 +9,7 @@ import { chooseMenuItem, getRowNames } from '@/test/support/paperScreens';
 import { advanceTime, enterText, pressControl, renderApp } from '@/test/support/renderApp';
 import { fillStorage } from '@/test/support/storageFaults';
 
-async function seed(transaction: Transaction) {
+async function seedBank(transaction: Transaction) {
   await writeTopics(transaction);
   await writeBankQuestions(transaction, [createTextQuestion('Q roots', { id: 'roots' })], {
     syllabusNodeId: 'quadratics',
@@ -20,7 +20,7 @@ async function seed(transaction: Transaction) {
 }
 
 test('a search for % finds that character', async () => {
-  await renderApp({ path: '/bank', seed });
+  await renderApp({ path: '/bank', seed: seedBank });
 
   await enterText('Search questions and tags', '%');
 
@@ -28,7 +28,7 @@ test('a search for % finds that character', async () => {
 });
 
 test('filters by type', async () => {
-  await renderApp({ path: '/bank', seed });
+  await renderApp({ path: '/bank', seed: seedBank });
 
   await pressControl('Long', 'radio');
 
@@ -36,7 +36,7 @@ test('filters by type', async () => {
 });
 
 test("filters by a topic's ancestor", async () => {
-  await renderApp({ path: '/bank', seed });
+  await renderApp({ path: '/bank', seed: seedBank });
 
   await pressControl('Filter by topic');
   await pressControl('Algebra', 'radio');
@@ -45,7 +45,7 @@ test("filters by a topic's ancestor", async () => {
 });
 
 test('autosaves an edited entry', async () => {
-  const { database } = await renderApp({ path: '/bank', seed });
+  const { database } = await renderApp({ path: '/bank', seed: seedBank });
   await pressControl('Q roots');
 
   await enterText('Question', 'Q zeroes');
@@ -55,7 +55,7 @@ test('autosaves an edited entry', async () => {
 });
 
 test("edits an entry's tags", async () => {
-  const { database } = await renderApp({ path: '/bank/roots', seed });
+  const { database } = await renderApp({ path: '/bank/roots', seed: seedBank });
 
   await pressControl('Question settings');
   await enterText('Tags', 'easy, board');
@@ -78,7 +78,7 @@ test('"Save and add next" stores each question, and no empty one', async () => {
 });
 
 test('Undo restores a deleted entry', async () => {
-  await renderApp({ path: '/bank', seed });
+  await renderApp({ path: '/bank', seed: seedBank });
   await chooseMenuItem('Q 5%', 'Delete');
   expect(getRowNames()).toEqual(['Q roots']);
 
@@ -91,7 +91,7 @@ test('lists an unreadable entry beside the others', async () => {
   await renderApp({
     path: '/bank',
     async seed(transaction) {
-      await seed(transaction);
+      await seedBank(transaction);
       await transaction.execAsync("UPDATE bank_questions SET content = '{}' WHERE id = 'roots'");
     },
   });

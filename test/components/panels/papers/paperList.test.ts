@@ -19,7 +19,7 @@ import { fillStorage, freeStorage } from '@/test/support/storageFaults';
 /** Needs new database pages, which `fillStorage` refuses. */
 const LONG_TEXT = 'word '.repeat(4000);
 
-async function seed(transaction: Transaction) {
+async function seedPapers(transaction: Transaction) {
   await writePaper(
     transaction,
     parseOutline('A: one two', {
@@ -40,7 +40,7 @@ async function seed(transaction: Transaction) {
 }
 
 test('shows the total, class, question count, exam type and date of a paper', async () => {
-  await renderApp({ seed });
+  await renderApp({ seed: seedPapers });
 
   expect(await screen.findByRole('button', { name: 'Algebra' })).toHaveTextContent(
     /2.*marks.*Algebra.*Class 10 · 2 questions.*Class test.*Today/,
@@ -48,7 +48,7 @@ test('shows the total, class, question count, exam type and date of a paper', as
 });
 
 test('finds a paper by its subject', async () => {
-  await renderApp({ seed });
+  await renderApp({ seed: seedPapers });
 
   await enterText('Search papers', 'PHYS');
 
@@ -56,7 +56,7 @@ test('finds a paper by its subject', async () => {
 });
 
 test('filters by exam type', async () => {
-  await renderApp({ seed });
+  await renderApp({ seed: seedPapers });
 
   await pressControl('Worksheets', 'radio');
 
@@ -64,7 +64,7 @@ test('filters by exam type', async () => {
 });
 
 test('clears a filter that matches nothing', async () => {
-  await renderApp({ seed });
+  await renderApp({ seed: seedPapers });
   await pressControl('Exams', 'radio');
 
   await pressControl('Clear search');
@@ -73,7 +73,7 @@ test('clears a filter that matches nothing', async () => {
 });
 
 test('renames a paper', async () => {
-  await renderApp({ seed });
+  await renderApp({ seed: seedPapers });
 
   await chooseMenuItem('Algebra', 'Rename');
   await enterText('Name in your list', 'Retest');
@@ -83,7 +83,7 @@ test('renames a paper', async () => {
 });
 
 test('duplicates a paper with its questions', async () => {
-  await renderApp({ seed });
+  await renderApp({ seed: seedPapers });
 
   await chooseMenuItem('Algebra', 'Duplicate');
 
@@ -95,7 +95,7 @@ test('duplicates a paper with its questions', async () => {
 test('a duplicate keeps the syllabus links', async () => {
   const { database } = await renderApp({
     async seed(transaction) {
-      await seed(transaction);
+      await seedPapers(transaction);
       await writeTopics(transaction);
       await insertLink(transaction, 'algebra', { targetKind: 'paper', targetId: 'paper' });
     },
@@ -107,7 +107,7 @@ test('a duplicate keeps the syllabus links', async () => {
 });
 
 test('Undo restores a deleted paper', async () => {
-  await renderApp({ seed });
+  await renderApp({ seed: seedPapers });
   await chooseMenuItem('Light', 'Delete');
   expect(getRowNames()).toEqual(['Algebra']);
 
@@ -117,7 +117,7 @@ test('Undo restores a deleted paper', async () => {
 });
 
 test('a new paper starts with the last school name', async () => {
-  await renderApp({ seed });
+  await renderApp({ seed: seedPapers });
 
   await pressControl('New paper');
   await pressControl('Blank paper');
@@ -140,7 +140,7 @@ describe('with an unreadable paper', () => {
   beforeEach(() =>
     renderApp({
       async seed(transaction) {
-        await seed(transaction);
+        await seedPapers(transaction);
         await transaction.execAsync("UPDATE papers SET content = '{' WHERE id = 'paper'");
       },
     }),

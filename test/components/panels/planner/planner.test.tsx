@@ -180,7 +180,7 @@ describe('a planned lesson on a holiday', () => {
 });
 
 describe('Push back', () => {
-  async function openPushBack() {
+  async function openShiftLessonsSheet() {
     const { database } = await renderPlanning('/planner', {
       groups: [createWeeklyGroup('10 A', [1, 2, 4])],
       holidays: [createHoliday('2027-01-26')],
@@ -197,13 +197,13 @@ describe('Push back', () => {
   }
 
   test('shows each move before it is made', async () => {
-    await openPushBack();
+    await openShiftLessonsSheet();
 
     expect(screen.getByText('Mon 1 Feb, period 1 was Thu 28 Jan, period 1')).toBeOnTheScreen();
   });
 
   test('moves lessons of 25 and 28 January past the holiday, to 28 January and 1 February', async () => {
-    const database = await openPushBack();
+    const database = await openShiftLessonsSheet();
 
     await pressLabel('Push back 2 lessons');
 
@@ -214,7 +214,7 @@ describe('Push back', () => {
   });
 
   test('reverts every move with one Undo', async () => {
-    const database = await openPushBack();
+    const database = await openShiftLessonsSheet();
     await pressLabel('Push back 2 lessons');
 
     await pressControl('Undo');

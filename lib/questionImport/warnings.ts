@@ -1,5 +1,5 @@
 /** The reasons for which the review asks the teacher to check an entry, most serious first. */
-export const DOUBTS = [
+export const ENTRY_WARNINGS = [
   'possibleAnswer',
   'unclearAnswer',
   'emphasizedOption',
@@ -8,11 +8,11 @@ export const DOUBTS = [
   'marksMismatch',
   'unreadableMarks',
   'unevenMarks',
-  'strayLabels',
+  'unorderedLabels',
   'missingOption',
   'optionsOrParts',
   'trailingText',
   'skippedNumber',
   'noNumber',
 ] as const;
-export type Doubt = (typeof DOUBTS)[number];
+export type EntryWarning = (typeof ENTRY_WARNINGS)[number];
