@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
+import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import type { StudioStore } from '@/hooks/figure/studioStore';
 import { AXES_ID, findObject, type Figure } from '@/lib/figure/figure';
@@ -40,7 +40,7 @@ export function StudioSheets({
   onDiscard,
   ...widths
 }: StudioSheetsProps): ReactNode {
-  const { t } = useTranslation(['figure', 'common']);
+  const { t } = useTranslation('figure');
   const sheet = useStore(store, (state) => state.sheet);
   const figure = useStore(store, (state) => state.figure);
   const { graphics } = store;
@@ -135,12 +135,9 @@ export function StudioSheets({
       );
     case 'discard':
       return (
-        <ConfirmPrompt
+        <DiscardPrompt
           title={t('studio.discardTitle')}
           message={t('studio.discardMessage')}
-          confirmLabel={t('common:discard')}
-          cancelLabel={t('common:keepEditing')}
-          isDestructive
           onConfirm={onDiscard}
           onClose={closeSheet}
         />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
-import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
+import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
@@ -35,7 +35,7 @@ export function EquationEditor({
   onSubmit,
   onClose,
 }: EquationEditorProps): ReactNode {
-  const { t } = useTranslation(['math', 'common']);
+  const { t } = useTranslation('math');
   const { playHaptic } = useServices();
   const initialLatex = initialEquation?.latex ?? '';
   const editor = useEquationEditor(initialLatex);
@@ -115,12 +115,9 @@ export function EquationEditor({
         )}
       </Screen>
       {isDiscardPromptOpen && (
-        <ConfirmPrompt
+        <DiscardPrompt
           title={t(initialEquation ? 'discard.changesTitle' : 'discard.title')}
           message={t('discard.message')}
-          confirmLabel={t('common:discard')}
-          cancelLabel={t('common:keepEditing')}
-          isDestructive
           onConfirm={onClose}
           onClose={() => setIsDiscardPromptOpen(false)}
         />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
+import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 import { IconAction } from '@/components/ui/IconAction';
 import { Screen } from '@/components/ui/Screen';
 import { TextArea } from '@/components/ui/TextArea';
@@ -72,12 +72,9 @@ export function TextReview({
         style={styles.field}
       />
       {pendingExit && (
-        <ConfirmPrompt
+        <DiscardPrompt
           title={t('ocr.discardTitle')}
           message={t('ocr.discardMessage')}
-          confirmLabel={t('common:discard')}
-          cancelLabel={t('common:keepEditing')}
-          isDestructive
           onConfirm={pendingExit.run}
           onClose={() => setPendingExit(null)}
         />

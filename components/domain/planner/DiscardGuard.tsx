@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
+import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 
 export interface DiscardGuardProps {
   hasChanges: boolean;
@@ -12,19 +12,16 @@ export interface DiscardGuardProps {
 
 /** Asks before a form with unsaved changes closes. */
 export function DiscardGuard({ hasChanges, onClose, children }: DiscardGuardProps): ReactNode {
-  const { t } = useTranslation(['planner', 'common']);
+  const { t } = useTranslation('planner');
   const [isPromptOpen, setIsPromptOpen] = useState(false);
 
   return (
     <>
       {children(hasChanges ? () => setIsPromptOpen(true) : onClose)}
       {isPromptOpen && (
-        <ConfirmPrompt
+        <DiscardPrompt
           title={t('settings.discardTitle')}
           message={t('settings.discardMessage')}
-          confirmLabel={t('common:discard')}
-          cancelLabel={t('common:keepEditing')}
-          isDestructive
           onConfirm={onClose}
           onClose={() => setIsPromptOpen(false)}
         />

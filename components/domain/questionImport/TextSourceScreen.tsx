@@ -5,7 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TextScanner } from '@/components/domain/ocr/TextScanner';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
+import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 import { IconAction } from '@/components/ui/IconAction';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Screen } from '@/components/ui/Screen';
@@ -45,7 +45,7 @@ export function TextSourceScreen({
   onOpenFile,
   onClose,
 }: TextSourceScreenProps): ReactNode {
-  const { t } = useTranslation(['questionImport', 'common']);
+  const { t } = useTranslation('questionImport');
   const { readClipboardText } = useServices();
   const [text, changeText] = useInputText(value, onChangeText);
   const [overlay, setOverlay] = useState<'scanner' | 'discard' | null>(null);
@@ -132,12 +132,9 @@ export function TextSourceScreen({
       </View>
       {overlay === 'scanner' && <TextScanner onSubmit={appendText} onClose={closeOverlay} />}
       {overlay === 'discard' && (
-        <ConfirmPrompt
+        <DiscardPrompt
           title={t('source.discardTitle')}
           message={t('source.discardMessage')}
-          confirmLabel={t('common:discard')}
-          cancelLabel={t('common:keepEditing')}
-          isDestructive
           onConfirm={onClose}
           onClose={closeOverlay}
         />

@@ -7,7 +7,7 @@ import { ReviewSummary } from '@/components/domain/questionImport/ReviewSummary'
 import { ReviewTopBar } from '@/components/domain/questionImport/ReviewTopBar';
 import { SelectionActions } from '@/components/domain/questionImport/SelectionActions';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
+import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 import { Screen } from '@/components/ui/Screen';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useBackButton } from '@/hooks/app/useBackButton';
@@ -37,7 +37,7 @@ export function ReviewScreen({
   onSubmit,
   onBack,
 }: ReviewScreenProps): ReactNode {
-  const { t } = useTranslation(['questionImport', 'common']);
+  const { t } = useTranslation('questionImport');
   const review = useReview(initialEntries);
   const [labelLayout] = useState(
     () => paper?.layout ?? { ...DEFAULT_PAPER_LAYOUT, ...deriveLabelLayout(initialEntries) },
@@ -88,12 +88,9 @@ export function ReviewScreen({
         />
       )}
       {isConfirmingBack && (
-        <ConfirmPrompt
+        <DiscardPrompt
           title={t('review.discardTitle')}
           message={t('review.discardMessage')}
-          confirmLabel={t('common:discard')}
-          cancelLabel={t('common:keepEditing')}
-          isDestructive
           onConfirm={onBack}
           onClose={() => setIsConfirmingBack(false)}
         />
