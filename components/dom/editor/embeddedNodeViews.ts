@@ -18,7 +18,10 @@ function drawEquation(element: HTMLElement, rendering: EquationRendering): void 
     const warning = document.createElement('small');
     warning.textContent = t('nodes.unsupportedEquation');
     element.append(warning);
-    element.setAttribute('aria-description', warning.textContent);
+    element.setAttribute(
+      'aria-label',
+      `${element.getAttribute('aria-label')} ${warning.textContent}`,
+    );
     return;
   }
   // The renderer escapes the text in its SVG and rejects links.
@@ -43,6 +46,7 @@ function drawImage(element: HTMLElement, image: ImageNode, asset: ImageAsset): v
     element.textContent = t(
       image.type === 'figure' ? 'nodes.missingFigure' : 'nodes.missingPicture',
     );
+    element.setAttribute('aria-label', `${t(`nodes.${image.type}`)}, ${element.textContent}`);
     return;
   }
   // Reusing the element keeps the previous size on screen until the new one has decoded.

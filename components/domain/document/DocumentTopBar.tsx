@@ -54,7 +54,7 @@ export const DocumentTopBar = memo(function DocumentTopBar({
           >
             {title}
           </AppText>
-          <Icon name="pencil-outline" size="sm" color={palette.muted} />
+          <Icon name="create-outline" size="sm" color={palette.muted} />
         </View>
         <AppText
           size="caption"

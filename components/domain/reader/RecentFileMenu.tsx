@@ -51,7 +51,7 @@ export function RecentFileMenu({ file, onClose }: RecentFileMenuProps): ReactNod
       <View>
         <ListRow
           label={t('common:rename')}
-          icon="pencil-outline"
+          icon="create-outline"
           onPress={() => setPrompt('rename')}
         />
         <ListRow

@@ -39,7 +39,7 @@ export const NodeRow = memo(function NodeRow({
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={joinDetails([node.name, ...details, formatPercent(progress), linkLabel], ', ')}
+        aria-label={joinDetails([node.name, ...details, linkLabel, formatPercent(progress)], ', ')}
         onPress={() => router.navigate(`/syllabus/${node.id}`)}
         onLongPress={() => onOpenMenu(node)}
         style={styles.summary}

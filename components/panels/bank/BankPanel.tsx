@@ -38,7 +38,7 @@ export function BankPanel(): ReactNode {
   const deleteEntry = useRecordDeletion(BANK_RECORD, setBankEntryDeletedAt, t('deleted'));
 
   const buildMenuItems = (entryId: string): MenuItem[] => [
-    { label: t('common:edit'), icon: 'pencil-outline', onPress: () => openEntry(entryId) },
+    { label: t('common:edit'), icon: 'create-outline', onPress: () => openEntry(entryId) },
     {
       label: t('common:delete'),
       description: t('deleteHint'),

@@ -48,7 +48,7 @@ export function DocumentsPanel(): ReactNode {
     },
     {
       label: t('common:rename'),
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: () => setSheet({ kind: 'rename', summary }),
     },
     {

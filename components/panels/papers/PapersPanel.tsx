@@ -37,7 +37,7 @@ export function PapersPanel(): ReactNode {
   const buildMenuItems = (summary: PaperSummary): MenuItem[] => [
     {
       label: t('common:rename'),
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: () => setSheet({ kind: 'rename', summary }),
     },
     {

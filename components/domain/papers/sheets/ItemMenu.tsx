@@ -32,7 +32,7 @@ export function ItemMenu({ editor, itemId }: ItemMenuProps): ReactNode {
   };
 
   const items: MenuItem[] = [
-    { label: t('common:edit'), icon: 'pencil-outline', onPress: () => editItem(itemId) },
+    { label: t('common:edit'), icon: 'create-outline', onPress: () => editItem(itemId) },
     {
       label: t('common:duplicate'),
       icon: 'copy-outline',

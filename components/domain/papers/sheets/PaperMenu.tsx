@@ -32,7 +32,7 @@ export function PaperMenu({ editor }: PaperMenuProps): ReactNode {
     },
     {
       label: t('common:rename'),
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: () => openSheet({ kind: 'rename' }),
     },
     {

@@ -26,7 +26,7 @@ export function SectionMenu({ editor, sectionId }: SectionMenuProps): ReactNode 
   const items: MenuItem[] = [
     {
       label: t('section.edit'),
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: () => openSheet({ kind: 'sectionForm', sectionId }),
     },
     {
