@@ -14,7 +14,7 @@ import type { ScreenshotScenarios } from './scenario';
 const KEYBOARD_HEIGHT = 280;
 
 /** The browser shows no keyboard, so the window shrinks by a keyboard's height. */
-async function makeRoomForKeyboard(page: Page): Promise<void> {
+async function shrinkViewportForKeyboard(page: Page): Promise<void> {
   const size = page.viewportSize();
   if (size) await page.setViewportSize({ ...size, height: size.height - KEYBOARD_HEIGHT });
 }
@@ -43,7 +43,7 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Close');
 
     await page.getByText('Look up at the top').tap();
-    await makeRoomForKeyboard(page);
+    await shrinkViewportForKeyboard(page);
     await captureScreenshot('document-editor-typing');
     for (const group of ['Format', 'Lists', 'Insert']) {
       await tapButton(page, group);
@@ -65,7 +65,7 @@ export const scenarios: ScreenshotScenarios = {
     await tapRadio(page, 'Two');
     await tapButton(page, /^Column break/);
     await page.keyboard.type('Bravo');
-    await page.getByText('Alpha').filter({ visible: true }).tap();
+    await page.locator('[contenteditable=true]').getByText('Alpha').tap();
     await captureScreenshot('document-editor-column-break');
   },
 

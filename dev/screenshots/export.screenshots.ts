@@ -28,7 +28,7 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('export-busy');
   },
   loading: async (page, captureScreenshot) => {
-    await page.route(FONT_URL_PATTERN, () => undefined);
+    await page.addInitScript('FontFace.prototype.load = () => new Promise(() => undefined)');
     await openApp(page, LOCATION);
     await page.getByText('Preparing pages').waitFor();
     await captureScreenshot('export-loading');

@@ -106,7 +106,7 @@ export const scenarios: ScreenshotScenarios = {
   damaged: async (page, captureScreenshot) => {
     await openQuestionForm(page, 'damaged');
     await waitForEmbeddedNodes(page);
-    await tapButton(page, 'Edit picture');
+    await tapButton(page, /^Edit picture/);
     await captureScreenshot('question-missing-picture');
   },
 };
