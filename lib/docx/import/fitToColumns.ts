@@ -3,7 +3,6 @@ import { calculateColumnWidthPt, type PageSetup } from '@/lib/page/pageSetup';
 import { measureTable } from '@/lib/richText/tableGeometry';
 import type { ColumnCount, TextBlockNode, TopLevelNode } from '@/lib/richText/types';
 
-
 /** Indents leave at least this much of a line for text. */
 const MIN_LINE_WIDTH_PT = 36;
 

@@ -9,7 +9,6 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Touchable } from '@/components/ui/Touchable';
 import { elevations, palette, radii, sizes, space, tones } from '@/constants/tokens';
 
-
 /** Consecutive rows draw one section's card between them. */
 export const cardSegmentStyle = {
   borderLeftWidth: 1,
