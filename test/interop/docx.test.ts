@@ -9,7 +9,13 @@ import { createClassTest } from '@/dev/seeds/papers/classTest';
 import { createHindiPaper } from '@/dev/seeds/papers/hindiPaper';
 import { buildAnswerKeyDocument } from '@/lib/paper/print/buildAnswerKeyDocument';
 import { buildPaperDocument } from '@/lib/paper/print/buildPaperDocument';
-import { createEquation, createOrderedList, createParagraph } from '@/lib/richText/builders';
+import {
+  createEquation,
+  createOrderedList,
+  createParagraph,
+  createTable,
+  createTableCell,
+} from '@/lib/richText/builders';
 import { findNodes, getPlainText } from '@/lib/richText/traversal';
 import { createPrintable, exportPrintable, TWO_COLUMN_DOCUMENT } from '@/test/support/docxExport';
 import { importValidDocx } from '@/test/support/docxFiles';
@@ -44,6 +50,14 @@ const DOCUMENTS = {
   ...PAPERS,
   'answer-key': buildAnswerKeyDocument(classTest),
   columns: TWO_COLUMN_DOCUMENT,
+  'table-before-section-break': createPrintable([
+    createParagraph('Title'),
+    { type: 'sectionBreak', attrs: { columns: 2 } },
+    ...TWO_COLUMN_DOCUMENT.body.content,
+    createTable([[createTableCell([createParagraph('Cell')])]]),
+    { type: 'sectionBreak', attrs: { columns: 1 } },
+    createParagraph('End'),
+  ]),
   equations: createPrintable(
     FRAGILE_EQUATIONS.map((latex) => createParagraph([createEquation(latex)])),
   ),
@@ -111,6 +125,12 @@ test('LibreOffice puts "Bravo" at the top of column 2', () => {
   expect(alpha.right).toBeLessThan(PAGE_CENTRE_PT);
   expect(bravo.left).toBeGreaterThan(PAGE_CENTRE_PT);
   expect(Math.abs(bravo.top - alpha.top)).toBeLessThan(2);
+});
+
+test('LibreOffice keeps the table that ends a section in its column', () => {
+  const cell = readWordBoxes('table-before-section-break').find(({ text }) => text === 'Cell');
+
+  expect(cell.left).toBeGreaterThan(PAGE_CENTRE_PT);
 });
 
 test('LibreOffice shows the same list labels', () => {

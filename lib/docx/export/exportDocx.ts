@@ -1,4 +1,4 @@
-import { ColumnBreak, Document, Packer, PageBreak, type Paragraph, type Table } from 'docx';
+import { ColumnBreak, Document, Packer, PageBreak, Table, type Paragraph } from 'docx';
 
 import type { ProgressListener } from '@/lib/common/scheduling';
 import { calculateColumnWidthPt } from '@/lib/page/pageSetup';
@@ -61,6 +61,15 @@ async function convertSections(
   return sections;
 }
 
+/**
+ * A section's properties go on its last paragraph. If that is the spacer after a table, LibreOffice
+ * drops it and moves the table out of the section's columns.
+ */
+function addSectionEnd(children: Section['children']): Section['children'] {
+  const needsSpacer = children.length === 0 || children.at(-2) instanceof Table;
+  return needsSpacer ? [...children, createSpacer()] : children;
+}
+
 /** Writes `printable` as an editable Word file. */
 export async function exportDocx(
   printable: PrintableDocument,
@@ -90,7 +99,7 @@ export async function exportDocx(
       properties: buildSectionProperties(pageSetup, columnCount),
       // Later sections inherit the footer.
       footers: index === 0 ? { default: buildFooter(printable) } : undefined,
-      children: children.length > 0 ? children : [createSpacer()],
+      children: addSectionEnd(children),
     })),
   });
   // `Packer.toBuffer` needs Node's Buffer, which Hermes lacks.
