@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/AppText';
+import { CaptionedIcon } from '@/components/ui/CaptionedIcon';
 import { useTone } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { palette, radii, space } from '@/constants/tokens';
+import { palette, space } from '@/constants/tokens';
 import type { StudioStore } from '@/hooks/figure/studioStore';
 import { AXES_ID } from '@/lib/figure/figure';
 import { chooseAxes } from '@/lib/figure/studio/studioCommands';
@@ -26,7 +26,6 @@ const TOOL_NAMES: ToolIconName[] = [
   'label',
   'axes',
 ];
-const MAX_CAPTION_SCALE = 1.2;
 
 export interface ToolPaletteProps {
   store: StudioStore;
@@ -58,18 +57,13 @@ export function ToolPalette({ store }: ToolPaletteProps): ReactNode {
             onPress={() => activateTool(name)}
             style={styles.tool}
           >
-            <View style={[styles.pill, isActive && { backgroundColor: tint }]}>
-              <ToolIcon name={name} color={color} />
-            </View>
-            <AppText
-              size="caption"
-              weight="medium"
+            <CaptionedIcon
+              caption={t(`tools.${name}`)}
               color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+              tint={isActive ? tint : undefined}
             >
-              {t(`tools.${name}`)}
-            </AppText>
+              <ToolIcon name={name} color={color} />
+            </CaptionedIcon>
           </Touchable>
         );
       })}
@@ -80,10 +74,4 @@ export function ToolPalette({ store }: ToolPaletteProps): ReactNode {
 const styles = StyleSheet.create({
   palette: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, margin: -space.xs },
   tool: { width: '20%', alignItems: 'center' },
-  pill: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
-    borderRadius: radii.lg,
-    backgroundColor: palette.surface,
-  },
 });

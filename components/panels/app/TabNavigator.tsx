@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { CaptionedIcon } from '@/components/ui/CaptionedIcon';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { palette, radii, space, tones } from '@/constants/tokens';
+import { palette, space, tones } from '@/constants/tokens';
 
 import { renderScreenBoundary } from './ScreenBoundary';
 
@@ -17,9 +17,6 @@ const TABS = [
   { routeName: 'documents', area: 'documents', icon: 'document-text' },
   { routeName: 'tools', area: 'tools', icon: 'apps' },
 ] as const;
-
-/** Five labels fit a 360 pt screen only up to this scale. */
-const MAX_LABEL_FONT_SCALE = 1.2;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -37,23 +34,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             onPress={() => navigation.navigate(routeName)}
             style={styles.tab}
           >
-            <View
-              style={[
-                styles.indicator,
-                { backgroundColor: isSelected ? tones[area].tint : palette.surface },
-              ]}
+            <CaptionedIcon
+              caption={t(`tabs.${area}`)}
+              color={color}
+              tint={isSelected ? tones[area].tint : undefined}
+              isCompact
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} size="lg" color={color} />
-            </View>
-            <AppText
-              size="caption"
-              weight="medium"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-            >
-              {t(`tabs.${area}`)}
-            </AppText>
+            </CaptionedIcon>
           </Touchable>
         );
       })}
@@ -84,5 +72,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
   },
   tab: { flexGrow: 1, alignItems: 'center', paddingVertical: space.sm },
-  indicator: { paddingHorizontal: space.lg, paddingVertical: space.xxs, borderRadius: radii.lg },
 });
