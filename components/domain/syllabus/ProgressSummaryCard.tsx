@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
-import { palette, radii, space, tones } from '@/constants/tokens';
+import { SummaryCard } from '@/components/ui/SummaryCard';
+import { palette } from '@/constants/tokens';
 import { calculatePercent, type Progress } from '@/lib/syllabus/progress';
 import { formatPercent, formatPeriodCounts } from '@/lib/syllabus/progressLabels';
 
@@ -45,18 +46,7 @@ export function ProgressSummaryCard({
       : t('summary.taught', { taught: progress.taughtPeriods, count: progress.plannedPeriods });
 
   return (
-    <View style={styles.card}>
-      <View style={styles.texts}>
-        {!!overline && (
-          <AppText size="caption" color={tones.syllabus.tint}>
-            {overline}
-          </AppText>
-        )}
-        <AppText size="title" weight="medium" color={palette.onAccent}>
-          {title}
-        </AppText>
-        <AppText color={palette.onAccent}>{caption}</AppText>
-      </View>
+    <SummaryCard title={title} caption={caption} overline={overline}>
       <View style={styles.ring}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width={RING_SIZE} height={RING_SIZE}>
@@ -80,19 +70,10 @@ export function ProgressSummaryCard({
           {formatPercent(progress)}
         </AppText>
       </View>
-    </View>
+    </SummaryCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.lg,
-    borderRadius: radii.xl,
-    backgroundColor: tones.syllabus.accent,
-  },
-  texts: { flex: 1, paddingLeft: space.xs },
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
 });
