@@ -2,6 +2,7 @@ import { openWorkspace } from '@/lib/storage/workspace';
 import { registerApp } from '@/registerApp';
 
 import { preserveCoveredScreenLayout } from './phoneBehavior/coveredScreens';
+import { installFontScale } from './phoneBehavior/fontScale';
 import { installNativeMeasureLayout } from './phoneBehavior/measureLayout';
 import { preventCanvasClicks } from './phoneBehavior/preventCanvasClicks';
 import { applySeed } from './seeds';
@@ -24,6 +25,7 @@ export async function startApp(): Promise<void> {
   url.searchParams.delete('seed');
   history.replaceState(null, '', url);
 
+  installFontScale();
   installNativeMeasureLayout();
   preserveCoveredScreenLayout();
   preventCanvasClicks();

@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { startAppSession } from '@/dev/browser/appSession';
 import { auditAccessibility } from '@/dev/browser/auditAccessibility';
-import { scaleFonts } from '@/dev/browser/scaleFonts';
+import { scaleFonts, setFontScale } from '@/dev/browser/scaleFonts';
 import type { ScreenshotScenarios } from '@/dev/screenshots/scenario';
 import { DEV_DIRECTORY } from '@/dev/server/expoCli';
 
@@ -86,7 +86,8 @@ async function writeScreenshots(): Promise<void> {
   const session = await startAppSession({ viewport: options.viewport });
   for (const [scenarioName, runScenario] of findScenarios(options)) {
     await session
-      .runInNewPage((page) => {
+      .runInNewPage(async (page) => {
+        await setFontScale(page, options.fontScale);
         page.on('pageerror', (error) => console.error(`Page error in "${scenarioName}":`, error));
         return runScenario(page, (name) => captureScreenshot(page, name, options));
       })
