@@ -4,8 +4,14 @@ import type { Question } from '@/lib/paper/question';
 import { writeDocument } from '@/lib/storage/documentRepository';
 import { writePaper } from '@/lib/storage/paperRepository';
 
+import { createPrimaryWorksheet } from './pagination/primaryWorksheet';
 import { createRandomPaper, RANDOM_PAPER_SEEDS } from './pagination/randomPapers';
 import { createSchemaTour } from './pagination/schemaTour';
+import {
+  createWorksheetPicture,
+  drawWorksheetPicture,
+  WORKSHEET_PICTURE_NAMES,
+} from './pagination/worksheetPictures';
 import { createGeneratedPaper } from './papers/generatedPapers';
 import { SamplePaperBuilder } from './papers/samplePaperBuilder';
 import type { SeedWriters } from './seed';
@@ -43,6 +49,13 @@ function createPaperWriter(createPapers: () => Paper[]): SeedWriters[string] {
 }
 
 export const paginationSeeds: SeedWriters = {
+  async 'primary-worksheet'(transaction, { fileStore }) {
+    for (const name of WORKSHEET_PICTURE_NAMES) {
+      const { filePath } = createWorksheetPicture(name).attrs;
+      await fileStore.copyFile(drawWorksheetPicture(name), filePath);
+    }
+    await writePaper(transaction, createPrimaryWorksheet());
+  },
   'random-papers': createPaperWriter(() => RANDOM_PAPER_SEEDS.map(createRandomPaper)),
   'export-bad-input': createPaperWriter(() => [
     createBadInputPaper(),

@@ -78,7 +78,7 @@ export class SamplePaperBuilder {
 
   private readonly generateId = (): string => `${this.paperId}-${++this.idCount}`;
 
-  private createOptions(texts: string[]): QuestionOption[] {
+  private createOptions(texts: SampleText[]): QuestionOption[] {
     return texts.map((text) => ({ id: this.generateId(), content: parseSampleText(text) }));
   }
 
@@ -86,7 +86,7 @@ export class SamplePaperBuilder {
     return createEmptyQuestion(this.generateId, { stem: parseSampleText(stem), ...fields });
   }
 
-  createMcq(stem: SampleText, optionTexts: string[], answerIndex: number, marks = 1): Question {
+  createMcq(stem: SampleText, optionTexts: SampleText[], answerIndex: number, marks = 1): Question {
     const options = this.createOptions(optionTexts);
     return this.createQuestion(stem, {
       type: 'mcq',
@@ -104,7 +104,7 @@ export class SamplePaperBuilder {
     });
   }
 
-  createFillBlank(stem: string, answer: string): Question {
+  createFillBlank(stem: SampleText, answer: string): Question {
     return this.createQuestion(stem, { type: 'fillBlank', answerKey: parseSampleText(answer) });
   }
 
@@ -112,7 +112,7 @@ export class SamplePaperBuilder {
     return this.createQuestion(stem, { type: 'trueFalse', trueFalseKey });
   }
 
-  createMatch(marks: number, stem: string, pairs: [string, string][]): Question {
+  createMatch(marks: number, stem: string, pairs: [SampleText, SampleText][]): Question {
     const matchLeftItems = this.createOptions(pairs.map(([left]) => left));
     const matchRightItems = this.createOptions(pairs.map(([, right]) => right));
     const matchKey = Object.fromEntries(
