@@ -1,6 +1,14 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { openApp, tapButton } from '@/dev/browser/appPage';
+import { dragFingers } from '@/dev/browser/touchGestures';
+
+async function dragSheetDown(page: Page, distance: number) {
+  const title = page.getByRole('dialog').getByRole('heading').first();
+  await title.tap({ trial: true });
+  const { x, y } = await title.boundingBox();
+  await dragFingers(page, [{ from: { x, y }, to: { x, y: y + distance } }]);
+}
 
 test('a tap on the backdrop closes a sheet', async ({ page }) => {
   await openApp(page);
@@ -10,6 +18,24 @@ test('a tap on the backdrop closes a sheet', async ({ page }) => {
   await page.touchscreen.tap(195, 10);
 
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a drag down on its title closes a sheet', async ({ page }) => {
+  await openApp(page);
+  await tapButton(page, 'Create');
+
+  await dragSheetDown(page, 160);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a short drag leaves a sheet open', async ({ page }) => {
+  await openApp(page);
+  await tapButton(page, 'Create');
+
+  await dragSheetDown(page, 30);
+
+  await expect(page.getByRole('dialog')).toBeVisible();
 });
 
 test('a text prompt opens with its field focused', async ({ page }) => {
