@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { palette, space } from '@/constants/tokens';
@@ -6,6 +6,8 @@ import { palette, space } from '@/constants/tokens';
 import { AppText } from './AppText';
 
 const MESSAGE_MAX_WIDTH = 320;
+/** In a shorter viewport, as above the keyboard, the illustration would push the text out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 360;
 
 export interface MessageViewProps {
   /** Usually an `Illustration`. */
@@ -23,9 +25,17 @@ export function MessageView({
   message,
   children,
 }: MessageViewProps): ReactNode {
+  const [isCompact, setIsCompact] = useState(false);
+
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {illustration}
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) =>
+        setIsCompact(nativeEvent.layout.height < MIN_ILLUSTRATED_HEIGHT)
+      }
+      contentContainerStyle={styles.content}
+    >
+      {!isCompact && illustration}
       <AppText role="heading" size="title" weight="medium" align="center">
         {title}
       </AppText>
