@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 
@@ -8,6 +8,11 @@ import { MAX_PDF_SCALE, type PdfViewProps } from '@/lib/services/toolServices';
 
 /** The native view ignores a repeated `scale` prop, even after a pinch has changed its scale. */
 const SCALE_EPSILON = 0.001;
+
+/** react-native-pdf decodes every URI, and Android crashes on a content URI that it cannot open. */
+function escapeContentUri(uri: string): string {
+  return uri.startsWith('content://') ? uri.replaceAll('%', '%25') : uri;
+}
 
 /** The platform's PDF renderer, with pinch and double-tap zoom. */
 export function DevicePdfView({
@@ -19,31 +24,42 @@ export function DevicePdfView({
   onError,
 }: PdfViewProps): ReactNode {
   const pdfRef = useRef<PdfRef>(null);
-  const currentScaleRef = useRef(1);
-  const [requestedScale, setRequestedScale] = useState(1);
+  const viewportRef = useRef({ page: 1, scale: 1 });
+  // A change to any native prop reloads the file at `page` and `scale`, so they change together.
+  const [request, setRequest] = useState({ uri, page: 1, scale: 1 });
+  useEffect(() => setRequest({ uri, ...viewportRef.current }), [uri]);
 
   useImperativeHandle(ref, () => ({
-    showPage: (pageNumber) => pdfRef.current?.setPage(pageNumber),
+    showPage(pageNumber) {
+      viewportRef.current.page = pageNumber;
+      pdfRef.current?.setPage(pageNumber);
+    },
     multiplyScale(factor) {
-      const scale = clamp(currentScaleRef.current * factor, 1, MAX_PDF_SCALE);
-      currentScaleRef.current = scale;
-      setRequestedScale(scale === requestedScale ? scale + SCALE_EPSILON : scale);
+      const scale = clamp(viewportRef.current.scale * factor, 1, MAX_PDF_SCALE);
+      viewportRef.current.scale = scale === request.scale ? scale + SCALE_EPSILON : scale;
+      setRequest({ uri, ...viewportRef.current });
     },
   }));
+
+  function handlePageChange(pageNumber: number): void {
+    viewportRef.current.page = pageNumber;
+    onPageChange(pageNumber);
+  }
 
   return (
     <Pdf
       ref={pdfRef}
-      source={{ uri }}
+      source={{ uri: escapeContentUri(request.uri) }}
       password={password}
-      scale={requestedScale}
+      page={request.page}
+      scale={request.scale}
       maxScale={MAX_PDF_SCALE}
       fitPolicy={0}
       spacing={space.sm}
       renderActivityIndicator={() => <View />}
       onLoadComplete={(pageCount) => onLoad(pageCount)}
-      onPageChanged={(pageNumber) => onPageChange(pageNumber)}
-      onScaleChanged={(scale) => (currentScaleRef.current = scale)}
+      onPageChanged={handlePageChange}
+      onScaleChanged={(scale) => (viewportRef.current.scale = scale)}
       onError={({ message }) =>
         onError(/password required/i.test(message) ? 'password' : 'corrupt')
       }

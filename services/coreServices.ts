@@ -2,7 +2,6 @@ import { getStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import * as Haptics from 'expo-haptics';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
@@ -11,14 +10,8 @@ import { DEFAULT_DATABASE_NAME } from '@/lib/services/databaseFiles';
 
 import { deviceDatabaseFiles } from './databaseFiles';
 import { deviceFileStore } from './fileStore';
+import { playHaptic } from './haptics';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
-
-const HAPTIC_PLAYERS = {
-  tap: () => Haptics.selectionAsync(),
-  drag: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
-  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
-};
 
 async function pickFile(mimeTypes: string[] = ['*/*']): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
@@ -43,8 +36,7 @@ export function createDeviceCoreServices(): CoreServices {
       presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
       Picker: SystemDateTimePicker,
     },
-    // A device without a vibrator may reject, and the action must still go on.
-    playHaptic: (kind) => void HAPTIC_PLAYERS[kind]().catch(() => undefined),
+    playHaptic,
     getCurrentTime: Date.now,
     generateId: randomUUID,
   };

@@ -36,6 +36,19 @@ function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+/** A failed copy leaves no file. */
+export async function copyToFile(sourceUri: string, destination: File): Promise<void> {
+  const source = new File(sourceUri);
+  try {
+    await source.copy(destination, { overwrite: true });
+    // Android copies 0 bytes, without an error, from a content provider that serves a pipe.
+    if (destination.size === 0) destination.write(await source.bytes());
+  } catch (error) {
+    deleteIfExists(destination);
+    throw error;
+  }
+}
+
 async function writeChunksToFile(file: File, chunks: AsyncIterable<Uint8Array>): Promise<string> {
   // iOS opens a handle only on an existing file.
   file.create({ overwrite: true });
@@ -66,8 +79,7 @@ export const deviceFileStore: FileStore = {
     listDirectoryFiles(new Directory(Paths.document, directoryPath)).map(describeFile),
   writeBytes: async (path, bytes) => prepareFile(Paths.document, path).write(bytes),
   writeChunks: async (path, chunks) => writeChunksToFile(prepareFile(Paths.document, path), chunks),
-  copyFile: async (sourceUri, path) =>
-    new File(sourceUri).copy(prepareFile(Paths.document, path), { overwrite: true }),
+  copyFile: async (sourceUri, path) => copyToFile(sourceUri, prepareFile(Paths.document, path)),
   deleteFile: async (path) => deleteIfExists(new File(Paths.document, path)),
   deleteDirectory: async (directoryPath) =>
     deleteIfExists(new Directory(Paths.document, directoryPath)),

@@ -7,7 +7,7 @@ import { listRecentFiles, markRecentFileOpened } from '@/lib/storage/recentFileR
 import { readResource } from '@/lib/storage/resourceRepository';
 
 import { getExternalFile } from './externalFiles';
-import { findFileFormat, findFormatByName, getSpecificMimeType } from './fileFormat';
+import { findFileFormat, getSpecificMimeType } from './fileFormat';
 import { ReaderError } from './readerError';
 import { readFileContent, type FileContent } from './readFileContent';
 import { addRecentFile } from './recentFiles';
@@ -33,8 +33,8 @@ async function describeIncomingFile(uri: string, services: Services): Promise<Pi
   const file = await services.describeIncomingFile(uri).catch((cause: unknown) => {
     throw new ReaderError('missing', `${uri} is not readable: ${String(cause)}`);
   });
-  if (findFormatByName(file.name)) return file;
-  // A chat app's URI ends in an opaque id.
+  // A name without an extension is an opaque id from the URI.
+  if (/\.[a-z]\w{1,4}$/i.test(file.name)) return file;
   const name = [i18n.t('reader:incomingFileName'), findFileFormat(file)].filter(Boolean).join('.');
   return { ...file, name };
 }

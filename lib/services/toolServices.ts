@@ -42,6 +42,7 @@ export interface PdfViewHandle {
 
 export interface PdfViewProps {
   ref: Ref<PdfViewHandle>;
+  /** A change keeps the page and the scale. */
   uri: string;
   /** Read once, on mount. */
   password?: string;
@@ -61,7 +62,7 @@ export interface ToolServices {
   PdfView: ComponentType<PdfViewProps>;
   /** Reads the bytes from `startOffset` up to, but excluding, `endOffset`. */
   readFileRange(uri: string, startOffset: number, endOffset: number): Promise<Uint8Array>;
-  /** Describes a file that another app handed over as a content URI, without reading it. */
+  /** Describes a file that another app handed over as a content URI. */
   describeIncomingFile(uri: string): Promise<PickedFile>;
   /** Rejects when no installed app takes the file. */
   openInExternalApp(file: LocalFile): Promise<void>;

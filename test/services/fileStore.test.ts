@@ -39,6 +39,16 @@ test('leaves no file after a failed chunked write', async () => {
   expect(new File(Paths.cache, 'exports/backup.tar').exists).toBe(false);
 });
 
+test('reads the stream of a source whose native copy comes out empty', async () => {
+  const source = createFile(Paths.cache, 'pipe');
+  source.write(Uint8Array.of(1, 2));
+  jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async (target) => target.create());
+
+  await deviceFileStore.copyFile(source.uri, 'recent/a.pdf');
+
+  expect([...(await new File(Paths.document, 'recent/a.pdf').bytes())]).toEqual([1, 2]);
+});
+
 test('stores the slot state', async () => {
   const state: SlotState = {
     activeSlotIndex: 1,
