@@ -15,8 +15,10 @@ const TAB_LABELS = [
   'Geometry',
   'Functions',
   'Calculus',
+  'Vectors',
   'Greek',
   'Science',
+  'Chemistry',
 ];
 
 export const scenarios: ScreenshotScenarios = {

@@ -3,6 +3,7 @@ import { getEquationKey, type EquationRendering, type RichTextAssets } from '@/l
 import type { EquationNode } from '@/lib/richText/types';
 import type { Database } from '@/lib/storage/database';
 import { readRenderings, writeRenderings } from '@/lib/storage/equationRepository';
+import { runOptionalWrite } from '@/lib/storage/optionalWrite';
 
 const MAX_MEMORY_ENTRY_COUNT = 600;
 /** The longest time that rendering blocks touches and progress updates. */
@@ -40,7 +41,7 @@ export class EquationCache {
     }
     if (equations.some(isMissing)) {
       const newRenderings = await renderEquations(equations.filter(isMissing), onProgress);
-      this.storeInDatabase(newRenderings);
+      runOptionalWrite(this.database, (transaction) => writeRenderings(transaction, newRenderings));
       Object.assign(renderings, newRenderings);
     }
     this.storeInMemory(renderings);
@@ -58,13 +59,6 @@ export class EquationCache {
       if (this.memory.size <= MAX_MEMORY_ENTRY_COUNT) break;
       this.memory.delete(key);
     }
-  }
-
-  private storeInDatabase(renderings: Renderings): void {
-    this.database
-      .runTransaction((transaction) => writeRenderings(transaction, renderings), { isSilent: true })
-      // A failed write, as on a full disk, only means that the next launch renders these again.
-      .catch(() => undefined);
   }
 }
 

@@ -32,3 +32,7 @@ export async function writeSetting<Value>(
     JSON.stringify(value),
   ]);
 }
+
+export async function deleteSetting(transaction: Transaction, key: string): Promise<void> {
+  await transaction.runAsync('DELETE FROM settings WHERE key = ?', [key]);
+}

@@ -1,8 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { ChipScroller } from '@/components/ui/ChipScroller';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 import { Overlay } from '@/components/ui/Overlay';
@@ -13,10 +12,13 @@ import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
 import { useEquationEditor } from '@/hooks/math/useEquationEditor';
 import { useRecentEquations } from '@/hooks/math/useRecentEquations';
+import { useDraftWriter } from '@/hooks/storage/useDraftWriter';
 import { findFirstEmptySlot } from '@/lib/math/expression/caret';
+import { EQUATION_DRAFT } from '@/lib/math/keyboard/recentEquations';
 import { isLatexBlank } from '@/lib/math/keyboard/templates';
 import type { EquationNode } from '@/lib/richText/types';
 
+import { KeyboardChip } from './KeyboardChip';
 import { LatexField } from './LatexField';
 import { MathKeyboard } from './MathKeyboard';
 import { PreviewCard } from './PreviewCard';
@@ -45,6 +47,12 @@ export function EquationEditor({
   const [isDiscardPromptOpen, setIsDiscardPromptOpen] = useState(false);
   const { draft, undoStack, redoStack } = editor.state;
   const isEdited = draft.latex !== initialLatex;
+  const hasHistory = undoStack.length + redoStack.length > 0;
+  const writeDraft = useDraftWriter(EQUATION_DRAFT);
+
+  useEffect(() => {
+    if (hasHistory) writeDraft(isEdited ? draft.latex : null);
+  }, [hasHistory, isEdited, draft.latex, writeDraft]);
 
   const submitAction = useAsyncAction(() => {
     if (isEdited && draft.expression && findFirstEmptySlot(draft.expression.root)) {
@@ -54,6 +62,7 @@ export function EquationEditor({
       return;
     }
     if (isEdited && !editor.isUnsupported) saveRecentEquation(draft.latex);
+    if (isEdited) writeDraft(null);
     onSubmit({ latex: draft.latex, isDisplay });
   });
 
@@ -62,47 +71,54 @@ export function EquationEditor({
     else onClose();
   }
 
+  function discardEdits(): void {
+    writeDraft(null);
+    onClose();
+  }
+
   return (
     <Overlay label={t('title')} onClose={requestClose}>
       <Screen>
         <TopBar title={t('title')} leaveIcon="close" onLeave={requestClose}>
-          <View style={styles.mainAction}>
-            <ChoiceChip
-              label={t('insert')}
-              isSelected
-              isDisabled={isLatexBlank(draft.latex)}
-              onPress={submitAction.run}
-            />
-          </View>
+          <ChoiceChip
+            label={t('insert')}
+            isSelected
+            isDisabled={isLatexBlank(draft.latex)}
+            onPress={submitAction.run}
+          />
         </TopBar>
         <PreviewCard
           editor={editor}
           isKeyboardShown={!isLatexFieldOpen}
           onEditSource={() => setIsLatexFieldOpen(true)}
         />
-        <View style={styles.options}>
-          <ChipScroller>
-            <ChoiceChip
-              role="checkbox"
-              label={t('ownLine')}
-              isSelected={isDisplay}
-              onPress={() => setIsDisplay(!isDisplay)}
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="always"
+          style={styles.options}
+          contentContainerStyle={styles.optionChips}
+        >
+          <KeyboardChip
+            role="checkbox"
+            label={t('ownLine')}
+            isSelected={isDisplay}
+            onPress={() => setIsDisplay(!isDisplay)}
+          />
+          <KeyboardChip
+            role="checkbox"
+            label={t('latex.toggle')}
+            isSelected={isLatexFieldOpen}
+            onPress={() => setIsLatexFieldOpen(!isLatexFieldOpen)}
+          />
+          {!isLatexFieldOpen && (
+            <RecentEquations
+              equations={recentEquations}
+              isDisabled={!editor.layout}
+              onSelect={editor.insertSource}
             />
-            <ChoiceChip
-              role="checkbox"
-              label={t('latex.toggle')}
-              isSelected={isLatexFieldOpen}
-              onPress={() => setIsLatexFieldOpen(!isLatexFieldOpen)}
-            />
-            {!isLatexFieldOpen && (
-              <RecentEquations
-                equations={recentEquations}
-                isDisabled={!editor.layout}
-                onSelect={editor.insertSource}
-              />
-            )}
-          </ChipScroller>
-        </View>
+          )}
+        </ScrollView>
         {isLatexFieldOpen && editor.engine.status === 'ready' ? (
           <LatexField initialLatex={draft.latex} onChange={editor.setSource} />
         ) : (
@@ -118,7 +134,7 @@ export function EquationEditor({
         <DiscardPrompt
           title={t(initialEquation ? 'discard.changesTitle' : 'discard.title')}
           message={t('discard.message')}
-          onConfirm={onClose}
+          onConfirm={discardEdits}
           onClose={() => setIsDiscardPromptOpen(false)}
         />
       )}
@@ -127,6 +143,10 @@ export function EquationEditor({
 }
 
 const styles = StyleSheet.create({
-  mainAction: { marginRight: space.sm },
-  options: { paddingVertical: space.sm },
+  options: { flexGrow: 0, flexShrink: 0 },
+  optionChips: {
+    alignItems: 'center',
+    paddingHorizontal: space.lg - space.xxs,
+    paddingVertical: space.xs,
+  },
 });

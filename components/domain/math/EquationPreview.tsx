@@ -38,12 +38,15 @@ export function EquationPreview({
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const touchPointRef = useRef({ x: 0, y: 0 });
 
-  const { fontSize, width, height, origin } = fitPreview(layout.rendering, viewport);
+  const { fontSize, width, height, origin } = fitPreview(layout, viewport);
+
+  function getPosition(leftEm: number, topEm: number): { left: number; top: number } {
+    return { left: origin.left + leftEm * fontSize, top: origin.top + topEm * fontSize };
+  }
 
   function getFrame(box: CaretBox): EmptySlotProps['frame'] {
     return {
-      left: origin.left + box.left * fontSize,
-      top: origin.top + box.top * fontSize,
+      ...getPosition(box.left, box.top),
       width: (box.right - box.left) * fontSize,
       height: (box.bottom - box.top) * fontSize,
     };
@@ -85,9 +88,11 @@ export function EquationPreview({
               onPress={selectTouchedCaret}
               style={{ width, height }}
             >
-              <View style={[styles.artwork, origin]}>
-                <EquationSvg rendering={layout.rendering} fontSize={fontSize} />
-              </View>
+              {layout.chunks.map(({ rendering, leftEm, topEm }, index) => (
+                <View key={index} style={[styles.artwork, getPosition(leftEm, topEm)]}>
+                  <EquationSvg rendering={rendering} fontSize={fontSize} />
+                </View>
+              ))}
             </Pressable>
             {emptySlots.map((box, index) => (
               <EmptySlot

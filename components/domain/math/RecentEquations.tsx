@@ -1,17 +1,17 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
-import { palette, radii, sizes, space, textSizes } from '@/constants/tokens';
+import { Icon } from '@/components/ui/Icon';
+import { palette, space, textSizes } from '@/constants/tokens';
 import { useEquationRenderings } from '@/hooks/math/useEquationRenderings';
 import { getEquationKey } from '@/lib/richText/assets';
 import type { EquationNode } from '@/lib/richText/types';
 
 import { EquationSvg } from './EquationSvg';
+import { KeyboardChip } from './KeyboardChip';
 
-const MAX_EQUATION_SIZE = { maxWidth: 180, maxHeight: 34 };
+const MAX_EQUATION_SIZE = { maxWidth: 180, maxHeight: 28 };
 
 export interface RecentEquationsProps {
   equations: EquationNode['attrs'][];
@@ -19,7 +19,7 @@ export interface RecentEquationsProps {
   onSelect: (latex: string) => void;
 }
 
-/** A caption and one chip per recently inserted equation, for a row of chips. */
+/** A clock icon and one chip per recently inserted equation, for a row of chips. */
 export const RecentEquations = memo(function RecentEquations({
   equations,
   isDisabled,
@@ -31,26 +31,25 @@ export const RecentEquations = memo(function RecentEquations({
 
   return (
     <>
-      <AppText size="caption" color={palette.muted} style={styles.caption}>
-        {t('recent')}
-      </AppText>
+      <View accessible role="img" aria-label={t('recent')} style={styles.icon}>
+        <Icon name="time-outline" color={palette.muted} />
+      </View>
       {equations.map((equation) => {
         const rendering = renderings[getEquationKey(equation)];
         if (rendering?.status !== 'rendered') return null;
         return (
-          <Touchable
+          <KeyboardChip
             key={equation.latex}
-            aria-label={t('recentEquation', { latex: equation.latex })}
-            disabled={isDisabled}
+            label={t('recentEquation', { latex: equation.latex })}
+            isDisabled={isDisabled}
             onPress={() => onSelect(equation.latex)}
-            style={styles.chip}
           >
             <EquationSvg
               rendering={rendering}
               fontSize={textSizes.body.fontSize}
               {...MAX_EQUATION_SIZE}
             />
-          </Touchable>
+          </KeyboardChip>
         );
       })}
     </>
@@ -58,16 +57,5 @@ export const RecentEquations = memo(function RecentEquations({
 });
 
 const styles = StyleSheet.create({
-  caption: { paddingLeft: space.sm, borderLeftWidth: 1, borderLeftColor: palette.insetStrong },
-  chip: {
-    height: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.md,
-    borderRadius: radii.full,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.surface,
-  },
+  icon: { marginLeft: space.sm, marginRight: space.xxs },
 });

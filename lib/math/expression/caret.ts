@@ -1,19 +1,20 @@
 import {
   EMPTY_BASE,
-  findScriptsEnd,
-  findScriptsStart,
   getAtomLatex,
   getSlots,
   isBaseMissing,
   isLimitOperator,
   isScript,
 } from './nodes';
-import type { Caret, Expression, PathStep, Row } from './types';
-
-const ROOT_OR_ACCENT = /^\\(sqrt|vec|hat|over(line|paren|(left)?rightarrow))\b/;
+import type { Caret, Expression, MathNode, PathStep, Row } from './types';
 
 export function getRow(root: Row, path: PathStep[]): Row {
   return path.reduce((row, step) => getSlots(row[step.nodeIndex])[step.slotIndex] ?? [], root);
+}
+
+function getEnclosingNode(root: Row, path: PathStep[]): MathNode | undefined {
+  const step = path.at(-1);
+  return step && getRow(root, path.slice(0, -1))[step.nodeIndex];
 }
 
 /** Equal for equal carets. */
@@ -81,35 +82,18 @@ export function moveToNextSlot(expression: Expression): Expression {
   if (!step) return { root, caret: findFirstEmptySlot(root) ?? { path: [], index: root.length } };
 
   const parentPath = caret.path.slice(0, -1);
-  const nextSlot = getSlots(getRow(root, parentPath)[step.nodeIndex])[step.slotIndex + 1];
+  const structure = getEnclosingNode(root, caret.path);
+  const nextSlot = getSlots(structure)[step.slotIndex + 1];
   if (nextSlot) {
     const path = [...parentPath, { ...step, slotIndex: step.slotIndex + 1 }];
     return { root, caret: { path, index: nextSlot.length } };
   }
   const afterStructure = { root, caret: { path: parentPath, index: step.nodeIndex + 1 } };
+  // A fraction completes the power or limit that it ends, as π/2 does on an integral.
+  const endsScript =
+    isScript(getEnclosingNode(root, parentPath)) && structure === getRow(root, parentPath).at(-1);
+  if (structure?.type === 'fraction' && endsScript) return moveToNextSlot(afterStructure);
   return isCaretStop(root, afterStructure.caret)
     ? afterStructure
     : moveCaret(afterStructure, 'right');
-}
-
-/** False for brackets, grids and the subscripts that hold a condition, as under ∑ or after "]". */
-function holdsOnlyValues(row: Row, nodeIndex: number): boolean {
-  const node = row[nodeIndex];
-  if (node?.type === 'template') return ROOT_OR_ACCENT.test(node.delimiters[0] ?? '');
-  if (node?.type !== 'subscript') return node?.type === 'fraction' || node?.type === 'superscript';
-  const base = row[findScriptsStart(row, nodeIndex) - 1];
-  return base?.type === 'atom' && !isLimitOperator(base);
-}
-
-/** Moves out of every filled fraction, script, root and accent at whose end the caret is. */
-export function moveOutOfValue(expression: Expression): Expression {
-  const { root, caret } = expression;
-  const step = caret.path.at(-1);
-  if (!step) return expression;
-  const path = caret.path.slice(0, -1);
-  const row = getRow(root, path);
-  const slots = getSlots(row[step.nodeIndex]);
-  const isAtEnd = step.slotIndex === slots.length - 1 && caret.index === slots.at(-1)?.length;
-  if (!isAtEnd || caret.index === 0 || !holdsOnlyValues(row, step.nodeIndex)) return expression;
-  return moveOutOfValue({ root, caret: { path, index: findScriptsEnd(row, step.nodeIndex + 1) } });
 }

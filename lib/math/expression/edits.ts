@@ -2,6 +2,7 @@ import { getRow, isEmptySlot, listCarets } from './caret';
 import {
   createAtom,
   EMPTY_BASE,
+  findBase,
   findFactorStart,
   findScriptsEnd,
   findScriptsStart,
@@ -11,6 +12,7 @@ import {
   isBaseMissing,
   isFunctionName,
   isOperator,
+  isRoundBracket,
   isScript,
 } from './nodes';
 import type { Caret, Expression, MathNode, PathStep, Row, Structure } from './types';
@@ -85,10 +87,12 @@ export function insertNodes({ root, caret }: Expression, nodes: Row): Expression
 export function insertFraction({ root, caret }: Expression): Expression {
   const row = getRow(root, caret.path);
   const end = isBaseMissing(row, caret.index) ? caret.index : findScriptsEnd(row, caret.index);
-  const isArgument = isFunctionName(row[findScriptsStart(row, end) - 1]);
-  const start = isArgument ? end : findTermStart(row, end);
+  const start = isFunctionName(findBase(row, end)) ? end : findTermStart(row, end);
+  const term = row.slice(start, end);
+  // The bar groups the numerator, so brackets around all of it are redundant.
+  const numerator = term.length === 1 && isRoundBracket(term[0]) ? getSlots(term[0]).flat() : term;
   return replaceBeforeCaret({ root, caret: { ...caret, index: end } }, start, [
-    { type: 'fraction', delimiters: ['\\frac{', '}{', '}'], slots: [row.slice(start, end), []] },
+    { type: 'fraction', delimiters: ['\\frac{', '}{', '}'], slots: [numerator, []] },
   ]);
 }
 
@@ -106,7 +110,9 @@ export function insertScript(expression: Expression, script: Structure): Express
       return { root, caret: getLastSlotEnd(caret.path, nodeIndex, getSlots(row[nodeIndex])) };
     }
   }
-  const needsBrackets = types[0] === 'fraction' || isDoubleScript(factor, script);
+  const isDegreeSign = getAtomLatex(script.slots[0]?.[0]) === '\\circ';
+  const raisesFraction = findBase(row, caret.index)?.type === 'fraction' && !isDegreeSign;
+  const needsBrackets = raisesFraction || isDoubleScript(factor, script);
   if (script.type === 'superscript' && needsBrackets) {
     return replaceBeforeCaret(expression, start, [
       { type: 'template', delimiters: ['\\left(', '\\right)'], slots: [factor] },

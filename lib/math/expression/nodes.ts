@@ -19,6 +19,7 @@ const OPERATORS = new Set([
 const FUNCTION_NAME =
   /^\\((arc)?(sin|cos|tan|cot|sec|csc|cosec)h?|log|ln|exp|operatorname)(?![a-zA-Z])/;
 const LIMIT_OPERATOR = /^\\(i{1,3}nt|oint|sum|prod|lim|bigcup|bigcap)(?![a-zA-Z])/;
+const CHEMICAL_ELEMENT = /^\\mathrm\{[A-Z][a-z]?\}$/;
 
 export function createAtom(latex: string): Atom {
   return { type: 'atom', latex };
@@ -47,6 +48,25 @@ export function isFunctionName(node: MathNode | undefined): boolean {
 
 export function isLimitOperator(node: MathNode | undefined): boolean {
   return LIMIT_OPERATOR.test(getAtomLatex(node));
+}
+
+export function isElement(node: MathNode | undefined): boolean {
+  return CHEMICAL_ELEMENT.test(getAtomLatex(node));
+}
+
+export function isRoundBracket(node: MathNode | undefined): boolean {
+  return node?.type === 'template' && node.delimiters.join('') === '\\left(\\right)';
+}
+
+export function isInteger(row: Row): boolean {
+  return /^-?\d+$/.test(row.map((node) => getAtomLatex(node) || node.type).join(''));
+}
+
+/** True for the ½ of 2½. */
+export function isMixedNumberFraction(row: Row, index: number): boolean {
+  const node = row[index];
+  const followsDigit = /^\d$/.test(getAtomLatex(row[index - 1]));
+  return followsDigit && node?.type === 'fraction' && node.slots.every(isInteger);
 }
 
 export function getSlots(node: MathNode | undefined): Structure['slots'] {
@@ -87,13 +107,21 @@ export function findFactorStart(row: Row, end: number): number {
   const isNumeral = (index: number): boolean => /^[\d.]$/.test(getAtomLatex(row[index]));
   let start = findScriptsStart(row, end) - 1;
   if (start < 0 || isOperator(row[start]) || isLimitOperator(row[start])) return end;
+  if (isMixedNumberFraction(row, start)) start--;
   while (isNumeral(start) && isNumeral(start - 1)) start--;
   return findOpeningBracket(row, start);
 }
 
-/** Returns the start of the product of factors before `end`. */
+/** Returns the node that carries the scripts, if any, that end at `end`. */
+export function findBase(row: Row, end: number): MathNode | undefined {
+  return row[findScriptsStart(row, end) - 1];
+}
+
+/** Returns the start of the product of factors before `end`, without a leading ½ or d/dx. */
 export function findTermStart(row: Row, end: number): number {
-  let start = end;
-  while (findFactorStart(row, start) < start) start = findFactorStart(row, start);
+  let start = findFactorStart(row, end);
+  while (findFactorStart(row, start) < start && row[start - 1]?.type !== 'fraction') {
+    start = findFactorStart(row, start);
+  }
   return start;
 }

@@ -30,4 +30,6 @@ export interface Caret {
 export interface Expression {
   root: Row;
   caret: Caret;
+  /** True from a tap or an arrow key until the next edit. */
+  isCaretManual?: boolean;
 }

@@ -4,7 +4,7 @@ import { serializeLatex } from '@/lib/math/expression/serializeLatex';
 import type { Caret, Expression, Row } from '@/lib/math/expression/types';
 import { findExceededLimit } from '@/lib/math/latexLimits';
 
-import { insertElement, insertLatex, insertText } from './keyInsertion';
+import { insertLatex, insertText } from './keyInsertion';
 
 const MAX_UNDO_COUNT = 200;
 
@@ -28,7 +28,6 @@ export interface EditorState {
 export type ExpressionCommand =
   | { type: 'insertLatex'; latex: string }
   | { type: 'insertText'; text: string }
-  | { type: 'insertElement'; symbol: string }
   | { type: 'insertNodes'; nodes: Row }
   | { type: 'insertFraction' }
   | { type: 'deleteBackward' }
@@ -57,8 +56,6 @@ function editExpression(expression: Expression, command: ExpressionCommand): Exp
       return insertLatex(expression, command.latex);
     case 'insertText':
       return insertText(expression, command.text);
-    case 'insertElement':
-      return insertElement(expression, command.symbol);
     case 'insertNodes':
       return insertNodes(expression, command.nodes);
     case 'insertFraction':
@@ -66,11 +63,11 @@ function editExpression(expression: Expression, command: ExpressionCommand): Exp
     case 'deleteBackward':
       return deleteBackward(expression);
     case 'moveCaret':
-      return moveCaret(expression, command.direction);
+      return { ...moveCaret(expression, command.direction), isCaretManual: true };
     case 'moveToNextSlot':
       return moveToNextSlot(expression);
     case 'setCaret':
-      return { ...expression, caret: command.caret };
+      return { ...expression, caret: command.caret, isCaretManual: true };
   }
 }
 

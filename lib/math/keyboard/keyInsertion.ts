@@ -1,16 +1,20 @@
 /** What a key adds to the expression, given what is before the caret. */
-import { getRow, moveOutOfValue } from '@/lib/math/expression/caret';
+import { getRow, moveCaret } from '@/lib/math/expression/caret';
 import { insertNodes, insertScript } from '@/lib/math/expression/edits';
 import {
   createAtom,
   getAtomLatex,
+  getSlots,
+  isElement,
+  isInteger,
   isOperator,
-  isRelation,
+  isRoundBracket,
   isScript,
 } from '@/lib/math/expression/nodes';
 import { parseLatex } from '@/lib/math/expression/parseLatex';
 import type { Expression, MathNode } from '@/lib/math/expression/types';
 
+import { exitEndedSlots } from './slotExits';
 import { buildTextLatex } from './templates';
 
 const SPACE = createAtom('\\;');
@@ -21,33 +25,35 @@ function getPreviousNode({ root, caret }: Expression): MathNode | undefined {
   return getRow(root, caret.path)[caret.index - 1];
 }
 
-/** A script joins its base, a relation follows the whole value, and a value after a word is spaced. */
-export function insertLatex(expression: Expression, latex: string): Expression {
+/** True after H or (OH) while it has no subscript. */
+function expectsAtomCount({ root, caret }: Expression): boolean {
+  const row = getRow(root, caret.path);
+  const previousNode = row[caret.index - 1];
+  const isGroup = isRoundBracket(previousNode) && isElement(getSlots(previousNode)[0]?.[0]);
+  return (isGroup || isElement(previousNode)) && row[caret.index]?.type !== 'subscript';
+}
+
+/** A script joins its base, a digit after an element counts it, and a value after a word is spaced. */
+export function insertLatex(initialExpression: Expression, latex: string): Expression {
   const nodes = parseLatex(latex);
   const [firstNode] = nodes;
-  if (firstNode && firstNode.type !== 'atom' && isScript(firstNode) && nodes.length === 1) {
+  if (!firstNode) return initialExpression;
+  const expression = exitEndedSlots(initialExpression, firstNode);
+  if (firstNode.type !== 'atom' && isScript(firstNode) && nodes.length === 1) {
     return insertScript(expression, firstNode);
   }
-  if (isRelation(firstNode)) return insertNodes(moveOutOfValue(expression), nodes);
+  if (isInteger(nodes) && expectsAtomCount(expression)) {
+    return moveCaret(insertNodes(expression, parseLatex(`_{${latex}}`)), 'left');
+  }
   const needsSpace =
     WORD_LATEX.test(getAtomLatex(getPreviousNode(expression))) && !isOperator(firstNode);
   return insertNodes(expression, needsSpace ? [SPACE, ...nodes] : nodes);
 }
 
 /** Maths ignores spaces, so text that follows a value, as a unit does, brings its own. */
-export function insertText(expression: Expression, text: string): Expression {
+export function insertText(initialExpression: Expression, text: string): Expression {
+  const expression = exitEndedSlots(initialExpression, createAtom(buildTextLatex(text)));
   const previousNode = getPreviousNode(expression);
   const needsSpace = previousNode && !isOperator(previousNode) && previousNode.type !== 'subscript';
   return insertNodes(expression, [createAtom(buildTextLatex(needsSpace ? ` ${text}` : text))]);
-}
-
-/** A chemical element ends the count of the one before it, so H, subscript, 2, O gives H₂O. */
-export function insertElement(expression: Expression, symbol: string): Expression {
-  const { root, caret } = expression;
-  const step = caret.path.at(-1);
-  const parentPath = caret.path.slice(0, -1);
-  const isAfterCount =
-    step && caret.index > 0 && getRow(root, parentPath)[step.nodeIndex]?.type === 'subscript';
-  const nextCaret = isAfterCount ? { path: parentPath, index: step.nodeIndex + 1 } : caret;
-  return insertNodes({ root, caret: nextCaret }, [createAtom(`\\mathrm{${symbol}}`)]);
 }

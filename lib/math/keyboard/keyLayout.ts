@@ -41,7 +41,7 @@ const DIGIT_ROWS = ['1 2 3 4 5 plus minus', '6 7 8 9 0 point equals'];
 
 /**
  * Six rows of seven keys per tab. An entry is the name of a key, a digit, a letter, a Greek
- * letter's command, or a unit or chemical element in quotes.
+ * letter's command, a unit in quotes, or a chemical element in square brackets.
  */
 const TAB_ROWS = {
   basic: [
@@ -77,9 +77,9 @@ const TAB_ROWS = {
   ],
   geometry: [
     'angle triangle degree congruent similar parallel perpendicular',
-    'bar arc ray line vector hat circle',
+    'bar arc ray line fraction square "cm"',
     'A B C D E F O',
-    'P Q R unitVectorI unitVectorJ unitVectorK notParallel',
+    'P Q R S T circle notParallel',
     ...DIGIT_ROWS,
   ],
   functions: [
@@ -90,10 +90,17 @@ const TAB_ROWS = {
     ...DIGIT_ROWS,
   ],
   calculus: [
-    'integral definiteIntegral doubleIntegral contourIntegral evaluated differential infinity',
-    'derivative derivativeOf secondDerivative partialDerivative partial prime doublePrime',
-    'limit sum plainSum product function exponential naturalLog',
-    'x y t n fraction power roundBrackets',
+    'integral definiteIntegral evaluated differential plainSum product infinity',
+    'limit derivative derivativeOf secondDerivative function prime doublePrime',
+    'sin cos tan log exponential squareRoot \\pi',
+    'x y t fraction square power roundBrackets',
+    ...DIGIT_ROWS,
+  ],
+  vectors: [
+    'vectorA vectorB vectorC vectorR vector hat ray',
+    'unitVectorI unitVectorJ unitVectorK dot times absoluteValue roundBrackets',
+    'x y z \\lambda \\mu \\theta comma',
+    'fraction square squareRoot partial partialDerivative doubleIntegral contourIntegral',
     ...DIGIT_ROWS,
   ],
   greek: [
@@ -105,10 +112,17 @@ const TAB_ROWS = {
     'fraction square subscript roundBrackets equals plus minus',
   ],
   science: [
+    '"mm" "cm" "m" "km" "g" "kg" "L"',
+    '"s" "h" "N" "J" "W" "V" "A"',
+    'powerOfTen isotope \\Delta \\mu \\Omega celsius text',
+    'fraction square cube inverse power subscript slash',
+    ...DIGIT_ROWS,
+  ],
+  chemistry: [
     'arrow labelledArrow doublyLabelledArrow equilibrium labelledEquilibrium gas precipitate',
-    '"H" "C" "N" "O" "S" "Na" "Cl"',
-    'subscript power isotope powerOfTen \\Delta \\Omega celsius',
-    '"cm" "m" "km" "kg" "s" slash text',
+    '[H] [C] [N] [O] [S] [Cl] [Na]',
+    '[K] [Ca] [Mg] [Al] [Zn] [Fe] [Cu]',
+    '[Pb] [Ag] \\Delta subscript power roundBrackets text',
     ...DIGIT_ROWS,
   ],
 };
@@ -185,20 +199,24 @@ function createLetterKey(entry: string, { isCapital, isUpright }: LetterModifier
   return createInsertKey(t('uprightLetter', { letter: label }), `\\mathrm{${text}}`, face);
 }
 
-/** `text` is a chemical element if it starts with a capital, and otherwise a unit. */
-function createUprightKey(text: string): MathKey {
-  const face: KeyFace = { type: 'uprightLetter', text };
-  const action: KeyAction = /^[A-Z]/.test(text)
-    ? { type: 'insertElement', symbol: text }
-    : { type: 'insertText', text };
-  return { label: text, face, action };
+function createUnitKey(text: string): MathKey {
+  return {
+    label: t('unit', { symbol: text }),
+    face: { type: 'uprightLetter', text },
+    action: { type: 'insertText', text },
+  };
+}
+
+function createElementKey(symbol: string): MathKey {
+  return createInsertKey(symbol, `\\mathrm{${symbol}}`, { type: 'uprightLetter', text: symbol });
 }
 
 function createKey(entry: string, modifiers: LetterModifiers): MathKey {
   const actionKey = ACTION_KEYS[entry];
   if (actionKey) return actionKey;
   if (entry in NAMED_KEYS) return createNamedKey(entry as keyof typeof NAMED_KEYS);
-  if (entry.startsWith('"')) return createUprightKey(entry.slice(1, -1));
+  if (entry.startsWith('"')) return createUnitKey(entry.slice(1, -1));
+  if (entry.startsWith('[')) return createElementKey(entry.slice(1, -1));
   if (entry.startsWith('\\')) {
     return createInsertKey(describeLetter(entry.replace(/^\\(var)?/, '')), entry);
   }

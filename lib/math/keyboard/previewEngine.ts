@@ -14,9 +14,10 @@ import { fillStructure, serializeLatex } from '@/lib/math/expression/serializeLa
 import type { Caret, MathNode, PathStep, Row } from '@/lib/math/expression/types';
 import { joinLatex } from '@/lib/math/latexReader';
 import { renderEquation } from '@/lib/math/renderEquation';
-import { IDENTITY_TRANSFORM, transformBounds, type Bounds } from '@/lib/math/rendering/transform';
+import type { Bounds } from '@/lib/math/rendering/transform';
 import { createTypesetter, type MarkedBox } from '@/lib/math/rendering/typesetter';
 
+import { joinChunks, splitIntoChunks, type ChunkLayout } from './previewChunks';
 import type { PreviewLayout } from './previewLayout';
 
 /** Reserves the space in which the preview draws an empty slot. */
@@ -30,6 +31,8 @@ const CARET_GAPS_EM = { afterAtom: 0.04, afterStructure: 0.16 };
 type MarkerKind = 'row' | 'node' | 'slot';
 
 const typeset = createTypesetter(['html']);
+/** The chunks of the latest expression, most of which the next one repeats. */
+let previousLayoutsByLatex = new Map<string, ChunkLayout>();
 
 function getMarkerName(kind: MarkerKind, path: PathStep[], index = 0): string {
   return `${kind}-${getCaretKey({ path, index })}`;
@@ -90,18 +93,29 @@ function measureCaret(root: Row, caret: Caret, boxes: Map<string, MarkedBox>): B
   return { left: edge, right: edge, top, bottom };
 }
 
-/** Renders `root` with space for its empty slots, and locates every caret position in it. */
-export function layoutExpression(root: Row): PreviewLayout {
-  const { rendering, bounds, markedBoxes } = typeset(markRow(root, []), true);
-  const toPreviewSpace = { ...IDENTITY_TRANSFORM, x: -bounds.left, y: -bounds.top };
-  const caretBoxes = listCarets(root).map((caret) => ({
-    ...transformBounds(measureCaret(root, caret, markedBoxes), toPreviewSpace),
+function layoutChunk(row: Row): ChunkLayout {
+  const { rendering, bounds, markedBoxes } = typeset(markRow(row, []), true);
+  const caretBoxes = listCarets(row).map((caret) => ({
+    ...measureCaret(row, caret, markedBoxes),
     caret,
     caretKey: getCaretKey(caret),
-    isEmptySlot: isEmptySlot(root, caret),
-    isStop: isCaretStop(root, caret),
+    isEmptySlot: isEmptySlot(row, caret),
+    isStop: isCaretStop(row, caret),
   }));
-  return { rendering, caretBoxes };
+  return { rendering, bounds, caretBoxes };
+}
+
+/** Renders `root` with space for its empty slots, and locates every caret position in it. */
+export function layoutExpression(root: Row): PreviewLayout {
+  const layoutsByLatex = new Map<string, ChunkLayout>();
+  const chunks = splitIntoChunks(root).map((chunk) => {
+    const latex = serializeLatex(chunk.row);
+    const layout = previousLayoutsByLatex.get(latex) ?? layoutChunk(chunk.row);
+    layoutsByLatex.set(latex, layout);
+    return { ...chunk, ...layout };
+  });
+  previousLayoutsByLatex = layoutsByLatex;
+  return joinChunks(chunks);
 }
 
 /** Returns `null` when MathJax rejects `root`, as it may after an edit beside typed LaTeX. */
@@ -116,7 +130,9 @@ export function tryLayoutExpression(root: Row): PreviewLayout | null {
 function parseWithSameRendering(latex: string, expectedSvg: string): Row | null {
   try {
     const root = parseLatex(latex);
-    const rendering = renderEquation(serializeLatex(root), true);
+    const serializedLatex = serializeLatex(root);
+    if (serializedLatex === latex) return root;
+    const rendering = renderEquation(serializedLatex, true);
     return rendering.status === 'rendered' && rendering.svg === expectedSvg ? root : null;
   } catch {
     return null;

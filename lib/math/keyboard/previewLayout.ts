@@ -22,7 +22,10 @@ export interface CaretBox extends Bounds {
 }
 
 export interface PreviewLayout {
-  rendering: RenderedEquation;
+  widthEm: number;
+  heightEm: number;
+  /** The artwork, in parts that stand side by side. */
+  chunks: { rendering: RenderedEquation; leftEm: number; topEm: number }[];
   caretBoxes: CaretBox[];
 }
 
@@ -35,7 +38,7 @@ export interface PreviewCanvas {
 }
 
 export function fitPreview(
-  { widthEm, heightEm }: RenderedEquation,
+  { widthEm, heightEm }: PreviewLayout,
   viewport: { width: number; height: number },
 ): PreviewCanvas {
   const fittingFontSize = Math.min(

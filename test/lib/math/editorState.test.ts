@@ -29,6 +29,12 @@ describe('fraction', () => {
       '\\sin^{2}\\frac{x}{}',
     ],
     ['leaves a limit outside', 'Limit, 0, Next box, x, Fraction', '\\lim_{x\\to0}\\frac{x}{}'],
+    [
+      'drops brackets around its whole numerator',
+      'Brackets, a, Plus, b, Next box, Fraction',
+      '\\frac{a+b}{}',
+    ],
+    ['leaves a derivative sign outside', 'Derivative, x, Fraction', '\\frac{d}{dx}\\frac{x}{}'],
     ['leaves the whole part of a mixed number', '2, Mixed number, 1', '2\\frac{1}{}'],
   ])('%s', expectLatex);
 
@@ -41,24 +47,19 @@ describe('power', () => {
   test.each([
     ['brackets a power', '2, x, Square, Cube', '2\\left(x^{2}\\right)^{3}'],
     ['brackets a fraction', '1, Fraction, 2, Next box, Square', '\\left(\\frac{1}{2}\\right)^{2}'],
+    [
+      'brackets all of a mixed number',
+      '2, Mixed number, 1, Next box, 2, Next box, Square',
+      '\\left(2\\frac{1}{2}\\right)^{2}',
+    ],
+    [
+      'adds no brackets for a degree sign',
+      '7, Mixed number, 1, Next box, 2, Next box, Degree',
+      '7\\frac{1}{2}^{\\circ}',
+    ],
     ['asks for a missing base first', 'Power, 1, 0, Next box, 3', '10^{3}'],
     ['stays on its base when an operator follows', 'Square, x, Plus, 1', 'x^{2}+1'],
     ['shares a base with a subscript', 'x, Subscript, 1, Next box, Square', 'x_{1}^{2}'],
-  ])('%s', expectLatex);
-});
-
-describe('relation', () => {
-  test.each([
-    ['follows a fraction', '1, Fraction, 2, Equals, x', '\\frac{1}{2}=x'],
-    [
-      'follows a root in a denominator',
-      '1, Fraction, Square root, 3, Equals',
-      '\\frac{1}{\\sqrt{3}}=',
-    ],
-    ['follows a power', '2, Power, x, Equals, 8', '2^{x}=8'],
-    ['follows a subscript', 'a, Subscript, n, Equals', 'a_{n}='],
-    ['stays in the lower limit of a sum', 'Sum, n, Equals, 1', '\\sum_{n=1}^{}'],
-    ['stays in brackets', 'Curly brackets, x, Equals', '\\left\\{x=\\right\\}'],
   ])('%s', expectLatex);
 });
 
@@ -73,6 +74,11 @@ describe('caret', () => {
       '2\\int_{}^{}',
     ],
     ['visits both limits', 'Sum, 1, Next box, n, Next box, x', '\\sum_{1}^{n}x'],
+    [
+      'leaves a limit together with its fraction',
+      'Definite integral, 0, Next box, pi, Fraction, 2, Next box, x',
+      '\\int_{0}^{\\frac{\\pi}{2}}x',
+    ],
     ['visits both slots of nCr', 'Combinations, 5, Next box, 2', '{}^{5}\\mathrm{C}_{2}'],
     ['re-enters an existing subscript', 'a, Subscript, 1, Next box, Subscript, 2', 'a_{12}'],
     ['returns to a skipped slot', 'Fraction, Next box, 2, Next box, Next box, 1', '\\frac{1}{2}'],
@@ -145,7 +151,7 @@ describe('limits', () => {
 });
 
 test('a unit is spaced from its value but not within itself', () => {
-  expect(pressKeys('5, m, Slash, s').draft.latex).toBe('5\\text{ m}/\\text{s}');
+  expect(pressKeys('5, Unit m, Slash, Unit s').draft.latex).toBe('5\\text{ m}/\\text{s}');
 });
 
 test('a value is spaced from the word before it', () => {
@@ -162,8 +168,4 @@ test('a fraction leaves out the word before its numerator', () => {
 
 test('an amount follows the rupee sign directly', () => {
   expect(pressKeys('Rupee, 5').draft.latex).toBe('\\text{₹}5');
-});
-
-test('an element ends the subscript before it', () => {
-  expect(pressKeys('H, Subscript, 2, O').draft.latex).toBe('\\mathrm{H}_{2}\\mathrm{O}');
 });

@@ -3,7 +3,7 @@ import { array, assert, constantFrom, oneof, property, string } from 'fast-check
 
 import keyFaces from '@/assets/mathKeyFaces.json';
 import { renderKeyFaces } from '@/dev/math/renderKeyFaces';
-import { getCaretKey } from '@/lib/math/expression/caret';
+import { getCaretKey, listCarets } from '@/lib/math/expression/caret';
 import { parseLatex } from '@/lib/math/expression/parseLatex';
 import { applyCommand, createEditorState, type Draft } from '@/lib/math/keyboard/editorState';
 import { layoutExpression } from '@/lib/math/keyboard/previewEngine';
@@ -52,6 +52,13 @@ test('any key sequence leaves the caret at a position that the preview shows', (
   assertForAnyKeySequence(({ expression }) => {
     const caretKeys = layoutExpression(expression!.root).caretBoxes.map((box) => box.caretKey);
     expect(caretKeys).toContain(getCaretKey(expression!.caret));
+  });
+});
+
+test('the preview of any key sequence locates each caret position once', () => {
+  assertForAnyKeySequence(({ expression }) => {
+    const carets = layoutExpression(expression!.root).caretBoxes.map((box) => box.caret);
+    expect(carets).toEqual(listCarets(expression!.root));
   });
 });
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { EquationEditor } from '@/components/domain/math/EquationEditor';
-import { addRecentEquation, RECENT_EQUATIONS } from '@/lib/math/keyboard/recentEquations';
-import { readSetting } from '@/lib/storage/settingRepository';
+import { addRecentEquation, readRecentEquations } from '@/lib/math/keyboard/recentEquations';
+import { AUTOSAVE_DELAY_MS } from '@/lib/storage/autosave';
 import { QUADRATIC_FORMULA, QUADRATIC_FORMULA_KEYS } from '@/test/support/mathKeys';
 import { advanceTime, enterText, renderInApp } from '@/test/support/renderApp';
 
@@ -149,7 +149,7 @@ test('an inserted equation joins the recent ones', async () => {
 
   await tapControls('x, Square, Insert');
 
-  expect(await readSetting(database, RECENT_EQUATIONS)).toEqual(['x^{2}']);
+  expect(await readRecentEquations(database)).toEqual(['x^{2}']);
 });
 
 test('a recent equation goes in at the caret', async () => {
@@ -158,4 +158,32 @@ test('a recent equation goes in at the caret', async () => {
   await tapControls('Recent: \\pi r');
 
   expectPreview('2\\pi r');
+});
+
+test('an equation that is still open is stored as the most recent one', async () => {
+  const { database } = await renderEditor();
+
+  await tapControls('x, Fraction');
+  await advanceTime(AUTOSAVE_DELAY_MS);
+
+  expect(await readRecentEquations(database)).toEqual(['\\frac{x}{}']);
+});
+
+test('a discarded equation does not join the recent ones', async () => {
+  const { database } = await renderEditor();
+  await tapControls('x');
+  await advanceTime(AUTOSAVE_DELAY_MS);
+
+  await tapControls('Close, Discard');
+  await advanceTime(AUTOSAVE_DELAY_MS);
+
+  expect(await readRecentEquations(database)).toEqual([]);
+});
+
+test('the subject tab last used follows the general tabs when the keys are next shown', async () => {
+  await renderEditor('x');
+
+  await tapControls('Chemistry, abc, LaTeX, LaTeX');
+
+  expect(screen.getAllByRole('radio')[3]).toHaveAccessibleName('Chemistry');
 });
