@@ -17,6 +17,7 @@ const UNUSED_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
   'WAKE_LOCK',
 ];
 
@@ -58,6 +59,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    './plugins/withBackupRules',
     './plugins/withLegacyStoragePermission',
     ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     ['expo-router', { sitemap: false }],

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 const ML_KIT_PACKAGE = '@react-native-ml-kit/text-recognition';
 const VISION_PACKAGE = 'expo-text-extractor';
-const RELEASE_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'CAMERA', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'];
+const RELEASE_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'CAMERA', 'WRITE_EXTERNAL_STORAGE'];
 
 function runJsonCommand(scriptName: string, parameters: string[], appVariant?: string) {
   const output = execFileSync(
@@ -95,6 +95,13 @@ describe('Android', () => {
 
   test('takes part in the system backup, as the About screen says', () => {
     expect(releaseConfig.application['android:allowBackup']).toBe('true');
+  });
+
+  test('declares the rules of the system backup', () => {
+    expect(releaseConfig.application).toMatchObject({
+      'android:fullBackupContent': '@xml/backup_rules',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
   });
 });
 

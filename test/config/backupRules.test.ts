@@ -1,0 +1,31 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createSlotFileStore, SLOT_INDEXES } from '@/lib/storage/workspaceSlot';
+import withBackupRules from '@/plugins/withBackupRules';
+import { createFakeFileStore } from '@/test/fakes/fileStore';
+
+const platformProjectRoot = mkdtempSync(path.join(tmpdir(), 'chalkleaf-android-'));
+
+beforeAll(() =>
+  withBackupRules({}).mods.android.dangerous({ mods: {}, modRequest: { platformProjectRoot } }),
+);
+afterAll(() => rmSync(platformProjectRoot, { recursive: true }));
+
+async function listRecentDirectories() {
+  const fileStore = createFakeFileStore('');
+  for (const slotIndex of SLOT_INDEXES) {
+    await createSlotFileStore(fileStore, slotIndex).writeBytes('recent/a.pdf', new Uint8Array());
+  }
+  return [...fileStore.filesByUri.keys()].map((filePath) => path.posix.dirname(filePath));
+}
+
+test.each(['backup_rules', 'data_extraction_rules'])(
+  '%s excludes only the recent files of each slot',
+  async (name) => {
+    const xml = readFileSync(`${platformProjectRoot}/app/src/main/res/xml/${name}.xml`, 'utf8');
+
+    expect(xml.match(/(?<=path=")[^"]+/g)).toEqual(await listRecentDirectories());
+  },
+);
