@@ -3,22 +3,28 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { palette } from '@/constants/tokens';
-import { useHasOverlay } from '@/hooks/app/overlayStore';
+import { useTopOverlayId } from '@/hooks/app/overlayStore';
+
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 export interface OverlayHostProps {
+  /** The route that `children` show, where they are a navigator. */
+  pathname?: string;
   children: ReactNode;
 }
 
 /** Draws overlays above its children, and hides the children from screen readers meanwhile. */
-export function OverlayHost({ children }: OverlayHostProps): ReactNode {
-  const hasOverlay = useHasOverlay();
+export function OverlayHost({ pathname = '', children }: OverlayHostProps): ReactNode {
+  const topOverlayId = useTopOverlayId();
 
   return (
-    <Portal.Host>
-      <View aria-hidden={hasOverlay} collapsable={false} style={styles.content}>
-        {children}
-      </View>
-    </Portal.Host>
+    <DoubleTapGuard contentKey={topOverlayId ?? pathname}>
+      <Portal.Host>
+        <View aria-hidden={topOverlayId !== undefined} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </Portal.Host>
+    </DoubleTapGuard>
   );
 }
 

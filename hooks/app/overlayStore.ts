@@ -3,8 +3,8 @@ import { create } from 'zustand';
 
 const useOverlayIds = create<string[]>(() => []);
 
-export function useHasOverlay(): boolean {
-  return useOverlayIds((ids) => ids.length > 0);
+export function useTopOverlayId(): string | undefined {
+  return useOverlayIds((ids) => ids.at(-1));
 }
 
 /** Registers the calling overlay and returns whether a later one covers it. */

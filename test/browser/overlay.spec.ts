@@ -47,3 +47,18 @@ test('a text prompt opens with its field focused', async ({ page }) => {
   await expect(page.getByRole('dialog')).toHaveCSS('opacity', '1');
   await expect(page.getByRole('textbox')).toBeFocused();
 });
+
+test('a double tap that opens a sheet presses nothing in it', async ({ page }) => {
+  await page.clock.install();
+  await openApp(page);
+  const { x, y, width, height } = await page.getByRole('button', { name: 'Create' }).boundingBox();
+  await page.clock.pauseAt(Date.now() + 600_000);
+
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.clock.runFor(100);
+  const sheetTitle = await page.getByRole('dialog').getAttribute('aria-label');
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.clock.resume();
+
+  await expect(page.getByRole('dialog', { name: sheetTitle })).toHaveCSS('opacity', '1');
+});

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,10 +12,11 @@ import { renderScreenBoundary } from './ScreenBoundary';
 /** The stack of screens, under any overlays. */
 export function RootNavigator(): ReactNode {
   const isBackHandled = useIsBackHandled();
+  const pathname = usePathname();
   useSaveOnLeave();
 
   return (
-    <OverlayHost>
+    <OverlayHost pathname={pathname}>
       <Stack
         screenOptions={{
           headerShown: false,
