@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, space, type ToneName } from '@/constants/tokens';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { IconAction } from './IconAction';
+import { MenuButton } from './MenuButton';
 import { cardSurfaceStyle } from './SurfaceCard';
 import { useTone } from './theme';
 import { Touchable } from './Touchable';
@@ -34,7 +33,6 @@ export function CardRow({
   onPress,
   onOpenMenu,
 }: CardRowProps): ReactNode {
-  const { t } = useTranslation();
   const { accent } = useTone(tone);
 
   return (
@@ -58,15 +56,7 @@ export function CardRow({
         </View>
         {!onOpenMenu && <Icon name="chevron-forward" color={accent} />}
       </Touchable>
-      {onOpenMenu && (
-        <IconAction
-          icon="ellipsis-vertical"
-          size="md"
-          color={palette.muted}
-          label={t('moreActionsFor', { name: title })}
-          onPress={onOpenMenu}
-        />
-      )}
+      {onOpenMenu && <MenuButton name={title} onPress={onOpenMenu} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { elevations, radii, space } from '@/constants/tokens';
 
@@ -9,6 +10,9 @@ export type FloatingButtonProps = Pick<ActionButtonProps, 'label' | 'icon' | 'on
 
 /** A list's main action, over the bottom right corner of its parent view. */
 export function FloatingButton({ icon = 'add', ...buttonProps }: FloatingButtonProps): ReactNode {
+  // Above the keyboard it would cover the few search results that fit.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  if (isKeyboardVisible) return null;
   return <ActionButton {...buttonProps} icon={icon} style={styles.button} />;
 }
 

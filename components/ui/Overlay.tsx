@@ -5,6 +5,7 @@ import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { durationsMs, palette } from '@/constants/tokens';
 import { useIsOverlayCovered } from '@/hooks/app/overlayStore';
+import { hideStaleToast } from '@/hooks/app/toastStore';
 import { useBackButton } from '@/hooks/app/useBackButton';
 
 export interface OverlayProps {
@@ -22,7 +23,10 @@ export interface OverlayProps {
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const isCovered = useIsOverlayCovered();
   useBackButton(onClose);
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    hideStaleToast();
+  }, []);
   const opacity = useSharedValue(0);
   useEffect(() => opacity.set(withTiming(1, { duration: durationsMs.transition })), [opacity]);
 

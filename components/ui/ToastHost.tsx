@@ -16,7 +16,7 @@ const KEYBOARD_CLEARANCE = sizes.primaryButton + space.lg;
 
 /** Shows the current toast above every screen and sheet, and above the keyboard. */
 export function ToastHost(): ReactNode {
-  const { toast, sequenceNumber } = useToastStore();
+  const { toast, shownAtMs } = useToastStore();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const toastAction = useAsyncAction(() => {
     hideToast();
@@ -36,7 +36,8 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   return (
     <Snackbar
-      key={sequenceNumber}
+      // Restarts the display time when a toast replaces another.
+      key={shownAtMs}
       visible
       duration={toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
       action={

@@ -29,24 +29,25 @@ export function TopBar({
 
   return (
     <View style={topBarStyle}>
-      <View style={styles.side}>
-        <IconAction
-          icon={leaveIcon === 'back' ? 'chevron-back' : 'close'}
-          label={t(leaveIcon)}
-          onPress={onLeave}
-        />
-      </View>
-      <View style={styles.titles}>
-        <AppText role="heading" size="large" weight="medium" align="center" numberOfLines={1}>
-          {title}
-        </AppText>
-        {!!subtitle && (
-          <AppText size="caption" color={palette.muted} align="center" numberOfLines={1}>
-            {subtitle}
+      <IconAction
+        icon={leaveIcon === 'back' ? 'chevron-back' : 'close'}
+        label={t(leaveIcon)}
+        onPress={onLeave}
+      />
+      <View style={styles.middle}>
+        <View style={styles.centeringSpacer} />
+        <View style={styles.titles}>
+          <AppText role="heading" size="large" weight="medium" align="center" numberOfLines={1}>
+            {title}
           </AppText>
-        )}
+          {!!subtitle && (
+            <AppText size="caption" color={palette.muted} align="center" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
       </View>
-      <View style={[styles.side, styles.actions]}>{children}</View>
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -60,7 +61,14 @@ export const topBarStyle: ViewStyle = {
 };
 
 const styles = StyleSheet.create({
-  side: { minWidth: 2 * sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  actions: { justifyContent: 'flex-end' },
-  titles: { flex: 1 },
+  middle: { flex: 1, flexDirection: 'row' },
+  // Takes free width first, to balance the second action. A long title leaves it none.
+  centeringSpacer: { flexGrow: 1000, maxWidth: sizes.touchTarget },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  actions: {
+    minWidth: 2 * sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
 });

@@ -8,17 +8,19 @@ export interface Toast {
   action?: { label: string; onPress: () => unknown };
 }
 
-/** `sequenceNumber` restarts the display time when a toast replaces an identical one. */
-export const useToastStore = create<{ toast: Toast | null; sequenceNumber: number }>(() => ({
-  toast: null,
-  sequenceNumber: 0,
-}));
+interface ToastState {
+  toast: Toast | null;
+  /** From `performance.now()`. */
+  shownAtMs: number;
+}
+
+/** A younger toast belongs to the action that is still opening an overlay. */
+const STALE_TOAST_AGE_MS = 500;
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, shownAtMs: 0 }));
 
 export function showToast(message: string, action?: Toast['action']): void {
-  useToastStore.setState(({ sequenceNumber }) => ({
-    toast: { message, action },
-    sequenceNumber: sequenceNumber + 1,
-  }));
+  useToastStore.setState({ toast: { message, action }, shownAtMs: performance.now() });
 }
 
 export function showUndoToast(message: string, onUndo: () => unknown): void {
@@ -39,4 +41,9 @@ export function showAutosaveErrorToast(error: unknown): void {
 
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+/** Hides the toast of an earlier action. */
+export function hideStaleToast(): void {
+  if (performance.now() - useToastStore.getState().shownAtMs > STALE_TOAST_AGE_MS) hideToast();
 }
