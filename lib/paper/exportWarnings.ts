@@ -1,6 +1,8 @@
 import { i18n } from '@/lib/i18n';
 import { getPlainText } from '@/lib/richText/traversal';
 
+import { calculatePaperMarks, formatMarks } from './marks';
+import { formatMarksLabel } from './marksLabel';
 import {
   calculateQuestionNumbers,
   getSectionQuestions,
@@ -42,6 +44,17 @@ function describeIncompleteQuestions({ sections }: Paper): string[] {
   ];
 }
 
+function describeMissedTarget(paper: Paper): string[] {
+  const totalMarks = calculatePaperMarks(paper);
+  if (paper.targetMarks === null || paper.targetMarks === totalMarks) return [];
+  return [
+    i18n.t('papers:warnings.offTarget', {
+      total: formatMarksLabel(totalMarks),
+      target: formatMarks(paper.targetMarks),
+    }),
+  ];
+}
+
 function getItemTexts(item: SectionItem): string[] {
   return item.kind === 'directions'
     ? [getPlainText(item.content)]
@@ -71,6 +84,7 @@ function describeQuestionReferences(paper: Paper): string[] {
 export function describeExportWarnings(paper: Paper): string[] {
   return [
     ...describeIncompleteQuestions(paper),
+    ...describeMissedTarget(paper),
     ...describeStructureWarnings(paper),
     ...describeQuestionReferences(paper),
   ];

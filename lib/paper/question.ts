@@ -20,7 +20,7 @@ export type QuestionOption = z.infer<typeof questionOptionSchema>;
  * A question holds the fields of every type, so changing `type` discards nothing.
  *
  * With `parts` or `alternatives` (never both) it is a group: its stem is an optional lead-in, and
- * its own type, marks, options, key and answer space are ignored. `alternatives` lists every
+ * its own type, marks, options, key and answer space are not printed. `alternatives` lists every
  * choice, so "A OR B" has two.
  */
 export const questionSchema = z.object({
@@ -86,6 +86,10 @@ export function createEmptyQuestion(
 /** Returns the alternatives or parts of a group, and nothing for a single question. */
 export function getChildQuestions(question: Question): Question[] {
   return question.alternatives.length > 0 ? question.alternatives : question.parts;
+}
+
+export function isQuestionGroup(question: Question): boolean {
+  return getChildQuestions(question).length > 0;
 }
 
 /** Returns `question` followed by its parts and alternatives at every depth. */

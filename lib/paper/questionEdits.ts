@@ -5,11 +5,13 @@ import { createRichText } from '@/lib/richText/builders';
 import { isRichTextEmpty } from '@/lib/richText/traversal';
 
 import { calculateQuestionMarks } from './marks';
+import { replaceParts } from './partMarks';
 import {
   createEmptyQuestion,
   flattenQuestion,
   getChildQuestions,
   getFilledOptions,
+  isQuestionGroup,
   type Question,
   type QuestionType,
 } from './question';
@@ -73,6 +75,19 @@ export function createFollowingQuestion(previous: Question, generateId: Generate
   return createEmptyQuestion(generateId, { type, answerSpace, ...(marks > 0 && { marks }) });
 }
 
+function isWrittenType(type: QuestionType): boolean {
+  return type === 'short' || type === 'long';
+}
+
+/** Gives `style` to each short or long question in `root` that has no answer space. */
+export function addAnswerSpace(root: Question, style: Question['answerSpace']['style']): Question {
+  return mapQuestions(root, (question) =>
+    isWrittenType(question.type) && question.answerSpace.style === 'none'
+      ? { ...question, answerSpace: { ...question.answerSpace, style } }
+      : question,
+  );
+}
+
 /**
  * Sets `type`. `writtenSpaceStyle` is the answer space that the section gives to written answers;
  * unless the teacher has chosen another style, only short and long questions have it.
@@ -84,7 +99,7 @@ export function changeQuestionType(
 ): Question {
   const { answerSpace } = question;
   const getDefaultStyle = (questionType: QuestionType): typeof writtenSpaceStyle =>
-    questionType === 'short' || questionType === 'long' ? writtenSpaceStyle : 'none';
+    isWrittenType(questionType) ? writtenSpaceStyle : 'none';
   return answerSpace.style === getDefaultStyle(question.type)
     ? { ...question, type, answerSpace: { ...answerSpace, style: getDefaultStyle(type) } }
     : { ...question, type };
@@ -115,10 +130,10 @@ function splitQuestion(
 export function addPart(question: Question, generateId: GenerateId): Question {
   const lastPart = question.parts.at(-1);
   if (lastPart)
-    return {
-      ...question,
-      parts: [...question.parts, createFollowingQuestion(lastPart, generateId)],
-    };
+    return replaceParts(question, [
+      ...question.parts,
+      createFollowingQuestion(lastPart, generateId),
+    ]);
   const { group, child } = splitQuestion(question, generateId);
   return { ...group, stem: question.stem, parts: [{ ...child, stem: createRichText() }] };
 }
@@ -149,15 +164,31 @@ function unwrapAlternative(group: Question, alternative: Question): Question {
   return { ...alternative, ...pickIdentity(group), stem };
 }
 
+function removeAlternative(group: Question, alternative: Question): Question {
+  const alternatives = group.alternatives.filter((other) => other !== alternative);
+  const [first] = alternatives;
+  return first && alternatives.length === 1
+    ? unwrapAlternative(group, first)
+    : { ...group, alternatives };
+}
+
+/** Removing a part that has no text reverses `addPart`. */
+function removePart(group: Question, part: Question): Question {
+  const parts = group.parts.filter((other) => other !== part);
+  const isUnused = isRichTextEmpty(part.stem) && !isQuestionGroup(part);
+  if (parts.length > 0) return isUnused ? replaceParts(group, parts) : { ...group, parts };
+  return isUnused
+    ? { ...part, ...pickIdentity(group), stem: group.stem }
+    : { ...group, parts, attemptCount: null };
+}
+
 export function removeChildQuestion(root: Question, questionId: string): Question {
   return mapQuestions(root, (parent) => {
-    const children = getChildQuestions(parent).filter(({ id }) => id !== questionId);
-    if (children.length === getChildQuestions(parent).length) return parent;
-    const [firstChild] = children;
-    if (!firstChild) return { ...replaceChildren(parent, []), attemptCount: null };
-    if (parent.alternatives.length > 0 && children.length === 1)
-      return unwrapAlternative(parent, firstChild);
-    return replaceChildren(parent, children);
+    const child = getChildQuestions(parent).find(({ id }) => id === questionId);
+    if (!child) return parent;
+    return parent.alternatives.length > 0
+      ? removeAlternative(parent, child)
+      : removePart(parent, child);
   });
 }
 

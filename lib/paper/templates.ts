@@ -126,6 +126,13 @@ export function createNextSection(paper: Paper, generateId: GenerateId): Section
   return createEmptySection(generateId, { title: formatSectionTitle(number, labelLanguage) });
 }
 
+/** True when `paper` has one section, and that still has the title that a template gave it. */
+export function hasOnlyDefaultSection({ sections, layout }: Paper): boolean {
+  return (
+    sections.length === 1 && sections[0]?.title === formatSectionTitle(1, layout.labelLanguage)
+  );
+}
+
 /** Creates a paper without questions, with the school name, logo and layout of `lastPaper`. */
 export function createPaperFromTemplate(
   templateName: TemplateName,

@@ -45,3 +45,12 @@ test('accepts a question number in a paper with one set', () => {
     ),
   ).toEqual([]);
 });
+
+test.each([
+  [80, ['The paper adds up to 2 marks, but your target is 80.']],
+  [2, []],
+])('with a target of %d, a total of 2 gives %j', (targetMarks, expected) => {
+  const paper = createPaper({ targetMarks, sections: [createSectionWithStems(['Why?', 'How?'])] });
+
+  expect(describeExportWarnings(paper)).toEqual(expected);
+});

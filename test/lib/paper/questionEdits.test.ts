@@ -1,4 +1,5 @@
 import { calculateQuestionMarks } from '@/lib/paper/marks';
+import type { Question } from '@/lib/paper/question';
 import {
   addAlternative,
   addPart,
@@ -9,6 +10,58 @@ import {
 import { createInlineRichText, createRichText } from '@/lib/richText/builders';
 import { getPlainText } from '@/lib/richText/traversal';
 import { createOptions, createQuestion, generateTestId } from '@/test/support/factories';
+
+function createParts(marks: number, partCount: number) {
+  let question = createQuestion({ marks });
+  while (question.parts.length < partCount) question = addPart(question, generateTestId);
+  return question;
+}
+
+function getPartMarks({ parts }: Question) {
+  return parts.map(({ marks }) => marks);
+}
+
+test.each([
+  [4, [2, 2]],
+  [4, [1, 1, 2]],
+  [5, [2, 3]],
+  [2, [1, 1, 1]],
+  [0.5, [0.5, 0.5]],
+])('a question of %d marks gives its new parts %j', (marks, expected) => {
+  expect(getPartMarks(createParts(marks, expected.length))).toEqual(expected);
+});
+
+test('a new part repeats marks that were set by hand', () => {
+  const question = createQuestion({ marks: 5, parts: [createQuestion({ marks: 2 })] });
+
+  expect(getPartMarks(addPart(question, generateTestId))).toEqual([2, 2]);
+});
+
+test('a new part repeats the marks of "any N" parts', () => {
+  const question = { ...createParts(4, 2), attemptCount: 2 };
+
+  expect(getPartMarks(addPart(question, generateTestId))).toEqual([2, 2, 2]);
+});
+
+test('removing an unused part returns its marks to the others', () => {
+  const question = createParts(4, 3);
+
+  expect(getPartMarks(removeChildQuestion(question, question.parts[2].id))).toEqual([2, 2]);
+});
+
+test('removing a typed part leaves the marks of the others', () => {
+  const question = createQuestion({ marks: 2, parts: [createQuestion(), createQuestion()] });
+
+  expect(getPartMarks(removeChildQuestion(question, question.parts[0].id))).toEqual([1]);
+});
+
+test('restores the options and key when the added part is removed', () => {
+  const options = createOptions('2', '4');
+  const question = createQuestion({ type: 'mcq', options, correctOptionId: options[0].id });
+  const group = addPart(question, generateTestId);
+
+  expect(removeChildQuestion(group, group.parts[0].id)).toEqual(question);
+});
 
 test('keeps the stem as the lead-in and moves the options and marks to the first part', () => {
   const question = createQuestion({ type: 'mcq', marks: 2, options: createOptions('2', '3') });

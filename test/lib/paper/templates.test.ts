@@ -8,6 +8,7 @@ import {
   changePaperLayout,
   createNextSection,
   createPaperFromTemplate,
+  hasOnlyDefaultSection,
   TEMPLATE_NAMES,
   type TemplateName,
 } from '@/lib/paper/templates';
@@ -91,4 +92,14 @@ test('Hindi labels keep the text that the teacher wrote', () => {
   expect(changePaperLayout(createPaper({ sections }), { labelLanguage: 'hi' }).sections).toEqual(
     sections,
   );
+});
+
+test.each([
+  [['Section A'], true],
+  [['Grammar'], false],
+  [['Section A', 'Section B'], false],
+])('the titles %j are only the default section: %s', (titles, expected) => {
+  const paper = createPaper({ sections: titles.map((title) => createSection({ title })) });
+
+  expect(hasOnlyDefaultSection(paper)).toBe(expected);
 });
