@@ -2,6 +2,7 @@ import { openWorkspace } from '@/lib/storage/workspace';
 import { registerApp } from '@/registerApp';
 
 import { preserveCoveredScreenLayout } from './phoneBehavior/coveredScreens';
+import { preserveEditorFocus } from './phoneBehavior/editorFocus';
 import { installFontScale } from './phoneBehavior/fontScale';
 import { installNativeMeasureLayout } from './phoneBehavior/measureLayout';
 import { preventCanvasClicks } from './phoneBehavior/preventCanvasClicks';
@@ -28,6 +29,7 @@ export async function startApp(): Promise<void> {
   installFontScale();
   installNativeMeasureLayout();
   preserveCoveredScreenLayout();
+  preserveEditorFocus();
   preventCanvasClicks();
   registerApp(services);
 }
