@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
 import { useStableCallback } from '@/hooks/app/useStableCallback';
+import { getTextFieldId } from '@/lib/editor/question/questionFields';
 import type { Question } from '@/lib/paper/question';
 import { createFollowingQuestion, hasQuestionContent } from '@/lib/paper/questionEdits';
 import { validateQuestion, type QuestionError } from '@/lib/paper/questionValidation';
@@ -13,7 +14,7 @@ import type { QuestionDraftEditor } from './useQuestionDraft';
 export type SubmitIntent = 'leave' | 'done' | 'addNext';
 
 interface SubmitHandlers {
-  onClose: (question: Question) => void;
+  onClose: () => void;
   onAddNext?: (nextQuestion: Question) => void;
 }
 
@@ -22,6 +23,8 @@ export interface QuestionSubmit {
   errors: QuestionError[];
   failedSubmitCount: number;
   submitQuestion: (intent: SubmitIntent) => void;
+  /** Moves on to an empty question without validating the current one. */
+  openNextQuestion: (question: Question) => void;
 }
 
 /** Done, Close and "Save and add next". Each waits for the last keystroke to cross the bridge. */
@@ -37,16 +40,22 @@ export function useQuestionSubmit(
 
   function showErrors(errors: QuestionError[]): void {
     const marksError = errors.find(({ code }) => code === 'invalidMarks');
+    const stemError = errors.find(({ code }) => code === 'emptyStem');
     if (marksError) editor.selectQuestion(marksError.questionId);
+    else if (stemError) editor.session.focusField(getTextFieldId(stemError.questionId, 'stem'));
     setFailedSubmitCount((count) => count + 1);
     playHaptic('error');
   }
 
-  function addNextQuestion(question: Question): void {
-    const nextQuestion = createFollowingQuestion(question, generateId);
-    editor.openQuestion(nextQuestion);
+  function openNextQuestion(question: Question): void {
+    editor.openQuestion(question);
     setFailedSubmitCount(0);
     setHasAddedNext(true);
+  }
+
+  function addNextQuestion(question: Question): void {
+    const nextQuestion = createFollowingQuestion(question, generateId);
+    openNextQuestion(nextQuestion);
     onAddNext?.(nextQuestion);
     playHaptic('success');
   }
@@ -61,7 +70,7 @@ export function useQuestionSubmit(
     if (errors.length > 0) return showErrors(errors);
     if (intent === 'addNext') return addNextQuestion(question);
     setIsClosed(true);
-    onClose(question);
+    onClose();
   });
 
   const submitAction = useAsyncAction(async (intent: SubmitIntent) => {
@@ -78,5 +87,6 @@ export function useQuestionSubmit(
     errors: failedSubmitCount > 0 ? validateQuestion(editor.draft) : [],
     failedSubmitCount,
     submitQuestion,
+    openNextQuestion,
   };
 }

@@ -4,6 +4,7 @@ import { formatBracketedLabel } from '@/lib/paper/print/itemLabels';
 import {
   getChildQuestions,
   getFilledOptions,
+  isQuestionGroup,
   questionSchema,
   type Question,
 } from '@/lib/paper/question';
@@ -19,8 +20,7 @@ function listPrintedOptions(question: Question): RichText[] {
     ...(question.type === 'mcq' ? question.options : []),
     ...(question.type === 'match' ? [...question.matchLeftItems, ...question.matchRightItems] : []),
   ];
-  const isGroup = getChildQuestions(question).length > 0;
-  return isGroup ? [] : getFilledOptions(options).map((option) => option.content);
+  return isQuestionGroup(question) ? [] : getFilledOptions(options).map((option) => option.content);
 }
 
 /** Joins the options or match items into one lettered paragraph; `null` when there are none. */

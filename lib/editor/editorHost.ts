@@ -129,7 +129,11 @@ export class EditorHost<View extends FieldView> {
       id: snapshot.id,
       revision: snapshot.revision,
       view: this.createView({
-        state: createEditorState(snapshot, () => this.focusNextLine(field)),
+        state: createEditorState(
+          snapshot,
+          () => this.focusNextLine(field),
+          () => this.findNextLine(field) !== undefined,
+        ),
         assets: this.assets,
         dispatch: (transaction) => this.applyTransaction(field, transaction),
         onFocus: () => this.activateField(field),
@@ -180,11 +184,15 @@ export class EditorHost<View extends FieldView> {
     this.getView(fieldId)?.focus();
   }
 
+  private findNextLine(field: HostedField<View>): HostedField<View> | undefined {
+    const nextField = this.fields[this.fields.indexOf(field) + 1];
+    return nextField && getFieldKind(nextField.view.state) === 'line' ? nextField : undefined;
+  }
+
   /** Moves on through a run of `line` fields, and closes the keyboard after the last. */
   private focusNextLine(field: HostedField<View>): void {
-    const nextField = this.fields[this.fields.indexOf(field) + 1];
-    if (nextField && getFieldKind(nextField.view.state) === 'line')
-      this.focusField({ fieldId: nextField.id, caret: 'end' });
+    const nextField = this.findNextLine(field);
+    if (nextField) this.focusField({ fieldId: nextField.id, caret: 'end' });
     else field.view.blur();
   }
 

@@ -8,8 +8,9 @@ import { goToNextCell, tableEditing } from 'prosemirror-tables';
 
 import { proseMirrorSchema } from '@/lib/richText/schema';
 
-import type { EditorField } from './bridge';
+import type { EditorField, FieldKind } from './bridge';
 import { deleteAtomBackward, insertNode } from './commands/contentCommands';
+import { exitOnEmptyLastLine, moveToUnfilledLabel } from './commands/enterCommands';
 import { EDITOR_ACTIONS } from './editorActions';
 import { createFieldKindPlugin } from './fieldKind';
 
@@ -25,16 +26,33 @@ const blankTailInputRule = new InputRule(/\ufffc_$/, (state, _match, start) =>
   state.doc.nodeAt(start)?.type === blank ? state.tr : null,
 );
 
-/** Creates a field's state with the caret at its end. Enter in a `line` field calls `onSubmit`. */
+function createEnterCommand(
+  kind: FieldKind,
+  onSubmit: () => void,
+  isBeforeLineField: () => boolean,
+): Command {
+  if (kind === 'line')
+    return () => {
+      onSubmit();
+      return true;
+    };
+  return chainCommands(
+    splitListItem(listItem),
+    (state, dispatch) => kind === 'text' && moveToUnfilledLabel(state, dispatch),
+    (state, dispatch) => isBeforeLineField() && exitOnEmptyLastLine(onSubmit)(state, dispatch),
+  );
+}
+
+/**
+ * Creates a field's state with the caret at its end. Enter calls `onSubmit` in a `line` field, and
+ * on the empty last line of a field that comes before one.
+ */
 export function createEditorState(
   { kind, content }: Pick<EditorField, 'kind' | 'content'>,
   onSubmit: () => void,
+  isBeforeLineField = (): boolean => false,
 ): EditorState {
   const doc = proseMirrorSchema.nodeFromJSON(content);
-  const submitField: Command = () => {
-    onSubmit();
-    return true;
-  };
 
   return EditorState.create({
     doc,
@@ -44,7 +62,7 @@ export function createEditorState(
       history(),
       inputRules({ rules: [blankInputRule, blankTailInputRule] }),
       keymap({
-        Enter: kind === 'line' ? submitField : splitListItem(listItem),
+        Enter: createEnterCommand(kind, onSubmit, isBeforeLineField),
         'Shift-Enter': insertNode({ type: 'hardBreak' }),
         Backspace: chainCommands(undoInputRule, deleteAtomBackward),
         Tab: goToNextCell(1),

@@ -9,7 +9,7 @@ export interface FormControl<Action = unknown> {
   text: string;
   /** Announced by screen readers in place of `text`. */
   label?: string;
-  /** Set on a control that is one of several choices. */
+  /** Set on a switch, and on a control that is one of several choices. */
   isChecked?: boolean;
   action: Action;
 }
@@ -20,6 +20,8 @@ export interface FieldRow<Action = unknown> {
   id: string;
   label: string;
   placeholder: string;
+  /** Shown on an empty last line that has the caret. */
+  lastLineHint?: string;
   /** The height of the empty field. */
   size: 'line' | 'paragraph' | 'page';
   error?: string;
@@ -50,7 +52,8 @@ export type FormRow<Action = unknown> =
   | { type: 'caption' | 'divider' | 'error' | 'warning'; id: string; text: string }
   | { type: 'chips' | 'answers'; id: string; label: string; controls: FormControl<Action>[] }
   | { type: 'buttons'; id: string; variant: 'tinted' | 'outlined'; controls: FormControl<Action>[] }
-  | { type: 'link'; id: string; control: FormControl<Action>; description: string };
+  | { type: 'link'; id: string; control: FormControl<Action>; description: string }
+  | { type: 'switch'; id: string; control: FormControl<Action> };
 
 export interface FormLayout<Action = unknown> {
   /** A new id scrolls the form to its top. */

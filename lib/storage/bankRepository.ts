@@ -4,10 +4,15 @@ import {
   type BankEntry,
   type BankLabels,
 } from '@/lib/bank/bankEntry';
-import { calculateContentHash, getQuestionText, hasSameContent } from '@/lib/bank/questionContent';
+import {
+  calculateContentHash,
+  getQuestionText,
+  hasPrintedContent,
+  hasSameContent,
+} from '@/lib/bank/questionContent';
 import {
   flattenQuestion,
-  getChildQuestions,
+  isQuestionGroup,
   type Question,
   type QuestionType,
 } from '@/lib/paper/question';
@@ -34,7 +39,7 @@ export async function readBankEntry(
 }
 
 function listLeafTypes(question: Question): QuestionType[] {
-  const leaves = flattenQuestion(question).filter((node) => getChildQuestions(node).length === 0);
+  const leaves = flattenQuestion(question).filter((node) => !isQuestionGroup(node));
   return [...new Set(leaves.map((leaf) => leaf.type))];
 }
 
@@ -76,11 +81,13 @@ export async function findBankEntry(
   reader: DatabaseReader,
   question: Question,
 ): Promise<BankEntry | null> {
+  // An empty question would otherwise match any entry whose text has been deleted.
+  const contentHash = hasPrintedContent(question) ? calculateContentHash(question) : null;
   // The unary plus stops SQLite from scanning the search index for `deleted_at`.
   const rows = await reader.getAllAsync<{ content: string }>(
     `SELECT content FROM bank_questions
      WHERE (id IN (?, ?) OR content_hash = ?) AND +deleted_at IS NULL`,
-    [question.id, question.bankQuestionId, calculateContentHash(question)],
+    [question.id, question.bankQuestionId, contentHash],
   );
   const entries = rows.flatMap((row) => tryParseJsonColumn(bankEntrySchema, row.content) ?? []);
   return (

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { cloneElement, useEffect, useImperativeHandle, useState } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
 import type { FormViewProps } from '@/components/dom/questionForm/FormView';
@@ -53,6 +53,7 @@ export default function FakeFormView({ ref, onEvent }: FormViewProps) {
             <Text>{row.description}</Text>
           </>
         )}
+        {row.type === 'switch' && cloneElement(renderControl(row.control)!, { role: 'switch' })}
         {row.type === 'group' && (
           <>
             {[row.picker, row.summary, row.menu].map(renderControl)}

@@ -2,6 +2,7 @@ import type { EditorState } from 'prosemirror-state';
 import { EditorView, type EditorProps } from 'prosemirror-view';
 
 import { createTextSlice, deleteAtomBackward } from '@/lib/editor/commands/contentCommands';
+import { isOnEmptyLastLine } from '@/lib/editor/commands/enterCommands';
 import type { FieldView, FieldViewOptions } from '@/lib/editor/editorHost';
 import { getFieldKind } from '@/lib/editor/fieldKind';
 import { sanitizeSlice } from '@/lib/editor/sanitizeSlice';
@@ -20,6 +21,7 @@ const CARET_MARGIN_PX = 32;
 export interface FieldDescription {
   label: string;
   placeholder: string;
+  lastLineHint?: string;
   isInvalid: boolean;
 }
 
@@ -51,7 +53,7 @@ function handleBeforeInput(view: EditorView, event: InputEvent): boolean {
 
 function getAttributes(
   state: EditorState,
-  { label, placeholder, isInvalid }: FieldDescription,
+  { label, placeholder, lastLineHint, isInvalid }: FieldDescription,
 ): Record<string, string> {
   const isLine = getFieldKind(state) === 'line';
   const isEmpty = state.doc.childCount === 1 && state.doc.child(0).childCount === 0;
@@ -63,6 +65,8 @@ function getAttributes(
     'aria-multiline': String(!isLine),
     'aria-invalid': String(isInvalid),
     'data-empty': String(isEmpty),
+    ...(isLine && { enterkeyhint: 'next' }),
+    ...(lastLineHint && !isEmpty && isOnEmptyLastLine(state) && { 'data-hint': lastLineHint }),
   };
 }
 

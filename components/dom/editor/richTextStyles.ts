@@ -9,9 +9,10 @@ export const RICH_TEXT_CSS = `
 .rich-text { color: ${palette.text}; caret-color: var(--accent); line-height: 1.45; }
 .rich-text { white-space: break-spaces; overflow-wrap: anywhere; font-feature-settings: 'liga' 0; }
 .rich-text { -webkit-user-select: text; user-select: text; }
-.rich-text[data-empty='true']::before {
-  content: attr(aria-placeholder); display: block; height: 1.45em; margin-bottom: -1.45em;
-  overflow: hidden; white-space: nowrap; text-overflow: ellipsis;
+.rich-text[data-empty='true']::before { content: attr(aria-placeholder); margin-bottom: -1.45em; }
+.rich-text[data-hint]:focus::after { content: attr(data-hint); margin-top: -1.45em; }
+.rich-text::before, .rich-text::after {
+  display: block; height: 1.45em; overflow: hidden; white-space: nowrap; text-overflow: ellipsis;
   color: ${palette.muted}; pointer-events: none;
 }
 .rich-text :is(p, h1, h2, h3, ol, ul) { margin: 0; }

@@ -7,11 +7,18 @@ import { useFormContext } from './formContext';
 export interface FormButtonProps {
   control: FormControl;
   className: string;
+  /** The role of a control that has `isChecked`. */
+  role?: 'radio' | 'switch';
   children?: ReactNode;
 }
 
 /** A control that sends its action to the native side and leaves the caret where it is. */
-export function FormButton({ control, className, children }: FormButtonProps): ReactNode {
+export function FormButton({
+  control,
+  className,
+  role = 'radio',
+  children,
+}: FormButtonProps): ReactNode {
   const { onAction } = useFormContext();
 
   function handleClick({ detail: tapCount }: MouseEvent): void {
@@ -22,7 +29,7 @@ export function FormButton({ control, className, children }: FormButtonProps): R
   return (
     <button
       type="button"
-      role={control.isChecked === undefined ? undefined : 'radio'}
+      role={control.isChecked === undefined ? undefined : role}
       aria-label={control.label ?? control.text}
       aria-checked={control.isChecked}
       className={`form-button ${className}`}

@@ -14,14 +14,15 @@ export interface FormFieldProps {
 
 /** A card around one rich text field, with its marker, controls and error. */
 export function FormField({ row }: FormFieldProps): ReactNode {
-  const { label, placeholder, size, error, marker, tag, picker, remove } = row;
+  const { label, placeholder, lastLineHint, size, error, marker, tag, picker, remove } = row;
   const view = useFormContext().fieldViews[row.id];
   const containerRef = useRef<HTMLDivElement>(null);
   const isInvalid = error !== undefined;
 
   useLayoutEffect(() => {
-    if (containerRef.current) view?.attach(containerRef.current, { label, placeholder, isInvalid });
-  }, [view, label, placeholder, isInvalid]);
+    if (containerRef.current)
+      view?.attach(containerRef.current, { label, placeholder, lastLineHint, isInvalid });
+  }, [view, label, placeholder, lastLineHint, isInvalid]);
 
   return (
     <>

@@ -56,6 +56,16 @@ export function FormRowView({ row }: FormRowViewProps): ReactNode {
           ))}
         </div>
       );
+    case 'switch':
+      return (
+        <FormButton control={row.control} role="switch" className="form-link">
+          <FormIcon name="bank" />
+          <span>{row.control.text}</span>
+          <i className="form-switch">
+            <FormIcon name="checkmark" />
+          </i>
+        </FormButton>
+      );
     case 'link':
       return (
         <FormButton

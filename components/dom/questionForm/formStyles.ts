@@ -99,6 +99,11 @@ span.form-marker { min-width: ${space.xxl + space.xs}px; color: ${palette.muted}
 .form-link > :first-child { color: var(--accent); }
 .form-link > span { flex: 1; text-align: start; color: ${palette.text}; }
 .form-link small { display: block; ${CAPTION_FONT}; font-weight: ${fontWeights.regular}; color: ${palette.muted}; }
+.form-switch { display: flex; box-sizing: border-box; width: ${sizes.primaryButton}px; margin: -${space.xs}px 0; }
+.form-switch { padding: ${space.xs}px; border-radius: ${radii.full}px; background: ${palette.control}; color: transparent; }
+.form-switch > .form-icon { box-sizing: content-box; width: ${iconSizes.sm}px; height: ${iconSizes.sm}px; padding: ${space.xs}px; }
+.form-switch > .form-icon { border-radius: ${radii.full}px; background: ${palette.surface}; }
+[aria-checked='true'] > .form-switch { justify-content: flex-end; background: var(--accent); color: var(--accent); }
 
 .form-group-header { display: flex; align-items: center; margin-inline-end: -${space.sm}px; }
 .form-group-title { margin-inline-end: ${space.sm}px; font-weight: ${fontWeights.medium}; }

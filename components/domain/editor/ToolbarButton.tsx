@@ -8,6 +8,9 @@ import { palette, radii, sizes, space } from '@/constants/tokens';
 
 import { ToolbarIcon, type ToolbarIconProps } from './ToolbarIcon';
 
+/** The question form's six buttons fit a 360 pt screen only up to this scale. */
+const MAX_LABEL_FONT_SCALE = 1.15;
+
 export interface ToolbarButtonProps {
   icon: ToolbarIconProps['icon'];
   label: string;
@@ -38,7 +41,12 @@ export function ToolbarButton({
       style={[styles.button, isActive && { backgroundColor: tint }]}
     >
       <ToolbarIcon icon={icon} color={color} />
-      <AppText size="caption" color={color} numberOfLines={1}>
+      <AppText
+        size="caption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -6,7 +6,7 @@ import { RichTextView } from '@/components/domain/richText/RichTextView';
 import { AppText } from '@/components/ui/AppText';
 import { palette, serifFontFamilies, space } from '@/constants/tokens';
 import { formatPartLabel } from '@/lib/paper/print/itemLabels';
-import { getChildQuestions, type Question } from '@/lib/paper/question';
+import { isQuestionGroup, type Question } from '@/lib/paper/question';
 import { isRichTextEmpty } from '@/lib/richText/traversal';
 
 const STEM_LINE_COUNT = 3;
@@ -23,7 +23,7 @@ export function QuestionExcerpt({ question, partDepth = 0 }: QuestionExcerptProp
   const { t } = useTranslation('papers');
   const hasStem = !isRichTextEmpty(question.stem);
 
-  if (!hasStem && getChildQuestions(question).length === 0) {
+  if (!hasStem && !isQuestionGroup(question)) {
     return (
       <AppText size="large" color={palette.muted} style={styles.placeholder}>
         {t('question.noText')}

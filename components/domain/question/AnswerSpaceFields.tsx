@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldFrame } from '@/components/ui/FieldFrame';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { countAnswerLines, MAX_ANSWER_LINE_COUNT } from '@/lib/editor/question/questionSettings';
 import type { Question } from '@/lib/paper/question';
@@ -19,21 +18,18 @@ export interface AnswerSpaceFieldsProps {
 /** The style and height of the space in which pupils answer. */
 export function AnswerSpaceFields({ value, onChange }: AnswerSpaceFieldsProps): ReactNode {
   const { t } = useTranslation('editor');
-  const label = t('settings.answerSpace');
 
   return (
     <>
-      <FieldFrame label={label}>
-        <SegmentedControl
-          label={label}
-          choices={STYLES.map((style) => ({
-            value: style,
-            label: t(`settings.answerSpaceStyles.${style}`),
-          }))}
-          value={value.style}
-          onChange={(style) => onChange({ ...value, style })}
-        />
-      </FieldFrame>
+      <SegmentedField
+        label={t('settings.answerSpace')}
+        choices={STYLES.map((style) => ({
+          value: style,
+          label: t(`settings.answerSpaceStyles.${style}`),
+        }))}
+        value={value.style}
+        onChange={(style) => onChange({ ...value, style })}
+      />
       {value.style !== 'none' && (
         <StepperRow
           label={t('settings.lineCount')}

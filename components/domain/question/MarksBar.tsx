@@ -49,12 +49,7 @@ export const MarksBar = memo(function MarksBar({
         </AppText>
       )}
       <View style={styles.row}>
-        <MarksStepper
-          key={questionId}
-          initialMarks={marks}
-          isInvalid={isInvalid}
-          onChange={onChange}
-        />
+        <MarksStepper key={questionId} marks={marks} isInvalid={isInvalid} onChange={onChange} />
         <ActionButton
           label={t(canAddNext ? 'saveAndAddNext' : 'common:save')}
           isCompact

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { AppTextInput } from '@/components/ui/AppTextInput';
 import { IconAction } from '@/components/ui/IconAction';
 import { useTone } from '@/components/ui/theme';
-import { fontWeights, palette, radii, sizes, space, textSizes } from '@/constants/tokens';
+import { fontWeights, palette, radii, sizes, space } from '@/constants/tokens';
 import { clamp, parseDecimal } from '@/lib/common/numbers';
 import { formatMarks, MAX_QUESTION_MARKS } from '@/lib/paper/marks';
 import { areMarksValid } from '@/lib/paper/questionValidation';
@@ -16,29 +17,34 @@ const LOWEST_STEP = 0.5;
 const MAX_STEPPER_FONT_SCALE = 1.15;
 
 export interface MarksStepperProps {
-  /** Read on mount only: key the stepper by its question. */
-  initialMarks: number;
+  marks: number;
   isInvalid: boolean;
   /** Receives 0 while the text is not valid marks, which leaves the question incomplete. */
   onChange: (marks: number) => void;
 }
 
+function parseMarks(text: string): number {
+  const marks = parseDecimal(text) ?? 0;
+  return areMarksValid(marks) ? marks : 0;
+}
+
 /** A compact marks field that can be typed or stepped. */
-export function MarksStepper({ initialMarks, isInvalid, onChange }: MarksStepperProps): ReactNode {
+export function MarksStepper({ marks, isInvalid, onChange }: MarksStepperProps): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
   const { accent, tint } = useTone(isInvalid ? 'danger' : undefined);
-  const [text, setText] = useState(formatMarks(initialMarks));
+  const [typedText, setTypedText] = useState(formatMarks(marks));
+  // Removing a part can change `marks` without any typing.
+  const text = parseMarks(typedText) === marks ? typedText : formatMarks(marks);
   const label = t('marks.label');
   const typedMarks = Math.max(0, parseDecimal(text) ?? 0);
 
   function changeText(nextText: string): void {
-    const marks = parseDecimal(nextText) ?? 0;
-    setText(nextText);
-    onChange(areMarksValid(marks) ? marks : 0);
+    setTypedText(nextText);
+    onChange(parseMarks(nextText));
   }
 
-  function stepToMarks(marks: number): void {
-    changeText(formatMarks(clamp(marks, LOWEST_STEP, MAX_QUESTION_MARKS)));
+  function stepToMarks(nextMarks: number): void {
+    changeText(formatMarks(clamp(nextMarks, LOWEST_STEP, MAX_QUESTION_MARKS)));
   }
 
   return (
@@ -62,7 +68,7 @@ export function MarksStepper({ initialMarks, isInvalid, onChange }: MarksStepper
         >
           {label}
         </AppText>
-        <TextInput
+        <AppTextInput
           aria-label={label}
           value={text}
           onChangeText={changeText}
@@ -94,8 +100,6 @@ const styles = StyleSheet.create({
     padding: 0,
     paddingBottom: space.lg,
     textAlign: 'center',
-    fontSize: textSizes.large.fontSize,
     fontWeight: fontWeights.medium,
-    color: palette.text,
   },
 });

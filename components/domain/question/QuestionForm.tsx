@@ -1,10 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { EditorFooter } from '@/components/domain/editor/EditorFooter';
 import { EditorToolbar } from '@/components/domain/editor/EditorToolbar';
 import { FormEditor } from '@/components/domain/editor/FormEditor';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Screen } from '@/components/ui/Screen';
+import { space } from '@/constants/tokens';
 import { useBackButton } from '@/hooks/app/useBackButton';
 import { useIsScreenActive } from '@/hooks/app/useIsScreenActive';
 import { useStableCallback } from '@/hooks/app/useStableCallback';
@@ -19,7 +22,7 @@ import type {
 } from '@/lib/editor/question/questionActions';
 import { getTextFieldId } from '@/lib/editor/question/questionFields';
 import { findOutlineNode } from '@/lib/editor/question/questionOutline';
-import { buildQuestionRows } from '@/lib/editor/question/questionRows';
+import { buildQuestionRows, type BankRowOptions } from '@/lib/editor/question/questionRows';
 import { calculateQuestionMarks } from '@/lib/paper/marks';
 import { DEFAULT_PAPER_LAYOUT, type PaperLayout } from '@/lib/paper/paper';
 import type { Question } from '@/lib/paper/question';
@@ -28,6 +31,12 @@ import type { SaveStatus } from '@/lib/storage/autosave';
 import { MarksBar } from './MarksBar';
 import { QuestionSheetView } from './QuestionSheetView';
 import { QuestionTopBar } from './QuestionTopBar';
+
+export interface BankControls extends BankRowOptions {
+  /** Shown at the end of the settings sheet. */
+  fields: ReactNode;
+  onSavingChange?: (isSaving: boolean) => void;
+}
 
 export interface QuestionFormProps extends Pick<QuestionEnvironment, 'writtenSpaceStyle'> {
   title: string;
@@ -39,20 +48,20 @@ export interface QuestionFormProps extends Pick<QuestionEnvironment, 'writtenSpa
   /** The layout of the question's paper. Without one, the form offers no page break. */
   layout?: PaperLayout;
   maxImageWidthPt: number;
-  /** Fields at the end of the settings sheet, and their summary on the form. */
-  extraSettings?: ReactNode;
-  extraSettingsSummary?: string;
+  bank: BankControls;
+  /** Shown above the fields. `onAccept` returns the empty question that the form moves on to. */
+  suggestion?: { message: string; actionLabel: string; onAccept: () => Question } | null;
   /** Called after every edit, whether or not the question is complete. */
   onChange: (question: Question) => void;
   /** Offers "Save and add next". Receives the empty question that the form has moved on to. */
   onAddNext?: (nextQuestion: Question) => void;
-  /** Called after Done, Close or Android's Back, with the question as it was left. */
-  onClose: (question: Question) => void;
+  /** Called after Done, Close or Android's Back. */
+  onClose: () => void;
 }
 
 /** The screen that edits one question with its parts and alternatives. */
 export function QuestionForm(props: QuestionFormProps): ReactNode {
-  const { title, subtitle = '', saveStatus, layout, maxImageWidthPt, onAddNext } = props;
+  const { title, subtitle = '', saveStatus, layout, maxImageWidthPt, bank, suggestion } = props;
   const { labelLanguage, optionLabelStyle } = layout ?? DEFAULT_PAPER_LAYOUT;
   const { t } = useTranslation();
   const editor = useQuestionDraft(
@@ -61,7 +70,10 @@ export function QuestionForm(props: QuestionFormProps): ReactNode {
     props.onChange,
   );
   const { session, draft, activeQuestionId } = editor;
-  const { errors, failedSubmitCount, submitQuestion } = useQuestionSubmit(editor, props);
+  const { errors, failedSubmitCount, submitQuestion, openNextQuestion } = useQuestionSubmit(
+    editor,
+    props,
+  );
   const [sheet, setSheet] = useState<QuestionSheet | null>(null);
   useBackButton(() => submitQuestion('leave'), useIsScreenActive());
 
@@ -76,6 +88,8 @@ export function QuestionForm(props: QuestionFormProps): ReactNode {
         return editor.selectQuestion(action.questionId);
       case 'insertBlank':
         return session.runAction('insertBlank', getTextFieldId(action.questionId, 'stem'));
+      case 'setSaveToBank':
+        return bank.onSavingChange?.(action.isEnabled);
       default:
         return editor.applyEdit(action);
     }
@@ -86,7 +100,7 @@ export function QuestionForm(props: QuestionFormProps): ReactNode {
   );
 
   const rowContext = { errors, optionLabelStyle, activeQuestionId };
-  const rows = buildQuestionRows(draft, rowContext, props.extraSettingsSummary);
+  const rows = buildQuestionRows(draft, rowContext, bank);
   const activeNode = findOutlineNode(draft, activeQuestionId);
   const footer = (
     <EditorFooter>
@@ -97,7 +111,7 @@ export function QuestionForm(props: QuestionFormProps): ReactNode {
         marks={activeNode.question.marks}
         totalMarks={calculateQuestionMarks(draft)}
         isInvalid={hasError(activeNode, 'invalidMarks', rowContext)}
-        canAddNext={onAddNext !== undefined}
+        canAddNext={props.onAddNext !== undefined}
         onChange={changeMarks}
         onSubmit={submitQuestion}
       />
@@ -111,6 +125,18 @@ export function QuestionForm(props: QuestionFormProps): ReactNode {
         subtitle={joinDetails([saveStatus === 'failed' && t('saveStatus.failed'), subtitle])}
         onSubmit={submitQuestion}
       />
+      {suggestion && (
+        <NoticeBanner
+          tone="success"
+          icon="checkmark-circle"
+          message={suggestion.message}
+          action={{
+            label: suggestion.actionLabel,
+            onPress: () => openNextQuestion(suggestion.onAccept()),
+          }}
+          style={styles.suggestion}
+        />
+      )}
       <FormEditor
         session={session}
         layout={{ id: draft.id, rows, failedSubmitCount }}
@@ -122,7 +148,7 @@ export function QuestionForm(props: QuestionFormProps): ReactNode {
           sheet={sheet}
           draft={draft}
           isInPaper={layout !== undefined}
-          extraSettings={props.extraSettings}
+          bankFields={bank.fields}
           onAction={runAction}
           onClose={() => setSheet(null)}
         />
@@ -130,3 +156,7 @@ export function QuestionForm(props: QuestionFormProps): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestion: { marginHorizontal: space.lg, marginBottom: space.sm },
+});

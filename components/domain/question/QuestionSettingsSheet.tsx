@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionButton } from '@/components/ui/ActionButton';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { StepperRow } from '@/components/ui/StepperRow';
@@ -8,13 +9,11 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { QuestionSettings } from '@/lib/editor/question/questionActions';
 import type { OutlineNode } from '@/lib/editor/question/questionOutline';
 import { isOptionOrderLocked } from '@/lib/paper/optionOrder';
-import { getChildQuestions } from '@/lib/paper/question';
+import { MAX_ATTEMPT_COUNT } from '@/lib/paper/paper';
+import { isQuestionGroup } from '@/lib/paper/question';
 import { describeOwnWarnings } from '@/lib/paper/structureWarnings';
 
 import { AnswerSpaceFields } from './AnswerSpaceFields';
-
-/** The count may exceed the parts typed so far; the form then flags it. */
-const MAX_ATTEMPT_COUNT = 99;
 
 export interface QuestionSettingsSheetProps {
   node: OutlineNode;
@@ -32,13 +31,17 @@ export function QuestionSettingsSheet({
   onClose,
   children,
 }: QuestionSettingsSheetProps): ReactNode {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'common']);
   const { question, path } = node;
   const { parts, attemptCount } = question;
-  const isLeaf = getChildQuestions(question).length === 0;
+  const isLeaf = !isQuestionGroup(question);
 
   return (
-    <BottomSheet title={path || t('settings.title')} onClose={onClose}>
+    <BottomSheet
+      title={path || t('settings.title')}
+      footer={<ActionButton label={t('common:done')} onPress={onClose} />}
+      onClose={onClose}
+    >
       {isLeaf && (
         <AnswerSpaceFields
           value={question.answerSpace}

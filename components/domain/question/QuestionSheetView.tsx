@@ -15,7 +15,7 @@ export interface QuestionSheetViewProps {
   draft: Question;
   isInPaper: boolean;
   /** Shown in the settings of the whole question, not in those of its parts. */
-  extraSettings: ReactNode;
+  bankFields: ReactNode;
   onAction: (action: QuestionAction) => void;
   onClose: () => void;
 }
@@ -25,7 +25,7 @@ export function QuestionSheetView({
   sheet,
   draft,
   isInPaper,
-  extraSettings,
+  bankFields,
   onAction,
   onClose,
 }: QuestionSheetViewProps): ReactNode {
@@ -43,7 +43,7 @@ export function QuestionSheetView({
           onChange={(settings) => onAction({ type: 'setSettings', questionId, settings })}
           onClose={onClose}
         >
-          {isRoot && extraSettings}
+          {isRoot && bankFields}
         </QuestionSettingsSheet>
       );
     case 'menu':

@@ -24,8 +24,10 @@ export function BankEntryForm({ entry, onChange, ...formProps }: BankEntryFormPr
       subtitle={t('title')}
       initialQuestion={entry.question}
       maxImageWidthPt={calculateColumnWidthPt(DEFAULT_PAGE_SETUP, 1)}
-      extraSettings={<BankLabelFields labels={entry} onChange={onChange} />}
-      extraSettingsSummary={t('labelsSummary')}
+      bank={{
+        fields: <BankLabelFields labels={entry} onChange={onChange} />,
+        summary: t('labelsSummary'),
+      }}
       onChange={(question) => onChange({ question })}
       onClose={navigateBack}
     />

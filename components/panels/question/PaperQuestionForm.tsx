@@ -2,18 +2,25 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SaveToBankFields } from '@/components/domain/bank/SaveToBankFields';
-import { QuestionForm } from '@/components/domain/question/QuestionForm';
+import { QuestionForm, type BankControls } from '@/components/domain/question/QuestionForm';
 import { navigateBack } from '@/hooks/app/navigateBack';
-import { useSaveToBank } from '@/hooks/bank/useSaveToBank';
+import { useServices } from '@/hooks/app/useServices';
+import { useSaveToBank, type SaveToBankState } from '@/hooks/bank/useSaveToBank';
+import { joinDetails } from '@/lib/common/joinDetails';
 import {
   calculateTargetNumber,
+  createNewTarget,
+  findSuggestedSection,
   storeQuestion,
   type QuestionTarget,
 } from '@/lib/editor/question/questionTarget';
+import { i18n } from '@/lib/i18n';
 import { calculateColumnWidthPt } from '@/lib/page/pageSetup';
-import type { Paper } from '@/lib/paper/paper';
+import { calculatePaperMarks } from '@/lib/paper/marks';
+import type { Paper, Section } from '@/lib/paper/paper';
 import { findSection } from '@/lib/paper/paperEdits';
 import type { Question } from '@/lib/paper/question';
+import { formatTotalLabel, getSectionName } from '@/lib/paper/screenLabels';
 import type { SaveStatus } from '@/lib/storage/autosave';
 import type { RecordUpdater } from '@/lib/storage/recordStore';
 
@@ -25,6 +32,19 @@ export interface PaperQuestionFormProps {
   updatePaper: (updater: RecordUpdater<Paper>) => void;
 }
 
+function buildBankControls(state: SaveToBankState): BankControls {
+  const fields = <SaveToBankFields state={state} />;
+  if (state.status === 'loading') return { fields };
+  if (state.status !== 'absent')
+    return { fields, summary: i18n.t(`bank:saveOne.summaries.${state.status}`) };
+  return {
+    fields,
+    summary: state.isEnabled ? i18n.t('bank:labelsSummary') : '',
+    isSaving: state.isEnabled,
+    onSavingChange: state.setIsEnabled,
+  };
+}
+
 /** The question form, with each edit stored in `paper`. */
 export function PaperQuestionForm({
   paper,
@@ -33,29 +53,46 @@ export function PaperQuestionForm({
   updatePaper,
 }: PaperQuestionFormProps): ReactNode {
   const { t } = useTranslation('editor');
+  const { generateId } = useServices();
   const [target, setTarget] = useState(initialTarget);
   const bankState = useSaveToBank(target.question);
-  const isInBank =
-    bankState.status === 'absent' ? bankState.isEnabled : bankState.status !== 'loading';
   const { layout } = paper;
   const section = findSection(paper, target.sectionId);
+  const suggestedSection = findSuggestedSection(paper, target);
 
   function changeQuestion(question: Question): void {
     setTarget((current) => ({ ...current, question }));
     updatePaper((current) => storeQuestion(current, { ...target, question }));
   }
 
+  function startSection(nextSection: Section): Question {
+    const nextTarget = createNewTarget(nextSection, generateId);
+    setTarget(nextTarget);
+    return nextTarget.question;
+  }
+
+  const totalLabel = formatTotalLabel(calculatePaperMarks(paper), paper.targetMarks);
+  const suggestion = section &&
+    suggestedSection && {
+      message: t('sectionFull', {
+        name: getSectionName(section, paper.sections.indexOf(section)),
+        count: section.suggestedQuestionCount,
+      }),
+      actionLabel: t('nextSection'),
+      onAccept: () => startSection(suggestedSection),
+    };
+
   return (
     <QuestionForm
       title={t('title', { number: calculateTargetNumber(paper, target) })}
-      subtitle={section?.title}
+      subtitle={joinDetails([section?.title ?? '', totalLabel])}
       saveStatus={saveStatus}
       initialQuestion={target.question}
       layout={layout}
       writtenSpaceStyle={section?.questionDefaults?.answerSpace.style}
       maxImageWidthPt={calculateColumnWidthPt(layout.pageSetup, layout.columnCount)}
-      extraSettings={<SaveToBankFields state={bankState} />}
-      extraSettingsSummary={t(isInBank ? 'settings.inBank' : 'settings.notInBank')}
+      bank={buildBankControls(bankState)}
+      suggestion={suggestion}
       onChange={changeQuestion}
       onAddNext={(question) =>
         setTarget({ ...target, question, index: target.index + 1, isNew: true })

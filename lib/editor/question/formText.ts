@@ -1,6 +1,6 @@
 import { i18n } from '@/lib/i18n';
 
-const translate = i18n.getFixedT(null, ['editor', 'common']);
+const translate = i18n.getFixedT(null, ['editor', 'common', 'bank']);
 const textsByArguments = new Map<string, unknown>();
 
 /** Translates with a cache: every keystroke lays the form out again, and lookups dominate that. */

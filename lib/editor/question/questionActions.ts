@@ -59,6 +59,7 @@ export type QuestionSheet = { questionId: string } & (
 export type QuestionAction =
   | QuestionEdit
   | { type: 'selectQuestion' | 'insertBlank'; questionId: string }
+  | { type: 'setSaveToBank'; isEnabled: boolean }
   | { type: 'openSheet'; sheet: QuestionSheet };
 
 /** What the edits need to know about the question's paper and section. */

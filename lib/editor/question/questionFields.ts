@@ -1,7 +1,7 @@
 import type { EditorField } from '@/lib/editor/bridge';
 import {
   flattenQuestion,
-  getChildQuestions,
+  isQuestionGroup,
   type Question,
   type QuestionType,
 } from '@/lib/paper/question';
@@ -58,7 +58,7 @@ function listItemFields(question: Question, listName: ItemListName): QuestionFie
 }
 
 function listOwnFields(question: Question): QuestionField[] {
-  if (getChildQuestions(question).length > 0) return listTextField(question, 'stem');
+  if (isQuestionGroup(question)) return listTextField(question, 'stem');
   return [
     ...listTextField(question, 'stem'),
     ...(ITEM_LISTS[question.type] ?? []).flatMap((listName) => listItemFields(question, listName)),

@@ -1,7 +1,8 @@
 import type { FormControl } from '@/lib/editor/formLayout';
 import { calculateQuestionMarks } from '@/lib/paper/marks';
 import { formatMarksLabel } from '@/lib/paper/marksLabel';
-import { getChildQuestions, QUESTION_TYPES, type Question } from '@/lib/paper/question';
+import { formatPartLabel } from '@/lib/paper/print/itemLabels';
+import { isQuestionGroup, QUESTION_TYPES, type Question } from '@/lib/paper/question';
 import { describeOwnWarnings } from '@/lib/paper/structureWarnings';
 
 import {
@@ -24,10 +25,6 @@ import {
 } from './questionOutline';
 import { summarizeSettings } from './questionSettings';
 
-function isGroup({ question }: OutlineNode): boolean {
-  return getChildQuestions(question).length > 0;
-}
-
 function buildTypeRow({ id: questionId, type: currentType }: Question): QuestionRow {
   const controls = QUESTION_TYPES.map((type): FormControl<QuestionAction> => ({
     text: t(`common:questionTypes.${type}`),
@@ -42,13 +39,20 @@ function getStemPlaceholder({ type, parts, alternatives }: Question): string {
   return t(`stem.placeholders.${parts.length > 0 ? 'parts' : type}`);
 }
 
+function getStemHint(question: Question): string | undefined {
+  const { type } = question;
+  const hasItems = !isQuestionGroup(question) && (type === 'mcq' || type === 'match');
+  return hasItems ? t(`stem.enterHints.${type}`) : undefined;
+}
+
 function buildStemRow(node: OutlineNode, context: RowContext): QuestionRow {
   return {
     type: 'field',
     id: getTextFieldId(node.question.id, 'stem'),
     label: qualifyLabel(node, t('stem.label')),
     placeholder: getStemPlaceholder(node.question),
-    size: node.path || isGroup(node) ? 'line' : 'paragraph',
+    lastLineHint: getStemHint(node.question),
+    size: node.path || isQuestionGroup(node.question) ? 'line' : 'paragraph',
     error: hasError(node, 'emptyStem', context) ? t('errors.emptyStem') : undefined,
   };
 }
@@ -86,7 +90,7 @@ function buildGroupRow(node: OutlineNode, context: RowContext): QuestionRow {
       type: 'selectQuestion',
       questionId,
     }),
-    picker: isGroup(node) ? undefined : typePicker,
+    picker: isQuestionGroup(node.question) ? undefined : typePicker,
     menu: {
       text: t('common:moreActionsFor', { name: node.path }),
       action: { type: 'openSheet', sheet: { name: 'menu', questionId } },
@@ -116,33 +120,68 @@ function buildChildRows(node: OutlineNode, context: RowContext): QuestionRow[] {
 function buildContentRows(node: OutlineNode, context: RowContext): QuestionRow[] {
   return [
     buildStemRow(node, context),
-    ...(isGroup(node) ? buildChildRows(node, context) : buildAnswerRows(node, context)),
+    ...(isQuestionGroup(node.question)
+      ? buildChildRows(node, context)
+      : buildAnswerRows(node, context)),
   ];
 }
 
-/** Lays out the form of `draft`. `extraSettingsSummary` ends the line under "Question settings". */
+/** With parts, an OR can belong to the last part, as in a case study, or to the whole question. */
+function createAlternativeControls(node: OutlineNode): FormControl<QuestionAction>[] {
+  const { id, parts } = node.question;
+  const createAlternativeControl = (
+    text: string,
+    questionId: string,
+  ): FormControl<QuestionAction> =>
+    createControl(node, text, { type: 'addAlternative', questionId });
+  const lastPart = parts.at(-1);
+  if (!lastPart) return [createAlternativeControl(t('structure.addAlternative'), id)];
+  const label = formatPartLabel(parts.length - 1, 0);
+  return [
+    createAlternativeControl(t('structure.addPartAlternative', { label }), lastPart.id),
+    createAlternativeControl(t('structure.addQuestionAlternative'), id),
+  ];
+}
+
+function buildBankSwitchRow(isChecked: boolean): QuestionRow {
+  const action = { type: 'setSaveToBank', isEnabled: !isChecked } as const;
+  return {
+    type: 'switch',
+    id: 'bank',
+    control: { text: t('bank:saveOne.toggle'), isChecked, action },
+  };
+}
+
+export interface BankRowOptions {
+  /** Ends the line under "Question settings". */
+  summary?: string;
+  /** The state of the "Save to bank" switch. Without one, the form has no such switch. */
+  isSaving?: boolean;
+}
+
+/** Lays out the form of `draft`. */
 export function buildQuestionRows(
   draft: Question,
   context: RowContext,
-  extraSettingsSummary = '',
+  { summary = '', isSaving }: BankRowOptions = {},
 ): QuestionRow[] {
   const node = createRootNode(draft);
-  const questionId = draft.id;
   return [
-    ...(isGroup(node) ? [] : [buildTypeRow(draft)]),
+    ...(isQuestionGroup(draft) ? [] : [buildTypeRow(draft)]),
     ...buildContentRows(node, context),
     buildStructureRow([
       ...(canAddPart(node) ? [createAddPartControl(node)] : []),
-      createControl(node, t('structure.addAlternative'), { type: 'addAlternative', questionId }),
+      ...createAlternativeControls(node),
     ]),
     {
       type: 'link',
       id: 'settings',
       control: createControl(node, t('settings.title'), {
         type: 'openSheet',
-        sheet: { name: 'settings', questionId },
+        sheet: { name: 'settings', questionId: draft.id },
       }),
-      description: summarizeSettings(draft, extraSettingsSummary),
+      description: summarizeSettings(draft, summary),
     },
+    ...(isSaving === undefined ? [] : [buildBankSwitchRow(isSaving)]),
   ];
 }

@@ -1,6 +1,6 @@
 import { joinDetails } from '@/lib/common/joinDetails';
 import { isOptionOrderLocked } from '@/lib/paper/optionOrder';
-import { getChildQuestions, type Question } from '@/lib/paper/question';
+import { isQuestionGroup, type Question } from '@/lib/paper/question';
 import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
 
 import { t } from './formText';
@@ -27,7 +27,7 @@ function summarizeAttemptCount({ attemptCount }: Question): string {
 
 /** Summarises the settings sheet in one line: "3 answer lines · New page". */
 export function summarizeSettings(question: Question, extraSummary: string): string {
-  const isLeaf = getChildQuestions(question).length === 0;
+  const isLeaf = !isQuestionGroup(question);
   return joinDetails([
     isLeaf && summarizeAnswerSpace(question),
     isLeaf && question.type === 'mcq' && isOptionOrderLocked(question) && t('settings.lockSummary'),

@@ -1,5 +1,10 @@
 import type { GenerateId } from '@/lib/common/ids';
-import { calculateQuestionNumbers, getSectionQuestions, type Paper } from '@/lib/paper/paper';
+import {
+  calculateQuestionNumbers,
+  getSectionQuestions,
+  type Paper,
+  type Section,
+} from '@/lib/paper/paper';
 import {
   findItem,
   findSection,
@@ -25,6 +30,15 @@ export interface QuestionRouteParameters {
   sectionId?: string;
 }
 
+/** An empty question at the end of `section`, like the one before it or as its template suggests. */
+export function createNewTarget(section: Section, generateId: GenerateId): QuestionTarget {
+  const lastQuestion = getSectionQuestions(section).at(-1);
+  const question = lastQuestion
+    ? createFollowingQuestion(lastQuestion, generateId)
+    : createEmptyQuestion(generateId, section.questionDefaults);
+  return { question, sectionId: section.id, index: section.items.length, isNew: true };
+}
+
 /** Returns `null` when the paper has no such question or section. */
 export function findQuestionTarget(
   paper: Paper,
@@ -38,12 +52,18 @@ export function findQuestionTarget(
   }
 
   const section = findSection(paper, sectionId);
-  if (!section) return null;
-  const lastQuestion = getSectionQuestions(section).at(-1);
-  const question = lastQuestion
-    ? createFollowingQuestion(lastQuestion, generateId)
-    : createEmptyQuestion(generateId, section.questionDefaults);
-  return { question, sectionId, index: section.items.length, isNew: true };
+  return section && createNewTarget(section, generateId);
+}
+
+/** The section to go on to while the target is empty and follows all the suggested questions. */
+export function findSuggestedSection(
+  paper: Paper,
+  { question, sectionId, index, isNew }: QuestionTarget,
+): Section | null {
+  const section = findSection(paper, sectionId);
+  if (!isNew || hasQuestionContent(question) || index !== section?.items.length) return null;
+  if (getSectionQuestions(section).length !== section.suggestedQuestionCount) return null;
+  return paper.sections[paper.sections.indexOf(section) + 1] ?? null;
 }
 
 /** A new question is in the paper only while something is typed in it. */

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { insertItems } from '@/lib/paper/paperEdits';
-import type { Question } from '@/lib/paper/question';
+import { createEmptyQuestion, type Question } from '@/lib/paper/question';
 import { AUTOSAVE_DELAY_MS } from '@/lib/storage/autosave';
 import { readBankEntry } from '@/lib/storage/bankRepository';
 import type { Database } from '@/lib/storage/database';
 import { searchBankStems, writeBankQuestions, writeTopics } from '@/test/support/bank';
+import { generateTestId } from '@/test/support/factories';
 import { createTextQuestion, parseOutline } from '@/test/support/outline';
 import { renderPaperEditor } from '@/test/support/paperScreens';
 import { advanceTime, enterText, pressControl } from '@/test/support/renderApp';
@@ -41,6 +42,33 @@ test('saves a question with its topic and tags', async () => {
     syllabusNodeId: 'geometry',
     tags: ['easy'],
   });
+});
+
+test("saves a question with the form's own switch", async () => {
+  const { database } = await renderPaperEditor(paper);
+  await pressControl('one');
+
+  await pressControl('Save to bank', 'switch');
+
+  expect(await readSavedStems(database)).toEqual(['one']);
+});
+
+test('offers to save a new question although the bank has an emptied entry', async () => {
+  await renderPaperEditor(paper, (transaction) =>
+    writeBankQuestions(transaction, [createEmptyQuestion(generateTestId)]),
+  );
+
+  await pressControl('Add question to A');
+
+  expect(await screen.findByRole('switch', { name: 'Save to bank' })).toBeOnTheScreen();
+});
+
+test('says on the form that the bank has another version', async () => {
+  await openQuestionSettings([earlierVersion]);
+
+  await pressControl('Done');
+
+  expect(screen.getByText(/Differs from your bank$/)).toBeOnTheScreen();
 });
 
 test('the new entry includes what is typed after the toggle', async () => {

@@ -46,6 +46,28 @@ test('flags alternatives of a part that have unequal marks', async () => {
   expect(screen.getByText(/unequal marks \(1, 3\)/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['Add OR to (b)', 'Part (b), Choice 2, Question'],
+  ['Add OR to the whole question', 'Choice 2, Question'],
+])('%s adds the field "%s"', async (buttonName, expectedLabel) => {
+  await renderQuestion(createTwoPartQuestion());
+
+  await pressControl(buttonName);
+
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test("shows a part's share of the marks again when an unused part is deleted", async () => {
+  await renderQuestion(createQuestion({ marks: 4 }));
+  await pressControl('Add part');
+  await pressControl('Add part');
+  expect(screen.getByLabelText('Marks')).toHaveDisplayValue('2');
+
+  await chooseMenuItem('Part (b)', 'Delete');
+
+  expect(screen.getByLabelText('Marks')).toHaveDisplayValue('4');
+});
+
 test('offers no level below a sub-part', async () => {
   await renderQuestion(createTwoPartQuestion());
   await chooseMenuItem('Part (a)', 'Add sub-part');
