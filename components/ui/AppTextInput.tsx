@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { palette, textSizes } from '@/constants/tokens';
 
@@ -13,6 +13,10 @@ export interface AppTextInputProps extends TextInputProps {
 /** A text input without a frame, in the app's type scale and the surrounding tone. */
 export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactNode {
   const { accent } = useTone();
+  // iOS applies `selectTextOnFocus` only in `focus()`, and not for `autoFocus` or a tap.
+  const mustSelectText = Platform.OS === 'ios' && !!inputProps.selectTextOnFocus;
+  const [isSelectingAll, setIsSelectingAll] = useState(false);
+  const fullSelection = { start: 0, end: inputProps.value?.length };
 
   return (
     <TextInput
@@ -21,6 +25,19 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
       selectionHandleColor={accent}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
+      selection={isSelectingAll ? fullSelection : inputProps.selection}
+      onFocus={(event) => {
+        setIsSelectingAll(mustSelectText);
+        inputProps.onFocus?.(event);
+      }}
+      onSelectionChange={(event) => {
+        setIsSelectingAll(false);
+        inputProps.onSelectionChange?.(event);
+      }}
+      onChangeText={(text) => {
+        setIsSelectingAll(false);
+        inputProps.onChangeText?.(text);
+      }}
       style={[styles.input, style]}
     />
   );
