@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { calculateQuestionMarks } from '@/lib/paper/marks';
 import { flattenQuestion, type QuestionType } from '@/lib/paper/question';
 import { getFirstLeaf } from '@/lib/paper/questionEdits';
-import { listQuestionEntries, type QuestionEntry } from '@/lib/questionImport/entry';
+import { listQuestionEntries, type QuestionEntry } from '@/lib/questionImport/entries/entry';
 import { QuestionImportError } from '@/lib/questionImport/limits';
 import { splitFile } from '@/lib/questionImport/splitFile';
 import { getPlainText } from '@/lib/richText/traversal';

@@ -6,7 +6,7 @@ import { useImportedPictureWriter } from '@/hooks/docx/useImportedPictureWriter'
 import { yieldToEventLoop } from '@/lib/common/scheduling';
 import { PLACEHOLDER_KINDS, type ImportLoss, type LossKind } from '@/lib/docx/import/importedDocx';
 import { describeImportError } from '@/lib/questionImport/describeImportError';
-import type { SplitEntry } from '@/lib/questionImport/entry';
+import type { SplitEntry } from '@/lib/questionImport/entries/entry';
 import { QuestionImportError } from '@/lib/questionImport/limits';
 import { splitFile, splitTableByColumn, type QuestionTable } from '@/lib/questionImport/splitFile';
 import { splitText } from '@/lib/questionImport/splitQuestions';

@@ -4,7 +4,7 @@ import { useStableCallback } from '@/hooks/app/useStableCallback';
 import { useUndoableValue } from '@/hooks/app/useUndoableValue';
 import { toggleItem } from '@/lib/common/toggleItem';
 import { calculateQuestionNumbers } from '@/lib/paper/paper';
-import type { SplitEntry } from '@/lib/questionImport/entry';
+import type { SplitEntry } from '@/lib/questionImport/entries/entry';
 import {
   assembleSections,
   summarizeEntries,

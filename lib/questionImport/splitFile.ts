@@ -2,7 +2,7 @@ import type { GenerateId } from '@/lib/common/ids';
 import type { FileContent } from '@/lib/reader/readFileContent';
 import { countColumns, type Sheet } from '@/lib/reader/sheet';
 
-import { buildDirectionsEntry, listQuestionEntries, type SplitEntry } from './entry';
+import { buildDirectionsEntry, listQuestionEntries, type SplitEntry } from './entries/entry';
 import { assertQuestionCount, MAX_QUESTION_COUNT, QuestionImportError } from './limits';
 import { findTableHeader, hasRole, setQuestionColumn, type TableHeader } from './sheet/columns';
 import { splitRows } from './sheet/splitRows';

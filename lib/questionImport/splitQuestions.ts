@@ -4,18 +4,18 @@ import { convertPlainText } from '@/lib/richText/builders';
 import { getPlainText } from '@/lib/richText/traversal';
 import type { RichText } from '@/lib/richText/types';
 
-import { buildDirectionsEntry, listQuestionEntries, type SplitEntry } from './entry';
-import { buildHeadingEntries } from './headingEntry';
+import { buildDirectionsEntry, listQuestionEntries, type SplitEntry } from './entries/entry';
+import { buildHeadingEntries } from './entries/headingEntry';
+import { buildQuestionEntry, createQuestionSource } from './entries/questionEntry';
+import { buildChoiceSection, buildSectionEntry, type SectionContext } from './entries/sectionEntry';
 import { parseChoice, parseSectionChoice, type Choice } from './labels/choice';
 import { parseSectionLabel } from './labels/sectionLabel';
 import { assertTextSize } from './limits';
-import { buildQuestionEntry, createQuestionSource } from './questionEntry';
-import { buildChoiceSection, buildSectionEntry, type SectionContext } from './sectionEntry';
+import { normalizeLines } from './normalize/normalizeLines';
+import { readLines } from './read/readLines';
 import type { Segment } from './segments/segment';
 import { segmentLines } from './segments/segmentLines';
 import { joinTexts, type Line } from './text/line';
-import { readLines } from './text/readLines';
-import { unfoldLayout } from './text/unfoldLayout';
 import { writePlainText } from './text/writeLines';
 
 interface SectionGroup {
@@ -77,7 +77,7 @@ function buildGroupEntries(
  */
 export function splitQuestions(richText: RichText, generateId: GenerateId): SplitEntry[] {
   assertTextSize(getPlainText(richText));
-  const segments = segmentLines(unfoldLayout(readLines(richText.content)));
+  const segments = segmentLines(normalizeLines(readLines(richText.content)));
   const headingLines = segments.find(({ kind }) => kind === 'heading')?.lines ?? [];
   const groups = groupBySection(segments);
   const instructions = convertDevanagariDigits(writePlainText(headingLines));

@@ -1,6 +1,6 @@
 import { summarizeQuestion } from '@/dev/cli/describeSplit';
 import { flattenQuestion, type Question } from '@/lib/paper/question';
-import { listQuestionEntries, type SplitEntry } from '@/lib/questionImport/entry';
+import { listQuestionEntries, type SplitEntry } from '@/lib/questionImport/entries/entry';
 import { splitText } from '@/lib/questionImport/splitQuestions';
 import { getPlainText } from '@/lib/richText/traversal';
 

@@ -7,7 +7,7 @@ import { useScrollReset } from '@/components/ui/useScrollReset';
 import type { SourceFile } from '@/hooks/questionImport/useImportSource';
 import type { ImportDestination, Review } from '@/hooks/questionImport/useReview';
 import type { Paper } from '@/lib/paper/paper';
-import type { SplitEntry } from '@/lib/questionImport/entry';
+import type { SplitEntry } from '@/lib/questionImport/entries/entry';
 import { getEntryName } from '@/lib/questionImport/review/getEntryName';
 
 import { HeadingCard } from './HeadingCard';

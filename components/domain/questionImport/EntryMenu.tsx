@@ -6,7 +6,11 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/hooks/app/useServices';
 import type { ImportDestination, Review } from '@/hooks/questionImport/useReview';
-import { getEntryLines, type QuestionOverrides, type SplitEntry } from '@/lib/questionImport/entry';
+import {
+  getEntryLines,
+  type QuestionOverrides,
+  type SplitEntry,
+} from '@/lib/questionImport/entries/entry';
 import { getEntryName } from '@/lib/questionImport/review/getEntryName';
 import {
   applyOverrides,

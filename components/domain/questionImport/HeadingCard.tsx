@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { palette, space } from '@/constants/tokens';
 import type { ImportDestination } from '@/hooks/questionImport/useReview';
 import type { Paper } from '@/lib/paper/paper';
-import type { PaperDetails } from '@/lib/questionImport/entry';
+import type { PaperDetails } from '@/lib/questionImport/entries/entry';
 import {
   describeConflictingDetails,
   formatFacts,

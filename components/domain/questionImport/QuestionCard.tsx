@@ -9,7 +9,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { palette, space, tones } from '@/constants/tokens';
 import { describeQuestion, formatItemName } from '@/lib/paper/screenLabels';
-import type { QuestionEntry } from '@/lib/questionImport/entry';
+import type { QuestionEntry } from '@/lib/questionImport/entries/entry';
 
 import { entryCardStyle } from './entryCardStyle';
 import { EntryHeader } from './EntryHeader';

@@ -5,7 +5,7 @@ import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { IconAction } from '@/components/ui/IconAction';
 import { TopBar } from '@/components/ui/TopBar';
 import type { Review } from '@/hooks/questionImport/useReview';
-import { listQuestionEntries } from '@/lib/questionImport/entry';
+import { listQuestionEntries } from '@/lib/questionImport/entries/entry';
 
 export interface ReviewTopBarProps {
   review: Review;

@@ -9,7 +9,7 @@ import { space } from '@/constants/tokens';
 import type { ImportDestination } from '@/hooks/questionImport/useReview';
 import { joinDetails } from '@/lib/common/joinDetails';
 import { formatMarksLabel } from '@/lib/paper/marksLabel';
-import type { SectionEntry } from '@/lib/questionImport/entry';
+import type { SectionEntry } from '@/lib/questionImport/entries/entry';
 
 import { EntryHeader, type EntryHeaderProps } from './EntryHeader';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { palette } from '@/constants/tokens';
-import { getEntryLines, type SplitEntry } from '@/lib/questionImport/entry';
+import { getEntryLines, type SplitEntry } from '@/lib/questionImport/entries/entry';
 import { listSplitIndexes } from '@/lib/questionImport/review/reviewEdits';
 import { writeRichText } from '@/lib/questionImport/text/writeLines';
 

@@ -8,8 +8,8 @@ import {
   addEntriesToBank,
   attachDirections,
   purgeBankEntries,
-} from '@/lib/questionImport/addToBank';
-import type { SplitEntry } from '@/lib/questionImport/entry';
+} from '@/lib/questionImport/destinations/addToBank';
+import type { SplitEntry } from '@/lib/questionImport/entries/entry';
 
 import { QuestionImporter } from './QuestionImporter';
 

@@ -11,9 +11,9 @@ import {
   addEntriesToBank,
   listEntriesWithTopic,
   purgeBankEntries,
-} from '@/lib/questionImport/addToBank';
-import { createPaperFromEntries } from '@/lib/questionImport/addToPaper';
-import { listQuestionEntries, type SplitEntry } from '@/lib/questionImport/entry';
+} from '@/lib/questionImport/destinations/addToBank';
+import { createPaperFromEntries } from '@/lib/questionImport/destinations/addToPaper';
+import { listQuestionEntries, type SplitEntry } from '@/lib/questionImport/entries/entry';
 import { PAPER_RECORD, setPaperDeletedAt } from '@/lib/storage/paperRepository';
 
 import { QuestionImporter } from './QuestionImporter';

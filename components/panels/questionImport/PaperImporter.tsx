@@ -9,9 +9,9 @@ import {
   addEntriesToBank,
   listEntriesWithTopic,
   purgeBankEntries,
-} from '@/lib/questionImport/addToBank';
-import { addEntriesToPaper, removeAddition } from '@/lib/questionImport/addToPaper';
-import { listQuestionEntries, type SplitEntry } from '@/lib/questionImport/entry';
+} from '@/lib/questionImport/destinations/addToBank';
+import { addEntriesToPaper, removeAddition } from '@/lib/questionImport/destinations/addToPaper';
+import { listQuestionEntries, type SplitEntry } from '@/lib/questionImport/entries/entry';
 
 import { QuestionImporter } from './QuestionImporter';
 

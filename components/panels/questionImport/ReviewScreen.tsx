@@ -14,8 +14,8 @@ import { useBackButton } from '@/hooks/app/useBackButton';
 import type { SourceFile } from '@/hooks/questionImport/useImportSource';
 import { useReview, type ImportDestination } from '@/hooks/questionImport/useReview';
 import { DEFAULT_PAPER_LAYOUT, type Paper } from '@/lib/paper/paper';
-import { deriveLabelLayout } from '@/lib/questionImport/addToPaper';
-import type { SplitEntry } from '@/lib/questionImport/entry';
+import { deriveLabelLayout } from '@/lib/questionImport/destinations/addToPaper';
+import type { SplitEntry } from '@/lib/questionImport/entries/entry';
 
 export interface ReviewScreenProps {
   initialEntries: SplitEntry[];

@@ -1,5 +1,6 @@
 /** The choice that instructions offer among questions: "Attempt any 4 of the remaining". */
-import { COUNT, parseAttemptCount, parseCount } from './wording';
+import { parseAttemptCount } from './attemptCount';
+import { COUNT, parseCount } from './counts';
 
 export interface Choice {
   /** The count of leading questions that the choice does not cover. */

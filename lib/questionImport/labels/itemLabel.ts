@@ -1,5 +1,7 @@
 /** The labels of options and parts: (a), b), C., (iv), (2), (ख). */
 import { createRange } from '@/lib/common/createRange';
+import { sliceLine, type Line } from '@/lib/questionImport/text/line';
+import { getFirstCapture, joinPatterns } from '@/lib/questionImport/text/patterns';
 import { formatListNumber } from '@/lib/richText/listLabels';
 import type { NumberStyle } from '@/lib/richText/types';
 
@@ -18,10 +20,19 @@ export interface ItemLabel extends ItemNumber {
 }
 
 export const ITEM_SYMBOL = '[ivx]{2,5}|[IVX]{2,5}|[a-zA-Z]|\\d{1,2}|[कखगघङचछजअबसद]';
-const LABEL = `\\( ?(${ITEM_SYMBOL}) ?\\)(?:\\.(?!\\d))?|\\[([a-eA-E])\\](?:\\.(?!\\d))?|(${ITEM_SYMBOL})(?:\\.?\\)|(?<!\\d)\\.(?![a-zA-Z]\\.)|\\.(?![\\w.]))`;
-const LEADING_LABEL = new RegExp(
-  `^(?:[Oo]ption )?(?:${LABEL}|([a-eA-Eकखगघ])(?::| ?[-–])(?= [^=]*$)|(\\d{1,2})\\.(?=[a-zA-Z]))`,
-);
+/** Each pattern captures its symbol. */
+const LABEL = joinPatterns([
+  String.raw`\( ?(${ITEM_SYMBOL}) ?\)(?:\.(?!\d))?`, // (a)
+  String.raw`\[([a-eA-E])\](?:\.(?!\d))?`, // [A]
+  String.raw`(${ITEM_SYMBOL})\.?\)`, // a)
+  String.raw`(${ITEM_SYMBOL})(?:(?<!\d)\.(?![a-zA-Z]\.)|\.(?![\w.]))`, // "a." but not "a.m." or "2.5"
+]);
+/** These forms are labels only at the start of a line. */
+const LEADING_ONLY_LABEL = joinPatterns([
+  /([a-eA-Eकखगघ])(?::| ?[-–])(?= [^=]*$)/, // "a - iron" but not "a - b = 2"
+  /(\d{1,2})\.(?=[a-zA-Z])/, // 1.Iron
+]);
+const LEADING_LABEL = new RegExp(`^(?:[Oo]ption )?(?:${LABEL}|${LEADING_ONLY_LABEL})`);
 const ANY_LABEL = new RegExp(LABEL, 'g');
 const MAX_LIST_LENGTH = 20;
 
@@ -48,7 +59,7 @@ export function parseItemSymbol(symbol: string): ItemNumber | null {
 }
 
 function convertMatch(match: RegExpExecArray): ItemLabel | null {
-  const symbol = match.slice(1).find(Boolean) ?? '';
+  const symbol = getFirstCapture(match);
   const number = parseItemSymbol(symbol);
   if (!number) return null;
   const pattern = match[0].replace(/option| /gi, '').replace(symbol, '%');
@@ -70,6 +81,10 @@ export function parseItemLabel(text: string): ItemLabel | null {
 /** Finds everything in `text` that has the form of a label. */
 export function findItemLabels(text: string): ItemLabel[] {
   return [...text.matchAll(ANY_LABEL)].flatMap((match) => convertMatch(match) ?? []);
+}
+
+export function removeItemLabel(line: Line): Line {
+  return sliceLine(line, parseItemLabel(line.text)?.end ?? 0);
 }
 
 export function isNextItem(previous: ItemNumber, item: ItemNumber | null): boolean {

@@ -2,9 +2,10 @@
 import { parseDecimal } from '@/lib/common/numbers';
 import { sumMarks } from '@/lib/paper/marks';
 import { areMarksValid } from '@/lib/paper/questionValidation';
+import { removeRange, type Line } from '@/lib/questionImport/text/line';
+import { compilePatterns, getFirstCapture, joinPatterns } from '@/lib/questionImport/text/patterns';
 
-import { COUNT, parseCount } from './wording';
-import { removeRange, type Line } from '../text/line';
+import { COUNT, parseCount } from './counts';
 
 export interface StatedMarks {
   total: number | null;
@@ -21,38 +22,56 @@ export interface MarksExtraction {
   line: Line;
 }
 
-const NUMBER = '(?:(?:\\d )?1/2|\\d{0,2} ?[½¼¾]|\\d{1,3}(?:\\.\\d{1,2}|,5(?= ?m))?)';
-const SUM = `${NUMBER}(?: ?\\+ ?${NUMBER})*(?: ?= ?${NUMBER})?`;
+const NUMBER = joinPatterns([/(?:\d )?1\/2/, /\d{0,2} ?[½¼¾]/, /\d{1,3}(?:\.\d{1,2}|,5(?= ?m))?/]);
 const UNIT = '(?:[Mm]arks?|MARKS?|[Mm]ks?|[Pp]oints?|pts?|अंक)';
+/** "2", "2 + 3" or "2 + 3 = 5". */
+const SUM = String.raw`${NUMBER}(?: ?\+ ?${NUMBER})*(?: ?= ?${NUMBER})?`;
 const TIMES = ' ?[×xX*] ?';
+const FACTORS = `${NUMBER}${TIMES}${NUMBER}`;
+/** "5 × 2 = 10" or "5Q × 2M = 10 marks". */
 const PRODUCT = `${NUMBER}Q?${TIMES}${NUMBER} ?M? ?= ?${NUMBER}(?: ?(?:${UNIT}|M))?`;
-const AFTER_SENTENCE = '(?<=^|[?!:।|_)]|\\D\\.|\\. |\\t| {2})';
+/** "(2 marks)", "[1 mark each]" or "{Marks: 2}". */
+const WORDED_MARKS = String.raw`[[({] ?(?:${SUM} ?${UNIT}(?: each)?|${UNIT} ?[:=-]? ?${NUMBER}) ?[\])}]`;
+const AFTER_SENTENCE = String.raw`(?<=^|[?!:।|_)]|\D\.|\. |\t| {2})`;
+/** After these words and signs, a number belongs to the sentence: "from equation (2)". */
+const NOT_REFERENCE = String.raw`(?<!\b(?:and|or|of|is|in|to|by|from|equation|figure)|और|तथा|[-+×÷=&,])`;
+/** After these, "2M" is a quantity: "a body of mass 2M". */
+const NOT_QUANTITY = String.raw`(?<!\b(?:and|or|of|is|in|to|be|than|mass|with)|[-+×=,])`;
 
-const WORDED_MARKS = `[[({] ?(?:${SUM} ?${UNIT}(?: each)?|${UNIT} ?[:=-]? ?${NUMBER}) ?[\\])}]`;
-const MARKS_ANYWHERE = new RegExp(
-  `^${WORDED_MARKS} ?[:.–-]?| ?${WORDED_MARKS}(?:(?<=[.?] ?${WORDED_MARKS})\\.)?|^\\[${NUMBER}M?\\](?= [A-Z])|(?<=[.?।]) \\[${NUMBER}\\](?= )`,
-);
+const MARKS_ANYWHERE = compilePatterns([
+  `^${WORDED_MARKS} ?[:.–-]?`, // (2 marks): Why?
+  String.raw` ?${WORDED_MARKS}(?:(?<=[.?] ?${WORDED_MARKS})\.)?`, // Why? (2 marks).
+  String.raw`^\[${NUMBER}M?\](?= [A-Z])`, // [2] Why?
+  String.raw`(?<=[.?।]) \[${NUMBER}\](?= )`, // Why? [2] Explain.
+]);
 const MARKS_AT_END = new RegExp(
-  `(?:${[
-    `(?<![\\w\\]=])\\[ ?(?:${SUM}(?: ?[Mm])?|${PRODUCT}|${NUMBER}${TIMES}${NUMBER}) ?\\]\\.?`,
-    `\\( ?(?:${PRODUCT}|${NUMBER} ?M) ?\\)`,
-    `(?<=^|[.?!।|_]) *\\( ?(?:${SUM}|${NUMBER} ?m|${NUMBER}${TIMES}${NUMBER}) ?\\)`,
-    `(?<!(?:\\b(?:and|or|of|is|in|to|by|from|equation|figure)|और|तथा|[-+×÷=&,]))\\s\\(${NUMBER}\\)`,
-    `(?:${AFTER_SENTENCE} *| [–—-]+ ?)(?:${NUMBER} ?(?:${UNIT}|M)|${UNIT} ?[:=-] ?${NUMBER})\\.?`,
-    `(?<!(?:\\b(?:and|or|of|is|in|to|be|than|mass|with)|[-+×=,])) ${NUMBER}M`,
-    `(?<=[a-z]{3}[.?]|।) ${NUMBER}m`,
-    `(?<=[.?।|])(?: *\\t\\s*| {2,})${NUMBER}|(?<=[?।]) \\d`,
-  ].join('|')})$`,
+  `${joinPatterns([
+    String.raw`(?<![\w\]=])\[ ?(?:${SUM}(?: ?[Mm])?|${PRODUCT}|${FACTORS}) ?\]\.?`, // "[2]" but not "a[2]"
+    String.raw`\( ?(?:${PRODUCT}|${NUMBER} ?M) ?\)`, // (2M)
+    String.raw`(?<=^|[.?!।|_]) *\( ?(?:${SUM}|${NUMBER} ?m|${FACTORS}) ?\)`, // Why? (1+2)
+    String.raw`${NOT_REFERENCE}\s\(${NUMBER}\)`, // Define mass (2)
+    String.raw`(?:${AFTER_SENTENCE} *| [–—-]+ ?)(?:${NUMBER} ?(?:${UNIT}|M)|${UNIT} ?[:=-] ?${NUMBER})\.?`, // Why? 2 marks
+    `${NOT_QUANTITY} ${NUMBER}M`, // Define mass 2M
+    `(?<=[a-z]{3}[.?]|।) ${NUMBER}m`, // Define mass. 2m
+    String.raw`(?<=[.?।|])(?: *\t\s*| {2,})${NUMBER}`, // Why?⇥2
+    String.raw`(?<=[?।]) \d`, // Why? 2
+  ])}$`,
 );
-const MARKS_ENDING = /[\])\d½¼¾mMsSkKtक]\.?$/;
+/** A quick test that spares most lines the search for `MARKS_AT_END`. */
+const LAST_LABEL_CHARACTER = /[\])\d½¼¾mMsSkKtक]\.?$/;
 /** No marks label is longer, so `MARKS_AT_END` is tried on this many characters only. */
 const MAX_LABEL_LENGTH = 48;
-const SECTION_PRODUCT = new RegExp(`[[(]? ?${PRODUCT} ?[\\])]?`);
+const SECTION_PRODUCT = new RegExp(String.raw`[[(]? ?${PRODUCT} ?[\])]?`);
 const AMOUNT = `(${NUMBER}|${COUNT})`;
-const MARKS_EACH = new RegExp(
-  `${AMOUNT}[ -]?marks? (?:each|questions|per question)|\\beach\\b[^.\\d]{0,40}? ${AMOUNT} ?marks?|प्रत्येक[^।\\d]{0,40}? ${AMOUNT} ?अंक`,
+const MARKS_EACH = compilePatterns(
+  [
+    `${AMOUNT}[ -]?marks? (?:each|questions|per question)`,
+    String.raw`\beach\b[^.\d]{0,40}? ${AMOUNT} ?marks?`, // Each question carries 2 marks
+    String.raw`प्रत्येक[^।\d]{0,40}? ${AMOUNT} ?अंक`,
+  ],
   'i',
 );
+const NEGATIVE_MARKING = /wrong|incorrect|negative|deduct|गलत/i;
 const ANY_NUMBER = new RegExp(NUMBER, 'g');
 
 function parseMarksNumber(text: string): number {
@@ -77,19 +96,29 @@ function extractMatch(line: Line, match: RegExpExecArray, offset = 0): MarksExtr
   };
 }
 
+function findMarks(line: Line): MarksExtraction | null {
+  const { text } = line;
+  const innerMatch = /[[({]/.test(text) && MARKS_ANYWHERE.exec(text);
+  if (innerMatch) return extractMatch(line, innerMatch);
+  if (!LAST_LABEL_CHARACTER.test(text.slice(-2))) return null;
+  const offset = Math.max(0, text.length - MAX_LABEL_LENGTH);
+  const endMatch = MARKS_AT_END.exec(text.slice(offset));
+  return endMatch && extractMatch(line, endMatch, offset);
+}
+
 /** Takes a question's marks out of `line`. A number that cannot be marks, such as [2019], stays. */
 export function extractMarks(line: Line): MarksExtraction | null {
-  const { text } = line;
-  if (line.role === 'option' || !/[\d½¼¾]/.test(text)) return null;
-  const wordedMatch = /[[({]/.test(text) ? MARKS_ANYWHERE.exec(text) : null;
-  const offset = wordedMatch ? 0 : Math.max(0, text.length - MAX_LABEL_LENGTH);
-  const match =
-    wordedMatch ??
-    (MARKS_ENDING.test(text.slice(-2)) ? MARKS_AT_END.exec(text.slice(offset)) : null);
-  const extraction = match && extractMatch(line, match, offset);
-  return extraction && areMarksValid(extraction.marks.total ?? extraction.marks.each ?? 0)
-    ? extraction
-    : null;
+  if (line.role === 'option' || !/[\d½¼¾]/.test(line.text)) return null;
+  const extraction = findMarks(line);
+  return areMarksValid(extraction?.marks.total ?? extraction?.marks.each ?? 0) ? extraction : null;
+}
+
+export function removeMarks(line: Line): Line {
+  return extractMarks(line)?.line ?? line;
+}
+
+export function isOnlyMarks(line: Line): boolean {
+  return extractMarks(line)?.line.text === '';
 }
 
 /** In a heading, "5 × 2 = 10" needs no brackets. */
@@ -100,9 +129,8 @@ export function extractHeadingMarks(line: Line): MarksExtraction | null {
 
 /** Reads a sentence such as "Each question carries 2 marks". */
 export function parseMarksEach(text: string): number | null {
-  if (/wrong|incorrect|negative|deduct|गलत/i.test(text)) return null;
-  const amount = MARKS_EACH.exec(text)?.slice(1).find(Boolean);
-  const marks = amount ? parseMarksNumber(amount) : 0;
+  if (NEGATIVE_MARKING.test(text)) return null;
+  const marks = parseMarksNumber(getFirstCapture(MARKS_EACH.exec(text)));
   return areMarksValid(marks) ? marks : null;
 }
 

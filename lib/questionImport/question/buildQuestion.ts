@@ -1,22 +1,17 @@
-/** The fifth stage: a draft becomes a question, with its type, marks and key. */
+/** Stage 6: a draft becomes a question, with its type, marks and key. */
 import type { GenerateId } from '@/lib/common/ids';
 import { createEmptyQuestion, type Question, type QuestionOption } from '@/lib/paper/question';
-import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
-import { isRichTextEmpty } from '@/lib/richText/traversal';
+import type { Draft, DraftMatch, ParseContext } from '@/lib/questionImport/draft/draft';
+import { findNamedType } from '@/lib/questionImport/labels/wording';
+import { hasBlank, joinTexts, type Line } from '@/lib/questionImport/text/line';
+import { writeRichText } from '@/lib/questionImport/text/writeLines';
 
-import type { Draft, DraftMatch, ParseContext } from './draft';
-import {
-  distributeAnswers,
-  resolveOption,
-  resolveTruthValue,
-  type ResolvedAnswer,
-} from './resolveAnswer';
-import { findStatedTotal, sharePartMarks } from './shareMarks';
-import { separateTruthValue } from './trailingTruthValue';
-import type { Answer } from '../labels/answerLabel';
-import { findNamedType } from '../labels/wording';
-import { hasBlank, joinTexts, removeMatch, type Line } from '../text/line';
-import { continuesSentence, writeRichText } from '../text/writeLines';
+import { separateAnswerSpace } from './answerSpace';
+import { distributeAnswers } from './distributeAnswers';
+import { resolveAnswers, writeAnswerKey } from './resolveAnswers';
+import { resolveOption } from './resolveOption';
+import { areSharesUneven, findStatedTotal, sharePartMarks } from './shareMarks';
+import { buildTrueFalseFields } from './trueFalse';
 
 export interface BuildContext extends Pick<ParseContext, 'namedType' | 'chosenType' | 'warnings'> {
   generateId: GenerateId;
@@ -24,44 +19,12 @@ export interface BuildContext extends Pick<ParseContext, 'namedType' | 'chosenTy
 
 const DEFAULT_MARKS = 1;
 const MIN_LONG_ANSWER_MARKS = 4;
-const TRUE_FALSE = '(?:true ?(?:or|/) ?false|T ?/ ?F|(?:सत्य|सही) ?(?:/|या) ?(?:असत्य|गलत))';
-/** Printing adds this label again. */
-const TRUE_FALSE_LABEL = new RegExp(
-  `^${TRUE_FALSE} ?[:?.–—-](?= *\\S)|[[(] ?${TRUE_FALSE}\\?? ?[\\])]\\.?|(?<=^|[.।] )${TRUE_FALSE}[?.]?$`,
-  'i',
-);
 
 function buildOption(lines: Line[], { generateId }: BuildContext): QuestionOption {
   return { id: generateId(), content: writeRichText(lines) };
 }
 
-/** Resolves the answers that name a value. The key keeps all of their text unless they agree. */
-function resolveAnswers<Value>(
-  answers: Answer[],
-  resolve: (lines: Line[]) => ResolvedAnswer<Value> | null,
-): { value: Value | null; answerKey: Question['answerKey'] } {
-  const results = answers.map(({ lines, isSolution }) => {
-    const isBareLabel =
-      /^\(?\S\)?\.?$/.test(lines[0]?.text ?? '') && /\D/.test(lines[0]?.text ?? '');
-    return isSolution && !(isBareLabel && answers.length === 1) ? null : resolve(lines);
-  });
-  const [value = null, ...otherValues] = new Set(
-    results.flatMap((result) => (result ? [result.value] : [])),
-  );
-  const isAgreed = otherValues.length === 0;
-  const keyLines = answers.flatMap(({ lines }, index) =>
-    ((isAgreed && results[index]?.remainder) || lines).map((line, lineIndex) =>
-      lineIndex === 0 ? { ...line, followsGap: true } : line,
-    ),
-  );
-  const answerKey = writeRichText(keyLines);
-  return {
-    value: isAgreed ? value : null,
-    answerKey: isRichTextEmpty(answerKey) ? null : answerKey,
-  };
-}
-
-function buildChoiceFields(
+function buildMcqFields(
   { options: draftOptions, answers }: Draft,
   context: BuildContext,
 ): Partial<Question> {
@@ -92,71 +55,39 @@ function buildMatchFields(
   return { type: 'match', matchLeftItems, matchRightItems, matchKey: Object.fromEntries(idPairs) };
 }
 
-function buildWrittenFields(draft: Draft, marks: number, context: BuildContext): Partial<Question> {
-  const { chosenType, namedType } = context;
-  const isNamedTrueFalse = [chosenType, namedType, findNamedType(joinTexts(draft.stem))].includes(
-    'trueFalse',
-  );
-  const { stem, answers } = separateTruthValue(draft, isNamedTrueFalse);
-  const truth = resolveAnswers(answers, (lines) => resolveTruthValue(lines, isNamedTrueFalse));
-  if ((chosenType ?? 'trueFalse') === 'trueFalse' && (isNamedTrueFalse || truth.value !== null)) {
-    const statement = writeRichText(stem.map((line) => removeMatch(line, TRUE_FALSE_LABEL)));
-    return {
-      type: 'trueFalse',
-      stem: statement,
-      trueFalseKey: truth.value,
-      answerKey: truth.answerKey,
-    };
-  }
-  const { answerKey } = resolveAnswers(answers, () => null);
-  if (stem.some(hasBlank)) return { type: 'fillBlank', answerKey };
+function buildWrittenFields(
+  draft: Draft,
+  marks: number,
+  { namedType }: BuildContext,
+): Partial<Question> {
+  const answerKey = writeAnswerKey(draft.answers);
+  if (draft.stem.some(hasBlank)) return { type: 'fillBlank', answerKey };
   const isLong = namedType === 'long' || (namedType !== 'short' && marks >= MIN_LONG_ANSWER_MARKS);
   return { type: isLong ? 'long' : 'short', answerKey };
 }
 
-function isAnswerSpace({ text, block }: Line): boolean {
-  return block?.type === 'answerSpace' || /^_[_\s.]*$/.test(text);
-}
-
-/** Ruled lines under a question, or after "Ans:", are space for the pupil. */
-function separateAnswerSpace(draft: Draft): { draft: Draft; fields: Partial<Question> } {
-  const spaceLines = [...draft.stem, ...draft.answers.flatMap(({ lines }) => lines)].filter(
-    isAnswerSpace,
+/** Decides the type, and returns it with the fields that belong to it. */
+function buildTypeFields(draft: Draft, marks: number, context: BuildContext): Partial<Question> {
+  if (draft.match) return buildMatchFields(draft.match, context);
+  if (draft.options.length > 0) return buildMcqFields(draft, context);
+  const { chosenType, namedType } = context;
+  if (chosenType && chosenType !== 'trueFalse') return buildWrittenFields(draft, marks, context);
+  const namedTypes = [chosenType, namedType, findNamedType(joinTexts(draft.stem))];
+  return (
+    buildTrueFalseFields(draft, namedTypes.includes('trueFalse')) ??
+    buildWrittenFields(draft, marks, context)
   );
-  const keepText = (lines: Line[]): Line[] =>
-    lines.filter((line) => line.text && !isAnswerSpace(line));
-  const answers = draft.answers
-    .map((answer) => ({ ...answer, lines: keepText(answer.lines) }))
-    .filter(({ lines }) => lines.length > 0);
-  const [previous, lastLine] = draft.stem.slice(-2);
-  const isWrappedBlank =
-    spaceLines.length === 1 && previous && lastLine && continuesSentence(previous, lastLine);
-  if (spaceLines.length === 0 || isWrappedBlank)
-    return { draft: { ...draft, answers }, fields: {} };
-
-  const spaces = spaceLines.map(({ block }) =>
-    block?.type === 'answerSpace'
-      ? block.attrs
-      : { style: 'lines' as const, heightPt: ANSWER_LINE_HEIGHT_PT },
-  );
-  const heightPt = spaces.reduce((sum, space) => sum + space.heightPt, 0);
-  return {
-    draft: { ...draft, answers, stem: keepText(draft.stem) },
-    fields: { answerSpace: { style: spaces[0]?.style ?? 'lines', heightPt } },
-  };
 }
 
 function buildSingleQuestion(source: Draft, marks: number, context: BuildContext): Question {
-  const { draft, fields } = separateAnswerSpace(source);
-  const question = createEmptyQuestion(context.generateId, {
+  const { draft, answerSpace } = separateAnswerSpace(source);
+  return createEmptyQuestion(context.generateId, {
     stem: writeRichText(draft.stem),
     marks,
-    ...fields,
+    ...(answerSpace && { answerSpace }),
+    ...buildTypeFields(draft, marks, context),
+    ...(context.chosenType && { type: context.chosenType }),
   });
-  if (draft.match) Object.assign(question, buildMatchFields(draft.match, context));
-  else if (draft.options.length > 0) Object.assign(question, buildChoiceFields(draft, context));
-  else Object.assign(question, buildWrittenFields(draft, marks, context));
-  return { ...question, type: context.chosenType ?? question.type };
 }
 
 /** `inheritedMarks` apply when the draft states none: the section's, or a share of the group's. */
@@ -185,16 +116,9 @@ export function buildQuestion(
     };
 
   const partMarks = sharePartMarks(draft, total);
-  const shares = partMarks.filter(
-    (_, index) => children[index] && findStatedTotal(children[index]) === null,
+  if (areSharesUneven(draft, partMarks)) context.warnings.add('unevenMarks');
+  const parts = children.map((child, index) =>
+    buildQuestion(child, partMarks[index] ?? null, childContext),
   );
-  const hasUnmarkedPart = partMarks.includes(null) && partMarks.some(Boolean);
-  const isUneven = new Set(shares).size > 1 && draft.marks?.terms?.length !== children.length;
-  if (hasUnmarkedPart || isUneven) context.warnings.add('unevenMarks');
-  return {
-    ...group,
-    parts: children.map((child, index) =>
-      buildQuestion(child, partMarks[index] ?? null, childContext),
-    ),
-  };
+  return { ...group, parts };
 }

@@ -1,8 +1,7 @@
 /** Works out the marks of parts, so that they add up to what the paper states. */
 import { sumMarks } from '@/lib/paper/marks';
-
-import type { Draft } from './draft';
-import { findMarksEach } from '../labels/statedMarks';
+import type { Draft } from '@/lib/questionImport/draft/draft';
+import { findMarksEach } from '@/lib/questionImport/labels/statedMarks';
 
 const SHARE_UNITS = [1, 0.5, 0.25, 0.01];
 
@@ -51,6 +50,13 @@ export function sharePartMarks(draft: Draft, total: number | null): (number | nu
   return statedMarks.map((marks) => marks ?? shares.shift() ?? smallestShare);
 }
 
+/** True when some of `partMarks` are missing, or differ although the text does not say so. */
+export function areSharesUneven({ parts, marks }: Draft, partMarks: (number | null)[]): boolean {
+  if (partMarks.includes(null)) return partMarks.some(Boolean);
+  const shares = parts.flatMap((part, index) => (findStatedTotal(part) ? [] : [partMarks[index]]));
+  return new Set(shares).size > 1 && marks?.terms?.length !== parts.length;
+}
+
 export function clearMarks(draft: Draft): Draft {
   return {
     ...draft,
@@ -58,8 +64,4 @@ export function clearMarks(draft: Draft): Draft {
     parts: draft.parts.map(clearMarks),
     alternatives: draft.alternatives.map(clearMarks),
   };
-}
-
-export function hasStatedMarks({ marks, parts, alternatives }: Draft): boolean {
-  return marks !== null || [...parts, ...alternatives].some(hasStatedMarks);
 }

@@ -5,9 +5,8 @@ import { i18n } from '@/lib/i18n';
 import { formatClassLabel } from '@/lib/paper/classLabel';
 import { formatMarksLabel } from '@/lib/paper/marksLabel';
 import type { Paper } from '@/lib/paper/paper';
-
-import { findConflictingDetails } from '../addToPaper';
-import type { PaperDetails } from '../entry';
+import { findConflictingDetails } from '@/lib/questionImport/destinations/addToPaper';
+import type { PaperDetails } from '@/lib/questionImport/entries/entry';
 
 /** Formats the class, subject, duration, maximum marks and date as one line. */
 export function formatFacts({

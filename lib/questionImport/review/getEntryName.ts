@@ -1,7 +1,6 @@
 import { i18n } from '@/lib/i18n';
 import { formatItemName } from '@/lib/paper/screenLabels';
-
-import type { SplitEntry } from '../entry';
+import type { SplitEntry } from '@/lib/questionImport/entries/entry';
 
 /** Names `entry` for a screen. `questionNumbers` maps a question's id to its number. */
 export function getEntryName(entry: SplitEntry, questionNumbers: Map<string, number>): string {

@@ -1,7 +1,6 @@
 /** The teacher's corrections in the review. Each returns new entries. */
 import type { GenerateId } from '@/lib/common/ids';
 import { flattenQuestion } from '@/lib/paper/question';
-
 import {
   buildDirectionsEntry,
   getEntryLines,
@@ -10,17 +9,20 @@ import {
   type QuestionOverrides,
   type QuestionSource,
   type SplitEntry,
-} from '../entry';
-import { buildHeadingEntries } from '../headingEntry';
-import { parseAnswerLabel } from '../labels/answerLabel';
-import { parseItemLabel } from '../labels/itemLabel';
+} from '@/lib/questionImport/entries/entry';
+import { buildHeadingEntries } from '@/lib/questionImport/entries/headingEntry';
 import {
-  parseQuestionNumber,
-  UNPUNCTUATED_PATTERN,
+  buildQuestionEntry,
+  createQuestionSource,
+  removeQuestionLabel,
+} from '@/lib/questionImport/entries/questionEntry';
+import { parseAnswerLabel } from '@/lib/questionImport/labels/answerLabel';
+import { parseItemLabel } from '@/lib/questionImport/labels/itemLabel';
+import {
+  parsePunctuatedNumber,
   type QuestionNumber,
-} from '../labels/questionNumber';
-import { buildQuestionEntry, createQuestionSource, removeQuestionLabel } from '../questionEntry';
-import type { Line } from '../text/line';
+} from '@/lib/questionImport/labels/questionNumber';
+import type { Line } from '@/lib/questionImport/text/line';
 
 function replaceEntry(
   entries: SplitEntry[],
@@ -32,8 +34,8 @@ function replaceEntry(
 
 /** The label that a line loses when it starts a question: a number, or a part's letter. */
 function parseOwnLabel([line]: Line[]): QuestionNumber | null {
-  const number = parseQuestionNumber(line?.text ?? '');
-  if (number && number.pattern !== UNPUNCTUATED_PATTERN) return number;
+  const number = parsePunctuatedNumber(line?.text ?? '');
+  if (number) return number;
   const item = parseItemLabel(line?.text ?? '');
   return item && item.value > 1 ? { value: null, pattern: item.pattern, end: item.end } : null;
 }

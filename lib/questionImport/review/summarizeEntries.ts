@@ -1,9 +1,13 @@
 import { calculateSectionMarks, sumMarks } from '@/lib/paper/marks';
 import { createEmptySection, type Section } from '@/lib/paper/paper';
-
-import { isEntryFlagged, listQuestionEntries, type PaperDetails, type SplitEntry } from '../entry';
-import { mentionsChoice } from '../labels/choice';
-import { joinTexts } from '../text/line';
+import {
+  isEntryFlagged,
+  listQuestionEntries,
+  type PaperDetails,
+  type SplitEntry,
+} from '@/lib/questionImport/entries/entry';
+import { mentionsChoice } from '@/lib/questionImport/labels/choice';
+import { joinTexts } from '@/lib/questionImport/text/line';
 
 export interface EntrySummary {
   questionCount: number;

@@ -1,9 +1,21 @@
 /** Tells a question's number from a number inside a question, or at the start of a wrapped line. */
-import { getRowContent, type Cursor, type OpenQuestion, type Row } from './segment';
-import { UNPUNCTUATED_PATTERN, WORD_PATTERN, type QuestionNumber } from '../labels/questionNumber';
-import { extractMarks } from '../labels/statedMarks';
-import { isPrompt } from '../labels/wording';
-import { endsSentence } from '../text/writeLines';
+import {
+  BRACKETED_PATTERN,
+  UNPUNCTUATED_PATTERN,
+  WORD_PATTERN,
+  type QuestionNumber,
+} from '@/lib/questionImport/labels/questionNumber';
+import { hasText } from '@/lib/questionImport/text/line';
+import { startsInUpperCase } from '@/lib/questionImport/text/sentences';
+
+import { followsCompleteRow, type Cursor, type OpenQuestion } from './cursor';
+import {
+  getRowContent,
+  hasPrompt,
+  hasPunctuatedNumber,
+  isFirstLetteredItem,
+  type Row,
+} from './row';
 
 const MAX_RUN_LENGTH = 30;
 const MAX_OPTION_COUNT = 5;
@@ -11,124 +23,110 @@ const LIST_INTRODUCTION = /(?::-?|following\.?|statements?\.?|below\.?)$|कथ�
 
 export interface NumberRun {
   lastValue: number;
-  /** The first numbered row after the run. */
-  nextRow: Row | undefined;
+  /** The first number after the run. */
+  nextNumber: QuestionNumber | null;
 }
 
 /** Follows the consecutive numbers of one pattern that start at `firstRow`. */
-export function followNumberRun(rows: Row[], firstRow: Row): NumberRun {
-  const firstValue = firstRow.number?.value ?? 0;
+export function followNumberRun({ number, nextNumbered }: Row): NumberRun {
+  const firstValue = number?.value ?? 0;
   let lastValue = firstValue;
-  let nextRow = rows[firstRow.nextNumberIndex];
+  let row = nextNumbered;
   while (
-    nextRow?.number?.value === lastValue + 1 &&
-    nextRow.number.pattern === firstRow.number?.pattern &&
+    row?.number?.value === lastValue + 1 &&
+    row.number.pattern === number?.pattern &&
     lastValue - firstValue < MAX_RUN_LENGTH
   ) {
     lastValue++;
-    nextRow = rows[nextRow.nextNumberIndex];
+    row = row.nextNumbered;
   }
-  return { lastValue, nextRow };
+  return { lastValue, nextNumber: row?.number ?? null };
 }
 
-/** False when the row above stops in mid-sentence. */
-export function followsCompleteRow({ rows, index, row }: Cursor): boolean {
-  const previous = rows[index - 1];
-  if (!previous || row.line.followsGap || previous.line.block) return true;
-  const isOption = (previous.item !== null && !previous.number) || previous.hasInlineItems;
-  return (
-    isOption ||
-    previous.hasAnswer ||
-    endsSentence(previous.line) ||
-    extractMarks(previous.line) !== null
-  );
-}
-
-function isIndented({ row }: Cursor, { segment }: OpenQuestion): boolean {
-  return row.line.indent > (segment.lines[0]?.indent ?? 0) + 1;
-}
-
-function getExpectedValue({ segment }: OpenQuestion): number {
+/** The number that the next question should have. After an unnumbered question, `NaN`. */
+export function getExpectedValue({ segment }: OpenQuestion): number {
   return (segment.number?.value ?? NaN) + 1;
 }
 
-/** For a 1: true when it opens a list inside the question, and false when numbering restarts. */
-function startsInnerList(cursor: Cursor, question: OpenQuestion): boolean {
-  const { rows, index, row } = cursor;
-  if (row.number?.pattern !== question.segment.number?.pattern || isIndented(cursor, question))
-    return true;
-  if (followNumberRun(rows, row).nextRow?.number?.value === getExpectedValue(question)) return true;
-  if (LIST_INTRODUCTION.test(rows[index - 1]?.line.text ?? '')) return true;
-  const nextRow = rows[index + 1];
-  const hasOwnOptions = row.hasInlineItems || (nextRow?.item?.value === 1 && !nextRow.number);
-  return !hasOwnOptions && !nextRow?.startsWithAnswer && !isPrompt(getRowContent(row));
+export function hasSamePattern({ number }: Row, { segment }: OpenQuestion): boolean {
+  return number?.pattern === segment.number?.pattern;
 }
 
-function continuesInnerList(
-  cursor: Cursor,
-  question: OpenQuestion,
-  { value, pattern }: QuestionNumber,
-): boolean {
-  const { rows, index, row } = cursor;
-  const { innerNumber, segment } = question;
-  if (innerNumber?.pattern !== pattern || value !== innerNumber.value + 1) return false;
+function isIndented({ line }: Row, { segment }: OpenQuestion): boolean {
+  return line.indent > (segment.lines[0]?.indent ?? 0) + 1;
+}
+
+/** For a 1: true when it opens a list inside the question, and false when numbering restarts. */
+function startsInnerList({ row, previous, next }: Cursor, question: OpenQuestion): boolean {
+  if (!hasSamePattern(row, question) || isIndented(row, question)) return true;
+  const questionsResume = followNumberRun(row).nextNumber?.value === getExpectedValue(question);
+  if (questionsResume || LIST_INTRODUCTION.test(previous?.line.text ?? '')) return true;
+  const hasOwnOptions = row.hasInlineItems || isFirstLetteredItem(next);
+  return !hasOwnOptions && !next?.startsWithAnswer && !hasPrompt(row);
+}
+
+function continuesInnerList({ row, previous }: Cursor, question: OpenQuestion): boolean {
+  const { number, line } = row;
+  const { innerNumber } = question;
+  if (!number || innerNumber?.pattern !== number.pattern) return false;
+  if (number.value !== innerNumber.value + 1) return false;
   const couldBeQuestion =
-    pattern === segment.number?.pattern && value === getExpectedValue(question);
-  if (!couldBeQuestion || isIndented(cursor, question)) return true;
-  if (innerNumber.isInterrupted || row.line.indent < (rows[index - 1]?.line.indent ?? 0))
-    return false;
+    hasSamePattern(row, question) && number.value === getExpectedValue(question);
+  if (!couldBeQuestion || isIndented(row, question)) return true;
+  if (innerNumber.isInterrupted || line.indent < (previous?.line.indent ?? 0)) return false;
 
   // The number fits both lists. It is an inner one if the question with that number comes later.
-  const { lastValue, nextRow } = followNumberRun(rows, row);
-  if (nextRow) return nextRow.number?.value === value;
-  return lastValue <= MAX_OPTION_COUNT && !row.line.followsGap && !isPrompt(getRowContent(row));
+  const { lastValue, nextNumber } = followNumberRun(row);
+  if (nextNumber) return nextNumber.value === number.value;
+  return lastValue <= MAX_OPTION_COUNT && !line.followsGap && !hasPrompt(row);
 }
 
-function startsWithoutPunctuation(cursor: Cursor, value: number | null): boolean {
-  const { rows, index, row, question } = cursor;
-  const hasPromptOrItems = isPrompt(getRowContent(row)) || rows[index + 1]?.item?.value === 1;
-  if (!question) return hasPromptOrItems && (value === 1 || /^\d+\s+[A-Z]/.test(row.line.text));
-  const isUsualPattern = question.segment.number?.pattern === UNPUNCTUATED_PATTERN;
-  const fillsGap = rows[row.nextNumberIndex]?.number?.value === getExpectedValue(question) + 1;
-  return (
-    value === getExpectedValue(question) &&
-    followsCompleteRow(cursor) &&
-    (hasPromptOrItems || isUsualPattern || fillsGap)
-  );
+/** A number without punctuation needs more evidence, as "2 Boys share…" may be a wrapped line. */
+function startsWithoutPunctuation(cursor: Cursor): boolean {
+  const { row, next, question } = cursor;
+  const value = row.number?.value;
+  const readsAsQuestion = hasPrompt(row) || next?.item?.value === 1;
+  if (!question) return readsAsQuestion && (value === 1 || startsInUpperCase(getRowContent(row)));
+  if (value !== getExpectedValue(question) || !followsCompleteRow(cursor)) return false;
+  const fillsGap = row.nextNumbered?.number?.value === value + 1;
+  return readsAsQuestion || hasSamePattern(row, question) || fillsGap;
+}
+
+function startsNextQuestion(cursor: Cursor, question: OpenQuestion): boolean {
+  const { row } = cursor;
+  const value = row.number?.value ?? 0;
+  if (continuesInnerList(cursor, question)) return false;
+  if (value === 1) return !startsInnerList(cursor, question);
+  if (row.number?.pattern === BRACKETED_PATTERN && !hasSamePattern(row, question)) return false;
+
+  const expectedValue = getExpectedValue(question);
+  const nextValue = row.nextNumbered?.number?.value;
+  // In mid-sentence, the number must fit the sequence better than the next number does.
+  if (!followsCompleteRow(cursor))
+    return nextValue !== expectedValue && (value === expectedValue || nextValue === value + 1);
+  if (value === expectedValue) return true;
+  const couldBeStep = question.hasAnswer && !hasSamePattern(row, question) && !hasPrompt(row);
+  return hasText(getRowContent(row)) && !couldBeStep;
 }
 
 export function startsNumberedQuestion(cursor: Cursor): boolean {
-  const { rows, index, row, question } = cursor;
-  const { number } = row;
-  if (!number || (question && rows[index - 1]?.isSeparator)) return false;
-  if (number.pattern === WORD_PATTERN)
-    return !/^[a-z]{2}/.test(row.line.text) || followsCompleteRow(cursor);
-  if (number.pattern === UNPUNCTUATED_PATTERN)
-    return startsWithoutPunctuation(cursor, number.value);
-  if (!question) return true;
-
-  if (continuesInnerList(cursor, question, number)) return false;
-  if (number.value === 1) return !startsInnerList(cursor, question);
-  const hasSamePattern = number.pattern === question.segment.number?.pattern;
-  if (number.pattern === '(%)' && !hasSamePattern) return false;
-
-  const expectedValue = getExpectedValue(question);
-  const nextValue = rows[row.nextNumberIndex]?.number?.value;
-  if (number.value === expectedValue)
-    return nextValue !== expectedValue || followsCompleteRow(cursor);
-  const content = getRowContent(row);
-  if (!followsCompleteRow(cursor))
-    return nextValue !== expectedValue && nextValue === (number.value ?? 0) + 1;
-  return content.text !== '' && (hasSamePattern || !question.hasAnswer || isPrompt(content));
+  const { row, previous, question } = cursor;
+  // An alternative may repeat its question's number.
+  if (!row.number || (question && previous?.isSeparator)) return false;
+  if (row.number.pattern === WORD_PATTERN) {
+    const isLowerCaseWord = /^[a-z]{2}/.test(row.line.text);
+    return !isLowerCaseWord || followsCompleteRow(cursor);
+  }
+  if (row.number.pattern === UNPUNCTUATED_PATTERN) return startsWithoutPunctuation(cursor);
+  return !question || startsNextQuestion(cursor, question);
 }
 
-/** The last number of the inner list on `row`, which may hold several: "1) 4  2) 8". */
-export function readInnerNumber({ line, number }: Row): OpenQuestion['innerNumber'] {
-  if (!number?.value || !number.pattern.includes('%') || number.pattern === UNPUNCTUATED_PATTERN)
-    return null;
-  const { pattern } = number;
-  const spacedText = line.text.replaceAll('\t', ' ');
-  let { value } = number;
-  while (spacedText.includes(` ${pattern.replace('%', String(value + 1))} `)) value++;
-  return { value, pattern, isInterrupted: false };
+/** True when `row` has a number that could follow `question`, or that restarts the numbering. */
+export function couldBeNextQuestion(row: Row | undefined, question: OpenQuestion | null): boolean {
+  if (!row?.number || !hasPunctuatedNumber(row)) return false;
+  if (!question?.segment.number?.value || row.number.pattern === WORD_PATTERN) return true;
+  if (!hasSamePattern(row, question)) return false;
+  const expectedValue = getExpectedValue(question);
+  if (row.number.value !== 1) return row.number.value === expectedValue;
+  return followNumberRun(row).nextNumber?.value !== expectedValue;
 }

@@ -1,32 +1,28 @@
-/** The third stage: groups lines into a heading, sections, directions and questions. */
-import { extractMarks } from '../labels/statedMarks';
-import { isInstruction, isPrompt } from '../labels/wording';
-import { assertQuestionCount } from '../limits';
-import { consumeAnswerKey } from './answerKey';
-import { startsDirections, startsSection } from './boundaries';
-import { readInnerNumber, startsNumberedQuestion } from './numbering';
+/** Stage 3: groups lines into a heading, sections, directions and questions. */
+import { assignKeyEntries } from '@/lib/questionImport/answerKey/assignKeyEntries';
+import { readAnswerKey } from '@/lib/questionImport/answerKey/readAnswerKey';
+import { extractMarks } from '@/lib/questionImport/labels/statedMarks';
+import { isInstruction, isPrompt } from '@/lib/questionImport/labels/wording';
+import { assertQuestionCount } from '@/lib/questionImport/limits';
+import { isPlainText, type Line } from '@/lib/questionImport/text/line';
+
+import { createCursor, openQuestion, recordRow, type Cursor, type OpenQuestion } from './cursor';
+import { startsDirections } from './directionsStart';
+import { resolveEmptySections } from './emptySections';
+import { startsNumberedQuestion } from './numbering';
 import { findBodyStart } from './preamble';
-import {
-  createRows,
-  createSegment,
-  getRowContent,
-  type Cursor,
-  type OpenQuestion,
-  type Row,
-  type Segment,
-} from './segment';
+import { createRows, type Row } from './row';
+import { startsSection } from './sectionStart';
+import { createSegment, isQuestionSegment, MAX_SECTION_LINE_COUNT, type Segment } from './segment';
 import { startsUnnumberedQuestion } from './unnumbered';
-import { sliceLine, type Line } from '../text/line';
 
 /** Longer text under a section's title is a passage. */
 const MAX_SECTION_NOTE_LENGTH = 200;
-const MAX_SECTION_LINE_COUNT = 4;
 
 function isSectionNote({ line, item }: Row, section: Segment): boolean {
   return (
     (!item || isInstruction(line.text)) &&
-    !line.block &&
-    line.nodes.every(({ type }) => type === 'text') &&
+    isPlainText(line) &&
     line.text.length <= MAX_SECTION_NOTE_LENGTH &&
     section.lines.length < MAX_SECTION_LINE_COUNT
   );
@@ -34,92 +30,35 @@ function isSectionNote({ line, item }: Row, section: Segment): boolean {
 
 /** Returns the segment that starts at the cursor, or `null` when `current` carries on. */
 function startSegment(cursor: Cursor, current: Segment | null): Segment | null {
-  const { row } = cursor;
+  const { row, question } = cursor;
+  const directions = current?.kind === 'directions' ? current : null;
   if (startsNumberedQuestion(cursor)) return createSegment('question', [], row.number);
-  const isUnderTitle = current !== null && current.kind !== 'question' && !row.section && !row.item;
-  if (startsSection(cursor)) return isUnderTitle ? null : createSegment('section', []);
-  if (startsDirections(cursor))
-    return current?.kind === 'directions' ? null : createSegment('directions', []);
-  if (startsUnnumberedQuestion(cursor)) return createSegment('question', []);
-  // Directions print in full, so text that turns out to have an answer is a question.
-  if (row.hasAnswer && !cursor.question)
-    return createSegment('question', current?.kind === 'directions' ? current.lines.splice(0) : []);
-  const needsDirections = !current || (current.kind === 'section' && !isSectionNote(row, current));
-  return needsDirections ? createSegment('directions', []) : null;
-}
-
-function recordRow(question: OpenQuestion, row: Row): void {
-  const isFirstRow = question.segment.lines.length === 0;
-  const innerNumber = isFirstRow ? null : readInnerNumber(row);
-  if (innerNumber) question.innerNumber = innerNumber;
-  else if (question.innerNumber && (row.item || row.hasAnswer))
-    question.innerNumber.isInterrupted = true;
-  question.hasItems ||= row.hasInlineItems || (!isFirstRow && row.item !== null);
-  question.hasAnswer ||= row.hasAnswer;
-}
-
-function flagNumbers(questions: Segment[]): void {
-  const usesNumbers = questions.some(({ number }) => number);
-  questions.forEach(({ number, lines, warnings }, index) => {
-    const previous = questions[index - 1];
-    const step = (number?.value ?? NaN) - (previous?.number?.value ?? NaN);
-    if (!Number.isNaN(step) && step !== 1 && number?.value !== 1) warnings.push('skippedNumber');
-    if (number) return;
-    const isEvident =
-      lines.length > 1 || lines.some((line) => isPrompt(line) || extractMarks(line));
-    if (usesNumbers || !isEvident) warnings.push('noNumber');
-  });
-}
-
-/**
- * A section with no question would not print. Its text is a question when it asks something, as
- * in "IV. Write an essay", and otherwise joins the section that follows.
- */
-function resolveEmptySections(segments: Segment[]): Segment[] {
-  const result: Segment[] = [];
-  for (let index = 0, segment = segments[0]; segment; segment = segments[++index]) {
-    const directions = segments[index + 1]?.kind === 'directions' ? segments[index + 1] : undefined;
-    const next = segments[index + (directions ? 2 : 1)];
-    if (segment.kind !== 'section' || next?.kind === 'question') {
-      result.push(segment);
-      continue;
-    }
-    if (directions) index++;
-    const lines = [...segment.lines, ...(directions?.lines ?? [])];
-    const [title] = createRows(lines.slice(0, 1));
-    if (title?.item) {
-      const label = sliceLine(title.line, 0, title.item.end);
-      result.push(
-        createSegment('section', [label]),
-        createSegment('question', [getRowContent(title), ...lines.slice(1)]),
-      );
-    } else if (directions || lines.slice(1).some(isPrompt)) {
-      result.push(
-        createSegment('section', lines.slice(0, 1)),
-        createSegment('question', lines.slice(1)),
-      );
-    } else if (next && lines.length <= MAX_SECTION_LINE_COUNT) {
-      next.lines.unshift(...lines);
-    } else {
-      result.push(createSegment('directions', lines));
-    }
+  if (startsSection(cursor)) {
+    const isSubtitle = current && !question && !row.section && !row.item;
+    return isSubtitle ? null : createSegment('section');
   }
-  return result;
+  if (startsDirections(cursor)) return directions ? null : createSegment('directions');
+  if (startsUnnumberedQuestion(cursor)) return createSegment('question');
+  // Directions print in full, so text that turns out to have an answer is a question.
+  if (row.hasAnswer && !question) return createSegment('question', directions?.lines.splice(0));
+  const needsDirections = !current || (current.kind === 'section' && !isSectionNote(row, current));
+  return needsDirections ? createSegment('directions') : null;
 }
 
-export function segmentLines(lines: Line[]): Segment[] {
-  const rows = createRows(lines);
-  let index = findBodyStart(rows);
-  const segments = index > 0 ? [createSegment('heading', lines.slice(0, index))] : [];
-  const questions: Segment[] = [];
+function segmentBody(rows: Row[], startIndex: number): Segment[] {
+  const segments: Segment[] = [];
   let current: Segment | null = null;
   let question: OpenQuestion | null = null;
+  let questionCount = 0;
+  let resumeIndex = startIndex;
 
-  for (let row = rows[index]; row; row = rows[index]) {
-    const cursor: Cursor = { rows, index, row, question };
-    const keyEndIndex = consumeAnswerKey(cursor, segments, questions.length);
-    if (keyEndIndex > index) {
-      index = keyEndIndex;
+  for (const [index, row] of rows.entries()) {
+    if (index < resumeIndex) continue;
+    const cursor = createCursor(rows, index, row, question);
+    const key = readAnswerKey(cursor, segments, questionCount);
+    if (key) {
+      assignKeyEntries(key.entries, segments);
+      resumeIndex = key.endIndex;
       current = question = null;
       continue;
     }
@@ -127,16 +66,35 @@ export function segmentLines(lines: Line[]): Segment[] {
     if (segment) {
       segments.push(segment);
       current = segment;
-      question =
-        segment.kind === 'question'
-          ? { segment, hasItems: false, hasAnswer: false, innerNumber: null }
-          : null;
-      if (question) assertQuestionCount(questions.push(segment));
+      question = isQuestionSegment(segment) ? openQuestion(segment) : null;
+      if (question) assertQuestionCount(++questionCount);
     }
     if (question) recordRow(question, row);
     current?.lines.push(row.line);
-    index++;
   }
-  flagNumbers(questions);
-  return resolveEmptySections(segments.filter((segment) => segment.lines.length > 0));
+  return segments;
+}
+
+function flagNumbers(questions: Segment[]): void {
+  const usesNumbers = questions.some(({ number }) => number);
+  questions.forEach(({ number, lines, warnings }, index) => {
+    const previousValue = questions[index - 1]?.number?.value;
+    if (number?.value && previousValue && number.value !== 1 && number.value !== previousValue + 1)
+      warnings.push('skippedNumber');
+    if (number) return;
+    const isEvident =
+      lines.length > 1 || lines.some((line) => isPrompt(line) || extractMarks(line));
+    if (usesNumbers || !isEvident) warnings.push('noNumber');
+  });
+}
+
+export function segmentLines(lines: Line[]): Segment[] {
+  const rows = createRows(lines);
+  const bodyStart = findBodyStart(rows);
+  const segments = [
+    createSegment('heading', lines.slice(0, bodyStart)),
+    ...segmentBody(rows, bodyStart),
+  ].filter((segment) => segment.lines.length > 0);
+  flagNumbers(segments.filter(isQuestionSegment));
+  return resolveEmptySections(segments);
 }

@@ -64,6 +64,11 @@ function parseColumn(cell: string): Column {
   return { role: ROLE_TITLES.find(([, pattern]) => pattern.test(name))?.[0] ?? 'other', title };
 }
 
+/** False for a title of one or two characters, which may as well be data. */
+export function hasWordTitle({ title }: Column): boolean {
+  return title.length > 2;
+}
+
 function countKnownColumns(columns: Column[]): number {
   return columns.filter(({ role, title }) => role !== 'other' && !/^\d$/.test(title)).length;
 }
@@ -82,6 +87,14 @@ function correctNumberColumns(columns: Column[], bodyRows: string[][]): Column[]
   });
 }
 
+function isHeader(columns: Column[]): boolean {
+  const hasKnownWord = columns.some((column) => column.role !== 'other' && hasWordTitle(column));
+  return (
+    hasRole(columns, 'question', 'marks', 'answer') ||
+    (hasKnownWord && countKnownColumns(columns) > 1)
+  );
+}
+
 /** Finds the row that names the most columns. Titles and empty rows may precede it. */
 export function findTableHeader(rows: string[][]): TableHeader {
   const firstIndex = Math.max(
@@ -91,12 +104,7 @@ export function findTableHeader(rows: string[][]): TableHeader {
   let header: TableHeader = { rowIndex: -1, columns: [] };
   rows.slice(firstIndex, firstIndex + MAX_TITLE_ROW_COUNT).forEach((row, index) => {
     const columns = row.map(parseColumn);
-    const hasWordTitle = columns.some(({ role, title }) => role !== 'other' && title.length > 2);
-    const isHeader =
-      hasRole(columns, 'question') ||
-      (hasWordTitle && countKnownColumns(columns) > 1) ||
-      hasRole(columns, 'marks', 'answer');
-    if (isHeader && countKnownColumns(columns) > countKnownColumns(header.columns))
+    if (isHeader(columns) && countKnownColumns(columns) > countKnownColumns(header.columns))
       header = { rowIndex: firstIndex + index, columns };
   });
   return {

@@ -1,15 +1,21 @@
 import { parseDecimal } from '@/lib/common/numbers';
 import { areMarksValid } from '@/lib/paper/questionValidation';
+import { parseAnswerLabel } from '@/lib/questionImport/labels/answerLabel';
+import { parseItemLabel, parseItemSymbol } from '@/lib/questionImport/labels/itemLabel';
+import { parsePunctuatedNumber } from '@/lib/questionImport/labels/questionNumber';
+import {
+  joinTexts,
+  prependLabel,
+  sliceLine,
+  type Cell,
+  type Line,
+} from '@/lib/questionImport/text/line';
 import { formatListNumber } from '@/lib/richText/listLabels';
 
 import type { Column, ColumnRole } from './columns';
-import { parseAnswerLabel } from '../labels/answerLabel';
-import { parseItemLabel, parseItemSymbol } from '../labels/itemLabel';
-import { parseQuestionNumber, UNPUNCTUATED_PATTERN } from '../labels/questionNumber';
-import { joinTexts, prependLabel, sliceLine, type Line } from '../text/line';
 
-/** The lines of one cell. */
-export type Cell = Line[];
+/** Starts each row's question, whatever number the row had. */
+export const ROW_LABEL = 'Q)';
 
 function setRole(lines: Line[], role: Line['role']): Line[] {
   return lines.map((line) => ({ ...line, role }));
@@ -87,14 +93,11 @@ export function buildRowLines(cells: Cell[], columns: Column[]): Line[] {
     .flatMap(({ title, cell }) =>
       buildAnswerLines(title ? `Solution: ${title}:` : 'Solution:', cell),
     );
-  const number = parseQuestionNumber(getCell('question')[0]?.text ?? '');
-  const stem = removeLabel(
-    getCell('question'),
-    number?.pattern === UNPUNCTUATED_PATTERN ? 0 : number?.end,
-  );
+  const number = parsePunctuatedNumber(getCell('question')[0]?.text ?? '');
+  const stem = removeLabel(getCell('question'), number?.end);
 
   return [
-    ...prependLabel('Q)', optionLines.length > 0 ? setRole(stem, 'stem') : stem, { rowMarks }),
+    ...prependLabel(ROW_LABEL, optionLines.length > 0 ? setRole(stem, 'stem') : stem, { rowMarks }),
     ...optionLines,
     ...buildOptionListLines(getCell('optionList')),
     ...buildAnswerLines('Answer:', getCell('answer')),

@@ -2,21 +2,28 @@
 import { parseTags } from '@/lib/bank/bankEntry';
 import type { GenerateId } from '@/lib/common/ids';
 import type { QuestionType } from '@/lib/paper/question';
+import {
+  buildDirectionsEntry,
+  type QuestionEntry,
+  type SplitEntry,
+} from '@/lib/questionImport/entries/entry';
+import { buildHeadingEntries } from '@/lib/questionImport/entries/headingEntry';
+import {
+  buildQuestionEntry,
+  createQuestionSource,
+} from '@/lib/questionImport/entries/questionEntry';
+import { buildSectionEntry } from '@/lib/questionImport/entries/sectionEntry';
+import { parseChoice } from '@/lib/questionImport/labels/choice';
+import { parseQuestionNumber } from '@/lib/questionImport/labels/questionNumber';
+import { parseSectionLabel } from '@/lib/questionImport/labels/sectionLabel';
+import { assertQuestionCount, assertTextSize } from '@/lib/questionImport/limits';
+import { readLines } from '@/lib/questionImport/read/readLines';
+import { joinTexts, type Line } from '@/lib/questionImport/text/line';
 import { convertPlainText } from '@/lib/richText/builders';
 
-import { buildDirectionsEntry, type QuestionEntry, type SplitEntry } from '../entry';
-import { buildHeadingEntries } from '../headingEntry';
-import { parseChoice } from '../labels/choice';
-import { parseQuestionNumber } from '../labels/questionNumber';
-import { parseSectionLabel } from '../labels/sectionLabel';
-import { assertQuestionCount, assertTextSize } from '../limits';
-import { buildQuestionEntry, createQuestionSource } from '../questionEntry';
-import { buildSectionEntry } from '../sectionEntry';
 import { clarifyAnswers } from './answerColumn';
 import type { Column, ColumnRole, TableHeader } from './columns';
 import { buildRowLines } from './rowLines';
-import { joinTexts, type Line } from '../text/line';
-import { readLines } from '../text/readLines';
 
 /** MCQ and match are absent, because a row's content decides those. */
 const TYPE_NAMES: [QuestionType, RegExp][] = [

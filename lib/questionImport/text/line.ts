@@ -1,12 +1,6 @@
 import { convertDevanagariDigits } from '@/lib/common/numbers';
 import { createText } from '@/lib/richText/builders';
-import type {
-  Alignment,
-  AnswerSpaceNode,
-  InlineNode,
-  MarkType,
-  TableNode,
-} from '@/lib/richText/types';
+import type { Alignment, AnswerSpaceNode, InlineNode, TableNode } from '@/lib/richText/types';
 
 /** Stands for an equation, image or table in `Line.text`. */
 export const OBJECT_CHARACTER = '\uFFFC';
@@ -32,6 +26,9 @@ export interface Line {
   rowMarks?: number;
 }
 
+/** The lines of one table cell. */
+export type Cell = Line[];
+
 function getNodeText(node: InlineNode): string {
   if (node.type === 'text') return node.text;
   return node.type === 'blank' ? '_' : OBJECT_CHARACTER;
@@ -44,6 +41,14 @@ export function replaceNodes(line: Line, nodes: InlineNode[]): Line {
 export function createLine(text: string, fields: Partial<Line> = {}): Line {
   const nodes = text ? [createText(text)] : [];
   return { nodes, text: convertDevanagariDigits(text), indent: 0, followsGap: false, ...fields };
+}
+
+export function hasText({ text }: Line): boolean {
+  return text !== '';
+}
+
+export function isPlainText({ block, nodes }: Line): boolean {
+  return !block && nodes.every(({ type }) => type === 'text');
 }
 
 export function createBlockLine(block: TableNode | AnswerSpaceNode): Line {
@@ -87,6 +92,14 @@ export function removeRange(line: Line, start: number, end: number): Line {
   );
 }
 
+export function replaceRange(line: Line, start: number, end: number, text: string): Line {
+  return replaceNodes(line, [
+    ...sliceNodes(line, 0, start),
+    createText(text),
+    ...sliceNodes(line, end),
+  ]);
+}
+
 /** Removes the first match of `pattern`. Returns `line` itself when there is none. */
 export function removeMatch(line: Line, pattern: RegExp): Line {
   const match = pattern.exec(line.text);
@@ -118,30 +131,6 @@ export function prependLabel(label: string, lines: Line[], fields: Partial<Line>
   if (!firstLine || firstLine.block) return [createLine(label, fields), ...lines];
   const nodes = [createText(`${label} `), ...firstLine.nodes];
   return [replaceNodes({ ...firstLine, ...fields }, nodes), ...otherLines];
-}
-
-function listMarkTypes({ marks = [] }: InlineNode): MarkType[] {
-  return marks.map(({ type }) => type);
-}
-
-export function addMark(nodes: InlineNode[], markType: MarkType): InlineNode[] {
-  return nodes.map((node) =>
-    node.type === 'text' ? createText(node.text, markType, ...listMarkTypes(node)) : node,
-  );
-}
-
-export function hasMarkThroughout({ nodes }: Line, markType: MarkType): boolean {
-  const textNodes = nodes.filter((node) => node.type === 'text' && node.text.trim() !== '');
-  return textNodes.length > 0 && textNodes.every((node) => listMarkTypes(node).includes(markType));
-}
-
-export function removeMark(line: Line, markType: MarkType): Line {
-  const nodes = line.nodes.map((node) =>
-    node.type === 'text'
-      ? createText(node.text, ...listMarkTypes(node).filter((type) => type !== markType))
-      : node,
-  );
-  return { ...line, nodes };
 }
 
 export function hasBlank({ nodes }: Line): boolean {

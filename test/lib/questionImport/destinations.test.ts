@@ -1,10 +1,10 @@
 import { insertItems } from '@/lib/paper/paperEdits';
-import { attachDirections } from '@/lib/questionImport/addToBank';
+import { attachDirections } from '@/lib/questionImport/destinations/addToBank';
 import {
   addEntriesToPaper,
   createPaperFromEntries,
   removeAddition,
-} from '@/lib/questionImport/addToPaper';
+} from '@/lib/questionImport/destinations/addToPaper';
 import {
   createPaper,
   createQuestion,

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { paperSchema } from '@/lib/paper/paper';
-import { createPaperFromEntries } from '@/lib/questionImport/addToPaper';
+import { createPaperFromEntries } from '@/lib/questionImport/destinations/addToPaper';
 import { proseMirrorSchema } from '@/lib/richText/schema';
 import { generateTestId, TEST_TIME } from '@/test/support/factories';
 import { listPrintedTexts, readQuestions, splitLines } from '@/test/support/questionImport';

@@ -6,7 +6,7 @@ import { createHindiPaper } from '@/dev/seeds/papers/hindiPaper';
 import { calculateQuestionMarks } from '@/lib/paper/marks';
 import { getPaperQuestions } from '@/lib/paper/paper';
 import { buildPaperDocument } from '@/lib/paper/print/buildPaperDocument';
-import { listQuestionEntries } from '@/lib/questionImport/entry';
+import { listQuestionEntries } from '@/lib/questionImport/entries/entry';
 import { summarizeEntries } from '@/lib/questionImport/review/summarizeEntries';
 import { splitQuestions } from '@/lib/questionImport/splitQuestions';
 import {

@@ -1,0 +1,21 @@
+import { compilePatterns, getFirstCapture } from '@/lib/questionImport/text/patterns';
+
+import { COUNT, parseCount } from './counts';
+
+const ATTEMPT_COUNT = compilePatterns(
+  [
+    // "Answer any two." and "(any 2)", but not "Explain any two causes"
+    String.raw`(?:(?:attempt|answer|solve|do|on|define|explain) |\()any (${COUNT})(?= ?(?:[:.)(,[–-]|$| of| out| from| question| part| in | \d))`,
+    `any (${COUNT}) (?:out )?of`,
+    String.raw`(?:किन्हीं|किन्ही|कोई|किसी) (${COUNT})(?:\)| (?:प्रश्न|पर |का |के |की |को |हल|विषय|भाग))`,
+  ],
+  'i',
+);
+/** With these, the count covers only some of the questions. */
+const PARTIAL_CHOICE = /remaining|the rest|other questions|is compulsory|from each|शेष/i;
+
+/** Reads the N of "Attempt any N". */
+export function parseAttemptCount(text: string): number | null {
+  if (PARTIAL_CHOICE.test(text)) return null;
+  return parseCount(getFirstCapture(ATTEMPT_COUNT.exec(text.replace(/\s+/g, ' '))));
+}

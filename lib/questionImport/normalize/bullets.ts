@@ -1,0 +1,24 @@
+import { parseAnswerLabel } from '@/lib/questionImport/labels/answerLabel';
+import { parseItemLabel } from '@/lib/questionImport/labels/itemLabel';
+import { parseQuestionNumber } from '@/lib/questionImport/labels/questionNumber';
+import { prependLabel, sliceLine, type Line } from '@/lib/questionImport/text/line';
+
+/** A dash or a star before a digit is arithmetic. */
+const BULLET = /^(?:[•◦▪●○] ?|[-*] (?=\D))/;
+
+function startsWithLabel({ text }: Line): boolean {
+  const hasQuestionLabel = /^\D/.test(text) && parseQuestionNumber(text) !== null;
+  return hasQuestionLabel || parseItemLabel(text) !== null || parseAnswerLabel(text) !== null;
+}
+
+/** A bullet before a label is dropped, and any other is written as "•". */
+export function normalizeBullets(lines: Line[]): Line[] {
+  return lines.flatMap((line) => {
+    const bullet = BULLET.exec(line.text)?.[0];
+    if (!bullet) return line;
+    const content = sliceLine(line, bullet.length);
+    if (startsWithLabel(content)) return content;
+    const isMinusSign = bullet === '- ' && content.text.includes('=');
+    return isMinusSign ? line : prependLabel('•', [content]);
+  });
+}
