@@ -42,6 +42,18 @@ function createEquationPaper(): Paper {
   return builder.createPaper({ sections: [builder.createSection('Section A', '', questions)] });
 }
 
+/** Its second question fits a page, but not together with its section's heading. */
+function createFullPagePaper(): Paper {
+  const builder = new SamplePaperBuilder('full-page');
+  const lines = Array.from({ length: 37 }, (_, index) => `Line ${index + 1}`);
+  return builder.createPaper({
+    sections: [
+      builder.createSection('Section A', '', [builder.createWritten(1, lines.slice(0, 9), '')]),
+      builder.createSection('Section B', 'Read the poem.', [builder.createWritten(5, lines, '')]),
+    ],
+  });
+}
+
 function createPaperWriter(createPapers: () => Paper[]): SeedWriters[string] {
   return async (transaction) => {
     for (const paper of createPapers()) await writePaper(transaction, paper);
@@ -57,6 +69,7 @@ export const paginationSeeds: SeedWriters = {
     await writePaper(transaction, createPrimaryWorksheet());
   },
   'random-papers': createPaperWriter(() => RANDOM_PAPER_SEEDS.map(createRandomPaper)),
+  'full-page': createPaperWriter(() => [createFullPagePaper()]),
   'export-bad-input': createPaperWriter(() => [
     createBadInputPaper(),
     new SamplePaperBuilder('empty-paper').createPaper({

@@ -1,6 +1,6 @@
 import { i18n } from '@/lib/i18n';
 import { getEquationKey, getImageKey, type RichTextAssets } from '@/lib/richText/assets';
-import { visitNodes } from '@/lib/richText/traversal';
+import { isImageNode, visitNodes } from '@/lib/richText/traversal';
 import type { ImageNode, RichText, TextBlockNode } from '@/lib/richText/types';
 
 const MAX_EXCERPT_LENGTH = 48;
@@ -48,7 +48,7 @@ export function describeAssetWarnings(
       if (equations[getEquationKey(node.attrs)]?.status === 'rendered') return;
       const latex = shortenText(node.attrs.latex);
       warnings.add(i18n.t('warnings.unsupportedEquation', { ns: 'preview', latex }));
-    } else if (node.type === 'figure' || node.type === 'picture') {
+    } else if (isImageNode(node)) {
       const imageNumber = ++imageCounts[node.type];
       if (images[getImageKey(node)]?.status === 'loaded') return;
       warnings.add(describeMissingImage(node, imageNumber, nearbyText));

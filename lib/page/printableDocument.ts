@@ -19,4 +19,6 @@ export interface PrintableDocument {
   /** Applies until the first section break. */
   columnCount: ColumnCount;
   footer: PageFooter;
+  /** How far a column may shrink to hold a question with its heading. The page editor never does. */
+  minColumnScale?: number;
 }

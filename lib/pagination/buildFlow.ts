@@ -2,7 +2,8 @@ import { PARAGRAPH_STYLE } from '@/lib/page/typography';
 
 import { buildAnswerSpaceFlow } from './answerSpaceFlow';
 import type { Block } from './blocks';
-import { KEEP_STRENGTH, type BlockFlow, type Flow, type FlowBox } from './flow';
+import type { BlockFlow, Flow, FlowBox } from './flow';
+import { getEndKeepStrength } from './keepRules';
 import { convertToPixels, getBottom } from './pageGeometry';
 import { buildTableFlow } from './tableFlow';
 import { buildTextFlow } from './textFlow';
@@ -12,8 +13,6 @@ import type { FloatArea, TextMeasurer } from './textMetrics';
 /** The flow that each block last had. A block beside a float has none. */
 export type FlowCache = WeakMap<Block, { top: number; endKeepStrength: number; flow: BlockFlow }>;
 
-/** This many keep-with-next blocks after a heading, such as its instructions, count as part of it. */
-const HEADING_LEAD_BLOCK_COUNT = 2;
 const ROUNDING_TOLERANCE = 1e-6;
 
 function getSpacingPt(block: Block): { before: number; after: number } {
@@ -25,12 +24,6 @@ function getSpacingPt(block: Block): { before: number; after: number } {
     before: attrs.spaceBeforePt ?? style.spaceBeforePt,
     after: attrs.spaceAfterPt ?? style.spaceAfterPt,
   };
-}
-
-function getEndKeepStrength(block: Block, distanceFromHeading: number): number {
-  if (block.node.type === 'heading') return KEEP_STRENGTH.line;
-  if (block.kind === 'break' || !block.node.attrs.keepWithNext) return KEEP_STRENGTH.none;
-  return distanceFromHeading <= HEADING_LEAD_BLOCK_COUNT ? KEEP_STRENGTH.line : KEEP_STRENGTH.chain;
 }
 
 function sortBoxes(boxes: FlowBox[]): void {
@@ -106,7 +99,8 @@ export function buildFlow(blocks: Block[], measurer: TextMeasurer, cache?: FlowC
     if (block.node.type === 'heading') headingIndex = index;
     const { before, after } = getSpacingPt(block);
     const top = index === 0 ? 0 : bottom + convertToPixels(Math.max(0, spaceAfterPt, before));
-    const blockFlow = getBlockFlow(block, top, getEndKeepStrength(block, index - headingIndex));
+    const endKeepStrength = getEndKeepStrength(block, blocks[index + 1], index - headingIndex);
+    const blockFlow = getBlockFlow(block, top, endKeepStrength);
     bottom = blockFlow.bottom;
     spaceAfterPt = after;
     return blockFlow;

@@ -2,34 +2,57 @@ import type { Block } from './blocks';
 import { KEEP_STRENGTH, type FlowBox } from './flow';
 import { getBottom } from './pageGeometry';
 
-/** The boxes from `startIndex` up to `endIndex`, and the part of the flow that they cover. */
-export interface ColumnRange {
+/** The boxes from `startIndex` up to `endIndex`. */
+interface BoxRange {
   startIndex: number;
   endIndex: number;
-  flowTop: number;
-  height: number;
 }
 
-/** Returns the range that a column takes. It is empty when the content needs a taller column. */
-export type FillColumn = (startIndex: number, availableHeight: number) => ColumnRange;
+/** The boxes of a column, and the part of the flow that they cover. */
+export interface ColumnRange extends BoxRange {
+  flowTop: number;
+  height: number;
+  /** Below 1 when `height` fits the column only at that scale. */
+  scale: number;
+}
+
+/**
+ * Returns the range that a column takes. It is empty when the content needs a taller column. A list
+ * item that fits a full column, but not with its heading, shrinks with it as far as `minScale`.
+ */
+type FillColumn = (startIndex: number, availableHeight: number, minScale?: number) => ColumnRange;
+
+interface ColumnSpace {
+  startIndex: number;
+  availableHeight: number;
+  minScale: number;
+}
 
 interface BreakRule {
   maxStrength: number;
   /** Also allows a break between a list and its introduction. */
-  detachesList: boolean;
+  detachesList?: boolean;
 }
 
 export const LAYOUT_TOLERANCE = 0.1;
+/** A first column with this share of a page unused holds little more than a header. */
+const MAX_UNUSED_FIRST_COLUMN_SHARE = 2 / 3;
+const UNJOINED_RULE: BreakRule = { maxStrength: KEEP_STRENGTH.none };
 /** In order of preference. A question leaves its instructions behind rather than split. */
 const BREAK_RULES: BreakRule[] = [
-  { maxStrength: KEEP_STRENGTH.none, detachesList: false },
+  UNJOINED_RULE,
   { maxStrength: KEEP_STRENGTH.none, detachesList: true },
-  { maxStrength: KEEP_STRENGTH.chain, detachesList: false },
-  { maxStrength: KEEP_STRENGTH.block, detachesList: false },
+  { maxStrength: KEEP_STRENGTH.chain },
+  { maxStrength: KEEP_STRENGTH.group },
+  { maxStrength: KEEP_STRENGTH.block },
 ];
 
 function isForcedBreak(box: FlowBox | undefined): boolean {
   return box?.content.kind === 'pageBreak' || box?.content.kind === 'columnBreak';
+}
+
+function isInList({ content: { block } }: FlowBox): boolean {
+  return block.kind !== 'break' && block.listDepth > 0;
 }
 
 /** True from a paragraph, such as a section's instructions, to the list item that it introduces. */
@@ -58,7 +81,14 @@ export function createColumnBreaker(boxes: FlowBox[], fullHeight: number): FillC
     return getBottom(lastBox) - (remainingTops[startIndex] ?? 0);
   }
 
-  function canBreakBefore(index: number, { maxStrength, detachesList }: BreakRule): boolean {
+  function fitsHeight(startIndex: number, endIndex: number, height: number): boolean {
+    return measureHeight(startIndex, endIndex) <= height + LAYOUT_TOLERANCE;
+  }
+
+  function canBreakBefore(
+    index: number,
+    { maxStrength, detachesList = false }: BreakRule,
+  ): boolean {
     const [previousBox, box] = [boxes[index - 1], boxes[index]];
     if (!previousBox || !box) return true;
     const isSideBySide = (remainingTops[index] ?? 0) < getBottom(previousBox) - LAYOUT_TOLERANCE;
@@ -69,33 +99,60 @@ export function createColumnBreaker(boxes: FlowBox[], fullHeight: number): FillC
     );
   }
 
+  /** Finds the boxes around `index` that `rule` does not separate. */
+  function findUnit(index: number, rule: BreakRule): BoxRange {
+    let [startIndex, endIndex] = [index, index + 1];
+    while (!canBreakBefore(startIndex, rule)) startIndex--;
+    while (!canBreakBefore(endIndex, rule)) endIndex++;
+    return { startIndex, endIndex };
+  }
+
+  function endsInFittingItem({ startIndex, endIndex }: BoxRange): boolean {
+    const itemOffset = boxes.slice(startIndex, endIndex).findIndex(isInList);
+    return itemOffset >= 0 && fitsHeight(startIndex + itemOffset, endIndex, fullHeight);
+  }
+
   /** Moves the break back to the start of the largest unit that a full column can hold. */
-  function findBreakIndex(startIndex: number, overflowIndex: number): number {
+  function findBreakIndex({ startIndex, minScale }: ColumnSpace, overflowIndex: number): number {
     for (const rule of BREAK_RULES) {
-      let unitStart = overflowIndex;
-      while (unitStart >= startIndex && !canBreakBefore(unitStart, rule)) unitStart--;
-      if (unitStart < startIndex) continue;
-      let unitEnd = overflowIndex + 1;
-      while (!canBreakBefore(unitEnd, rule)) unitEnd++;
-      if (measureHeight(unitStart, unitEnd) <= fullHeight + LAYOUT_TOLERANCE) return unitStart;
+      const unit = findUnit(overflowIndex, rule);
+      if (unit.startIndex < startIndex) continue;
+      const scale = rule === UNJOINED_RULE && endsInFittingItem(unit) ? minScale : 1;
+      if (fitsHeight(unit.startIndex, unit.endIndex, fullHeight / scale)) return unit.startIndex;
     }
     return overflowIndex;
   }
 
-  function findEndIndex(startIndex: number, availableHeight: number): number {
+  /** Ends the column before the overflowing unit, or after it where it would be left empty. */
+  function resolveOverflow(space: ColumnSpace, overflowIndex: number): number {
+    const { startIndex, availableHeight, minScale } = space;
+    const breakIndex = findBreakIndex(space, overflowIndex);
+    const unusedShare = (availableHeight - measureHeight(startIndex, breakIndex)) / fullHeight;
+    if (unusedShare >= (startIndex === 0 ? MAX_UNUSED_FIRST_COLUMN_SHARE : 1)) {
+      const unit = findUnit(overflowIndex, UNJOINED_RULE);
+      const { endIndex } = unit;
+      if (endsInFittingItem(unit) && fitsHeight(startIndex, endIndex, availableHeight / minScale))
+        return isForcedBreak(boxes[endIndex]) ? endIndex + 1 : endIndex;
+    }
+    const minBoxCount = availableHeight < fullHeight ? 0 : 1;
+    return Math.max(breakIndex, startIndex + minBoxCount);
+  }
+
+  function findEndIndex(space: ColumnSpace): number {
+    const { startIndex, availableHeight } = space;
     for (let index = startIndex; index < boxes.length; index++) {
-      if (measureHeight(startIndex, index + 1) > availableHeight + LAYOUT_TOLERANCE) {
-        const minBoxCount = availableHeight < fullHeight ? 0 : 1;
-        return Math.max(findBreakIndex(startIndex, index), startIndex + minBoxCount);
-      }
+      if (!fitsHeight(startIndex, index + 1, availableHeight)) return resolveOverflow(space, index);
       if (isForcedBreak(boxes[index])) return index + 1;
     }
     return boxes.length;
   }
 
-  return (startIndex, availableHeight) => {
-    const endIndex = findEndIndex(startIndex, availableHeight);
-    const flowTop = remainingTops[startIndex] ?? 0;
-    return { startIndex, endIndex, flowTop, height: measureHeight(startIndex, endIndex) };
+  return (startIndex, availableHeight, minScale = 1) => {
+    const endIndex = findEndIndex({ startIndex, availableHeight, minScale });
+    const height = measureHeight(startIndex, endIndex);
+    const scale = fitsHeight(startIndex, endIndex, availableHeight)
+      ? 1
+      : Math.max(minScale, availableHeight / height);
+    return { startIndex, endIndex, flowTop: remainingTops[startIndex] ?? 0, height, scale };
   };
 }

@@ -10,10 +10,12 @@ export const KEEP_STRENGTH = {
   none: 0,
   /** Keep-with-next. */
   chain: 1,
-  /** Keep-together, a table row, an answer space, or text beside a float. */
-  block: 2,
+  /** The links of a chain that belong together, such as a part and its options; a table's rows. */
+  group: 2,
+  /** Keep-together, a short paragraph, a table row, an answer space, or text beside a float. */
+  block: 3,
   /** Widows, orphans, borders and headings. */
-  line: 3,
+  line: 4,
 } as const;
 
 export type BoxContent =
@@ -34,7 +36,7 @@ export interface FlowBox extends Rectangle {
 export interface Flow {
   /** In ascending order of their bottom edges, so that a column always takes a prefix. */
   boxes: FlowBox[];
-  /** The borders of table cells, which are cut wherever a column ends. */
+  /** The borders of table cells and boxed paragraphs, which are cut wherever a column ends. */
   cellFrames: Rectangle[];
 }
 

@@ -1,3 +1,4 @@
+import { isImageNode } from '@/lib/richText/traversal';
 import type { InlineNode } from '@/lib/richText/types';
 
 export interface PositionedNode {
@@ -10,8 +11,7 @@ export function getNodeSize(node: InlineNode): number {
 }
 
 export function getFloatSide(node: InlineNode): 'left' | 'right' | null {
-  const isImage = node.type === 'figure' || node.type === 'picture';
-  return isImage && node.attrs.wrap !== 'inline' ? node.attrs.wrap : null;
+  return isImageNode(node) && node.attrs.wrap !== 'inline' ? node.attrs.wrap : null;
 }
 
 /** Returns the content between the offsets `from` and `to`, cutting text nodes at both ends. */

@@ -36,7 +36,11 @@ export function layOutDocument(
   }));
 
   const pages: Fragment[][] = [[]];
-  for (const fragment of paginateSections(flows, geometry.content.height)) {
+  for (const fragment of paginateSections(
+    flows,
+    geometry.content.height,
+    printable.minColumnScale,
+  )) {
     (pages[fragment.pageIndex] ??= []).push(fragment);
   }
   return { geometry, sections, pages };

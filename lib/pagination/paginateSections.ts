@@ -1,9 +1,4 @@
-import {
-  createColumnBreaker,
-  LAYOUT_TOLERANCE,
-  type ColumnRange,
-  type FillColumn,
-} from './columnBreaker';
+import { createColumnBreaker, LAYOUT_TOLERANCE, type ColumnRange } from './columnBreaker';
 import type { Flow } from './flow';
 import { COLUMN_GAP, convertToPixels, getBottom, type Rectangle } from './pageGeometry';
 
@@ -21,6 +16,8 @@ export interface Fragment extends Rectangle, Flow {
   pageIndex: number;
   columnIndex: number;
   flowTop: number;
+  /** The column is drawn at this scale, about the middle of its top edge. */
+  scale: number;
 }
 
 interface PageFill {
@@ -33,13 +30,12 @@ const SECTION_GAP = convertToPixels(8);
 
 function fillPage(
   { boxes, columnCount }: SectionFlow,
-  fillColumn: FillColumn,
+  fillColumn: (startIndex: number) => ColumnRange,
   startIndex: number,
-  height: number,
 ): PageFill {
   const fill: PageFill = { columns: [], endIndex: startIndex, hasPageBreak: false };
   while (fill.columns.length < columnCount && !fill.hasPageBreak) {
-    const column = fillColumn(fill.endIndex, height);
+    const column = fillColumn(fill.endIndex);
     if (column.endIndex === column.startIndex) break;
     fill.columns.push(column);
     fill.endIndex = column.endIndex;
@@ -73,7 +69,11 @@ function sliceFlow({ boxes, cellFrames }: Flow, column: ColumnRange): Flow {
 }
 
 /** Assigns every box to a page and a column. `pageHeight` is the height inside the margins. */
-export function paginateSections(sections: SectionFlow[], pageHeight: number): Fragment[] {
+export function paginateSections(
+  sections: SectionFlow[],
+  pageHeight: number,
+  minColumnScale = 1,
+): Fragment[] {
   const fragments: Fragment[] = [];
   let pageIndex = 0;
   let top = 0;
@@ -95,12 +95,14 @@ export function paginateSections(sections: SectionFlow[], pageHeight: number): F
   sections.forEach((section, sectionIndex) => {
     const fillColumn = createColumnBreaker(section.boxes, pageHeight);
     let startIndex = 0;
-    const fillToHeight = (height: number): PageFill =>
-      fillPage(section, fillColumn, startIndex, height);
+    const fillToHeight = (height: number, minScale = 1): PageFill =>
+      fillPage(section, (index) => fillColumn(index, height, minScale), startIndex);
 
     while (startIndex < section.boxes.length) {
-      let fill = fillToHeight(pageHeight - top);
-      if (fill.endIndex === section.boxes.length && sectionIndex < sections.length - 1) {
+      let fill = fillToHeight(pageHeight - top, minColumnScale);
+      const endsAtSectionBreak =
+        fill.endIndex === section.boxes.length && sectionIndex < sections.length - 1;
+      if (endsAtSectionBreak && fill.columns.every(({ scale }) => scale === 1)) {
         fill = balanceColumns(fillToHeight, pageHeight - top);
         if (isHeadingStranded(sectionIndex, getNextTop(fill))) {
           const shorterFill = fillToHeight(
@@ -110,11 +112,11 @@ export function paginateSections(sections: SectionFlow[], pageHeight: number): F
         }
       }
       fill.columns.forEach((column, columnIndex) => {
-        const { flowTop, height } = column;
+        const { flowTop, height, scale } = column;
         const width = section.columnWidth;
         const area = { left: columnIndex * (width + COLUMN_GAP), top, width, height };
         const flow = sliceFlow(section, column);
-        fragments.push({ sectionIndex, pageIndex, columnIndex, flowTop, ...area, ...flow });
+        fragments.push({ sectionIndex, pageIndex, columnIndex, flowTop, scale, ...area, ...flow });
       });
       startIndex = fill.endIndex;
       const endsPage = fill.hasPageBreak || startIndex < section.boxes.length;

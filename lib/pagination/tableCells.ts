@@ -1,6 +1,6 @@
 import { clamp, sumValues } from '@/lib/common/numbers';
 import { PIXELS_PER_POINT } from '@/lib/page/pageSetup';
-import { locateCells, measureTable } from '@/lib/richText/tableGeometry';
+import { getTableOverhangPt, locateCells, measureTable } from '@/lib/richText/tableGeometry';
 import type { TableCellNode, TableNode } from '@/lib/richText/types';
 
 import { convertToPixels } from './pageGeometry';
@@ -26,7 +26,7 @@ export function locateTableCells(table: TableNode, tableWidth: number): LocatedC
       node: cell,
       rowIndex,
       endRowIndex: clamp(rowIndex + cell.attrs.rowspan, rowIndex + 1, rows.length),
-      left: sumWidths(0, columnIndex),
+      left: sumWidths(0, columnIndex) - convertToPixels(getTableOverhangPt(table)),
       width: sumWidths(columnIndex, columnIndex + cell.attrs.colspan),
     })),
   );

@@ -14,31 +14,40 @@ export interface TableFlowOptions {
   buildCellFlow: (blocks: Block[]) => Flow;
 }
 
+function getContentHeight({ boxes }: Flow): number {
+  const lastBox = boxes.at(-1);
+  return lastBox ? getBottom(lastBox) : 0;
+}
+
 /** Returns the top of each row, then the table's bottom. A merged cell stretches its last row. */
 function calculateRowEdges(cells: CellFlow[], rowCount: number, top: number): number[] {
   const edges = [top];
   for (let edgeIndex = 1; edgeIndex <= rowCount; edgeIndex++) {
     const cellBottoms = cells
       .filter((cell) => cell.endRowIndex === edgeIndex)
-      .map(({ rowIndex, boxes }) => {
-        const lastBox = boxes.at(-1);
-        return (edges[rowIndex] ?? top) + (lastBox ? getBottom(lastBox) : 0) + 2 * VERTICAL_PADDING;
-      });
+      .map((cell) => (edges[cell.rowIndex] ?? top) + getContentHeight(cell) + 2 * VERTICAL_PADDING);
     edges.push(Math.max(edges.at(-1) ?? top, ...cellBottoms));
   }
   return edges;
 }
 
-function moveCellBoxes(boxes: FlowBox[], left: number, top: number): FlowBox[] {
-  return boxes.map((box, index) => ({
-    ...box,
-    left: left + box.left,
-    top: top + box.top,
-    keepStrength:
-      index === boxes.length - 1
-        ? KEEP_STRENGTH.line
-        : Math.max(box.keepStrength, KEEP_STRENGTH.block),
-  }));
+function moveCellFlow({ boxes, cellFrames }: Flow, left: number, top: number): Flow {
+  return {
+    boxes: boxes.map((box, index) => ({
+      ...box,
+      left: left + box.left,
+      top: top + box.top,
+      keepStrength:
+        index === boxes.length - 1
+          ? KEEP_STRENGTH.line
+          : Math.max(box.keepStrength, KEEP_STRENGTH.block),
+    })),
+    cellFrames: cellFrames.map((frame) => ({
+      ...frame,
+      left: left + frame.left,
+      top: top + frame.top,
+    })),
+  };
 }
 
 export function buildTableFlow(
@@ -56,7 +65,7 @@ export function buildTableFlow(
     const isMerged = cells.some(
       (cell) => cell.rowIndex < edgeIndex && edgeIndex < cell.endRowIndex,
     );
-    return isMerged || node.attrs.keepTogether ? KEEP_STRENGTH.chain : KEEP_STRENGTH.none;
+    return isMerged || node.attrs.keepTogether ? KEEP_STRENGTH.group : KEEP_STRENGTH.none;
   }
 
   function createEdgeBox(edgeIndex: number, keepStrength: number): FlowBox {
@@ -69,19 +78,24 @@ export function buildTableFlow(
     createEdgeBox(rowIndex, KEEP_STRENGTH.line),
     createEdgeBox(rowIndex + 1, getKeepStrength(rowIndex + 1)),
   ]);
-  const cellBoxes = cells.flatMap(({ boxes, left, padding, rowIndex }) =>
-    moveCellBoxes(boxes, listIndent + left + padding, getEdge(rowIndex) + VERTICAL_PADDING),
-  );
-  const cellFrames = cells.map(({ left, width, rowIndex, endRowIndex }) => ({
-    left: listIndent + left,
-    top: getEdge(rowIndex),
-    width,
-    height: getEdge(endRowIndex) - getEdge(rowIndex),
-  }));
+  const cellFlows = cells.map((cell) => {
+    const frame = {
+      left: listIndent + cell.left,
+      top: getEdge(cell.rowIndex),
+      width: cell.width,
+      height: getEdge(cell.endRowIndex) - getEdge(cell.rowIndex),
+    };
+    const topInset = node.attrs.centersCells
+      ? (frame.height - getContentHeight(cell)) / 2
+      : VERTICAL_PADDING;
+    const flow = moveCellFlow(cell, frame.left + cell.padding, frame.top + topInset);
+    if (node.attrs.hasBorders) flow.cellFrames.push(frame);
+    return flow;
+  });
 
   return {
-    boxes: [...edgeBoxes, ...cellBoxes],
-    cellFrames: node.attrs.hasBorders ? cellFrames : [],
+    boxes: [...edgeBoxes, ...cellFlows.flatMap(({ boxes }) => boxes)],
+    cellFrames: cellFlows.flatMap(({ cellFrames }) => cellFrames),
     bottom: getEdge(rowCount),
   };
 }

@@ -3,10 +3,13 @@ import { BORDER_PADDING_PT, BORDER_WIDTH_PT } from '@/lib/page/typography';
 import type { TextBlock } from './blocks';
 import { KEEP_STRENGTH, type BlockFlow, type BoxContent, type FlowBox } from './flow';
 import { convertToPixels, getBottom, type Rectangle } from './pageGeometry';
+import type { TextFormat } from './textFormat';
 import type { FloatArea, TextMeasurer } from './textMetrics';
 
 const BORDER_WIDTH = convertToPixels(BORDER_WIDTH_PT);
 const BORDER_PADDING = convertToPixels(BORDER_PADDING_PT);
+/** A whole paragraph also keeps the platform's own selection handles in the page editor. */
+const MIN_SPLITTABLE_LINE_COUNT = 6;
 
 export interface TextFlowOptions {
   top: number;
@@ -20,7 +23,17 @@ export interface TextFlowOptions {
 function getLineKeepStrength(block: TextBlock, lineIndex: number, lineCount: number): number {
   const isWidowOrOrphan = lineIndex === 0 || lineIndex >= lineCount - 2;
   if (isWidowOrOrphan || block.node.type === 'heading') return KEEP_STRENGTH.line;
-  return block.node.attrs.keepTogether ? KEEP_STRENGTH.block : KEEP_STRENGTH.none;
+  const isKeptWhole = block.node.attrs.keepTogether || lineCount < MIN_SPLITTABLE_LINE_COUNT;
+  return isKeptWhole ? KEEP_STRENGTH.block : KEEP_STRENGTH.none;
+}
+
+function createFrame({ left, width }: TextFormat, top: number, bottom: number): Rectangle {
+  return {
+    left: left - BORDER_PADDING,
+    top,
+    width: width + 2 * BORDER_PADDING,
+    height: bottom - top,
+  };
 }
 
 /** Lays out a paragraph or heading. The returned `floats` are those that may reach the next block. */
@@ -28,7 +41,9 @@ export function buildTextFlow(
   block: TextBlock,
   { top, endKeepStrength, floats, measurer }: TextFlowOptions,
 ): BlockFlow & { floats: FloatArea[] } {
-  const { hasTopBorder, hasBottomBorder } = block.node.attrs;
+  const { attrs } = block.node;
+  const hasTopBorder = attrs.isBoxed ?? attrs.hasTopBorder;
+  const hasBottomBorder = attrs.isBoxed ?? attrs.hasBottomBorder;
   const textTop = hasTopBorder ? top + BORDER_WIDTH + BORDER_PADDING : top;
   const activeFloats = floats.filter((area) => getBottom(area) > textTop);
   const metrics = measurer.measureBlock(
@@ -61,10 +76,7 @@ export function buildTextFlow(
     addBox(area, KEEP_STRENGTH.none, { kind: 'float', block, metrics, offset: area.offset });
     activeFloats.push({ ...area, top: textTop + area.top });
   }
-  return {
-    boxes,
-    cellFrames: [],
-    bottom: lastBox ? getBottom(lastBox) : top,
-    floats: activeFloats,
-  };
+  const bottom = lastBox ? getBottom(lastBox) : top;
+  const cellFrames = attrs.isBoxed ? [createFrame(metrics.format, top, bottom)] : [];
+  return { boxes, cellFrames, bottom, floats: activeFloats };
 }

@@ -4,6 +4,8 @@ export const DEFAULT_LIST_INDENT_PT = 22;
 export const DEFAULT_BLANK_WIDTH_PT = 72;
 export const DEFAULT_TAB_WIDTH_PT = 36;
 export const ANSWER_LINE_HEIGHT_PT = 24;
+/** About three lines of text. In a question, a taller image prints on a line of its own. */
+export const MAX_INLINE_IMAGE_HEIGHT_PT = 48;
 
 export const DEFAULT_PARAGRAPH_ATTRS: ParagraphAttrs = {
   align: 'start',

@@ -15,6 +15,7 @@ function defineAttributes(defaults: object): Record<string, AttributeSpec> {
 }
 
 const inlineAtom: NodeSpec = { group: 'inline', inline: true, atom: true };
+const paragraphAttributes = defineAttributes({ ...DEFAULT_PARAGRAPH_ATTRS, isBoxed: undefined });
 const imageAttributes = { widthPt: {}, heightPt: {}, wrap: { default: 'inline' } };
 
 /** The structure of all rich text. `types.ts` documents the attributes. */
@@ -24,13 +25,13 @@ export const proseMirrorSchema = new Schema({
     paragraph: {
       group: 'block',
       content: 'inline*',
-      attrs: defineAttributes(DEFAULT_PARAGRAPH_ATTRS),
+      attrs: paragraphAttributes,
     },
     heading: {
       group: 'block',
       content: 'inline*',
       defining: true,
-      attrs: defineAttributes({ ...DEFAULT_PARAGRAPH_ATTRS, level: 1 }),
+      attrs: { ...paragraphAttributes, level: { default: 1 } },
     },
     orderedList: {
       group: 'block',
@@ -48,7 +49,7 @@ export const proseMirrorSchema = new Schema({
       content: 'tableRow+',
       tableRole: 'table',
       isolating: true,
-      attrs: defineAttributes(DEFAULT_TABLE_ATTRS),
+      attrs: defineAttributes({ ...DEFAULT_TABLE_ATTRS, centersCells: undefined }),
     },
     tableRow: { content: 'tableCell*', tableRole: 'row' },
     tableCell: {

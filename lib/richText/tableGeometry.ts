@@ -35,13 +35,19 @@ export function locateCells(cellRows: TableCellNode[][]): TableGrid {
   return { columnCount: nextFreeRowIndexes.length, rows, coveredColumnCounts };
 }
 
+/** A table without borders overhangs both sides, so that its text lines up with the text around it. */
+export function getTableOverhangPt({ attrs }: TableNode): number {
+  return attrs.hasBorders ? 0 : TABLE_CELL_PADDING_PT.horizontal;
+}
+
 export function measureTable(table: TableNode, widthPt: number): TableMeasurement {
   const { columnCount, rows } = locateCells(table.content.map((row) => row.content ?? []));
   const { columnWeights } = table.attrs;
   const weights =
     columnWeights.length === columnCount ? columnWeights : Array<number>(columnCount).fill(1);
   const totalWeight = sumValues(weights);
-  const columnWidthsPt = weights.map((weight) => (widthPt * weight) / totalWeight);
+  const tableWidthPt = widthPt + 2 * getTableOverhangPt(table);
+  const columnWidthsPt = weights.map((weight) => (tableWidthPt * weight) / totalWeight);
   return {
     columnWidthsPt,
     rows: rows.map((cells) =>

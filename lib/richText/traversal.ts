@@ -1,7 +1,11 @@
-import type { BlockNode, RichTextNode, TopLevelNode } from './types';
+import type { BlockNode, ImageNode, RichTextNode, TopLevelNode } from './types';
 
 export function isBlockNode(node: TopLevelNode): node is BlockNode {
   return node.type !== 'pageBreak' && node.type !== 'columnBreak' && node.type !== 'sectionBreak';
+}
+
+export function isImageNode(node: RichTextNode | undefined): node is ImageNode {
+  return node?.type === 'figure' || node?.type === 'picture';
 }
 
 export function getChildNodes(node: RichTextNode): RichTextNode[] {

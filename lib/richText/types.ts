@@ -1,6 +1,6 @@
 /**
  * Rich text as stored: the JSON form of the ProseMirror schema in `schema.ts`, with every
- * attribute present. Lengths are in points.
+ * attribute present but the optional ones. Lengths are in points.
  */
 
 export const MARK_TYPES = ['bold', 'italic', 'underline', 'subscript', 'superscript'] as const;
@@ -20,7 +20,10 @@ export type NumberStyle = (typeof NUMBER_STYLES)[number];
 export const ALIGNMENTS = ['start', 'center', 'end', 'justify'] as const;
 export type Alignment = (typeof ALIGNMENTS)[number];
 
-/** `left` and `right` float the image at that side of the column, with text wrapped square. */
+/**
+ * `inline` centres the image on its line of text. `left` and `right` float it at that side of the
+ * column, with text wrapped square.
+ */
 export const IMAGE_WRAPS = ['inline', 'left', 'right'] as const;
 export type ImageWrap = (typeof IMAGE_WRAPS)[number];
 
@@ -52,6 +55,8 @@ export interface ParagraphAttrs {
   tabStops: TabStop[];
   hasTopBorder: boolean;
   hasBottomBorder: boolean;
+  /** Frames the text in place of both borders. The frame's sides lie outside the indents. */
+  isBoxed?: true;
   keepWithNext: boolean;
   keepTogether: boolean;
 }
@@ -80,6 +85,8 @@ export interface TableAttrs {
   hasBorders: boolean;
   /** Relative column widths; empty for equal columns. A table fills the available width. */
   columnWeights: number[];
+  /** Centres the content of each cell vertically. */
+  centersCells?: true;
   keepWithNext: boolean;
   keepTogether: boolean;
 }

@@ -11,6 +11,8 @@ import {
 } from './types';
 
 const marks = z.array(z.object({ type: z.enum(MARK_TYPES) })).optional();
+/** The editor sets an absent attribute to `null` when it parses a block from its own DOM. */
+const optionalFlag = z.literal(true).optional().catch(undefined);
 const imageAttrs = z.object({
   widthPt: z.number(),
   heightPt: z.number(),
@@ -56,6 +58,7 @@ const paragraphAttrs = z.object({
   ),
   hasTopBorder: z.boolean(),
   hasBottomBorder: z.boolean(),
+  isBoxed: optionalFlag,
   keepWithNext: z.boolean(),
   keepTogether: z.boolean(),
 });
@@ -97,6 +100,7 @@ const block = z.discriminatedUnion('type', [
     attrs: z.object({
       hasBorders: z.boolean(),
       columnWeights: z.array(z.number()),
+      centersCells: optionalFlag,
       keepWithNext: z.boolean(),
       keepTogether: z.boolean(),
     }),

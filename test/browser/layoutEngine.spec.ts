@@ -11,6 +11,7 @@ import {
 } from '@/lib/richText/builders';
 import { createLayoutCases, getPrintedText, sortCharacters } from '@/test/support/layoutCases';
 import { createPrintable } from '@/test/support/pagination';
+import { createSquarePicture } from '@/test/support/printedPaper';
 import { renderAssets } from '@/test/support/renderAssets';
 
 import { PHONE_PIXEL_RATIO_OPTIONS } from './support/phonePixelRatio';
@@ -54,6 +55,7 @@ async function locateText(page: Page, text: string) {
     left: area.left * 0.75 - MARGIN_PT,
     right: area.right * 0.75 - MARGIN_PT,
     top: area.top * 0.75,
+    bottom: area.bottom * 0.75,
   };
 }
 
@@ -104,6 +106,14 @@ test('marks sit at the column edge beside the last word, however full its line i
     expect(marks.right).toBeCloseTo(COLUMN_WIDTH_PT, 0);
     expect(marks.top).toBeCloseTo((await locateText(page, 'end')).top, 0);
   }
+});
+
+test('a label is centred beside a picture', async ({ page }) => {
+  await showPages(page, createPrintable([createParagraph(['(A)', createSquarePicture(100)])]));
+  const picture = await page.locator('.print-image > .print-box').boundingBox();
+  const label = await locateText(page, '(A)');
+
+  expect((label.top + label.bottom) / 2).toBeCloseTo((picture.y + picture.height / 2) * 0.75, -1);
 });
 
 test('a full stop stays on the line of the blank before it', async ({ page }) => {

@@ -85,6 +85,16 @@ test('markup, a 300-character word and an awkward title export as typed', async 
   expect(text).toContain('W'.repeat(300));
 });
 
+test("a question that fills a page prints whole under its section's heading", async ({ page }) => {
+  await openPreview(page, 'full-page', 'full-page');
+
+  const { bytes } = await sharePreviewFile(page);
+
+  expect((await readPdfPageTexts(bytes)).slice(1)).toEqual([
+    expect.stringMatching(/^SECTIONB.*Line37/),
+  ]);
+});
+
 test('an empty paper exports one page with a total of 0', async ({ page }) => {
   await openPreview(page, 'empty-paper', 'export-bad-input');
 

@@ -5,11 +5,30 @@ import { buildFlow } from '@/lib/pagination/buildFlow';
 import { paginateSections, type Fragment } from '@/lib/pagination/paginateSections';
 import { resolveTextFormat } from '@/lib/pagination/textFormat';
 import type { TextMeasurer } from '@/lib/pagination/textMetrics';
-import { createRichText } from '@/lib/richText/builders';
+import { createHeading, createParagraph, createRichText } from '@/lib/richText/builders';
 import { findNodes, getPlainText } from '@/lib/richText/traversal';
-import type { ColumnCount, TopLevelNode } from '@/lib/richText/types';
+import type { ColumnCount, ParagraphAttrs, TopLevelNode } from '@/lib/richText/types';
 
 export const LINE_HEIGHT = 100;
+const NO_SPACING = { spaceBeforePt: 0, spaceAfterPt: 0 };
+
+/** Creates a paragraph with one line per character. */
+export function createLines(text: string, attrs: Partial<ParagraphAttrs> = {}) {
+  return createParagraph(text, { ...NO_SPACING, ...attrs });
+}
+
+export function createTitle(text: string) {
+  return createHeading(2, text, NO_SPACING);
+}
+
+export function createSectionBreak(columns: ColumnCount) {
+  return { type: 'sectionBreak', attrs: { columns } } as const;
+}
+
+export function createFloatedPicture(text: string, heightPt: number) {
+  const attrs = { filePath: 'a.png', widthPt: 9, heightPt, wrap: 'left' } as const;
+  return createParagraph([{ type: 'picture', attrs }, text], NO_SPACING);
+}
 
 /** Sets every character on a line of its own. A picture floats, `heightPt` lines high. */
 export const characterMeasurer: TextMeasurer = {
@@ -59,12 +78,13 @@ export function paginateContent(
   content: TopLevelNode[],
   lineCount: number,
   columnCount: ColumnCount = 1,
+  minColumnScale = 1,
 ) {
   const flows = splitSections(createPrintable(content, { columnCount })).map((section) => ({
     ...section,
     ...buildFlow(section.blocks, characterMeasurer),
   }));
-  return paginateSections(flows, lineCount * LINE_HEIGHT);
+  return paginateSections(flows, lineCount * LINE_HEIGHT, minColumnScale);
 }
 
 export function getFragmentText({ boxes }: Fragment) {

@@ -16,12 +16,19 @@ const FONT_SIZES_PT = [9, 10, 11, 12, 14, 16];
 
 export interface PaperLayoutSheetProps {
   layout: PaperLayout;
+  /** Shown in the title, because the sheet covers the pages. */
+  pageCount: number | null;
   onChange: (changes: Partial<PaperLayout>) => void;
   onClose: () => void;
 }
 
 /** The print settings of a paper. Each change applies at once. */
-export function PaperLayoutSheet({ layout, onChange, onClose }: PaperLayoutSheetProps): ReactNode {
+export function PaperLayoutSheet({
+  layout,
+  pageCount,
+  onChange,
+  onClose,
+}: PaperLayoutSheetProps): ReactNode {
   const { t } = useTranslation('paperPreview', { keyPrefix: 'layout' });
   const { pageSetup } = layout;
   const marginPresetName =
@@ -33,7 +40,10 @@ export function PaperLayoutSheet({ layout, onChange, onClose }: PaperLayoutSheet
   }
 
   return (
-    <BottomSheet title={t('title')} onClose={onClose}>
+    <BottomSheet
+      title={pageCount ? t('titleWithPages', { count: pageCount }) : t('title')}
+      onClose={onClose}
+    >
       <View style={styles.row}>
         <SegmentedField
           label={t('pageSize')}

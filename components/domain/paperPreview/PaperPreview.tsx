@@ -12,9 +12,7 @@ import { useServices } from '@/hooks/app/useServices';
 import type { MeasureWidths } from '@/lib/pagination/measureWidths';
 import { describeExportWarnings } from '@/lib/paper/exportWarnings';
 import type { Paper } from '@/lib/paper/paper';
-import { buildAnswerKeyDocument } from '@/lib/paper/print/buildAnswerKeyDocument';
-import { buildPaperDocument } from '@/lib/paper/print/buildPaperDocument';
-import { measureOptionWidths } from '@/lib/paper/print/optionBlocks';
+import { buildPaperCopy } from '@/lib/paper/print/buildPaperCopy';
 import { changePaperLayout } from '@/lib/paper/templates';
 import { formatVariantLetter } from '@/lib/paper/variants';
 import type { RecordUpdater } from '@/lib/storage/recordStore';
@@ -34,17 +32,13 @@ export function PaperPreview({ paper, onUpdate }: PaperPreviewProps): ReactNode 
   const [showsAnswerKey, setShowsAnswerKey] = useState(false);
   const [selectedVariantIndex, setSelectedVariantIndex] = useState(0);
   const [openSheet, setOpenSheet] = useState<'layout' | 'variants' | null>(null);
+  const [pageCount, setPageCount] = useState<number | null>(null);
   const variantIndex = Math.min(selectedVariantIndex, paper.variantCount - 1);
   const exportWarnings = useMemo(() => describeExportWarnings(paper), [paper]);
 
   const buildDocument = useCallback(
-    async (measureWidths: MeasureWidths) => {
-      if (showsAnswerKey) return buildAnswerKeyDocument(paper, variantIndex);
-      return buildPaperDocument(paper, {
-        variantIndex,
-        optionWidthsPt: await measureOptionWidths(paper, measureWidths),
-      });
-    },
+    (measureWidths: MeasureWidths) =>
+      buildPaperCopy(paper, { isAnswerKey: showsAnswerKey, variantIndex }, measureWidths),
     [paper, showsAnswerKey, variantIndex],
   );
 
@@ -93,6 +87,7 @@ export function PaperPreview({ paper, onUpdate }: PaperPreviewProps): ReactNode 
         buildDocument={buildDocument}
         exportWarnings={exportWarnings}
         controls={controls}
+        onPageCountChange={setPageCount}
         topBarAction={
           <IconAction
             icon="options-outline"
@@ -104,6 +99,7 @@ export function PaperPreview({ paper, onUpdate }: PaperPreviewProps): ReactNode 
       {openSheet === 'layout' && (
         <PaperLayoutSheet
           layout={paper.layout}
+          pageCount={pageCount}
           onChange={(changes) => onUpdate((current) => changePaperLayout(current, changes))}
           onClose={() => setOpenSheet(null)}
         />

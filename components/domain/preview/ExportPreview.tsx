@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
@@ -29,6 +29,7 @@ export interface ExportPreviewProps {
   controls?: ReactNode;
   /** Listed for confirmation before an export goes on. */
   exportWarnings?: string[];
+  onPageCountChange?: (pageCount: number) => void;
 }
 
 /** The whole preview screen: the pages, the choice of PDF or Word, and the export buttons. */
@@ -38,6 +39,7 @@ export function ExportPreview({
   topBarAction,
   controls,
   exportWarnings = [],
+  onPageCountChange,
 }: ExportPreviewProps): ReactNode {
   const { t } = useTranslation('preview');
   const [format, setFormat] = useState<ExportFormat>('pdf');
@@ -48,6 +50,10 @@ export function ExportPreview({
     () => (layout ? describeAssetWarnings(layout.printable.body, layout.assets) : []),
     [layout],
   );
+
+  useEffect(() => {
+    if (layout) onPageCountChange?.(layout.pageCount);
+  }, [layout, onPageCountChange]);
 
   // A blank subtitle keeps the title from moving when the pages arrive.
   const subtitle = layout

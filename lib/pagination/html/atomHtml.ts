@@ -19,6 +19,8 @@ export interface InlineContext extends RenderContext {
 /** Leaves space on the page for a heading and a few lines beside the tallest image. */
 const MAX_PAGE_HEIGHT_SHARE = 0.85;
 const EQUATION_PADDING = 0.5;
+/** Keeps the fractions of adjacent lines apart. */
+const STACKED_EQUATION = { minHeightEm: 1.6, padding: 2 };
 const DISPLAY_EQUATION_PADDING = 4;
 /** A dashed frame around a crossed-out picture icon. */
 const MISSING_IMAGE_SVG =
@@ -59,8 +61,10 @@ function buildEquationBox(
   const emSize = fontSize * calculateFitScale(widthEm * fontSize, heightEm * fontSize, context);
   const width = roundLength(Math.max(0, widthEm) * emSize);
   const ascent = (heightEm - depthEm) * emSize;
-  const boxAscent = Math.ceil(ascent + EQUATION_PADDING);
-  const boxDepth = Math.ceil(depthEm * emSize + EQUATION_PADDING);
+  const padding =
+    heightEm < STACKED_EQUATION.minHeightEm ? EQUATION_PADDING : STACKED_EQUATION.padding;
+  const boxAscent = Math.ceil(ascent + padding);
+  const boxDepth = Math.ceil(depthEm * emSize + padding);
   const style = `${formatSizeStyle(Math.ceil(width), boxAscent + boxDepth)};vertical-align:${-boxDepth}px`;
   if (!context.drawsArtwork) return buildBox(style);
   const viewport = `y="${roundLength(boxAscent - ascent)}" width="${width}" height="${roundLength(heightEm * emSize)}"`;

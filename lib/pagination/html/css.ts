@@ -26,7 +26,7 @@ export const TEXT_CSS = `
 .print-blank>.print-box,u .print-tab>.print-box{border-bottom:${BORDER_WIDTH_PT}pt solid;vertical-align:-.15em}
 .print-tab>.print-box{width:100%}
 .print-text .print-artwork,.print-text .print-artwork>svg{overflow:visible;direction:ltr}
-.print-image>.print-box{margin-top:2px}
+.print-image>.print-box{margin:3px 0;vertical-align:middle}
 .print-float{clear:both;padding:3px 0 5px}
 .print-float>.print-box{display:block}
 .print-float[data-side=left]{float:left;padding-right:12px}
@@ -36,7 +36,7 @@ export const TEXT_CSS = `
 /** Rules and grids are borders and strokes, which print with background graphics turned off. */
 export const PAGE_CSS = `
 .print-page{position:relative;overflow:hidden;direction:ltr}
-.print-page>*{position:absolute;box-sizing:border-box}
+.print-page>*,.print-scaled>*{position:absolute;box-sizing:border-box}
 .print-line{white-space:pre}
 .print-gutter-line{display:flex;align-items:baseline}
 .print-gutter-line>*{flex:none;width:100%}

@@ -13,7 +13,7 @@ import {
 import type { Fragment } from '@/lib/pagination/paginateSections';
 import type { RenderContext } from '@/lib/pagination/textMetrics';
 
-import { formatAreaStyle, formatFontStyle, formatSizeStyle } from './css';
+import { formatAreaStyle, formatFontStyle, formatPixels, formatSizeStyle } from './css';
 import { buildInlineHtml } from './inlineHtml';
 import { buildLineHtml } from './lineHtml';
 import { buildAnswerRowHtml, buildCellFrameHtml, buildColumnRuleHtml } from './strokeHtml';
@@ -36,6 +36,14 @@ export function locateOnPage(
   };
 }
 
+/** Size containment keeps the printer from breaking the content at its unscaled height. */
+function applyFragmentScale(html: string, fragment: Fragment, { content }: PageGeometry): string {
+  if (fragment.scale === 1) return html;
+  const origin = [content.left + fragment.left + fragment.width / 2, content.top + fragment.top];
+  const style = `transform:scale(${fragment.scale});transform-origin:${origin.map(formatPixels).join(' ')}`;
+  return `<div class="print-scaled" style="inset:0;contain:size;${style}">${html}</div>`;
+}
+
 export function buildBoxHtml(content: BoxContent, area: Rectangle, context: RenderContext): string {
   switch (content.kind) {
     case 'line':
@@ -51,6 +59,8 @@ export function buildBoxHtml(content: BoxContent, area: Rectangle, context: Rend
       return `<div style="${formatAreaStyle(area)}">${html}</div>`;
     }
     case 'border':
+      // A box is drawn whole, with the cell frames.
+      if (content.block.node.attrs.isBoxed) return '';
       return `<div class="print-border" style="${formatAreaStyle(area)}"></div>`;
     case 'answerRow':
       return buildAnswerRowHtml(content.block.node.attrs.style, area);
@@ -61,16 +71,17 @@ export function buildBoxHtml(content: BoxContent, area: Rectangle, context: Rend
 
 /** Builds the table borders and the rules between the columns of one page. */
 export function buildRulesHtml(fragments: Fragment[], geometry: PageGeometry): string {
-  const frames = fragments.flatMap((fragment) =>
-    fragment.cellFrames.map((frame) => buildCellFrameHtml(locateOnPage(frame, fragment, geometry))),
-  );
+  const frames = fragments.map((fragment) => {
+    const areas = fragment.cellFrames.map((frame) => locateOnPage(frame, fragment, geometry));
+    return applyFragmentScale(areas.map(buildCellFrameHtml).join(''), fragment, geometry);
+  });
   const columnRules = fragments
     .filter(({ columnIndex }) => columnIndex > 0)
     .map((fragment) => {
       const columns = fragments.filter(
         ({ sectionIndex }) => sectionIndex === fragment.sectionIndex,
       );
-      const height = Math.max(...columns.map((column) => column.height));
+      const height = Math.max(...columns.map((column) => column.height * column.scale));
       const gap = { left: -COLUMN_GAP, top: fragment.flowTop, width: COLUMN_GAP, height };
       return buildColumnRuleHtml(locateOnPage(gap, fragment, geometry));
     });
@@ -113,11 +124,13 @@ export function buildPagesHtml(
   const { geometry, pages } = layout;
   const style = `${formatSizeStyle(geometry.width, geometry.height)};${formatFontStyle(context.pageSetup.font)}`;
   const compareBoxes = createReadingOrderComparator(layout);
-  const buildFragmentHtml = (fragment: Fragment): string =>
-    [...fragment.boxes]
+  const buildFragmentHtml = (fragment: Fragment): string => {
+    const html = [...fragment.boxes]
       .sort(compareBoxes)
       .map((box) => buildBoxHtml(box.content, locateOnPage(box, fragment, geometry), context))
       .join('');
+    return applyFragmentScale(html, fragment, geometry);
+  };
 
   return pages
     .map((fragments, pageIndex) => {

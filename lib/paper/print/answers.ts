@@ -1,4 +1,4 @@
-import { getChildQuestions, getFilledOptions, type Question } from '@/lib/paper/question';
+import { getFilledOptions, isQuestionGroup, type Question } from '@/lib/paper/question';
 import { createParagraph, createRichText, createText } from '@/lib/richText/builders';
 import type { BlockNode } from '@/lib/richText/types';
 
@@ -60,7 +60,7 @@ function buildAnswerBlocks(question: Question, context: PrintContext): BlockNode
 
 /** Puts each answer in place of its stem, so the key prints with the paper's labels and marks. */
 export function replaceStemsWithAnswers(question: Question, context: PrintContext): Question {
-  const isGroup = getChildQuestions(question).length > 0;
+  const isGroup = isQuestionGroup(question);
   const blocks = isGroup ? [] : buildAnswerBlocks(question, context);
   if (!isGroup && blocks.length === 0)
     blocks.push(createParagraph([createText(context.t('noKey'), 'italic')]));

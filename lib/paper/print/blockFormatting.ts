@@ -8,9 +8,8 @@ import type {
   TabNode,
 } from '@/lib/richText/types';
 
-import { hasOnlyTallImages } from './imageBlocks';
-
 export const TAB: TabNode = { type: 'tab' };
+export const ITEM_SPACING_PT = 9;
 
 /** Returns the blocks of `richText` without the empty lines before and after them. */
 export function getPrintedBlocks(richText: RichText): BlockNode[] {
@@ -34,12 +33,26 @@ export function formatTextBlock(block: BlockNode, attrs: Partial<ParagraphAttrs>
   return block;
 }
 
-/** Where `blocks` starts with a list, table or tall image, an empty paragraph carries the space. */
-export function addSpaceBefore(blocks: BlockNode[], spaceBeforePt: number): BlockNode[] {
-  const [firstBlock, ...otherBlocks] = blocks;
-  return firstBlock?.type === 'paragraph' && !hasOnlyTallImages(firstBlock)
-    ? [formatTextBlock(firstBlock, { spaceBeforePt }), ...otherBlocks]
-    : [createParagraph([], { spaceBeforePt }), ...blocks];
+/** Keeps text clear of the table or answer space above it, also from one list item to the next. */
+export function addSpaceAfterRules(blocks: BlockNode[]): BlockNode[] {
+  let followsRule = false;
+
+  function addSpace(block: BlockNode): BlockNode {
+    if (block.type === 'orderedList') {
+      const content = block.content.map((item) => ({
+        ...item,
+        content: item.content.map(addSpace),
+      }));
+      return { ...block, content };
+    }
+    const spacedBlock = followsRule
+      ? formatTextBlock(block, { spaceBeforePt: ITEM_SPACING_PT })
+      : block;
+    followsRule = block.type === 'table' || block.type === 'answerSpace';
+    return spacedBlock;
+  }
+
+  return blocks.map(addSpace);
 }
 
 function keepBlockTogether(block: BlockNode, keepWithNext: boolean): BlockNode {
@@ -70,9 +83,24 @@ export function keepBlocksTogether(blocks: BlockNode[], keepWithNext = false): B
   );
 }
 
-function indentBlock(block: BlockNode, indentPt: number): BlockNode {
+export function indentBlock(block: BlockNode, indentPt: number): BlockNode {
   if (block.type !== 'paragraph' && block.type !== 'heading') return block;
   return formatTextBlock(block, { indentPt: block.attrs.indentPt + indentPt });
+}
+
+/** Distances from the column's edge. */
+export interface TextPosition {
+  startPt: number;
+  /** Where tables and answer spaces start: `startPt` less the width of any typed labels. */
+  listIndentPt: number;
+}
+
+/** Starts `blocks` with an empty paragraph unless a label can hang before their first line. */
+export function addLabelLine(blocks: BlockNode[]): [ParagraphNode, ...BlockNode[]] {
+  const [firstBlock, ...otherBlocks] = blocks;
+  return isStartAlignedParagraph(firstBlock)
+    ? [firstBlock, ...otherBlocks]
+    : [createParagraph(), ...blocks];
 }
 
 export interface LabelPosition {
@@ -90,11 +118,8 @@ export function addHangingLabel(
   blocks: BlockNode[],
   { startPt, widthPt }: LabelPosition,
 ): BlockNode[] {
-  const [firstBlock, ...otherBlocks] = blocks;
-  if (!isStartAlignedParagraph(firstBlock))
-    return addHangingLabel(label, [createParagraph(), ...blocks], { startPt, widthPt });
-
-  const labelledParagraph = createParagraph(
+  const [firstBlock, ...otherBlocks] = addLabelLine(blocks);
+  const labeledParagraph = createParagraph(
     [createText(label), TAB, ...(firstBlock.content ?? [])],
     {
       ...firstBlock.attrs,
@@ -102,5 +127,5 @@ export function addHangingLabel(
       tabStops: [{ positionPt: startPt + widthPt, align: 'left' }, ...firstBlock.attrs.tabStops],
     },
   );
-  return [labelledParagraph, ...otherBlocks].map((block) => indentBlock(block, widthPt));
+  return [labeledParagraph, ...otherBlocks].map((block) => indentBlock(block, widthPt));
 }

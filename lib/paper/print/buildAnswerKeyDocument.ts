@@ -1,7 +1,7 @@
 import { joinDetails } from '@/lib/common/joinDetails';
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import { getSectionQuestions, type Paper, type Section } from '@/lib/paper/paper';
-import { getChildQuestions, type Question } from '@/lib/paper/question';
+import { isQuestionGroup, type Question } from '@/lib/paper/question';
 import { buildPaperVariant } from '@/lib/paper/variants';
 import {
   createParagraph,
@@ -18,20 +18,18 @@ import {
   getWorkedAnswerBlocks,
   replaceStemsWithAnswers,
 } from './answers';
+import { ITEM_SPACING_PT } from './blockFormatting';
 import { formatDocumentTitle } from './documentTitle';
 import { buildFooter, buildMaximumMarks, buildRuledLine, buildTitleBlocks } from './headerBlocks';
 import { createPrintContext, type PrintContext } from './printContext';
-import { buildItemBlocks, buildSectionTitle, ITEM_SPACING_PT } from './sectionBlocks';
+import { buildItemBlocks, buildSectionTitle, getPrintedSections } from './sectionBlocks';
 
 const MAX_ANSWERS_PER_ROW = 10;
 /** Fits "False" with the cell's padding. */
 const MIN_CELL_WIDTH_EM = 3.6;
 
 function fitsAnswerTable(question: Question): boolean {
-  return (
-    getChildQuestions(question).length === 0 &&
-    (question.type === 'mcq' || question.type === 'trueFalse')
-  );
+  return !isQuestionGroup(question) && (question.type === 'mcq' || question.type === 'trueFalse');
 }
 
 function buildTableRow(
@@ -49,23 +47,26 @@ function buildTableRow(
   );
 }
 
-/** Rows of question numbers, each above a row of their answers. */
-function buildAnswerTable(questions: Question[], context: PrintContext): BlockNode[] {
+/** Each table is a row of question numbers above their answers, which no page break separates. */
+function buildAnswerTables(questions: Question[], context: PrintContext): BlockNode[] {
   const { t, layout, columnWidthPt, questionNumbers } = context;
   const fittingCellCount = Math.floor(
     columnWidthPt / (MIN_CELL_WIDTH_EM * layout.pageSetup.fontSizePt),
   );
   const answersPerRow = Math.min(MAX_ANSWERS_PER_ROW, fittingCellCount - 1, questions.length);
-  const rows: TableCellNode[][] = [];
+  const tables: BlockNode[] = [];
 
   for (let startIndex = 0; startIndex < questions.length; startIndex += answersPerRow) {
     const rowQuestions = questions.slice(startIndex, startIndex + answersPerRow);
     const numbers = rowQuestions.map(({ id }) => String(questionNumbers.get(id)));
     const answers = rowQuestions.map((question) => formatObjectiveAnswer(question, context) ?? '–');
-    rows.push(buildTableRow([t('keyQuestion'), ...numbers], answersPerRow + 1, 'bold'));
-    rows.push(buildTableRow([t('keyAnswer'), ...answers], answersPerRow + 1));
+    const rows = [
+      buildTableRow([t('keyQuestion'), ...numbers], answersPerRow + 1, 'bold'),
+      buildTableRow([t('keyAnswer'), ...answers], answersPerRow + 1),
+    ];
+    tables.push(createTable(rows, { keepTogether: true }));
   }
-  return rows.length > 0 ? [createTable(rows, { keepTogether: true })] : [];
+  return tables;
 }
 
 function buildSectionKey(section: Section, context: PrintContext): TopLevelNode[] {
@@ -77,7 +78,7 @@ function buildSectionKey(section: Section, context: PrintContext): TopLevelNode[
     .map((question) => replaceStemsWithAnswers(question, context));
   const nodes = [
     ...buildSectionTitle(section),
-    ...buildAnswerTable(questions.filter(fitsAnswerTable), context),
+    ...buildAnswerTables(questions.filter(fitsAnswerTable), context),
     ...buildItemBlocks(workedAnswers, context),
   ];
 
@@ -110,7 +111,7 @@ export function buildAnswerKeyDocument(paper: Paper, variantIndex = 0): Printabl
         { left: [createText(copyLabel, 'bold')], right: buildMaximumMarks(paper, context) },
         context,
       ),
-      ...variant.sections.flatMap((section) => buildSectionKey(section, context)),
+      ...getPrintedSections(variant).flatMap((section) => buildSectionKey(section, context)),
     ]),
     pageSetup: paper.layout.pageSetup,
     columnCount: 1,

@@ -1,24 +1,30 @@
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import type { Paper } from '@/lib/paper/paper';
 import { buildPaperVariant } from '@/lib/paper/variants';
-import { createRichText } from '@/lib/richText/builders';
-import type { TopLevelNode } from '@/lib/richText/types';
+import { createParagraph, createRichText } from '@/lib/richText/builders';
+import type { ColumnCount, TopLevelNode } from '@/lib/richText/types';
 
+import { buildCandidateLine } from './candidateLine';
 import { formatDocumentTitle } from './documentTitle';
-import {
-  buildCandidateLine,
-  buildExamFacts,
-  buildFooter,
-  buildGeneralInstructions,
-  buildTitleBlocks,
-} from './headerBlocks';
+import { buildFooter, buildGeneralInstructions, buildPaperHeader } from './headerBlocks';
 import { createPrintContext, type OptionWidths } from './printContext';
-import { buildSectionBlocks } from './sectionBlocks';
+import { buildSectionBlocks, getPrintedSections } from './sectionBlocks';
 
-export interface PaperDocumentOptions {
+interface PaperDocumentOptions {
   variantIndex?: number;
   /** From `measureOptionWidths`. Options without a width print one to a row. */
   optionWidthsPt?: OptionWidths;
+}
+
+/** The first section break lets the header span the page; the second balances the last page. */
+function arrangeInColumns(nodes: TopLevelNode[], columnCount: ColumnCount): TopLevelNode[] {
+  if (columnCount === 1 || nodes.length === 0) return nodes;
+  return [
+    { type: 'sectionBreak', attrs: { columns: columnCount } },
+    ...nodes,
+    { type: 'sectionBreak', attrs: { columns: 1 } },
+    createParagraph(),
+  ];
 }
 
 /** Builds the pupil's copy of one set. It holds nothing from the answer key. */
@@ -29,19 +35,17 @@ export function buildPaperDocument(
   const variant = buildPaperVariant(paper, variantIndex);
   const context = createPrintContext(variant, variantIndex, optionWidthsPt);
   const { pageSetup, columnCount } = paper.layout;
-  // The header spans the page whatever the column count.
-  const sectionBreaks: TopLevelNode[] =
-    columnCount > 1 ? [{ type: 'sectionBreak', attrs: { columns: columnCount } }] : [];
+  const questionNodes = getPrintedSections(variant).flatMap((section) =>
+    buildSectionBlocks(section, context),
+  );
 
   return {
     title: formatDocumentTitle(paper, context.variantLabel),
     body: createRichText([
       ...buildCandidateLine(context),
-      ...buildTitleBlocks(paper, context),
-      ...buildExamFacts(paper, context),
+      ...buildPaperHeader(paper, context),
       ...buildGeneralInstructions(paper, context),
-      ...sectionBreaks,
-      ...variant.sections.flatMap((section) => buildSectionBlocks(section, context)),
+      ...arrangeInColumns(questionNodes, columnCount),
     ]),
     pageSetup,
     columnCount: 1,

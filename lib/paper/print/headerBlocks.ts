@@ -2,14 +2,12 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/hi';
 
 import { joinDetails } from '@/lib/common/joinDetails';
-import { calculateColumnWidthPt } from '@/lib/page/pageSetup';
 import type { PageFooter } from '@/lib/page/printableDocument';
-import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
+import { HEADING_STYLES, TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
 import { formatClassLabel } from '@/lib/paper/classLabel';
 import { calculatePaperMarks, formatMarks } from '@/lib/paper/marks';
 import type { Paper, PaperLogo } from '@/lib/paper/paper';
 import {
-  createBlank,
   createHeading,
   createParagraph,
   createTable,
@@ -18,20 +16,14 @@ import {
 } from '@/lib/richText/builders';
 import type { BlockNode, InlineNode, TabStop } from '@/lib/richText/types';
 
-import { getPrintedBlocks, TAB } from './blockFormatting';
+import { formatTextBlock, getPrintedBlocks, TAB } from './blockFormatting';
 import type { PrintContext } from './printContext';
+import { estimateTextWidthPt } from './textWidths';
 
-const HEADER_SPACING_PT = 8;
+export const HEADER_SPACING_PT = 8;
 const LOGO_MAX_SIZE_PT = { width: 84, height: 56 };
-/** Shares of the page's content width. */
-const NAME_BLANK_SHARE = 0.38;
-const ROLL_BLANK_SHARE = 0.15;
 /** The width that time, date and maximum marks need to share one line. */
 const THREE_FACTS_WIDTH_EM = 36;
-
-function getContentWidthPt({ layout }: PrintContext): number {
-  return calculateColumnWidthPt(layout.pageSetup, 1);
-}
 
 function formatClassAndSubject({ className, subject, layout }: Paper): string {
   return joinDetails([formatClassLabel(className, layout.labelLanguage), subject.trim()]);
@@ -48,26 +40,8 @@ function formatDuration(durationMin: number, { t }: PrintContext): string {
     .join(' ');
 }
 
-/** The line above the title: name and roll number at the left, the set at the right. */
-export function buildCandidateLine(context: PrintContext): BlockNode[] {
-  const { t, layout, variantLabel } = context;
-  const widthPt = getContentWidthPt(context);
-  const content: InlineNode[] = [];
-  if (layout.showsNameLine) {
-    content.push(createText(`${t('name')} `), createBlank(Math.round(widthPt * NAME_BLANK_SHARE)));
-    content.push(
-      createText(`   ${t('rollNumber')} `),
-      createBlank(Math.round(widthPt * ROLL_BLANK_SHARE)),
-    );
-  }
-  if (variantLabel) content.push(TAB, createText(variantLabel, 'bold'));
-  if (content.length === 0) return [];
-  return [
-    createParagraph(content, {
-      tabStops: [{ positionPt: widthPt, align: 'right' }],
-      spaceAfterPt: HEADER_SPACING_PT,
-    }),
-  ];
+function calculateLogoWidthPt({ aspectRatio }: PaperLogo): number {
+  return Math.min(LOGO_MAX_SIZE_PT.width, LOGO_MAX_SIZE_PT.height * aspectRatio);
 }
 
 /** An empty third column, as wide as the logo's, keeps the titles centred on the page. */
@@ -76,7 +50,7 @@ function addLogo(
   { filePath, aspectRatio }: PaperLogo,
   context: PrintContext,
 ): BlockNode {
-  const widthPt = Math.min(LOGO_MAX_SIZE_PT.width, LOGO_MAX_SIZE_PT.height * aspectRatio);
+  const widthPt = calculateLogoWidthPt({ filePath, aspectRatio });
   const logo = createParagraph([
     {
       type: 'picture',
@@ -86,22 +60,29 @@ function addLogo(
   const sideWidthPt = Math.ceil(widthPt) + 2 * TABLE_CELL_PADDING_PT.horizontal;
   return createTable([[createTableCell([logo]), createTableCell(titles), createTableCell([])]], {
     hasBorders: false,
-    columnWeights: [sideWidthPt, getContentWidthPt(context) - 2 * sideWidthPt, sideWidthPt],
+    centersCells: true,
+    columnWeights: [sideWidthPt, context.contentWidthPt - 2 * sideWidthPt, sideWidthPt],
   });
+}
+
+function fitsLargestHeading(text: string, { logo, layout }: Paper, context: PrintContext): boolean {
+  const widthPt = estimateTextWidthPt(text, layout.pageSetup) * HEADING_STYLES[1].fontScale;
+  return widthPt <= context.contentWidthPt - (logo ? 2 * calculateLogoWidthPt(logo) : 0);
 }
 
 export function buildTitleBlocks(paper: Paper, context: PrintContext): BlockNode[] {
   const attrs = { align: 'center', spaceBeforePt: 0, spaceAfterPt: 1 } as const;
-  const headings = [paper.schoolName.trim(), paper.examTitle.trim()].filter(Boolean);
-  const titles: BlockNode[] = headings.map((text, index) =>
-    createHeading(index === 0 ? 1 : 2, text, attrs),
-  );
+  const [title, subtitle] = [paper.schoolName.trim(), paper.examTitle.trim()].filter(Boolean);
+  const isTitleLarge = fitsLargestHeading(title ?? '', paper, context);
+  const titles: BlockNode[] = [];
+  if (title) titles.push(createHeading(isTitleLarge ? 1 : 2, title, attrs));
+  if (subtitle) titles.push(createHeading(isTitleLarge ? 2 : 3, subtitle, attrs));
   const classAndSubject = formatClassAndSubject(paper);
   if (classAndSubject) titles.push(createParagraph(classAndSubject, attrs));
   return paper.logo ? [addLogo(titles, paper.logo, context)] : titles;
 }
 
-export interface RuledLineContent {
+interface RuledLineContent {
   left: InlineNode[];
   center?: InlineNode[];
   right: InlineNode[];
@@ -111,7 +92,7 @@ export function buildRuledLine(
   { left, center = [], right }: RuledLineContent,
   context: PrintContext,
 ): BlockNode {
-  const widthPt = getContentWidthPt(context);
+  const widthPt = context.contentWidthPt;
   const content = [...left];
   const tabStops: TabStop[] = [];
   if (center.length > 0) {
@@ -141,7 +122,7 @@ export function buildMaximumMarks(paper: Paper, { t }: PrintContext): InlineNode
 }
 
 /** Time, date and maximum marks between two rules. */
-export function buildExamFacts(paper: Paper, context: PrintContext): BlockNode[] {
+function buildExamFacts(paper: Paper, context: PrintContext): BlockNode[] {
   const { t, layout } = context;
   const time = paper.durationMin
     ? buildFact(t('time'), formatDuration(paper.durationMin, context))
@@ -155,7 +136,7 @@ export function buildExamFacts(paper: Paper, context: PrintContext): BlockNode[]
   if (time.length === 0) return [buildRuledLine({ left: date, right: marks }, context)];
   if (
     date.length > 0 &&
-    THREE_FACTS_WIDTH_EM * layout.pageSetup.fontSizePt > getContentWidthPt(context)
+    THREE_FACTS_WIDTH_EM * layout.pageSetup.fontSizePt > context.contentWidthPt
   ) {
     return [
       createParagraph(date, { align: 'center' }),
@@ -163,6 +144,17 @@ export function buildExamFacts(paper: Paper, context: PrintContext): BlockNode[]
     ];
   }
   return [buildRuledLine({ left: time, center: date, right: marks }, context)];
+}
+
+/** The titles over the exam's facts, or over a single rule when there are none. */
+export function buildPaperHeader(paper: Paper, context: PrintContext): BlockNode[] {
+  const titles = buildTitleBlocks(paper, context);
+  const lastTitle = titles.at(-1);
+  const hasFacts = paper.layout.showsMarks || !!paper.durationMin || !!paper.examDate;
+  if (hasFacts || lastTitle?.type === 'table')
+    return [...titles, ...buildExamFacts(paper, context)];
+  const ruleAttrs = { hasBottomBorder: true, spaceAfterPt: HEADER_SPACING_PT };
+  return titles.map((title) => (title === lastTitle ? formatTextBlock(title, ruleAttrs) : title));
 }
 
 export function buildGeneralInstructions(paper: Paper, { t }: PrintContext): BlockNode[] {

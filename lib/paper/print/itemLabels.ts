@@ -27,13 +27,17 @@ export function formatRomanLabel(index: number): string {
   return formatBracketedLabel(index, 'lowerRoman');
 }
 
+export function getPartNumberStyle(partDepth: number, language: LabelLanguage): NumberStyle {
+  return partDepth === 0 ? getLetterStyle(language) : 'lowerRoman';
+}
+
 /** Formats the label of a part, (a), or of a sub-part at `partDepth` 1, (i). */
 export function formatPartLabel(
   index: number,
   partDepth: number,
   language: LabelLanguage = 'en',
 ): string {
-  return partDepth === 0 ? formatLetterLabel(index, language) : formatRomanLabel(index);
+  return formatBracketedLabel(index, getPartNumberStyle(partDepth, language));
 }
 
 export interface LabeledQuestion {

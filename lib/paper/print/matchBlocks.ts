@@ -4,9 +4,16 @@ import { createParagraph, createTable, createTableCell, createText } from '@/lib
 import { findNodes } from '@/lib/richText/traversal';
 import type { BlockNode, TableCellNode } from '@/lib/richText/types';
 
-import { addHangingLabel, getPrintedBlocks } from './blockFormatting';
+import {
+  addHangingLabel,
+  getPrintedBlocks,
+  indentBlock,
+  type LabelPosition,
+  type TextPosition,
+} from './blockFormatting';
 import { calculateLabelWidthPt, formatLetterLabel, formatRomanLabel } from './itemLabels';
 import type { PrintContext } from './printContext';
+import { fitTableColumns } from './tableColumns';
 
 const MAX_SHUFFLE_ATTEMPT_COUNT = 32;
 
@@ -44,32 +51,52 @@ export function arrangeMatchColumns(question: Question): MatchColumns {
 function buildItemCell(
   label: string,
   item: QuestionOption | undefined,
-  labelWidthPt: number,
+  position: LabelPosition,
 ): TableCellNode {
   if (!item) return createTableCell([]);
   // Tables do not nest, so one inside an item prints as its paragraphs.
   const blocks = getPrintedBlocks(item.content).flatMap((block): BlockNode[] =>
     block.type === 'table' ? findNodes(block, 'paragraph') : [block],
   );
-  return createTableCell(addHangingLabel(label, blocks, { startPt: 0, widthPt: labelWidthPt }));
+  return createTableCell(
+    addHangingLabel(label, blocks, position).map((block) => indentBlock(block, position.startPt)),
+  );
 }
 
-export function buildMatchBlocks(question: Question, context: PrintContext): BlockNode[] {
+function buildTitleCell(title: string, indentPt: number): TableCellNode {
+  return createTableCell([createParagraph([createText(title, 'bold')], { indentPt })]);
+}
+
+function hasImage({ content }: QuestionOption): boolean {
+  return findNodes(content, 'picture').length + findNodes(content, 'figure').length > 0;
+}
+
+export function buildMatchBlocks(
+  question: Question,
+  { startPt, listIndentPt }: TextPosition,
+  context: PrintContext,
+): BlockNode[] {
+  const { t, layout, columnWidthPt } = context;
   const { leftItems, rightItems } = arrangeMatchColumns(question);
   const rowCount = Math.max(leftItems.length, rightItems.length);
   if (rowCount === 0) return [];
 
-  const labelWidthPt = calculateLabelWidthPt(rowCount, context);
-  const titleRow = [context.t('matchLeftTitle'), context.t('matchRightTitle')].map((title) =>
-    createTableCell([createParagraph([createText(title, 'bold')])]),
-  );
+  const indentPt = startPt - listIndentPt;
+  const widthPt = calculateLabelWidthPt(rowCount, context);
+  const titleRow = [
+    buildTitleCell(t('matchLeftTitle'), indentPt),
+    buildTitleCell(t('matchRightTitle'), 0),
+  ];
   const itemRows = Array.from({ length: rowCount }, (_, index) => [
-    buildItemCell(
-      formatLetterLabel(index, context.layout.labelLanguage),
-      leftItems[index],
-      labelWidthPt,
-    ),
-    buildItemCell(formatRomanLabel(index), rightItems[index], labelWidthPt),
+    buildItemCell(formatLetterLabel(index, layout.labelLanguage), leftItems[index], {
+      startPt: indentPt,
+      widthPt,
+    }),
+    buildItemCell(formatRomanLabel(index), rightItems[index], { startPt: 0, widthPt }),
   ]);
-  return [createTable([titleRow, ...itemRows], { hasBorders: false })];
+  const table = createTable([titleRow, ...itemRows], {
+    hasBorders: false,
+    centersCells: [...leftItems, ...rightItems].some(hasImage) || undefined,
+  });
+  return [fitTableColumns(table, columnWidthPt - listIndentPt, layout.pageSetup)];
 }

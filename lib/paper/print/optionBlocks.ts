@@ -7,18 +7,26 @@ import {
   type QuestionOption,
 } from '@/lib/paper/question';
 import { createParagraph } from '@/lib/richText/builders';
-import type { BlockNode, InlineNode, TabStop } from '@/lib/richText/types';
+import { isImageNode, isRichTextEmpty } from '@/lib/richText/traversal';
+import type { BlockNode, ImageNode, InlineNode, TabStop } from '@/lib/richText/types';
 
-import { addHangingLabel, formatTextBlock, getPrintedBlocks, TAB } from './blockFormatting';
+import {
+  addHangingLabel,
+  formatTextBlock,
+  getPrintedBlocks,
+  TAB,
+  type LabelPosition,
+} from './blockFormatting';
 import { calculateLabelWidthPt, formatOptionLabel } from './itemLabels';
 import type { OptionWidths, PrintContext } from './printContext';
 
 const OPTIONS_PER_ROW_CHOICES = [4, 2];
 const MIN_OPTION_GAP_PT = 8;
+const MIN_IMAGE_SCALE = 0.6;
 
 function breaksLine(node: InlineNode): boolean {
   if (node.type === 'equation') return node.attrs.isDisplay;
-  if (node.type === 'figure' || node.type === 'picture') return node.attrs.wrap !== 'inline';
+  if (isImageNode(node)) return node.attrs.wrap !== 'inline';
   return node.type === 'hardBreak' || node.type === 'tab';
 }
 
@@ -42,6 +50,70 @@ export async function measureOptionWidths(
   return new Map(options.map((option, index) => [option, widthsPt[index] ?? Infinity]));
 }
 
+interface OptionGrid {
+  optionsPerRow: number;
+  contents: InlineNode[][];
+}
+
+function scaleImage<Image extends ImageNode>(image: Image, scale: number): Image {
+  const { widthPt, heightPt } = image.attrs;
+  return {
+    ...image,
+    attrs: { ...image.attrs, widthPt: widthPt * scale, heightPt: heightPt * scale },
+  };
+}
+
+/** Shrinks options that are all single images by one factor, which keeps their relative sizes. */
+function shrinkImages(contents: InlineNode[][], maxWidthPt: number): InlineNode[][] | null {
+  const images = contents.flatMap((content) => {
+    const printedNodes = content.filter((node) => !isRichTextEmpty(node));
+    return printedNodes.length === 1 ? printedNodes.filter(isImageNode) : [];
+  });
+  const scale = Math.min(1, maxWidthPt / Math.max(...images.map(({ attrs }) => attrs.widthPt)));
+  if (images.length < contents.length || scale < MIN_IMAGE_SCALE) return null;
+  return images.map((image) => [scaleImage(image, scale)]);
+}
+
+/** Returns `null` when each option needs a row of its own. */
+function chooseGrid(
+  options: QuestionOption[],
+  getCellWidthPt: (optionsPerRow: number) => number,
+  widthsPt: OptionWidths,
+): OptionGrid | null {
+  const contents = options.map(getSingleLineContent);
+  const widestPt = Math.max(...options.map((option) => widthsPt.get(option) ?? Infinity));
+  const optionsPerRow = OPTIONS_PER_ROW_CHOICES.find((count) => widestPt <= getCellWidthPt(count));
+  if (optionsPerRow) return { optionsPerRow, contents };
+  const shrunkContents = shrinkImages(contents, getCellWidthPt(2) - MIN_OPTION_GAP_PT);
+  return shrunkContents && { optionsPerRow: 2, contents: shrunkContents };
+}
+
+function buildGridRows(
+  { optionsPerRow, contents }: OptionGrid,
+  label: LabelPosition,
+  rowWidthPt: number,
+  context: PrintContext,
+): BlockNode[] {
+  // Each option has a tab before its label and one before its text; a row omits the first.
+  const cells = contents.map((content, index) => [
+    TAB,
+    formatOptionLabel(index, context),
+    TAB,
+    ...content,
+  ]);
+  const tabStops = Array.from(
+    { length: optionsPerRow },
+    (_, index) => label.startPt + Math.round((index * rowWidthPt) / optionsPerRow),
+  )
+    .flatMap((labelStartPt) => [labelStartPt, labelStartPt + label.widthPt])
+    .map((positionPt): TabStop => ({ positionPt, align: 'left' }));
+
+  return Array.from({ length: Math.ceil(cells.length / optionsPerRow) }, (_, rowIndex) => {
+    const rowContent = cells.slice(rowIndex * optionsPerRow, (rowIndex + 1) * optionsPerRow).flat();
+    return createParagraph(rowContent.slice(1), { tabStops: tabStops.slice(1), direction: 'ltr' });
+  });
+}
+
 /** Sets the options 4, 2 or 1 to a row: as many as the widest one allows. */
 export function buildOptionBlocks(
   question: Question,
@@ -49,44 +121,20 @@ export function buildOptionBlocks(
   context: PrintContext,
 ): BlockNode[] {
   const options = getFilledOptions(question.options);
-  const labelWidthPt = calculateLabelWidthPt(options.length, context);
+  const label = { startPt, widthPt: calculateLabelWidthPt(options.length, context) };
   // Options have no marks, so in a narrow column they also use the width of the gutter.
   const endIndentPt = context.layout.columnCount === 1 ? context.marksGutterPt : 0;
   const rowWidthPt = context.columnWidthPt - endIndentPt - startPt;
-  const widestOptionPt = Math.max(
-    ...options.map((option) => context.optionWidthsPt.get(option) ?? Infinity),
+  const grid = chooseGrid(
+    options,
+    (optionsPerRow) => rowWidthPt / optionsPerRow - label.widthPt - MIN_OPTION_GAP_PT,
+    context.optionWidthsPt,
   );
-  const optionsPerRow = OPTIONS_PER_ROW_CHOICES.find(
-    (count) => labelWidthPt + widestOptionPt + MIN_OPTION_GAP_PT <= rowWidthPt / count,
-  );
+  if (grid) return buildGridRows(grid, label, rowWidthPt, context);
 
-  if (!optionsPerRow) {
-    return options
-      .flatMap((option, index) =>
-        addHangingLabel(formatOptionLabel(index, context), getPrintedBlocks(option.content), {
-          startPt,
-          widthPt: labelWidthPt,
-        }),
-      )
-      .map((block) => formatTextBlock(block, { endIndentPt }));
-  }
-
-  // Each option has a tab before its label and one before its text; a row omits the first.
-  const cells = options.map((option, index) => [
-    TAB,
-    formatOptionLabel(index, context),
-    TAB,
-    ...getSingleLineContent(option),
-  ]);
-  const tabStops = Array.from(
-    { length: optionsPerRow },
-    (_, index) => startPt + Math.round((index * rowWidthPt) / optionsPerRow),
-  )
-    .flatMap((labelStartPt) => [labelStartPt, labelStartPt + labelWidthPt])
-    .map((positionPt): TabStop => ({ positionPt, align: 'left' }));
-
-  return Array.from({ length: Math.ceil(cells.length / optionsPerRow) }, (_, rowIndex) => {
-    const rowContent = cells.slice(rowIndex * optionsPerRow, (rowIndex + 1) * optionsPerRow).flat();
-    return createParagraph(rowContent.slice(1), { tabStops: tabStops.slice(1), direction: 'ltr' });
-  });
+  return options
+    .flatMap(({ content }, index) =>
+      addHangingLabel(formatOptionLabel(index, context), getPrintedBlocks(content), label),
+    )
+    .map((block) => formatTextBlock(block, { endIndentPt }));
 }

@@ -22,6 +22,8 @@ export interface PrintContext {
   variantLabel: string;
   questionNumbers: Map<string, number>;
   optionWidthsPt: OptionWidths;
+  /** The width between the margins, which the header spans. */
+  contentWidthPt: number;
   columnWidthPt: number;
   numberWidthPt: number;
   /** The width in which the label of a part or option hangs. */
@@ -46,6 +48,7 @@ export function createPrintContext(
       paper.variantCount > 1 ? t('set', { letter: formatVariantLetter(variantIndex) }) : '',
     questionNumbers,
     optionWidthsPt,
+    contentWidthPt: calculateColumnWidthPt(layout.pageSetup, 1),
     columnWidthPt: calculateColumnWidthPt(layout.pageSetup, layout.columnCount),
     numberWidthPt: Math.round(
       fontSizePt * NUMBER_WIDTH_EM[questionNumbers.size > 99 ? 'threeDigits' : 'upToTwoDigits'],

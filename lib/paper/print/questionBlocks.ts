@@ -1,46 +1,41 @@
 import { calculateQuestionMarks, formatMarks } from '@/lib/paper/marks';
-import { getChildQuestions, type Question } from '@/lib/paper/question';
-import { createParagraph, createText } from '@/lib/richText/builders';
+import { isQuestionGroup, type Question } from '@/lib/paper/question';
+import { createOrderedList, createParagraph, createText } from '@/lib/richText/builders';
 import type { BlockNode, InlineNode, ParagraphNode, TabStop } from '@/lib/richText/types';
 
 import {
   addHangingLabel,
+  addLabelLine,
   formatTextBlock,
-  getPrintedBlocks,
   isStartAlignedParagraph,
   TAB,
+  type TextPosition,
 } from './blockFormatting';
-import { separateTallImages } from './imageBlocks';
-import { calculateLabelWidthPt, formatPartLabel } from './itemLabels';
+import { calculateLabelWidthPt, formatBracketedLabel, getPartNumberStyle } from './itemLabels';
 import { buildMatchBlocks } from './matchBlocks';
 import { buildOptionBlocks } from './optionBlocks';
 import type { PrintContext } from './printContext';
+import { buildTextBlocks, isDisplayParagraph } from './textBlocks';
 
 const NO_BREAK_SPACE = '\u00A0';
 
-interface QuestionPosition {
-  /** Where the question's text starts, from the column's edge. */
-  startPt: number;
+interface QuestionPosition extends TextPosition {
   /** The number of part levels around the question. */
   partDepth: number;
   /** Set on an alternative whose marks are already printed beside the first one. */
   omitsMarks?: boolean;
 }
 
-function getStemBlocks({ stem }: Question): BlockNode[] {
-  return getPrintedBlocks(stem).flatMap(separateTallImages);
-}
-
-/** True for a line of text that a suffix can follow: no typed tabs, and not an image alone. */
+/** True for a line of text that a suffix can follow, which has no typed tabs. */
 function acceptsSuffix(block: BlockNode): block is ParagraphNode {
-  if (!isStartAlignedParagraph(block) || !block.content) return false;
-  const lastNode = block.content.at(-1);
-  const endsWithDisplayEquation = lastNode?.type === 'equation' && lastNode.attrs.isDisplay;
-  const hasText = block.content.some(({ type }) => type !== 'figure' && type !== 'picture');
-  return hasText && !endsWithDisplayEquation && !block.content.some(({ type }) => type === 'tab');
+  if (!isStartAlignedParagraph(block) || !block.content || isDisplayParagraph(block)) return false;
+  return !block.content.some(({ type }) => type === 'tab');
 }
 
-/** Ends the last line of text in `blocks` with `note`, and sets `marks` in the gutter beside it. */
+/**
+ * Ends the last line of text in `blocks` with `note`, and sets `marks` in the gutter beside it.
+ * Without such a line, they go on the line of the question's number.
+ */
 function finishStem(
   blocks: BlockNode[],
   { note, marks }: { note?: string; marks?: number },
@@ -58,11 +53,12 @@ function finishStem(
 
   if (suffix.length > 0) {
     const paragraph = blocks.findLast(acceptsSuffix);
-    const index = paragraph ? blocks.lastIndexOf(paragraph) : blocks.length;
-    stemBlocks[index] = createParagraph([...(paragraph?.content ?? []), ...suffix], {
+    const finishedParagraph = createParagraph([...(paragraph?.content ?? []), ...suffix], {
       ...paragraph?.attrs,
       tabStops,
     });
+    if (paragraph) stemBlocks[blocks.lastIndexOf(paragraph)] = finishedParagraph;
+    else stemBlocks.unshift(finishedParagraph);
   }
   return stemBlocks.map((block) => formatTextBlock(block, { endIndentPt: context.marksGutterPt }));
 }
@@ -78,13 +74,13 @@ function buildSingleQuestionBlocks(
       ? `(${[context.t('true'), '/', context.t('false')].join(NO_BREAK_SPACE)})`
       : undefined;
   const blocks = finishStem(
-    getStemBlocks(question),
+    buildTextBlocks(question.stem, position.listIndentPt, context),
     { note, marks: position.omitsMarks ? undefined : question.marks },
     context,
   );
 
   if (type === 'mcq') blocks.push(...buildOptionBlocks(question, position.startPt, context));
-  if (type === 'match') blocks.push(...buildMatchBlocks(question, context));
+  if (type === 'match') blocks.push(...buildMatchBlocks(question, position, context));
   if (answerSpace.style !== 'none') {
     blocks.push({
       type: 'answerSpace',
@@ -104,8 +100,7 @@ function buildAlternativeBlocks(
     endIndentPt: context.marksGutterPt,
   });
   const sharesMarks = alternatives.every(
-    (alternative) =>
-      getChildQuestions(alternative).length === 0 && alternative.marks === alternatives[0]?.marks,
+    (alternative) => !isQuestionGroup(alternative) && alternative.marks === alternatives[0]?.marks,
   );
 
   return alternatives.flatMap((alternative, index) => [
@@ -118,37 +113,46 @@ function buildAlternativeBlocks(
   ]);
 }
 
+/** Parts are a list, which Word renumbers, wherever a list can set them. */
 function buildPartBlocks(
-  question: Question,
-  { startPt, partDepth }: QuestionPosition,
+  parts: Question[],
+  position: QuestionPosition,
+  startsOwnLine: boolean,
   context: PrintContext,
 ): BlockNode[] {
-  const { parts, attemptCount } = question;
+  const { startPt, partDepth } = position;
+  const numberStyle = getPartNumberStyle(partDepth, context.layout.labelLanguage);
+  // Word does not renumber Devanagari letters.
+  const isList =
+    startsOwnLine && startPt === position.listIndentPt && numberStyle !== 'devanagariAlpha';
   const widthPt = calculateLabelWidthPt(parts.length, context);
-  const partBlocks = parts.flatMap((part, index) => {
-    const blocks = buildQuestionBlocks(
-      part,
-      { startPt: startPt + widthPt, partDepth: partDepth + 1 },
-      context,
-    );
-    return addHangingLabel(
-      formatPartLabel(index, partDepth, context.layout.labelLanguage),
-      blocks,
-      {
-        startPt,
-        widthPt,
-      },
-    );
-  });
-  if (attemptCount === null || attemptCount >= parts.length) return partBlocks;
+  const partPosition = {
+    startPt: startPt + widthPt,
+    listIndentPt: position.listIndentPt + (isList ? widthPt : 0),
+    partDepth: partDepth + 1,
+  };
+  const items = parts.map((part) => buildQuestionBlocks(part, partPosition, context));
 
+  if (isList)
+    return [
+      createOrderedList(items.map(addLabelLine), {
+        numberStyle,
+        labelPattern: '(%)',
+        indentPt: widthPt,
+      }),
+    ];
+  return items.flatMap((blocks, index) =>
+    addHangingLabel(formatBracketedLabel(index, numberStyle), blocks, { startPt, widthPt }),
+  );
+}
+
+function buildAttemptInstruction(question: Question, context: PrintContext): BlockNode[] {
+  const { parts, attemptCount } = question;
+  if (attemptCount === null || attemptCount >= parts.length) return [];
   const instruction = createParagraph([
     createText(context.t('attemptParts', { count: attemptCount }), 'italic'),
   ]);
-  return [
-    ...finishStem([instruction], { marks: calculateQuestionMarks(question) }, context),
-    ...partBlocks,
-  ];
+  return finishStem([instruction], { marks: calculateQuestionMarks(question) }, context);
 }
 
 /** Builds everything that is printed after a question's number or a part's label. */
@@ -157,11 +161,15 @@ export function buildQuestionBlocks(
   position: QuestionPosition,
   context: PrintContext,
 ): BlockNode[] {
-  if (getChildQuestions(question).length === 0)
-    return buildSingleQuestionBlocks(question, position, context);
+  if (!isQuestionGroup(question)) return buildSingleQuestionBlocks(question, position, context);
 
-  const leadIn = finishStem(getStemBlocks(question), {}, context);
-  return question.alternatives.length > 0
-    ? [...leadIn, ...buildAlternativeBlocks(question.alternatives, position, context)]
-    : [...leadIn, ...buildPartBlocks(question, position, context)];
+  const leadIn = finishStem(
+    buildTextBlocks(question.stem, position.listIndentPt, context),
+    {},
+    context,
+  );
+  if (question.alternatives.length > 0)
+    return [...leadIn, ...buildAlternativeBlocks(question.alternatives, position, context)];
+  leadIn.push(...buildAttemptInstruction(question, context));
+  return [...leadIn, ...buildPartBlocks(question.parts, position, leadIn.length > 0, context)];
 }

@@ -2,10 +2,12 @@ import { calculateQuestionMarks, calculateSectionMarks, formatMarks } from '@/li
 import {
   getSectionQuestions,
   type Directions,
+  type Paper,
   type Section,
   type SectionItem,
 } from '@/lib/paper/paper';
 import type { Question } from '@/lib/paper/question';
+import { hasOnlyDefaultSection } from '@/lib/paper/templates';
 import {
   createHeading,
   createOrderedList,
@@ -15,20 +17,19 @@ import {
 import type { BlockNode, OrderedListNode, TopLevelNode } from '@/lib/richText/types';
 
 import {
-  addSpaceBefore,
+  addLabelLine,
+  addSpaceAfterRules,
   formatTextBlock,
-  getPrintedBlocks,
+  ITEM_SPACING_PT,
   keepBlocksTogether,
   TAB,
 } from './blockFormatting';
-import { separateTallImages } from './imageBlocks';
 import type { PrintContext } from './printContext';
 import { buildQuestionBlocks } from './questionBlocks';
+import { buildTextBlocks, isDisplayParagraph } from './textBlocks';
+import { estimateTextWidthPt } from './textWidths';
 
-export const ITEM_SPACING_PT = 9;
 const SECTION_SPACING_PT = 14;
-/** An upper estimate of the average character width in a bold marks summary. */
-const SUMMARY_CHARACTER_WIDTH_EM = 0.62;
 const SECTION_LABEL_PATTERN = /^(section|part)[\s-]+([a-z]|[ivx]+|\d+)\b/i;
 
 /** "5 × 2 = 10" when the questions carry equal marks, and otherwise "10 marks". */
@@ -41,6 +42,13 @@ function formatMarksSummary(section: Section, { t }: PrintContext): string {
   return attemptCount > 1 && questionMarks.every((marks) => marks === firstMarks)
     ? `${attemptCount} × ${formatMarks(firstMarks)} = ${formatMarks(totalMarks)}`
     : t('marks', { count: Math.ceil(totalMarks), marks: formatMarks(totalMarks) });
+}
+
+/** A paper's only section prints no title until the teacher gives it one. */
+export function getPrintedSections(paper: Paper): Section[] {
+  return hasOnlyDefaultSection(paper)
+    ? paper.sections.map((section) => ({ ...section, title: '' }))
+    : paper.sections;
 }
 
 export function buildSectionTitle(section: Section): BlockNode[] {
@@ -74,9 +82,7 @@ function buildSectionInstructions(section: Section, context: PrintContext): Bloc
     const lastLine = paragraphs.pop()?.content ?? [];
     paragraphs.push(
       createParagraph([...lastLine, TAB, createText(summary, 'bold')], {
-        endIndentPt: Math.ceil(
-          summary.length * SUMMARY_CHARACTER_WIDTH_EM * layout.pageSetup.fontSizePt,
-        ),
+        endIndentPt: estimateTextWidthPt(summary, layout.pageSetup) + layout.pageSetup.fontSizePt,
         tabStops: [{ positionPt: columnWidthPt, align: 'right' }],
       }),
     );
@@ -84,12 +90,11 @@ function buildSectionInstructions(section: Section, context: PrintContext): Bloc
   return keepBlocksTogether(paragraphs, true);
 }
 
-function buildDirectionsBlocks(directions: Directions): BlockNode[] {
-  const blocks = getPrintedBlocks(directions.content)
-    .flatMap(separateTallImages)
-    .map((block, index) =>
+function buildDirectionsBlocks(directions: Directions, context: PrintContext): BlockNode[] {
+  const blocks = addSpaceAfterRules(buildTextBlocks(directions.content, 0, context)).map(
+    (block, index) =>
       index === 0 ? formatTextBlock(block, { spaceBeforePt: ITEM_SPACING_PT }) : block,
-    );
+  );
   // A long passage may break across pages, but its end stays with the first question.
   return [
     ...blocks.slice(0, -1),
@@ -99,13 +104,22 @@ function buildDirectionsBlocks(directions: Directions): BlockNode[] {
   ];
 }
 
+/** Where `blocks` starts with a list, table or tall image, the number gets a line of its own. */
+function addNumberLine(blocks: BlockNode[]): BlockNode[] {
+  const [firstBlock, ...otherBlocks] = addLabelLine(blocks);
+  const attrs = { spaceBeforePt: ITEM_SPACING_PT };
+  return isDisplayParagraph(firstBlock)
+    ? [createParagraph([], attrs), ...blocks]
+    : [formatTextBlock(firstBlock, attrs), ...otherBlocks];
+}
+
 function buildNumberedQuestion(question: Question, context: PrintContext): OrderedListNode {
   const blocks = buildQuestionBlocks(
     question,
-    { startPt: context.numberWidthPt, partDepth: 0 },
+    { startPt: context.numberWidthPt, listIndentPt: context.numberWidthPt, partDepth: 0 },
     context,
   );
-  return createOrderedList([keepBlocksTogether(addSpaceBefore(blocks, ITEM_SPACING_PT))], {
+  return createOrderedList([keepBlocksTogether(addNumberLine(addSpaceAfterRules(blocks)))], {
     start: context.questionNumbers.get(question.id) ?? 1,
     isLabelBold: true,
     indentPt: context.numberWidthPt,
@@ -126,7 +140,7 @@ export function buildItemBlocks(items: SectionItem[], context: PrintContext): To
   for (const [index, item] of items.entries()) {
     if (index > 0 && startsNewPage(items, index)) nodes.push({ type: 'pageBreak' });
     if (item.kind === 'directions') {
-      nodes.push(...buildDirectionsBlocks(item));
+      nodes.push(...buildDirectionsBlocks(item, context));
       continue;
     }
     const list = buildNumberedQuestion(item, context);

@@ -27,6 +27,9 @@ const everyNode = createRichText([
   ]),
   createOrderedList([[createParagraph('Item'), createBulletList([[createParagraph()]])]]),
   createTable([[createTableCell([], 1, 2)], []]),
+  createTable([[createTableCell([createParagraph('Set A', { isBoxed: true })])]], {
+    centersCells: true,
+  }),
   { type: 'answerSpace', attrs: { style: 'grid', heightPt: 48, keepWithNext: false } },
   { type: 'pageBreak' },
   { type: 'columnBreak' },
@@ -47,8 +50,22 @@ test('the editor schema returns stored rich text unchanged', () => {
   expect(editorDocument.toJSON()).toEqual(everyNode);
 });
 
+test('the editor stores no optional attribute that is not set', () => {
+  const richText = createRichText([createTable([[createTableCell([])]])]);
+
+  const storedJson = JSON.stringify(proseMirrorSchema.nodeFromJSON(richText));
+
+  expect(JSON.parse(storedJson)).toStrictEqual(richText);
+});
+
 test('validation returns stored rich text unchanged', () => {
-  expect(richTextSchema.parse(everyNode)).toEqual(everyNode);
+  expect(richTextSchema.parse(everyNode)).toStrictEqual(everyNode);
+});
+
+test('validation reads a null optional attribute as absent', () => {
+  const richText = createRichText([createParagraph('Text', { isBoxed: null })]);
+
+  expect(richTextSchema.parse(richText).content).toEqual([createParagraph('Text')]);
 });
 
 test('validation rejects an unknown node type', () => {

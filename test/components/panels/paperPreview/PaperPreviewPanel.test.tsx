@@ -88,6 +88,14 @@ test('exports at the chosen page size', async () => {
   expect(await sharePdf(services)).toMatchObject({ pageSize: 'Letter' });
 });
 
+test('the layout sheet shows the page count', async () => {
+  await openPreview();
+
+  await pressControl('Layout');
+
+  expect(screen.getByRole('heading', { name: 'Layout · 1 page' })).toBeOnTheScreen();
+});
+
 test('saves layout changes with the paper', async () => {
   const { database } = await openPreview();
 

@@ -2,20 +2,12 @@ import { buildFileName } from '@/lib/export/fileName';
 import { buildAnswerKeyDocument } from '@/lib/paper/print/buildAnswerKeyDocument';
 import { buildPaperDocument } from '@/lib/paper/print/buildPaperDocument';
 import { createEquation, createInlineRichText } from '@/lib/richText/builders';
-import { getPlainText } from '@/lib/richText/traversal';
-import {
-  createOptions,
-  createPaper,
-  createQuestion,
-  createSection,
-} from '@/test/support/factories';
-
-function createPaperWith(...items) {
-  return createPaper({ sections: [createSection({ items })] });
-}
+import { findNodes, getPlainText } from '@/lib/richText/traversal';
+import { createOptions, createPaper, createQuestion } from '@/test/support/factories';
+import { createPaperWith } from '@/test/support/printedPaper';
 
 function getKeyText(...items) {
-  return getPlainText(buildAnswerKeyDocument(createPaperWith(...items)).body);
+  return getPlainText(buildAnswerKeyDocument(createPaperWith(items)).body);
 }
 
 test('tabulates objective answers under their question numbers', () => {
@@ -28,6 +20,14 @@ test('tabulates objective answers under their question numbers', () => {
   );
 
   expect(keyText).toContain('Q.\t1\t3\nAns.\t(B)\tFalse');
+});
+
+test('gives each row of numbers a table with its answers, so that no page break parts them', () => {
+  const questions = Array.from({ length: 25 }, () => createQuestion({ type: 'trueFalse' }));
+
+  const tables = findNodes(buildAnswerKeyDocument(createPaperWith(questions)).body, 'table');
+
+  expect(tables.map(({ content }) => content.length)).toEqual([2, 2, 2]);
 });
 
 test("prints a part's worked answer with its maths and marks", () => {
@@ -60,7 +60,7 @@ test('gives match answers in the labels that the paper prints', () => {
     matchKey: { [matchLeftItems[1].id]: matchRightItems[1].id },
   });
 
-  const [printedLabel] = getPlainText(buildPaperDocument(createPaperWith(question)).body).match(
+  const [printedLabel] = getPlainText(buildPaperDocument(createPaperWith([question])).body).match(
     /\(i+\)(?=\tPuppy)/,
   );
 
