@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { searchPages, type SearchHit } from '@/lib/reader/pdfText';
+import { searchPages, type SearchHit } from '@/lib/reader/pdfSearch';
 
 export interface PdfSearch {
   query: string;

@@ -1,6 +1,7 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 
 import { formatLocalDate } from '@/lib/common/dates';
+import { readFileChunks } from '@/lib/common/readFileChunks';
 import { i18n } from '@/lib/i18n';
 import type { StorageServices } from '@/lib/services';
 import type { LocalFile } from '@/lib/services/coreServices';
@@ -31,7 +32,7 @@ import {
   SCRATCH_DATABASE_NAME,
   SNAPSHOT_DATABASE_NAME,
 } from './scratchDatabases';
-import { encodeTar, readFileChunks, type TarEntry } from './tarStream';
+import { encodeTar, type TarEntry } from './tarStream';
 import { trackProgress, type TransferOptions } from './transferProgress';
 
 export interface BackupFile extends LocalFile {

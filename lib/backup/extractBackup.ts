@@ -1,5 +1,6 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
+import { readFileChunks } from '@/lib/common/readFileChunks';
 import type { StorageServices } from '@/lib/services';
 import { DATA_FILE_SUFFIXES } from '@/lib/services/databaseFiles';
 import type { FileStore, StoredFile } from '@/lib/services/fileStore';
@@ -19,7 +20,7 @@ import {
   parseManifest,
   type Manifest,
 } from './backupFormat';
-import { decodeTar, readFileChunks, type TarEntry } from './tarStream';
+import { decodeTar, type TarEntry } from './tarStream';
 import { trackProgress, type TransferOptions } from './transferProgress';
 
 /** A tar file starts with the name of its first entry. */

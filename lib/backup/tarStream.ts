@@ -1,25 +1,11 @@
 import { createTarDecoder, createTarPacker, type TarHeader } from 'modern-tar';
 
-import type { StorageServices } from '@/lib/services';
-import type { StoredFile } from '@/lib/services/fileStore';
-
 import { BackupError } from './backupError';
-
-const CHUNK_SIZE_BYTES = 256 * 1024;
 
 export interface TarEntry {
   header: TarHeader;
   /** Must be consumed before the next entry. */
   chunks: AsyncIterable<Uint8Array>;
-}
-
-export async function* readFileChunks(
-  { readFileRange }: StorageServices,
-  { uri, sizeBytes }: StoredFile,
-): AsyncGenerator<Uint8Array> {
-  for (let offset = 0; offset < sizeBytes; offset += CHUNK_SIZE_BYTES) {
-    yield await readFileRange(uri, offset, Math.min(offset + CHUNK_SIZE_BYTES, sizeBytes));
-  }
 }
 
 /** Expo's stream polyfill loads before `Symbol.asyncIterator` exists, so this uses a reader. */

@@ -1,7 +1,8 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
-import type { TextContent } from 'pdfjs-dist/types/src/display/api';
+import type { TextContent, TextItem } from 'pdfjs-dist/types/src/display/api';
 
-const SNIPPET_LENGTHS = { before: 28, after: 80 };
+/** Stands for a glyph that the PDF's font maps to no character. */
+export const UNMAPPED_GLYPH = '\uFFFD';
 
 /** What the WebView that runs pdf.js may ask of the native side. */
 export interface PdfTextBridge {
@@ -11,64 +12,73 @@ export interface PdfTextBridge {
   reportProgress(fraction: number): Promise<void>;
   /** `null` when the text cannot be extracted. */
   reportPageTexts(pageTexts: string[] | null): Promise<void>;
+  /** Appending the bytes of `updateBase64` to the file highlights the matches of `query`. */
+  reportHighlights(query: string, updateBase64: string): Promise<void>;
 }
 
-export interface SearchHit {
-  pageNumber: number;
-  pageText: string;
+/** What the native side may ask of that WebView, after `reportPageTexts`. */
+export interface PdfTextHandle {
+  highlightMatches(query: string): void;
+}
+
+/** A piece of one line in one font. Lengths are in PDF user space. */
+export interface TextRun extends Pick<TextItem, 'transform' | 'width' | 'height' | 'dir'> {
+  text: string;
+  /** An index into the page's text. */
   startIndex: number;
-  endIndex: number;
+  /** A generic CSS family. */
+  fontFamily: string;
 }
 
-/** Resolves ligatures and line ends, but keeps the case for snippets. */
-function normalizeText(text: string): string {
+export interface PageText {
+  text: string;
+  runs: TextRun[];
+}
+
+/** Resolves ligatures and white space, but keeps the case for snippets. */
+export function normalizePdfText(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/[\u00AD\u200C\u200D]/g, '')
     .replace(/\s+/g, ' ')
-    .trim();
+    .replace(/\p{Cc}/gu, UNMAPPED_GLYPH);
 }
 
-export async function extractPageText(pdf: PDFDocumentProxy, pageNumber: number): Promise<string> {
+export function joinTextItems({ items, styles }: Pick<TextContent, 'items' | 'styles'>): PageText {
+  const runs: TextRun[] = [];
+  let pageText = '';
+  let hasPendingSpace = false;
+  for (const item of items) {
+    if (!('str' in item)) continue;
+    const { str, hasEOL, fontName, ...geometry } = item;
+    const spacedText = normalizePdfText(str);
+    const text = spacedText.trim();
+    hasPendingSpace ||= spacedText.startsWith(' ');
+    if (text !== '') {
+      if (hasPendingSpace && pageText !== '') pageText += ' ';
+      const fontFamily = styles[fontName]?.fontFamily ?? 'serif';
+      runs.push({ ...geometry, text, startIndex: pageText.length, fontFamily });
+      pageText += text;
+      hasPendingSpace = spacedText.endsWith(' ');
+    }
+    hasPendingSpace ||= hasEOL;
+  }
+  return { text: pageText, runs };
+}
+
+export async function extractPageText(
+  pdf: PDFDocumentProxy,
+  pageNumber: number,
+): Promise<PageText> {
   const page = await pdf.getPage(pageNumber);
   // `getTextContent` iterates this stream with `for await`, which iOS's WebView cannot do.
   const stream: ReadableStream<TextContent> = page.streamTextContent();
   const reader = stream.getReader();
-  let text = '';
+  const items: TextContent['items'] = [];
+  const styles: TextContent['styles'] = {};
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-    for (const item of chunk.value.items) {
-      if ('str' in item) text += item.hasEOL ? `${item.str} ` : item.str;
-    }
+    items.push(...chunk.value.items);
+    Object.assign(styles, chunk.value.styles);
   }
-  return normalizeText(text);
-}
-
-/** Finds `query` as a phrase, in any case. */
-export function searchPages(pageTexts: string[], query: string): SearchHit[] {
-  const escapedQuery = normalizeText(query).replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-  if (escapedQuery === '') return [];
-  const pattern = new RegExp(escapedQuery.replace(/['‘’]/g, "['‘’]"), 'gi');
-  return pageTexts.flatMap((pageText, pageIndex) =>
-    Array.from(pageText.matchAll(pattern), ({ 0: match, index }) => ({
-      pageNumber: pageIndex + 1,
-      pageText,
-      startIndex: index,
-      endIndex: index + match.length,
-    })),
-  );
-}
-
-/** Returns the matched text with the words around it. */
-export function buildSnippet({
-  pageText,
-  startIndex,
-  endIndex,
-}: SearchHit): Record<'before' | 'match' | 'after', string> {
-  const before = pageText.slice(Math.max(0, startIndex - SNIPPET_LENGTHS.before), startIndex);
-  const after = pageText.slice(endIndex, endIndex + SNIPPET_LENGTHS.after);
-  return {
-    before: before.length < startIndex ? `…${before.replace(/^\S* /, '')}` : before,
-    match: pageText.slice(startIndex, endIndex),
-    after: endIndex + after.length < pageText.length ? `${after.replace(/ \S*$/, '')}…` : after,
-  };
+  return joinTextItems({ items, styles });
 }

@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { openApp, tapButton } from '@/dev/browser/appPage';
 import { pickReaderFile, searchPdf } from '@/dev/browser/toolPages';
@@ -8,6 +8,8 @@ import { createMarkRows } from '@/dev/files/sampleTexts';
 
 import { installFakeWebView } from './support/fakeWebView';
 import { test } from './support/shippedBundle';
+
+const DOM_COMPONENT_PATH = 'components/dom/reader/PdfTextDom.tsx';
 
 test('searches a real PDF and shows the page of a match', async ({ page }) => {
   await openApp(page, { path: '/files' });
@@ -38,21 +40,38 @@ test('scrolls a long sheet to its last cell with both headers in view', async ({
   await expect(page.getByText('600', { exact: true })).toBeInViewport();
 });
 
-test('the shipped WebView page extracts PDF text over the bridge', async ({
-  page,
-  getShippedPageUrl,
-}) => {
+async function openShippedPage(page: Page, url: string) {
   const pdf = Buffer.from(createSamplePdf(NOTES_PAGES));
-  const reports: unknown[] = [];
-  await installFakeWebView(page, {
+  const reports: { pageTexts?: string[]; update?: string } = {};
+  const webView = await installFakeWebView(page, {
     readSource: () => ({ sizeBytes: pdf.length }),
     readRange: (startOffset: number, endOffset: number) =>
       pdf.toString('base64', startOffset, endOffset),
     reportProgress: () => undefined,
-    reportPageTexts: (pageTexts: unknown) => reports.push(pageTexts),
+    reportPageTexts: (pageTexts: string[]) => void (reports.pageTexts = pageTexts),
+    reportHighlights: (_query: string, base64: string) => void (reports.update = atob(base64)),
   });
+  await page.goto(url);
+  await expect.poll(() => reports.pageTexts).toBeDefined();
+  return { webView, reports };
+}
 
-  await page.goto(getShippedPageUrl('components/dom/reader/PdfTextDom.tsx'));
+test('the shipped WebView page extracts PDF text over the bridge', async ({
+  page,
+  getShippedPageUrl,
+}) => {
+  const { reports } = await openShippedPage(page, getShippedPageUrl(DOM_COMPONENT_PATH));
 
-  await expect.poll(() => reports).toEqual([NOTES_PAGES.map((lines) => lines.join(' '))]);
+  expect(reports.pageTexts).toEqual(NOTES_PAGES.map((lines) => lines.join(' ')));
+});
+
+test('the shipped WebView page annotates each page that has a match', async ({
+  page,
+  getShippedPageUrl,
+}) => {
+  const { webView, reports } = await openShippedPage(page, getShippedPageUrl(DOM_COMPONENT_PATH));
+
+  webView.callHandle('highlightMatches', 'light');
+
+  await expect.poll(() => reports.update?.match(/\/Subtype \/Highlight/g)?.length).toBe(2);
 });

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { utils } from 'xlsx';
 
 import { describeFile, readAllRows } from '@/dev/cli/describeFile';
-import { searchPages } from '@/lib/reader/pdfText';
+import { searchPages } from '@/lib/reader/pdfSearch';
 import { readWorkbook } from '@/lib/reader/readWorkbook';
 
 const CORPUS_DIRECTORY = String(process.env.CORPUS_DIR);

@@ -2,15 +2,22 @@
 export interface FakePdf {
   pageTexts: string[];
   password?: string;
+  highlightedQuery?: string;
 }
 
 export function encodeFakePdf(pdf: FakePdf) {
   return new Uint8Array(Buffer.from(JSON.stringify(pdf)));
 }
 
+/** An update to append to the file, in base64. */
+export function encodeFakeHighlights(query: string) {
+  return Buffer.from(`\n${query}`).toString('base64');
+}
+
 export function decodeFakePdf(bytes: Uint8Array): FakePdf | null {
   try {
-    return JSON.parse(Buffer.from(bytes).toString());
+    const [json, highlightedQuery] = Buffer.from(bytes).toString().split('\n');
+    return { ...JSON.parse(json), highlightedQuery };
   } catch {
     return null;
   }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { Text } from 'react-native';
 
 import { TEXT_SCRIPTS, type PdfViewProps, type ViewfinderProps } from '@/lib/services/toolServices';
@@ -26,14 +26,16 @@ function createFakeViewfinder(fileStore: FakeFileStore) {
 function createFakePdfView(fileStore: FakeFileStore, multiplyScale: (factor: number) => void) {
   return function FakePdfView({ ref, uri, password, onLoad, onPageChange, onError }: PdfViewProps) {
     useImperativeHandle(ref, () => ({ showPage: onPageChange, multiplyScale }));
+    const [highlightedQuery, setHighlightedQuery] = useState<string>();
     const reportResult = useEffectEvent((bytes: Uint8Array) => {
       const pdf = decodeFakePdf(bytes);
+      setHighlightedQuery(pdf?.highlightedQuery);
       if (!pdf) onError('corrupt');
       else if (pdf.password !== password) onError('password');
       else onLoad(pdf.pageTexts.length);
     });
     useEffect(() => void fileStore.readBytes(uri).then((bytes) => reportResult(bytes)), [uri]);
-    return null;
+    return highlightedQuery && <Text>Highlights: {highlightedQuery}</Text>;
   };
 }
 

@@ -2,4 +2,8 @@
 // static, because `expo export` renames a DOM component's chunks and so breaks `import()`.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
-export { getDocument, PDFDataRangeTransport } from 'pdfjs-dist/legacy/build/pdf.mjs';
+export {
+  AnnotationEditorType,
+  getDocument,
+  PDFDataRangeTransport,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';

@@ -1,5 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { lazy, Suspense, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,9 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { palette, space } from '@/constants/tokens';
 import { useServices } from '@/hooks/app/useServices';
+import type { PdfHighlights } from '@/hooks/reader/usePdfHighlights';
 import { BASE_WEBVIEW_PROPS } from '@/lib/common/webViewProps';
+import type { PdfTextHandle } from '@/lib/reader/pdfText';
 import type { PickedFile } from '@/lib/services/coreServices';
 
 const PdfTextDom = lazy(() => import('@/components/dom/reader/PdfTextDom'));
@@ -16,15 +18,31 @@ const PdfTextDom = lazy(() => import('@/components/dom/reader/PdfTextDom'));
 export interface PdfTextLoaderProps {
   file: PickedFile;
   password?: string;
+  highlights: PdfHighlights;
   onLoad: (pageTexts: string[]) => void;
 }
 
-/** Shows progress while an invisible WebView extracts the text of a PDF. */
-export function PdfTextLoader({ file, password, onLoad }: PdfTextLoaderProps): ReactNode {
+/** Hosts the invisible WebView that extracts and highlights a PDF's text, and shows its progress. */
+export function PdfTextLoader({
+  file,
+  password,
+  highlights: { pendingQuery, writeCopy },
+  onLoad,
+}: PdfTextLoaderProps): ReactNode {
   const { t } = useTranslation(['reader', 'common']);
   const { readFileRange } = useServices();
-  const [progress, setProgress] = useState<number | 'failed'>(0);
+  const domRef = useRef<PdfTextHandle>(null);
+  const [progress, setProgress] = useState<number | 'done' | 'failed'>(0);
   const reportFailure = (): void => setProgress('failed');
+
+  useEffect(() => {
+    if (progress === 'done' && pendingQuery) domRef.current?.highlightMatches(pendingQuery);
+  }, [progress, pendingQuery]);
+
+  async function finishExtraction(pageTexts: string[] | null): Promise<void> {
+    setProgress(pageTexts ? 'done' : 'failed');
+    if (pageTexts) onLoad(pageTexts);
+  }
 
   if (progress === 'failed') {
     return (
@@ -35,20 +53,26 @@ export function PdfTextLoader({ file, password, onLoad }: PdfTextLoaderProps): R
     );
   }
   return (
-    <View style={styles.row}>
-      <AppText size="caption" color={palette.muted}>
-        {t('pdf.extracting')}
-      </AppText>
-      <ProgressMeter label={t('pdf.extracting')} fraction={progress} style={styles.meter} />
+    <>
+      {progress !== 'done' && (
+        <View style={styles.row}>
+          <AppText size="caption" color={palette.muted}>
+            {t('pdf.extracting')}
+          </AppText>
+          <ProgressMeter label={t('pdf.extracting')} fraction={progress} style={styles.meter} />
+        </View>
+      )}
       <View aria-hidden style={styles.webView}>
         <Suspense>
           <PdfTextDom
+            ref={domRef}
             readSource={async () => ({ sizeBytes: file.sizeBytes, password })}
             readRange={async (startOffset, endOffset) =>
               toBase64(await readFileRange(file.uri, startOffset, endOffset))
             }
             reportProgress={async (fraction) => setProgress(fraction)}
-            reportPageTexts={async (pageTexts) => (pageTexts ? onLoad(pageTexts) : reportFailure())}
+            reportPageTexts={finishExtraction}
+            reportHighlights={writeCopy}
             dom={{
               ...BASE_WEBVIEW_PROPS,
               onContentProcessDidTerminate: reportFailure,
@@ -58,7 +82,7 @@ export function PdfTextLoader({ file, password, onLoad }: PdfTextLoaderProps): R
           />
         </Suspense>
       </View>
-    </View>
+    </>
   );
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconAction } from '@/components/ui/IconAction';
-import type { SearchHit } from '@/lib/reader/pdfText';
+import type { SearchHit } from '@/lib/reader/pdfSearch';
 
 import { SearchHitRow } from './SearchHitRow';
 

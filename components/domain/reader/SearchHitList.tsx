@@ -6,7 +6,7 @@ import { CardList } from '@/components/ui/CardList';
 import { NoResultsView } from '@/components/ui/NoResultsView';
 import { cardSurfaceStyle } from '@/components/ui/SurfaceCard';
 import { palette, space } from '@/constants/tokens';
-import type { SearchHit } from '@/lib/reader/pdfText';
+import type { SearchHit } from '@/lib/reader/pdfSearch';
 
 import { SearchHitRow } from './SearchHitRow';
 

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useTone } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { space, tones } from '@/constants/tokens';
-import { buildSnippet, type SearchHit } from '@/lib/reader/pdfText';
+import { buildSnippet, type SearchHit } from '@/lib/reader/pdfSearch';
 
 export interface SearchHitRowProps {
   hit: SearchHit;

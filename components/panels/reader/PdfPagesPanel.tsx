@@ -13,7 +13,9 @@ import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/tokens';
 import { useBackButton } from '@/hooks/app/useBackButton';
 import { useServices } from '@/hooks/app/useServices';
+import { usePdfHighlights } from '@/hooks/reader/usePdfHighlights';
 import { usePdfSearch } from '@/hooks/reader/usePdfSearch';
+import { hasDevanagari } from '@/lib/reader/devanagariPattern';
 import type { PickedFile } from '@/lib/services/coreServices';
 import type { PdfViewHandle, PdfViewProps } from '@/lib/services/toolServices';
 
@@ -36,7 +38,9 @@ export function PdfPagesPanel({ file, password, onError }: PdfPagesPanelProps): 
   function showPage(number: number): void {
     viewRef.current?.showPage(number);
   }
-  const { query, hits, hitIndex, changeQuery, selectHit } = usePdfSearch(pageTexts, showPage);
+  const search = usePdfSearch(pageTexts, showPage);
+  const highlights = usePdfHighlights(file, search);
+  const { query, hits, hitIndex, changeQuery, selectHit } = search;
   const isHitListShown = hits !== null && hitIndex === null;
 
   function toggleSearch(): void {
@@ -63,18 +67,26 @@ export function PdfPagesPanel({ file, password, onError }: PdfPagesPanelProps): 
       {isSearchOpen && (
         <View style={styles.search}>
           <SearchField label={t('pdf.search')} value={query} onChangeText={changeQuery} autoFocus />
-          {!pageTexts && <PdfTextLoader file={file} password={password} onLoad={setPageTexts} />}
+          <PdfTextLoader
+            file={file}
+            password={password}
+            highlights={highlights}
+            onLoad={setPageTexts}
+          />
           {pageTexts?.every((text) => text === '') && <NoticeBanner message={t('pdf.noText')} />}
+          {hits?.length === 0 && hasDevanagari(query) && (
+            <NoticeBanner message={t('pdf.hindiNote')} />
+          )}
         </View>
       )}
       <View style={styles.pages}>
         <PdfView
           ref={viewRef}
-          uri={file.uri}
+          uri={highlights.uri}
           password={password}
           onLoad={setPageCount}
           onPageChange={setPageNumber}
-          onError={onError}
+          onError={pageCount === null ? onError : highlights.discardCopy}
         />
         {pageCount === null && (
           <View style={StyleSheet.absoluteFill}>

@@ -1,9 +1,9 @@
 import type { PdfTextBridge } from '@/lib/reader/pdfText';
 
-/** Reads a file from `encodeFakePdf` over the text extractor's bridge. */
+/** Reads and highlights a file from `encodeFakePdf` over the text extractor's bridge. */
 jest.mock('@/components/dom/reader/PdfTextDom', () => {
-  const { useEffect, useState } = jest.requireActual('react');
-  const { decodeFakePdf } = jest.requireActual('@/test/fakes/pdf');
+  const { useEffect, useImperativeHandle, useState } = jest.requireActual('react');
+  const { decodeFakePdf, encodeFakeHighlights } = jest.requireActual('@/test/fakes/pdf');
 
   async function runExtraction({ readSource, readRange, reportPageTexts }: PdfTextBridge) {
     const { sizeBytes, password } = await readSource();
@@ -11,9 +11,13 @@ jest.mock('@/components/dom/reader/PdfTextDom', () => {
     await reportPageTexts(pdf.password === password ? pdf.pageTexts : null);
   }
 
-  function PdfTextDom(props: PdfTextBridge) {
+  function PdfTextDom({ ref, ...props }) {
     const [bridge] = useState(props);
     useEffect(() => void runExtraction(bridge).catch(() => bridge.reportPageTexts(null)), [bridge]);
+    useImperativeHandle(ref, () => ({
+      highlightMatches: (query: string) =>
+        void props.reportHighlights(query, encodeFakeHighlights(query)).catch(() => undefined),
+    }));
     return null;
   }
 

@@ -61,6 +61,53 @@ test.each([
   expect(screen.getByText(`Page ${pageNumber} of 3`)).toBeOnTheScreen();
 });
 
+test('highlights the matches on the pages once one is selected', async () => {
+  await renderPdf();
+  await searchPdf('mirror');
+
+  await pressControl('Next match');
+
+  expect(await screen.findByText('Highlights: mirror')).toBeOnTheScreen();
+});
+
+describe('closing the search', () => {
+  async function highlightAndClose() {
+    await searchPdf('mirror');
+    await pressControl('Next match');
+    await screen.findByText('Highlights: mirror');
+    await pressControl('Close search');
+  }
+
+  test('removes the highlights', async () => {
+    await renderPdf();
+
+    await highlightAndClose();
+
+    expect(screen.queryByText('Highlights: mirror')).toBeNull();
+  });
+
+  test('and the file leaves no highlighted copy', async () => {
+    const { services } = await renderPdf();
+    await highlightAndClose();
+
+    await pressControl('Back');
+
+    expect([...services.fileStore.filesByUri.keys()].join()).not.toContain('cache');
+  });
+});
+
+test('keeps the pages when the highlighted copy does not open', async () => {
+  const { services } = await renderPdf();
+  jest
+    .spyOn(services.fileStore, 'writeTemporaryChunks')
+    .mockImplementation((name) => services.fileStore.writeTemporaryFile(name, new Uint8Array(1)));
+  await searchPdf('mirror');
+
+  await pressControl('Next match');
+
+  expect(screen.getByText('Page 2 of 3')).toBeOnTheScreen();
+});
+
 test('says that a scan has no text to search', async () => {
   await renderPdf({ pageTexts: [''] });
 
