@@ -79,8 +79,16 @@ export const paginationSeeds: SeedWriters = {
     }),
   ]),
   'preview-bench': createPaperWriter(() => [
-    { ...createGeneratedPaper({ questionCount: 40, seed: 1 }), id: '40-questions' },
-    { ...createGeneratedPaper({ questionCount: 400, seed: 2 }), id: '400-questions' },
+    {
+      ...createGeneratedPaper({ questionCount: 40, seed: 1 }),
+      id: '40-questions',
+      variantCount: 2,
+    },
+    {
+      ...createGeneratedPaper({ questionCount: 400, seed: 2 }),
+      id: '400-questions',
+      variantCount: 2,
+    },
     createEquationPaper(),
   ]),
   'schema-tour': (transaction, { generateId, getCurrentTime }) =>
