@@ -8,6 +8,7 @@ import {
 
 import type { PictureServices, SourceImage } from '@/lib/services/pictureServices';
 
+import { createBackgroundRasterizer } from './backgroundRasterizer';
 import { loadGraphics } from './loadGraphics';
 import { transformImage } from './transformImage';
 
@@ -20,6 +21,7 @@ function getSourceImage({ assets }: ImagePickerResult): SourceImage | null {
 }
 
 export function createDevicePictureServices(): PictureServices {
+  const rasterize = createBackgroundRasterizer();
   return {
     pickGalleryImage: async () => getSourceImage(await launchImageLibraryAsync(PICKER_OPTIONS)),
     async takePhoto() {
@@ -27,6 +29,6 @@ export function createDevicePictureServices(): PictureServices {
       return granted ? getSourceImage(await launchCameraAsync(PICKER_OPTIONS)) : 'denied';
     },
     transformImage,
-    loadGraphics,
+    loadGraphics: () => loadGraphics(rasterize),
   };
 }

@@ -5,6 +5,7 @@ import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 
 import { createGraphics, type Graphics, type SkiaApi } from '@/lib/figure/graphics';
+import { rasterizePicture } from '@/lib/picture/encodeBitmap';
 
 let graphicsPromise: Promise<Graphics> | undefined;
 
@@ -18,11 +19,12 @@ async function createNodeGraphics(): Promise<Graphics> {
     skia.Typeface.MakeFreeTypeFaceFromData(
       skia.Data.fromBytes(readPackageFile(`@expo-google-fonts/${fontPath}.ttf`)),
     );
-  return createGraphics(skia, {
+  const typefaces = {
     upright: readTypeface('tinos/400Regular/Tinos_400Regular'),
     italic: readTypeface('tinos/400Regular_Italic/Tinos_400Regular_Italic'),
     devanagari: readTypeface('noto-serif-devanagari/400Regular/NotoSerifDevanagari_400Regular'),
-  });
+  };
+  return createGraphics(skia, typefaces, rasterizePicture);
 }
 
 /** Real Skia in Node, through CanvasKit. */

@@ -77,10 +77,10 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Plot');
     await captureScreenshot('studio-axes');
     await tapButton(page, 'Graph');
-    await getField(page, 'y =').fill('tan x +');
+    await getField(page, 'Equation').fill('tan x +');
     await tapButton(page, 'Draw graph');
     await captureScreenshot('studio-graph-error');
-    await getField(page, 'y =').fill('tan x');
+    await getField(page, 'Equation').fill('tan x');
     await tapButton(page, 'Draw graph');
     await captureScreenshot('studio-graph');
   },

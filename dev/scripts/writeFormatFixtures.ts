@@ -46,8 +46,13 @@ async function writePapersAndDocument(
   transaction: Transaction,
   { fileStore, generateId }: SeedServices,
 ): Promise<void> {
-  const { skia } = await loadNodeGraphics();
-  const logoBase64 = encodeBitmap(skia, { width: 16, height: 16 }, 'png', () => undefined);
+  const graphics = await loadNodeGraphics();
+  const logoBase64 = await encodeBitmap(
+    graphics,
+    { width: 16, height: 16 },
+    'png',
+    () => undefined,
+  );
   const logo = { filePath: 'pictures/logo.png', aspectRatio: 1 };
   await fileStore.writeBytes(logo.filePath, Buffer.from(logoBase64, 'base64'));
   for (const paper of [{ ...createClassTest(), logo }, createBoardExam(), createHindiPaper()]) {

@@ -28,6 +28,8 @@ export const SAMPLE_FIGURES = {
   parabola: createNode('parabola', 200, 244),
   /** From −5 to 5, with P at −3 and Q at 2.5. */
   numberLine: createNode('number-line', 260, 38),
+  /** With its radius r, height h and slant height l. */
+  cone: createNode('cone', 110, 137),
 };
 
 /** Marks the angle named by three point labels, such as `APB`. */
@@ -107,6 +109,7 @@ const FIGURE_FACTORIES: Record<keyof typeof SAMPLE_FIGURES, () => Figure> = {
     builder.addPoint(convertToPosition(axes, 2.5, 0), { ...PLOTTED_POINT, label: 'Q' });
     return builder.figure;
   },
+  cone: () => addTemplate('cone'),
 };
 
 export type SampleFigureName = keyof typeof SAMPLE_FIGURES;

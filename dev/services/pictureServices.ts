@@ -1,3 +1,4 @@
+import { rasterizePicture } from '@/lib/picture/encodeBitmap';
 import type { PictureServices } from '@/lib/services/pictureServices';
 import { loadGraphics } from '@/services/loadGraphics';
 import { transformImage } from '@/services/transformImage';
@@ -13,6 +14,6 @@ export function createBrowserPictureServices(): PictureServices {
       return state === 'denied' ? 'denied' : pickBrowserFile(['image/*']);
     },
     transformImage,
-    loadGraphics,
+    loadGraphics: () => loadGraphics(rasterizePicture),
   };
 }

@@ -24,3 +24,7 @@ export function createStudioStore(figure: Figure, graphics: Graphics): StudioSto
       store.setState((state) => transition(state, ...parameters), true),
   };
 }
+
+export function hasUnsavedChanges(store: StudioStore): boolean {
+  return store.getState().figure !== store.getInitialState().figure;
+}

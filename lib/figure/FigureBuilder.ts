@@ -1,3 +1,4 @@
+import type { GraphSource } from './compileGraph';
 import { solveConstraint } from './constraints';
 import {
   createCoordsLookup,
@@ -13,7 +14,6 @@ import {
   type ObjectOf,
   type PointObject,
 } from './figure';
-import type { GraphSource } from './graphSampling';
 import { findUnusedLabel } from './labelText';
 import { getDirection, getRotation, type Vector } from './vector';
 
@@ -23,6 +23,8 @@ type NewObject = { [Kind in ObjectKind]: Omit<ObjectOf<Kind>, 'id'> }[ObjectKind
 type StyleOptions<Kind extends 'point' | 'line' | 'arc' | 'angle'> = Partial<
   ObjectOf<Kind>['style']
 >;
+
+type LineOptions = StyleOptions<'line'> & Partial<Pick<ObjectOf<'line'>, 'label' | 'labelOffset'>>;
 
 export interface PointOptions extends StyleOptions<'point'> {
   /** Empty for no label. When omitted or already in use, the next free letter is taken. */
@@ -62,7 +64,7 @@ export class FigureBuilder {
   /** If a line already joins the two points, applies the style to that line instead. */
   addLine(
     pointIds: [number, number],
-    { label = '', ...style }: StyleOptions<'line'> & { label?: string } = {},
+    { label = '', labelOffset = null, ...style }: LineOptions = {},
   ): number {
     const lines = getObjects(this.figure, 'line');
     const existingLine = lines.find((line) => hasEndpoints(line, pointIds));
@@ -76,7 +78,7 @@ export class FigureBuilder {
       kind: 'line',
       pointIds,
       label,
-      labelOffset: null,
+      labelOffset,
       style: {
         extent: 'segment',
         arrowheads: 'none',
@@ -98,6 +100,10 @@ export class FigureBuilder {
   addCircle(pointIds: [centerId: number, rimId: number]): number {
     const style = { isDashed: false, shading: 'none' } as const;
     return this.addObject({ kind: 'circle', pointIds, style });
+  }
+
+  addEllipse(pointIds: [number, number], style = { isBackDashed: false }): number {
+    return this.addObject({ kind: 'ellipse', pointIds, style });
   }
 
   /** Takes the shorter way from the start to the end. */

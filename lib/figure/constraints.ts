@@ -16,6 +16,11 @@ export function getNormalDirection({ from, to }: Curve): number {
   return getDirection(from, to) + Math.PI / 2;
 }
 
+/** `parameter` is 0 at the point `fromId` and 1 at `toId`. */
+export function constrainToSegment(fromId: number, toId: number, parameter: number): Constraint {
+  return { type: 'onCurve', curve: { type: 'segment', fromId, toId }, parameter };
+}
+
 export function isConstrainedTo(constraint: Constraint, curve: CurveReference): boolean {
   return includesCurve(getConstraintCurves(constraint), curve);
 }

@@ -16,12 +16,15 @@ import {
   interpolatePosition,
   normalizeAngle,
   offsetPosition,
+  ORIGIN,
   type Vector,
 } from './vector';
 
 /** How far a ray or line is drawn past its points. */
 const LINE_OVERHANG = 2 * GRID_SIZE;
 const ARC_FLATTENING_STEP = Math.PI / 48;
+/** The minor axis of an ellipse, as a share of its major axis. */
+const ELLIPSE_AXIS_RATIO = 0.32;
 
 export interface Curve {
   reference: CurveReference;
@@ -144,6 +147,27 @@ export function flattenArc({ center, radius, startAngle, sweep }: Arc): Vector[]
   return Array.from({ length: segmentCount + 1 }, (_, index) =>
     offsetPosition(center, startAngle + (sweep * index) / segmentCount, radius),
   );
+}
+
+/** The back half is the upper one, or the left one where the major axis is vertical. */
+export function flattenEllipse(
+  { pointIds }: ObjectOf<'ellipse'>,
+  getCoords: GetCoords,
+): Record<'front' | 'back', Vector[]> {
+  const [from, to] = [getCoords(pointIds[0]), getCoords(pointIds[1])];
+  const center = interpolatePosition(from, to, 0.5);
+  const direction = getDirection(from, to);
+  const frontSign = Math.sign(to.x - from.x || from.y - to.y);
+  const flattenHalf = (sweep: number): Vector[] =>
+    flattenArc({ center: ORIGIN, radius: getDistance(center, to), startAngle: 0, sweep }).map(
+      ({ x, y }) =>
+        offsetPosition(
+          offsetPosition(center, direction, x),
+          direction + Math.PI / 2,
+          ELLIPSE_AXIS_RATIO * y,
+        ),
+    );
+  return { front: flattenHalf(frontSign * Math.PI), back: flattenHalf(-frontSign * Math.PI) };
 }
 
 /** Returns the boundary of the area that `object` encloses, or nothing for an open shape. */

@@ -76,6 +76,14 @@ const objectSchema = z.discriminatedUnion('kind', [
     pointIds: z.tuple([id, id]),
     style: z.object({ isDashed, shading }),
   }),
+  /** A circle seen at a slant, as on a cylinder or a cone. */
+  z.object({
+    kind: z.literal('ellipse'),
+    id,
+    /** The ends of the major axis. */
+    pointIds: z.tuple([id, id]),
+    style: z.object({ isBackDashed: z.boolean() }),
+  }),
   z.object({
     kind: z.literal('arc'),
     id,

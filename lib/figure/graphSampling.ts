@@ -1,11 +1,9 @@
-import { compileExpression } from '@/lib/calculator/compileExpression';
 import { clamp } from '@/lib/common/numbers';
 
 import { convertToPosition } from './axes';
-import { GRID_SIZE, type Axes, type ObjectOf } from './figure';
+import { compileGraph, type GraphSource } from './compileGraph';
+import { GRID_SIZE, type Axes } from './figure';
 import { interpolatePosition, type Vector } from './vector';
-
-export type GraphSource = Pick<ObjectOf<'graph'>, 'expression' | 'angleMode'>;
 
 const INTERVAL_COUNT = 200;
 /** Samples are joined only when their visible heights differ by at most this many figure units. */
@@ -15,12 +13,7 @@ const MAX_BISECTION_DEPTH = 24;
 /** Bounds the work for a function such as tan(1000x). */
 const MAX_BISECTION_COUNT = 8000;
 
-/**
- * Returns the continuous branches of y = f(x) inside `axes`, in figure units.
- * Throws `ExpressionSyntaxError` when the expression cannot be parsed.
- */
-export function sampleGraph({ expression, angleMode }: GraphSource, axes: Axes): Vector[][] {
-  const evaluate = compileExpression(expression, { angleMode, variableName: 'x' });
+function sampleFunction(evaluate: (x: number) => number, axes: Axes): Vector[][] {
   const { x: left, y: top } = convertToPosition(axes, axes.xMin, axes.yMax);
   const { x: right, y: bottom } = convertToPosition(axes, axes.xMax, axes.yMin);
   const branches: Vector[][] = [];
@@ -63,6 +56,18 @@ export function sampleGraph({ expression, angleMode }: GraphSource, axes: Axes):
   }
   // Part of a graph would mislead, so one that exceeds the bound is not drawn at all.
   return bisectionCount > MAX_BISECTION_COUNT ? [] : branches;
+}
+
+/**
+ * Returns the continuous branches of a graph inside `axes`, in figure units.
+ * Throws `ExpressionSyntaxError` when its expression cannot be drawn.
+ */
+export function sampleGraph(source: GraphSource, axes: Axes): Vector[][] {
+  const graph = compileGraph(source);
+  if (graph.type === 'function') return sampleFunction(graph.evaluate, axes);
+  const { xValue } = graph;
+  const ends = [axes.yMin, axes.yMax].map((yValue) => convertToPosition(axes, xValue, yValue));
+  return xValue >= axes.xMin && xValue <= axes.xMax ? [ends] : [];
 }
 
 const samplesByGraph = new WeakMap<GraphSource, { axes: Axes; branches: Vector[][] }>();

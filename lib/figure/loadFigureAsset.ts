@@ -7,13 +7,11 @@ import {
   readFigureRendering,
   writeFigureRendering,
 } from '@/lib/storage/figureRepository';
+import { runOptionalWrite } from '@/lib/storage/optionalWrite';
 
 import { rasterizeFigure } from './render/rasterizeFigure';
 
-/**
- * Returns a stored figure as a PNG at the printed size in `attrs`. Rasterising blocks the
- * JavaScript thread, so the PNG is kept for later launches.
- */
+/** Returns a stored figure as a PNG at the printed size in `attrs`, and keeps it for later launches. */
 export async function loadFigureAsset(
   services: Pick<PictureServices, 'loadGraphics'>,
   database: Database,
@@ -24,12 +22,7 @@ export async function loadFigureAsset(
 
   const figure = await readFigure(database, attrs.figureId);
   if (!figure) return { status: 'missing' };
-  const base64 = rasterizeFigure(await services.loadGraphics(), figure, attrs);
-  database
-    .runTransaction((transaction) => writeFigureRendering(transaction, attrs, base64), {
-      isSilent: true,
-    })
-    // A failed write, as on a full disk, only means that the next launch rasterises it again.
-    .catch(() => undefined);
+  const base64 = await rasterizeFigure(await services.loadGraphics(), figure, attrs);
+  runOptionalWrite(database, (transaction) => writeFigureRendering(transaction, attrs, base64));
   return { status: 'loaded', mimeType: 'image/png', base64 };
 }

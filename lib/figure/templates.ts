@@ -1,4 +1,5 @@
 import { DEFAULT_AXES } from './axes';
+import { constrainToSegment } from './constraints';
 import {
   EMPTY_FIGURE,
   getCyclicPairs,
@@ -8,11 +9,8 @@ import {
   type Figure,
 } from './figure';
 import { FigureBuilder, HIDDEN_POINT, type PointOptions } from './FigureBuilder';
+import { SOLID_TEMPLATES, type ShapeTemplate } from './solidTemplates';
 import { ORIGIN, type Vector } from './vector';
-
-/** Adds a free point at a column and row of the grid. */
-type AddVertex = (column: number, row: number, options?: PointOptions) => number;
-type ShapeTemplate = (builder: FigureBuilder, addVertex: AddVertex) => void;
 
 const SHAPE_TEMPLATES = {
   rightTriangle(builder, addVertex) {
@@ -30,6 +28,24 @@ const SHAPE_TEMPLATES = {
     const vertices = [addVertex(6, 11 - 6 * Math.sqrt(3)), addVertex(0, 11), addVertex(12, 11)];
     getCyclicPairs(vertices).forEach((pair) => builder.addLine(pair, { tickCount: 1 }));
     builder.addPolygon(vertices);
+  },
+  similarTriangles(builder, addVertex) {
+    const [apex, left, right] = [addVertex(5, 0), addVertex(0, 10), addVertex(12, 10)];
+    builder.addLine([left, right], { parallelCount: 1 });
+    builder.addPolygon([apex, left, right]);
+    const leftEnd = builder.addPoint(constrainToSegment(apex, left, 0.4));
+    const rightEnd = builder.addPoint(constrainToSegment(right, apex, 0.6));
+    builder.addLine([leftEnd, rightEnd], { parallelCount: 1 });
+  },
+  elevationAngles(builder, addVertex) {
+    const top = addVertex(0, 7 - 4 * Math.sqrt(3));
+    const [foot, farEnd] = [addVertex(0, 7), addVertex(12, 7)];
+    builder.addPolygon([top, foot, farEnd]);
+    const nearEnd = builder.addPoint(constrainToSegment(foot, farEnd, 1 / 3));
+    builder.addLine([top, nearEnd]);
+    builder.addAngle([foot, top, farEnd]);
+    builder.addAngle([nearEnd, foot, top], { label: '60°' });
+    builder.addAngle([farEnd, foot, top], { label: '30°' });
   },
   rectangle(builder, addVertex) {
     const [bottomLeft, bottomRight] = [addVertex(0, 8), addVertex(12, 8)];
@@ -73,6 +89,7 @@ const SHAPE_TEMPLATES = {
       builder.addPoint({ type: 'intersection', curve, otherCurve, branch: 0 }, options);
     }
   },
+  ...SOLID_TEMPLATES,
 } satisfies Record<string, ShapeTemplate>;
 
 export const AXES_TEMPLATES = {

@@ -33,6 +33,6 @@ export async function loadPictureAsset(
   if (format === 'jpeg' || base64.length <= MAX_PNG_BASE64_LENGTH) {
     return { status: 'loaded', mimeType: `image/${format}`, base64 };
   }
-  const { skia } = await services.loadGraphics();
-  return { status: 'loaded', mimeType: 'image/jpeg', base64: convertPngToJpeg(skia, base64) };
+  const jpegBase64 = await convertPngToJpeg(await services.loadGraphics(), base64);
+  return { status: 'loaded', mimeType: 'image/jpeg', base64: jpegBase64 };
 }

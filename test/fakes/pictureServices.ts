@@ -12,8 +12,8 @@ export async function createImageBytes(
   height: number,
   format: ImageTransform['format'] = 'jpeg',
 ) {
-  const { skia } = await loadTestGraphics();
-  const base64 = encodeBitmap(skia, { width, height }, format, () => undefined);
+  const graphics = await loadTestGraphics();
+  const base64 = await encodeBitmap(graphics, { width, height }, format, () => undefined);
   return new Uint8Array(Buffer.from(base64, 'base64'));
 }
 

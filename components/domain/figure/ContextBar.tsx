@@ -5,14 +5,13 @@ import { useStore } from 'zustand';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import type { StudioStore } from '@/hooks/figure/studioStore';
 import { AXES_ID, findObject } from '@/lib/figure/figure';
-import type { Tool } from '@/lib/figure/studio/drawingTools';
 import { chooseTool, showSheet } from '@/lib/figure/studio/studioState';
 import { canClosePolygon, finishShape } from '@/lib/figure/studio/touchHandling';
 
 import { ObjectActions } from './ObjectActions';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
+import { SecondaryToolChips } from './SecondaryToolChips';
 import { StudioChip } from './StudioChip';
-
-const SECONDARY_TOOLS: Tool[] = ['perpendicular', 'tangent', 'sector', 'arc', 'ray', 'arrow'];
 
 export interface ContextBarProps {
   store: StudioStore;
@@ -22,6 +21,7 @@ export interface ContextBarProps {
 export function ContextBar({ store }: ContextBarProps): ReactNode {
   const { t } = useTranslation('figure');
   const activeTool = useStore(store, (state) => state.tool);
+  const isDraftRestored = useStore(store, (state) => state.isDraftRestored);
   const isPolygonClosable = useStore(store, canClosePolygon);
   const selectedObject = useStore(store, (state) => findObject(state.figure, state.selectedId));
   const selectedAxes = useStore(store, (state) =>
@@ -53,6 +53,7 @@ export function ContextBar({ store }: ContextBarProps): ReactNode {
       </ChipScroller>
     );
   }
+  if (isDraftRestored) return <RestoredDraftNotice store={store} />;
   if (isPolygonClosable) {
     return (
       <ChipScroller key="polygon">
@@ -71,16 +72,7 @@ export function ContextBar({ store }: ContextBarProps): ReactNode {
   }
   return (
     <ChipScroller key="tools">
-      {SECONDARY_TOOLS.map((tool) => (
-        <StudioChip
-          key={tool}
-          role="radio"
-          toolIcon={tool}
-          label={t(`tools.${tool}`)}
-          isOn={tool === activeTool}
-          onPress={() => store.dispatch(chooseTool, tool)}
-        />
-      ))}
+      <SecondaryToolChips store={store} />
     </ChipScroller>
   );
 }

@@ -1,6 +1,7 @@
-import { useMemo, type ReactNode } from 'react';
-import { Image, PixelRatio } from 'react-native';
+import { useCallback, type ReactNode } from 'react';
+import { Image, PixelRatio, View } from 'react-native';
 
+import { useAsyncValue } from '@/hooks/app/useAsyncValue';
 import { buildDataUrl } from '@/lib/common/buildDataUrl';
 import type { Figure } from '@/lib/figure/figure';
 import type { Graphics } from '@/lib/figure/graphics';
@@ -24,18 +25,15 @@ export function FigureImage({
   heightPt,
   scale,
 }: FigureImageProps): ReactNode {
-  const uri = useMemo(() => {
-    const pixelsPerPoint = scale * Math.max(MIN_PIXEL_RATIO, PixelRatio.get());
-    const base64 = rasterizeFigure(graphics, figure, { widthPt, heightPt }, pixelsPerPoint);
-    return buildDataUrl('image/png', base64);
-  }, [graphics, figure, widthPt, heightPt, scale]);
-
-  return (
-    <Image
-      aria-hidden
-      source={{ uri }}
-      fadeDuration={0}
-      style={{ width: widthPt * scale, height: heightPt * scale }}
-    />
+  const base64 = useAsyncValue(
+    useCallback(() => {
+      const pixelsPerPoint = scale * Math.max(MIN_PIXEL_RATIO, PixelRatio.get());
+      return rasterizeFigure(graphics, figure, { widthPt, heightPt }, pixelsPerPoint);
+    }, [graphics, figure, widthPt, heightPt, scale]),
   );
+  const size = { width: widthPt * scale, height: heightPt * scale };
+
+  if (base64.status !== 'ready') return <View style={size} />;
+  const uri = buildDataUrl('image/png', base64.value);
+  return <Image aria-hidden source={{ uri }} fadeDuration={0} style={size} />;
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -7,15 +7,15 @@ import { ErrorView } from '@/components/ui/ErrorView';
 import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { useAsyncValue } from '@/hooks/app/useAsyncValue';
 import { useServices } from '@/hooks/app/useServices';
-import { createStudioStore } from '@/hooks/figure/studioStore';
+import { hasUnsavedChanges } from '@/hooks/figure/studioStore';
+import { useStudio } from '@/hooks/figure/useStudio';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
-import { EMPTY_FIGURE, type Figure } from '@/lib/figure/figure';
+import type { Figure } from '@/lib/figure/figure';
 import { showSheet } from '@/lib/figure/studio/studioState';
 import type { PrintedSize } from '@/lib/picture/pictureSize';
 import type { FigureNode } from '@/lib/richText/types';
-import { readFigure, writeFigure } from '@/lib/storage/figureRepository';
+import { writeFigure } from '@/lib/storage/figureRepository';
 
 import { StudioScreen } from './StudioScreen';
 import { StudioSheets } from './StudioSheets';
@@ -37,21 +37,20 @@ export function FigureStudio({
   onClose,
 }: FigureStudioProps): ReactNode {
   const { t } = useTranslation('figure');
-  const { generateId, loadGraphics } = useServices();
+  const { generateId } = useServices();
   const { database } = useWorkspace();
   const [sourceId, setSourceId] = useState(initialFigure?.figureId ?? null);
-  const studio = useAsyncValue(
-    useCallback(async () => {
-      const figure = sourceId === null ? EMPTY_FIGURE : await readFigure(database, sourceId);
-      return figure && createStudioStore(figure, await loadGraphics());
-    }, [sourceId, database, loadGraphics]),
-  );
+  const { store: studio, deleteDraft } = useStudio(sourceId);
   const store = studio.status === 'ready' ? studio.value : null;
 
   function leaveStudio(): void {
-    const hasChanges = store && store.getState().figure !== store.getInitialState().figure;
-    if (hasChanges) store.dispatch(showSheet, { kind: 'discard' });
+    if (store && hasUnsavedChanges(store)) store.dispatch(showSheet, { kind: 'discard' });
     else onClose();
+  }
+
+  function discardChanges(): void {
+    deleteDraft();
+    onClose();
   }
 
   async function saveFigure(figure: Figure, size: PrintedSize): Promise<void> {
@@ -60,6 +59,7 @@ export function FigureStudio({
       (transaction) => writeFigure(transaction, { ...figure, id: figureId, widthPt: size.widthPt }),
       { isSilent: true },
     );
+    deleteDraft();
     onSubmit({ figureId, wrap: initialFigure?.wrap ?? 'inline', ...size });
   }
 
@@ -73,7 +73,7 @@ export function FigureStudio({
             columnWidthPt={maxWidthPt}
             currentWidthPt={initialFigure?.widthPt}
             onSave={saveFigure}
-            onDiscard={onClose}
+            onDiscard={discardChanges}
           />
         </>
       ) : (

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { GraphSource } from '@/lib/figure/compileGraph';
 import type { Axes } from '@/lib/figure/figure';
-import type { GraphSource } from '@/lib/figure/graphSampling';
 import {
   getDefaultAngleMode,
   hasTrigonometry,
@@ -19,13 +19,14 @@ const MAX_EXPRESSION_LENGTH = 80;
 const KEY_ROWS: SymbolKey[][] = [
   [
     { text: 'x' },
+    { text: 'y' },
     { text: '^2', caption: 'x²' },
     { text: '^', caption: 'xⁿ' },
     { text: '√' },
     { text: '(' },
     { text: ')' },
   ],
-  ['+', '−', '/', 'sin ', 'cos ', 'tan '].map((text) => ({ text })),
+  ['+', '−', '/', '=', 'sin ', 'cos ', 'tan '].map((text) => ({ text })),
 ];
 
 export interface GraphSheetProps {
@@ -35,7 +36,7 @@ export interface GraphSheetProps {
   onClose: () => void;
 }
 
-/** Asks for the f(x) of a graph. */
+/** Asks for the equation of a graph. */
 export function GraphSheet({ axes, initialGraph, onSubmit, onClose }: GraphSheetProps): ReactNode {
   const { t } = useTranslation('figure');
   const [text, setText] = useState(initialGraph?.expression ?? '');

@@ -10,14 +10,17 @@ import { describeObject, suggestLabel } from '@/lib/figure/studio/descriptions';
 import { SymbolTextField, type SymbolKey } from './SymbolTextField';
 
 const KEY_ROWS: SymbolKey[][] = [
-  ['°', 'θ', '√', 'π', ' cm', ' m'].map((text) => ({ text })),
   [
+    ...['°', ' cm', ' m'].map((text) => ({ text, isSuffix: true })),
+    ...['√', 'π', 'θ'].map((text) => ({ text })),
+  ],
+  [
+    { text: '′', caption: 'A′', isSuffix: true },
+    { text: '₁', caption: 'A₁', isSuffix: true },
+    { text: '₂', caption: 'A₂', isSuffix: true },
+    { text: '²', caption: 'x²', isSuffix: true },
     { text: 'α' },
     { text: 'β' },
-    { text: '′', caption: 'A′' },
-    { text: '₁', caption: 'A₁' },
-    { text: '₂', caption: 'A₂' },
-    { text: '²', caption: 'x²' },
   ],
 ];
 
@@ -50,6 +53,7 @@ export function LabelSheet({ figure, object, onSubmit, onClose }: LabelSheetProp
         autoCapitalize={object?.kind === 'point' ? 'sentences' : 'none'}
         maxLength={MAX_LABEL_LENGTH}
         keyRows={KEY_ROWS}
+        isInitiallySelected
       >
         {!!suggestion && (
           <ActionButton

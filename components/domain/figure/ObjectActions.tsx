@@ -1,17 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ChipScroller } from '@/components/ui/ChipScroller';
+import { palette, space } from '@/constants/tokens';
 import type { StudioStore } from '@/hooks/figure/studioStore';
 import type { FigureObject } from '@/lib/figure/figure';
+import { listWiderAngles } from '@/lib/figure/studio/corners';
+import { getOwnName } from '@/lib/figure/studio/descriptions';
 import { isShapeMovable } from '@/lib/figure/studio/dragging';
 import type { Hit } from '@/lib/figure/studio/hitTesting';
 import { nudgeSelection, updateObject } from '@/lib/figure/studio/studioCommands';
 import { showSheet } from '@/lib/figure/studio/studioState';
-import { listStyleToggles } from '@/lib/figure/studio/styleToggles';
+import { createShadingCutout, listStyleToggles } from '@/lib/figure/studio/styleToggles';
 
 import { NudgePad } from './NudgePad';
+import { SecondaryToolChips } from './SecondaryToolChips';
 import { StudioChip } from './StudioChip';
 import { SubsegmentChips } from './SubsegmentChips';
 
@@ -20,12 +25,14 @@ export interface ObjectActionsProps {
   object: FigureObject;
 }
 
-/** The label, notation and move actions of the selected object. */
+/** The label, notation and move actions of the selected object, before the less common tools. */
 export function ObjectActions({ store, object }: ObjectActionsProps): ReactNode {
   const { t } = useTranslation('figure');
   const figure = useStore(store, (state) => state.figure);
   const [nudgedPart, setNudgedPart] = useState<Hit['part'] | null>(null);
   const hasLabel = 'label' in object && object.label !== '';
+  const cutout = createShadingCutout(figure, object);
+  const widerAngles = object.kind === 'angle' ? listWiderAngles(figure, object) : [];
 
   if (nudgedPart) {
     return (
@@ -52,6 +59,13 @@ export function ObjectActions({ store, object }: ObjectActionsProps): ReactNode 
           onPress={() => store.dispatch(showSheet, { kind: 'label', figure, objectId: object.id })}
         />
       )}
+      {widerAngles.map((angle) => (
+        <StudioChip
+          key={angle.pointIds.join()}
+          label={t('selection.widenAngle', { name: getOwnName(figure, angle) }).trim()}
+          onPress={() => store.dispatch(updateObject, angle)}
+        />
+      ))}
       {listStyleToggles(object, figure.axes !== null).map(
         ({ property, name, isOn, toggledObject }) => (
           <StudioChip
@@ -62,6 +76,12 @@ export function ObjectActions({ store, object }: ObjectActionsProps): ReactNode 
             onPress={() => store.dispatch(updateObject, toggledObject)}
           />
         ),
+      )}
+      {cutout && (
+        <StudioChip
+          label={t('selection.cutOut')}
+          onPress={() => store.dispatch(updateObject, cutout)}
+        />
       )}
       {object.kind === 'point' && object.constraint && (
         <StudioChip
@@ -80,6 +100,12 @@ export function ObjectActions({ store, object }: ObjectActionsProps): ReactNode 
       {hasLabel && (
         <StudioChip label={t('selection.move.label')} onPress={() => setNudgedPart('label')} />
       )}
+      <View style={styles.divider} />
+      <SecondaryToolChips store={store} />
     </ChipScroller>
   );
 }
+
+const styles = StyleSheet.create({
+  divider: { width: 1, height: space.xl, backgroundColor: palette.insetStrong },
+});

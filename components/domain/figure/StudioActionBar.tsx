@@ -11,6 +11,9 @@ import { redoEdit, showSheet, toggleSnapping, undoEdit } from '@/lib/figure/stud
 
 import { StudioChip } from './StudioChip';
 
+/** On a narrower screen, or with enlarged text, the labels need the space that the icons take. */
+const MIN_WIDTH_WITH_ICONS = 360;
+
 export interface StudioActionBarProps {
   store: StudioStore;
 }
@@ -22,8 +25,8 @@ export function StudioActionBar({ store }: StudioActionBarProps): ReactNode {
   const canUndo = useStore(store, (state) => state.undoStack.length + state.inputs.length > 0);
   const canRedo = useStore(store, (state) => state.redoStack.length > 0);
   const hasSelection = useStore(store, (state) => state.selectedId !== null);
-  // Enlarged labels need the space that the icons take.
-  const showsIcons = useWindowDimensions().fontScale <= 1;
+  const { width, fontScale } = useWindowDimensions();
+  const showsIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
   const snapIcon = isSnapEnabled ? 'magnet' : 'magnet-outline';
 
   return (
@@ -65,6 +68,11 @@ export function StudioActionBar({ store }: StudioActionBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingLeft: space.lg, paddingRight: space.xs },
+  bar: {
+    flexDirection: 'row',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingBottom: space.sm,
+  },
   chips: { flex: 1, flexDirection: 'row', gap: space.sm },
 });

@@ -4,13 +4,12 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
-import { IconAction } from '@/components/ui/IconAction';
 import { cardSurfaceStyle } from '@/components/ui/SurfaceCard';
-import { palette, radii, space } from '@/constants/tokens';
+import { space } from '@/constants/tokens';
 import type { StudioStore } from '@/hooks/figure/studioStore';
 import { useStudioGesture } from '@/hooks/figure/useStudioGesture';
 import { isFigureEmpty } from '@/lib/figure/figure';
-import { fitFigure, resizeCanvas, showSheet } from '@/lib/figure/studio/studioState';
+import { resizeCanvas, showSheet } from '@/lib/figure/studio/studioState';
 
 import { EmptyCanvasPrompt } from './EmptyCanvasPrompt';
 import { PointMarkers } from './PointMarkers';
@@ -50,40 +49,10 @@ export function StudioCanvas({ store }: StudioCanvasProps): ReactNode {
           onChooseTemplate={() => store.dispatch(showSheet, { kind: 'templates' })}
         />
       )}
-      {!isEmpty && (
-        <View style={styles.actions}>
-          <IconAction
-            icon="list-outline"
-            size="md"
-            color={palette.muted}
-            label={t('studio.parts')}
-            onPress={() => store.dispatch(showSheet, { kind: 'parts' })}
-          />
-          <IconAction
-            icon="scan-outline"
-            size="md"
-            color={palette.muted}
-            label={t('studio.fit')}
-            onPress={() => store.dispatch(fitFigure)}
-          />
-        </View>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { ...cardSurfaceStyle, flex: 1, marginHorizontal: space.lg, overflow: 'hidden' },
-  // On Android, a gesture passes through a covering view that has no background.
-  actions: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    flexDirection: 'row',
-    borderBottomLeftRadius: radii.lg,
-    borderLeftWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.surface,
-  },
 });

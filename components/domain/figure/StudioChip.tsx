@@ -9,6 +9,9 @@ import { palette, radii, sizes, space } from '@/constants/tokens';
 
 import { ToolIcon, type ToolIconName } from './ToolIcon';
 
+/** The studio's bars have a fixed size, so their text can grow only this much. */
+export const MAX_STUDIO_FONT_SCALE = 1.3;
+
 export interface StudioChipProps {
   label: string;
   onPress: () => void;
@@ -40,7 +43,13 @@ export function StudioChip({
     >
       {icon && <Icon name={icon} size="sm" color={color} />}
       {toolIcon && <ToolIcon name={toolIcon} size="md" color={color} />}
-      <AppText weight="medium" color={color} numberOfLines={1} style={styles.label}>
+      <AppText
+        weight="medium"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_STUDIO_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

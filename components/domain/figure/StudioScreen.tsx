@@ -14,7 +14,7 @@ import { showSheet } from '@/lib/figure/studio/studioState';
 import { ContextBar } from './ContextBar';
 import { StudioActionBar } from './StudioActionBar';
 import { StudioCanvas } from './StudioCanvas';
-import { StudioHint } from './StudioHint';
+import { StudioHintBar } from './StudioHintBar';
 import { ToolPalette } from './ToolPalette';
 
 export interface StudioScreenProps {
@@ -40,7 +40,7 @@ export function StudioScreen({ store, onLeave }: StudioScreenProps): ReactNode {
       <View style={styles.content}>
         <StudioActionBar store={store} />
         <StudioCanvas store={store} />
-        <StudioHint store={store} />
+        <StudioHintBar store={store} />
         <ContextBar store={store} />
       </View>
     </Screen>
@@ -48,5 +48,5 @@ export function StudioScreen({ store, onLeave }: StudioScreenProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: space.sm, paddingBottom: space.sm },
+  content: { flex: 1, paddingBottom: space.sm },
 });

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
+import { MAX_KEY_FONT_SCALE } from '@/components/domain/math/KeyFaceView';
 import { AppText } from '@/components/ui/AppText';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,11 +12,15 @@ export interface SymbolKey {
   text: string;
   /** Shown in place of `text`, for a symbol that is hard to recognise alone. */
   caption?: string;
+  /** Follows the selected text instead of replacing it. */
+  isSuffix?: boolean;
 }
 
 export interface SymbolTextFieldProps extends TextFieldProps {
   keyRows: SymbolKey[][];
   maxLength: number;
+  /** Starts with the text selected, so that typing replaces it. */
+  isInitiallySelected?: boolean;
   /** Shown between the field and the keys. */
   children?: ReactNode;
 }
@@ -23,18 +28,23 @@ export interface SymbolTextFieldProps extends TextFieldProps {
 /** A focused text field with keys for symbols that a phone's keyboard hides. */
 export function SymbolTextField({
   keyRows,
+  isInitiallySelected = false,
   children,
   ...fieldProps
 }: SymbolTextFieldProps): ReactNode {
   const { t } = useTranslation('figure');
   const { value, maxLength, onChangeText } = fieldProps;
   const inputRef = useRef<TextInput>(null);
-  const selectionRef = useRef({ start: value.length, end: value.length });
-  // Set only after a key: a selection that is always controlled fights Android's keyboards.
-  const [caret, setCaret] = useState<{ start: number; end: number }>();
+  const initialSelection = { start: isInitiallySelected ? 0 : value.length, end: value.length };
+  const selectionRef = useRef(initialSelection);
+  // Set at the start, because `autoFocus` ignores `selectTextOnFocus` on iOS, and after a key.
+  // A selection that is always controlled fights Android's keyboards.
+  const [caret, setCaret] = useState(isInitiallySelected ? initialSelection : undefined);
+  const [initialValue] = useState(value);
 
-  function insertText(text: string): void {
-    const { start, end } = selectionRef.current;
+  function insertSymbol({ text, isSuffix }: SymbolKey): void {
+    const { end } = selectionRef.current;
+    const start = isSuffix ? end : selectionRef.current.start;
     const nextValue = value.slice(0, start) + text + value.slice(end);
     if (nextValue.length > maxLength) return;
     selectionRef.current = { start: start + text.length, end: start + text.length };
@@ -55,6 +65,7 @@ export function SymbolTextField({
       <TextField
         ref={inputRef}
         autoFocus
+        selectTextOnFocus={isInitiallySelected && value === initialValue}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
@@ -69,16 +80,22 @@ export function SymbolTextField({
       {children}
       {keyRows.map((keys, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {keys.map(({ text, caption = text.trim() }) => (
+          {keys.map(({ text, isSuffix, caption = text.trim() }) => (
             <Touchable
               key={text}
               aria-label={t('label.insertSymbol', { symbol: caption })}
-              onPress={() => insertText(text)}
+              onPress={() => insertSymbol({ text, isSuffix })}
               style={styles.key}
             >
-              <AppText size="title" style={styles.symbol}>
-                {caption}
-              </AppText>
+              <View style={styles.cap}>
+                <AppText
+                  size="title"
+                  maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}
+                  style={styles.symbol}
+                >
+                  {caption}
+                </AppText>
+              </View>
             </Touchable>
           ))}
         </View>
@@ -89,9 +106,9 @@ export function SymbolTextField({
 
 const styles = StyleSheet.create({
   group: { gap: space.sm },
-  row: { flexDirection: 'row', gap: space.sm },
-  key: {
-    flex: 1,
+  row: { flexDirection: 'row', marginHorizontal: -space.xs },
+  key: { flex: 1, paddingHorizontal: space.xs },
+  cap: {
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -23,11 +23,13 @@ export interface TemplateSheetProps {
   onClose: () => void;
 }
 
-/** Axes get a shorter range, so that their ticks can be told apart in a thumbnail. */
+/** A thumbnail has no space for measurements, nor for the ticks of the full axes. */
 function createThumbnailFigure(name: TemplateName): Figure {
   const { objects, axes } = addTemplate(name);
   return {
-    objects,
+    objects: objects.map((object) =>
+      object.kind === 'angle' || object.kind === 'line' ? { ...object, label: '' } : object,
+    ),
     axes: axes && { ...axes, ...THUMBNAIL_RANGE, showsNumbers: axes.isNumberLine },
   };
 }

@@ -13,6 +13,7 @@ const ICON_PATHS: Record<ToolIconName, string> = {
   segment: 'M5 19 19 5M3.2 17.2l3.6 3.6M17.2 3.2l3.6 3.6',
   line: 'M4 20 20 4M4 14.5V20h5.5M14.5 4H20v5.5',
   circle: 'M3 12a9 9 0 1 0 18 0 9 9 0 1 0-18 0',
+  ellipse: 'M2 12a10 4.5 0 1 0 20 0 10 4.5 0 1 0-20 0',
   triangle: 'M12 4l9 16H3z',
   polygon: 'M12 3l9.5 7-3.6 11H6.1L2.5 10z',
   angle: 'M15 4 3 20h18M8.4 12.8A9 9 0 0 1 12 20',

@@ -12,7 +12,7 @@ import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
 import { useEquationEditor } from '@/hooks/math/useEquationEditor';
 import { useRecentEquations } from '@/hooks/math/useRecentEquations';
-import { useDraftWriter } from '@/hooks/storage/useDraftWriter';
+import { useDraft } from '@/hooks/storage/useDraft';
 import { findFirstEmptySlot } from '@/lib/math/expression/caret';
 import { EQUATION_DRAFT } from '@/lib/math/keyboard/recentEquations';
 import { isLatexBlank } from '@/lib/math/keyboard/templates';
@@ -48,7 +48,7 @@ export function EquationEditor({
   const { draft, undoStack, redoStack } = editor.state;
   const isEdited = draft.latex !== initialLatex;
   const hasHistory = undoStack.length + redoStack.length > 0;
-  const writeDraft = useDraftWriter(EQUATION_DRAFT);
+  const { writeDraft } = useDraft(EQUATION_DRAFT);
 
   useEffect(() => {
     if (hasHistory) writeDraft(isEdited ? draft.latex : null);

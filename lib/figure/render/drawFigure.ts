@@ -29,7 +29,7 @@ function drawStrokes(skia: SkiaApi, canvas: SkCanvas, scene: Scene, style: Strok
   });
 }
 
-/** Clears the grid and the shading from behind each label. */
+/** Clears the grid, the shading and dashed lines from behind each label. */
 function drawLabelBackgrounds(skia: SkiaApi, canvas: SkCanvas, { labels, em }: Scene): void {
   const padding = LABEL_PADDING_EM * em;
   const rectangles = labels.map((label) => {
@@ -61,9 +61,9 @@ export function drawFigure(graphics: Graphics, canvas: SkCanvas, scene: Scene): 
   const { skia } = graphics;
   drawShading(skia, canvas, scene);
   drawStrokes(skia, canvas, scene, 'grid');
+  drawStrokes(skia, canvas, scene, 'dashed');
   drawLabelBackgrounds(skia, canvas, scene);
   drawStrokes(skia, canvas, scene, 'thin');
-  drawStrokes(skia, canvas, scene, 'dashed');
   drawStrokes(skia, canvas, scene, 'solid');
   drawStrokes(skia, canvas, scene, 'thick');
   drawPaths(skia, canvas, scene.arrowheads, { color: 'black' });

@@ -1,6 +1,7 @@
 import { formatCoordinates } from '@/lib/figure/axes';
 import {
   evaluateCurve,
+  flattenEllipse,
   getNearestParameter,
   getOutline,
   resolveArc,
@@ -42,6 +43,14 @@ function addArcParts({ scene, getCoords }: SceneContext, object: ObjectOf<'circl
   const end = offsetPosition(arc.center, arc.startAngle + arc.sweep, arc.radius);
   const path = object.style.closure === 'sector' ? [start, arc.center, end] : [start, end];
   scene.strokes.push({ objectId: object.id, style, path });
+}
+
+function addEllipseParts({ scene, getCoords }: SceneContext, ellipse: ObjectOf<'ellipse'>): void {
+  const { front, back } = flattenEllipse(ellipse, getCoords);
+  scene.strokes.push(
+    { objectId: ellipse.id, style: 'solid', path: front },
+    { objectId: ellipse.id, style: ellipse.style.isBackDashed ? 'dashed' : 'solid', path: back },
+  );
 }
 
 function addGraphParts(context: SceneContext, graph: ObjectOf<'graph'>): void {
@@ -92,6 +101,8 @@ function addShapeParts(context: SceneContext, object: FigureObject): void {
     case 'circle':
     case 'arc':
       return addArcParts(context, object);
+    case 'ellipse':
+      return addEllipseParts(context, object);
     case 'angle':
       return addAngleParts(context, object);
     case 'text':

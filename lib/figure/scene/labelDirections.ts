@@ -66,6 +66,11 @@ function addObstacles(object: FigureObject, getCoords: GetCoords, add: AddObstac
     }
     case 'polygon':
       return addPolygonInterior(object.pointIds, getCoords, add);
+    case 'ellipse':
+      for (const [endId, otherEndId] of getCyclicPairs(object.pointIds)) {
+        addCircleObstacles(endId, getDirection(getCoords(endId), getCoords(otherEndId)), add);
+      }
+      return;
     case 'angle': {
       const { startAngle, sweep } = resolveAngle(object, getCoords);
       return add(object.pointIds[0], startAngle + sweep / 2);

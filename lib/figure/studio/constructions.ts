@@ -66,7 +66,10 @@ function listTouchedCurves(builder: FigureBuilder, { touchPosition, zoom }: Tool
 }
 
 /** Marks the corner around `input`, unless it already has a mark. */
-export function addCornerMark(builder: FigureBuilder, input: ToolInput): number | ToolError {
+export function addCornerMark(
+  builder: FigureBuilder,
+  input: Pick<ToolInput, 'touchPosition' | 'zoom'>,
+): number | ToolError {
   const corner = findCorner(collectSnapSources(builder.figure), input.touchPosition, input.zoom);
   if (!corner) return 'noCorner';
   const vertexId = ensurePoint(builder, corner.vertex, HIDDEN_POINT);
@@ -127,7 +130,7 @@ export function addTangents(
   }
   if (findTangencyPoints(circle, target.position).length === 0) return 'insideCircle';
 
-  const pointId = ensurePoint(builder, target);
+  const pointId = ensurePoint(builder, target, { label: 'P' });
   for (const branch of [0, 1]) {
     builder.addLine([pointId, builder.addPoint({ type: 'tangency', curve, pointId, branch })]);
   }

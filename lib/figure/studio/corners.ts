@@ -1,5 +1,10 @@
-import { getParameterRange, isCircle, projectOntoCurve } from '@/lib/figure/curves';
-import { getCyclicPairs } from '@/lib/figure/figure';
+import { getParameterRange, isCircle, projectOntoCurve, resolveAngle } from '@/lib/figure/curves';
+import {
+  createCoordsLookup,
+  getCyclicPairs,
+  type Figure,
+  type ObjectOf,
+} from '@/lib/figure/figure';
 import {
   EPSILON,
   getDirection,
@@ -10,6 +15,7 @@ import {
 } from '@/lib/figure/vector';
 
 import {
+  collectSnapSources,
   createCurveTarget,
   createPointTarget,
   findNearbyCurves,
@@ -89,4 +95,23 @@ export function findCorner(sources: SnapSources, position: Vector, zoom: number)
     .sort((first, second) => measureDistance(first) - measureDistance(second))
     .map((vertex) => findCornerAt(vertex, sources.curves, position));
   return corners.find((corner) => corner !== null) ?? null;
+}
+
+/** Lists `angle` with one arm moved outwards to another line, as ∠APO becomes ∠APB. */
+export function listWiderAngles(figure: Figure, angle: ObjectOf<'angle'>): ObjectOf<'angle'>[] {
+  const getCoords = createCoordsLookup(figure);
+  const [vertexId, firstId, secondId] = angle.pointIds;
+  const { center, sweep } = resolveAngle(angle, getCoords);
+  if (angle.style.isReflex || angle.style.mark === 'square') return [];
+
+  return listArms(collectSnapSources(figure).curves, center)
+    .flatMap(({ target }) => (target.kind === 'point' ? [target.pointId] : []))
+    .flatMap((armId): ObjectOf<'angle'>[] => [
+      { ...angle, pointIds: [vertexId, armId, secondId] },
+      { ...angle, pointIds: [vertexId, firstId, armId] },
+    ])
+    .filter((candidate) => {
+      const widerSweep = resolveAngle(candidate, getCoords).sweep * Math.sign(sweep);
+      return widerSweep > Math.abs(sweep) + EPSILON && widerSweep < Math.PI - EPSILON;
+    });
 }

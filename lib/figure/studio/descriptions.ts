@@ -22,7 +22,8 @@ function getKindName(object: FigureObject): string {
   return t(`tools.${object.kind === 'text' ? 'label' : object.kind}`);
 }
 
-function getOwnName(figure: Figure, object: FigureObject): string {
+/** Returns "ABC" for that angle, or an empty string if one of its points has no letter. */
+export function getOwnName(figure: Figure, object: FigureObject): string {
   if (object.kind === 'graph') return formatGraphEquation(object.expression);
   if (!('pointIds' in object)) return object.label;
   const getPoint = createPointLookup(figure);
@@ -44,8 +45,8 @@ export function describeObject(figure: Figure, object: FigureObject): string {
 export function formatGraphEquation(expression: string): string {
   const text = normalizeLabel(expression)
     .replaceAll('-', '−')
-    .replace(/([^\s(*/^+−]) ?([+−]) ?/g, '$1 $2 ');
-  return `y = ${text}`;
+    .replace(/([^\s(*/^+−=]) ?([+−]) ?/g, '$1 $2 ');
+  return text.includes('=') ? text.replace(/ ?= ?/, ' = ') : `y = ${text}`;
 }
 
 /** Returns the label that the figure itself implies for `object`, such as a measured angle. */

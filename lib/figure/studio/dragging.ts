@@ -65,14 +65,19 @@ function findRadiusHandleIds(figure: Figure, center: PointObject): Set<number> {
 /** A free point joins what it is dropped on; a point on a curve slides along that curve. */
 function createPointMove(figure: Figure, point: PointObject, options: SnapOptions): Move {
   const handleIds = findRadiusHandleIds(figure, point);
-  const sources = collectSnapSources(figure, findDescendantIds(figure, [point.id, ...handleIds]));
-  const curve =
-    point.constraint && resolveCurve(point.constraint.curve, createCoordsLookup(figure));
+  const getCoords = createCoordsLookup(figure);
+  const movingIds = findDescendantIds(figure, [point.id, ...handleIds]);
+  const anchors = getObjects(figure, 'line')
+    .flatMap(({ pointIds }) => (pointIds.includes(point.id) ? pointIds : []))
+    .filter((pointId) => !movingIds.has(pointId))
+    .map(getCoords);
+  const sources = { ...collectSnapSources(figure, movingIds), anchors };
+  const curve = point.constraint && resolveCurve(point.constraint.curve, getCoords);
 
   return (offset) => {
     const position = addVectors(point.coords, offset);
     const snapTarget = curve
-      ? snapToCurve(curve, position, options)
+      ? snapToCurve(curve, position, options, sources)
       : findSnapTarget(sources, position, options);
     const coords = snapTarget.position;
     const moved = translateObjects(figure, handleIds, subtractVectors(coords, point.coords));

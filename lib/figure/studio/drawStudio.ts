@@ -11,15 +11,10 @@ import { createCirclePath, drawDots, drawPaths, type PathStyle } from '@/lib/fig
 import type { Scene, Stroke, StrokePath } from '@/lib/figure/scene/scene';
 import { getBounds, getDistance, ORIGIN, type Vector } from '@/lib/figure/vector';
 import type { Size } from '@/lib/picture/cropRegion';
+import { recordPicture } from '@/lib/picture/encodeBitmap';
 
-import type { StudioState } from './studioState';
-import {
-  buildStudioScene,
-  convertToFigure,
-  getGridSpacing,
-  roundToGrid,
-  type Viewport,
-} from './viewport';
+import { getScene, type StudioState } from './studioState';
+import { convertToFigure, getGridSpacing, roundToGrid, type Viewport } from './viewport';
 
 const SIZES_DP = {
   gridDot: 2.4,
@@ -42,20 +37,17 @@ interface Painter {
   accent: string;
 }
 
-function recordPicture(
+function recordViewport(
   skia: SkiaApi,
   { zoom, offset }: Viewport,
-  { width, height }: Size,
+  canvasSize: Size,
   draw: (canvas: SkCanvas) => void,
 ): SkPicture {
-  const recorder = skia.PictureRecorder();
-  const canvas = recorder.beginRecording({ x: 0, y: 0, width, height });
-  canvas.translate(offset.x, offset.y);
-  canvas.scale(zoom, zoom);
-  draw(canvas);
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
+  return recordPicture(skia, canvasSize, (canvas) => {
+    canvas.translate(offset.x, offset.y);
+    canvas.scale(zoom, zoom);
+    draw(canvas);
+  });
 }
 
 export function recordGrid(skia: SkiaApi, viewport: Viewport, canvasSize: Size): SkPicture {
@@ -67,7 +59,9 @@ export function recordGrid(skia: SkiaApi, viewport: Viewport, canvasSize: Size):
     for (let x = start.x; x <= end.x + spacing; x += spacing) dots.push({ x, y });
   }
   const style = { color: palette.insetStrong, strokeWidth: SIZES_DP.gridDot / viewport.zoom };
-  return recordPicture(skia, viewport, canvasSize, (canvas) => drawDots(skia, canvas, dots, style));
+  return recordViewport(skia, viewport, canvasSize, (canvas) =>
+    drawDots(skia, canvas, dots, style),
+  );
 }
 
 function listCircles(centers: Vector[], radius: number): StrokePath[] {
@@ -137,15 +131,19 @@ function drawUnfinishedShape(painter: Painter, state: StudioState): void {
   drawActivePoints(painter, positions);
 }
 
-export function recordStudio(graphics: Graphics, state: StudioState, accent: string): SkPicture {
-  const { viewport, canvasSize, selectedId, snapTarget, drag, measureLabel } = state;
-  const figure = state.previewFigure ?? state.figure;
-  const scene = buildStudioScene(figure, viewport.zoom, measureLabel);
+function getHighlightedId({ sheet, drag, snapTarget, selectedId }: StudioState): number | null {
+  if (sheet?.kind === 'label') return sheet.objectId;
   // A dragged point that has joined another no longer exists under its own id.
-  const isJoining = drag?.kind === 'move' && snapTarget?.kind === 'point';
-  const highlightedId = isJoining ? snapTarget.pointId : selectedId;
+  return drag?.kind === 'move' && snapTarget?.kind === 'point' ? snapTarget.pointId : selectedId;
+}
 
-  return recordPicture(graphics.skia, viewport, canvasSize, (canvas) => {
+export function recordStudio(graphics: Graphics, state: StudioState, accent: string): SkPicture {
+  const { viewport, canvasSize, sheet } = state;
+  const figure = sheet?.kind === 'label' ? sheet.figure : (state.previewFigure ?? state.figure);
+  const scene = getScene({ ...state, figure });
+  const highlightedId = getHighlightedId(state);
+
+  return recordViewport(graphics.skia, viewport, canvasSize, (canvas) => {
     const painter: Painter = {
       draw: (paths, style) => drawPaths(graphics.skia, canvas, paths, style),
       dp: 1 / viewport.zoom,

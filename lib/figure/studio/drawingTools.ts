@@ -23,6 +23,8 @@ interface ToolDefinition {
   inputCount: number;
   /** The last input names an existing curve, so it may coincide with the first. */
   picksCurve?: boolean;
+  /** Straight lines join the inputs, so an input can snap to make its line parallel to another. */
+  joinsInputs?: boolean;
   /** Returns the id of the object to select. */
   build(builder: FigureBuilder, ...inputs: ToolInput[]): number | ToolError;
 }
@@ -33,6 +35,7 @@ function defineLineTool(
 ): ToolDefinition {
   return {
     inputCount: 2,
+    joinsInputs: true,
     build(builder, from, to) {
       const fromId = ensurePoint(builder, from.target, pointOptions);
       return builder.addLine([fromId, ensurePoint(builder, to.target, pointOptions)], style);
@@ -43,6 +46,7 @@ function defineLineTool(
 function definePolygonTool(inputCount: number): ToolDefinition {
   return {
     inputCount,
+    joinsInputs: true,
     build: (builder, ...inputs) =>
       builder.addPolygon(inputs.map(({ target }) => ensurePoint(builder, target))),
   };
@@ -85,6 +89,13 @@ const DEFINITIONS = {
     build(builder, center, rim) {
       const centerId = ensurePoint(builder, center.target, CENTER);
       return builder.addCircle([centerId, ensurePoint(builder, rim.target, HIDDEN_POINT)]);
+    },
+  },
+  ellipse: {
+    inputCount: 2,
+    build(builder, from, to) {
+      const fromId = ensurePoint(builder, from.target, HIDDEN_POINT);
+      return builder.addEllipse([fromId, ensurePoint(builder, to.target, HIDDEN_POINT)]);
     },
   },
   triangle: definePolygonTool(3),

@@ -1,15 +1,16 @@
 import { ExpressionSyntaxError } from '@/lib/calculator/compileExpression';
+import type { GraphSource } from '@/lib/figure/compileGraph';
 import type { Axes } from '@/lib/figure/figure';
-import { sampleGraph, type GraphSource } from '@/lib/figure/graphSampling';
+import { sampleGraph } from '@/lib/figure/graphSampling';
 
 /** Axes that reach this far are numbered in degrees: in radians a sine would be a blur. */
 const MIN_DEGREE_AXIS_LENGTH = 90;
 
-/** Removes a typed `y =` or `f(x) =`, and accepts a capital X. */
+/** Removes a typed `y =` or `f(x) =`, and accepts a capital X or Y. */
 export function normalizeExpression(text: string): string {
   return text
     .replace(/^\s*(y|[a-z]\s*\(\s*x\s*\))\s*=/i, '')
-    .replaceAll('X', 'x')
+    .replace(/[XY]/g, (letter) => letter.toLowerCase())
     .trim();
 }
 

@@ -21,6 +21,7 @@ function isZeroSize(object: FigureObject, getCoords: GetCoords): boolean {
   switch (object.kind) {
     case 'line':
     case 'circle':
+    case 'ellipse':
       return getDistance(getCoords(object.pointIds[0]), getCoords(object.pointIds[1])) < MIN_LENGTH;
     case 'polygon':
       return areCollinear(object.pointIds.map(getCoords));

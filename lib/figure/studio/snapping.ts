@@ -6,6 +6,7 @@ import {
   getNearestParameter,
   getParameterRange,
   isCircle,
+  projectOntoCurve,
   resolveArc,
   resolveCurve,
   type Curve,
@@ -19,6 +20,7 @@ import {
 } from '@/lib/figure/figure';
 import { intersectCurves } from '@/lib/figure/intersections';
 import {
+  addVectors,
   EPSILON,
   findMinimum,
   getDistance,
@@ -45,6 +47,8 @@ export interface DrawnCurve extends Curve {
 export interface SnapSources {
   points: PointObject[];
   curves: DrawnCurve[];
+  /** The other ends of the lines that end at the point being placed. */
+  anchors?: Vector[];
 }
 
 export interface SnapOptions {
@@ -55,7 +59,7 @@ export interface SnapOptions {
 
 export type SnapTarget = { position: Vector } & (
   | { kind: 'point'; pointId: number }
-  | { kind: 'intersection' | 'midpoint' | 'line' | 'circle'; constraint: Constraint }
+  | { kind: 'intersection' | 'midpoint' | 'parallel' | 'line' | 'circle'; constraint: Constraint }
   | { kind: 'free' }
 );
 
@@ -134,13 +138,56 @@ function findGridCrossing(curve: Curve, position: Vector, zoom: number): Vector 
   return evaluateCurve(curve, isShallow ? offset.x / delta.x : offset.y / delta.y);
 }
 
-/** Prefers a multiple of 15° on a circle, and the midpoint or a grid crossing on a line. */
-export function snapToCurve(curve: Curve, position: Vector, options: SnapOptions): SnapTarget {
+/** Returns where a line from an anchor meets `curve` while parallel to another, as DE ∥ BC. */
+function findParallelTarget(
+  { curves, anchors = [] }: SnapSources,
+  curve: Curve,
+  position: Vector,
+  tolerance: number,
+): SnapTarget | undefined {
+  const isOnLine = (line: Curve, anchor: Vector): boolean =>
+    getDistance(evaluateCurve(line, projectOntoCurve(line, anchor)), anchor) < EPSILON;
+  const crossings = anchors
+    .filter((anchor) => !isOnLine(curve, anchor))
+    .flatMap((anchor) =>
+      curves
+        .filter((line) => !isCircle(line) && !isOnLine(line, anchor))
+        .map((line) => ({
+          ...line,
+          from: anchor,
+          to: addVectors(anchor, subtractVectors(line.to, line.from)),
+        })),
+    )
+    .flatMap((parallel) => intersectCurves(curve, parallel));
+  const crossing = findMinimum(
+    crossings,
+    (candidate) => getDistance(candidate, position),
+    tolerance,
+  );
+  if (!crossing) return undefined;
+  const parameter = getNearestParameter(curve, crossing);
+  if (parameter !== projectOntoCurve(curve, crossing)) return undefined;
+  const constraint: Constraint = { type: 'onCurve', curve: curve.reference, parameter };
+  return { kind: 'parallel', position: crossing, constraint };
+}
+
+/** Prefers a multiple of 15° on a circle. On a line: a parallel, the midpoint, a grid crossing. */
+export function snapToCurve(
+  curve: Curve,
+  position: Vector,
+  options: SnapOptions,
+  sources?: SnapSources,
+): SnapTarget {
   const parameter = getNearestParameter(curve, position);
   if (!options.isSnapEnabled) return createCurveTarget(curve, parameter);
   if (isCircle(curve)) {
     return createCurveTarget(curve, Math.round(parameter / CIRCLE_ANGLE_STEP) * CIRCLE_ANGLE_STEP);
   }
+  const parallelTolerance = POINT_TOLERANCE_DP / options.zoom;
+  const parallelTarget =
+    sources &&
+    findParallelTarget(sources, curve, evaluateCurve(curve, parameter), parallelTolerance);
+  if (parallelTarget) return parallelTarget;
   const midpointDistance = Math.abs(parameter - 0.5) * getDistance(curve.from, curve.to);
   if (midpointDistance <= CURVE_TOLERANCE_DP / options.zoom) return createCurveTarget(curve, 0.5);
   const crossing = findGridCrossing(curve, position, options.zoom);
@@ -153,10 +200,11 @@ export function snapToGrid(position: Vector, { zoom, isSnapEnabled }: SnapOption
 
 /** Snaps to the first within reach of: a point, an intersection, a curve, the grid. */
 export function findSnapTarget(
-  { points, curves }: SnapSources,
+  sources: SnapSources,
   position: Vector,
   options: SnapOptions,
 ): SnapTarget {
+  const { points, curves } = sources;
   const { zoom, isSnapEnabled } = options;
   const pointTolerance = (isSnapEnabled ? POINT_TOLERANCE_DP : UNSNAPPED_POINT_TOLERANCE_DP) / zoom;
   const findPoint = (center: Vector, tolerance: number): PointObject | undefined =>
@@ -172,7 +220,7 @@ export function findSnapTarget(
     (candidate) => getDistance(candidate.position, position),
     curveTolerance,
   );
-  const curveTarget = nearbyCurves[0] && snapToCurve(nearbyCurves[0], position, options);
+  const curveTarget = nearbyCurves[0] && snapToCurve(nearbyCurves[0], position, options, sources);
   const gridTarget: SnapTarget = { kind: 'free', position: snapToGrid(position, options) };
   const target = intersection ?? curveTarget ?? gridTarget;
   const coincidentPoint = findPoint(target.position, EPSILON);

@@ -1,16 +1,15 @@
 /** The studio's response to its buttons and sheets. */
 import { convertToPosition, type AxisValues } from '@/lib/figure/axes';
+import type { GraphSource } from '@/lib/figure/compileGraph';
 import {
   AXES_ID,
   findObject,
   findPointAt,
   replaceObject,
   type Axes,
-  type Figure,
   type FigureObject,
 } from '@/lib/figure/figure';
 import { FigureBuilder } from '@/lib/figure/FigureBuilder';
-import type { GraphSource } from '@/lib/figure/graphSampling';
 import { isAxesTemplate, type TemplateName } from '@/lib/figure/templates';
 import { scaleVector, type Vector } from '@/lib/figure/vector';
 
@@ -19,6 +18,7 @@ import { createDragStep } from './dragging';
 import { STANDALONE_POINT } from './drawingTools';
 import { insertTemplate, setAxes } from './figureEdits';
 import type { Hit } from './hitTesting';
+import type { LabelTarget } from './labelTarget';
 import {
   commitFigure,
   fitFigure,
@@ -62,7 +62,7 @@ export function nudgeSelection(
 /** An empty `label` deletes a text object, and leaves any other object unlabelled. */
 export function setLabel(
   state: StudioState,
-  { figure, objectId }: { figure: Figure; objectId: number },
+  { figure, objectId }: LabelTarget,
   label: string,
 ): StudioState {
   const object = findObject(figure, objectId);

@@ -6,15 +6,16 @@ import type { Size } from '@/lib/picture/cropRegion';
 import type { ToolError, ToolInput } from './constructions';
 import type { DragStep } from './dragging';
 import type { Tool } from './drawingTools';
+import type { LabelTarget } from './labelTarget';
 import type { SnapOptions, SnapSources, SnapTarget } from './snapping';
-import { buildStudioScene, fitViewport, type Viewport } from './viewport';
+import { buildStudioScene, fitViewport, isFigureInView, type Viewport } from './viewport';
 
 const MAX_UNDO_COUNT = 200;
 
 export type StudioSheet =
   | { kind: 'templates' | 'axes' | 'plot' | 'parts' | 'size' | 'discard' }
-  /** `figure` holds the object, and becomes current only if the label is submitted. */
-  | { kind: 'label'; figure: Figure; objectId: number }
+  /** Its figure becomes current only if the label is submitted. */
+  | ({ kind: 'label' } & LabelTarget)
   | { kind: 'newText'; position: Vector }
   | { kind: 'graph'; objectId: number | null };
 
@@ -40,6 +41,8 @@ export interface StudioState {
   /** The inputs of the unfinished shape. */
   inputs: ToolInput[];
   toolError: ToolError | null;
+  /** True from opening with a recovered draft until the next touch, edit or change of tool. */
+  isDraftRestored: boolean;
   /** Where the finger came down on the canvas. A drag is recognised only after it has moved. */
   touchDownPosition: Vector;
   /** A second finger has joined this touch, so neither finger can tap or draw until the next. */
@@ -51,7 +54,7 @@ export interface StudioState {
 }
 
 export const NO_DRAG = { drag: null, previewFigure: null, snapTarget: null };
-const NO_PENDING_INPUT = { ...NO_DRAG, inputs: [], toolError: null };
+const NO_PENDING_INPUT = { ...NO_DRAG, inputs: [], toolError: null, isDraftRestored: false };
 
 export function createStudioState(figure: Figure, measureLabel: MeasureLabel): StudioState {
   return {
@@ -72,8 +75,8 @@ export function createStudioState(figure: Figure, measureLabel: MeasureLabel): S
   };
 }
 
-export function getScene({ figure, viewport, measureLabel }: StudioState): Scene {
-  return buildStudioScene(figure, viewport.zoom, measureLabel);
+export function getScene(state: StudioState): Scene {
+  return buildStudioScene(state, state.viewport.zoom);
 }
 
 export function getSnapOptions({ viewport, isSnapEnabled }: StudioState): SnapOptions {
@@ -83,6 +86,14 @@ export function getSnapOptions({ viewport, isSnapEnabled }: StudioState): SnapOp
 function showFigure(state: StudioState, figure: Figure, selectedId: number | null): StudioState {
   const exists = selectedId === AXES_ID ? figure.axes : findObject(figure, selectedId);
   return { ...state, ...NO_PENDING_INPUT, figure, selectedId: exists ? selectedId : null };
+}
+
+/** Pans and zooms out if `figure` would run off a canvas that showed the whole previous figure. */
+function keepInView(state: StudioState, figure: Figure): Viewport {
+  const { viewport } = state;
+  const content = { ...state, figure };
+  const leavesView = isFigureInView(state, viewport) && !isFigureInView(content, viewport);
+  return leavesView ? fitViewport(content, viewport.zoom) : viewport;
 }
 
 /** Makes `figure` current as one undo step, unless it is unchanged, and closes any sheet. */
@@ -95,7 +106,19 @@ export function commitFigure(
     return { ...showFigure(state, state.figure, selectedId), sheet: null };
   }
   const undoStack = [...state.undoStack, state.figure].slice(-MAX_UNDO_COUNT);
-  return { ...showFigure(state, figure, selectedId), undoStack, redoStack: [], sheet: null };
+  const viewport = keepInView(state, figure);
+  return {
+    ...showFigure(state, figure, selectedId),
+    viewport,
+    undoStack,
+    redoStack: [],
+    sheet: null,
+  };
+}
+
+/** Undo returns to the stored figure. */
+export function restoreDraft(state: StudioState, draft: Figure): StudioState {
+  return { ...commitFigure(state, draft), isDraftRestored: true };
 }
 
 /** Takes back the last input of an unfinished shape, or else the last edit. */
@@ -139,10 +162,8 @@ export function toggleSnapping(state: StudioState): StudioState {
 }
 
 export function fitFigure(state: StudioState): StudioState {
-  const { figure, canvasSize, measureLabel } = state;
-  if (canvasSize.width === 0) return state;
-  const viewport = fitViewport(figure, canvasSize, measureLabel);
-  return { ...state, viewport, isViewportFitted: true };
+  if (state.canvasSize.width === 0) return state;
+  return { ...state, viewport: fitViewport(state), isViewportFitted: true };
 }
 
 export function resizeCanvas(state: StudioState, canvasSize: Size): StudioState {

@@ -6,7 +6,9 @@ import {
   MARK_COUNTS,
   POINT_MARKERS,
   SHADINGS,
+  type Figure,
   type FigureObject,
+  type Shading,
 } from '@/lib/figure/figure';
 
 const BOOLEANS = [false, true] as const;
@@ -18,6 +20,7 @@ const STYLE_VALUES = {
   tickCount: MARK_COUNTS,
   parallelCount: MARK_COUNTS,
   isDashed: BOOLEANS,
+  isBackDashed: BOOLEANS,
   isThick: BOOLEANS,
   arrowheads: ARROWHEADS,
   extent: LINE_EXTENTS,
@@ -38,6 +41,7 @@ const PROPERTIES_BY_KIND: {
   line: ['tickCount', 'isDashed', 'parallelCount', 'arrowheads', 'extent', 'isThick'],
   polygon: ['shading'],
   circle: ['shading', 'isDashed'],
+  ellipse: ['isBackDashed'],
   arc: ['shading', 'isClockwise', 'closure', 'isDashed'],
   angle: ['mark', 'isReflex'],
   graph: ['isDashed'],
@@ -60,7 +64,7 @@ export interface StyleToggle {
 function isApplicable(object: StyledObject, property: StyleProperty, hasAxes: boolean): boolean {
   if (property === 'showsCoordinates') return hasAxes;
   if (property === 'isThick') return object.kind === 'line' && !object.style.isDashed;
-  return !(property === 'shading' && object.kind === 'arc' && object.style.closure === 'open');
+  return property !== 'shading' || getShading(object) !== null;
 }
 
 function createToggle(object: StyledObject, property: StyleProperty): StyleToggle {
@@ -82,4 +86,18 @@ export function listStyleToggles(object: FigureObject, hasAxes: boolean): StyleT
   return properties
     .filter((property) => isApplicable(object, property, hasAxes))
     .map((property) => createToggle(object, property));
+}
+
+/** `null` for an object that encloses no area. */
+function getShading(object: FigureObject): Shading | null {
+  if (object.kind === 'arc') return object.style.closure === 'open' ? null : object.style.shading;
+  return object.kind === 'polygon' || object.kind === 'circle' ? object.style.shading : null;
+}
+
+/** Returns an unshaded shape cut out of the figure's shading, or `null` if there is none to cut. */
+export function createShadingCutout(figure: Figure, object: FigureObject): FigureObject | null {
+  const shadings = figure.objects.map(getShading);
+  const isFigureShaded = shadings.includes('hatch') || shadings.includes('crossHatch');
+  if (object.kind === 'text' || getShading(object) !== 'none' || !isFigureShaded) return null;
+  return { ...object, style: { ...object.style, shading: 'white' } } as FigureObject;
 }

@@ -1,5 +1,4 @@
 /** The studio's response to touches. Positions are in dp from the canvas's top left corner. */
-import { findObject } from '@/lib/figure/figure';
 import {
   addVectors,
   getDistance,
@@ -12,6 +11,7 @@ import type { ToolInput } from './constructions';
 import { createDragStep } from './dragging';
 import { applyTool, DRAWING_TOOLS, isDrawingTool } from './drawingTools';
 import { findHit } from './hitTesting';
+import { findLabelTarget } from './labelTarget';
 import {
   collectSnapSources,
   findSnapTarget,
@@ -26,20 +26,27 @@ import {
   showSheet,
   type StudioState,
 } from './studioState';
-import { ensureSubsegment, findNearestSubsegment } from './subsegments';
 import { convertToFigure, zoomViewport, type Viewport } from './viewport';
 
 const MIN_POLYGON_VERTEX_COUNT = 3;
 const MIN_INPUT_DISTANCE_DP = 6;
 
 function beginTouch(state: StudioState): StudioState {
-  return { ...state, toolError: null, isViewportFitted: false };
+  return { ...state, toolError: null, isDraftRestored: false, isViewportFitted: false };
 }
 
-function readInput(state: StudioState, sources: SnapSources, canvasPosition: Vector): ToolInput {
+function readInput(
+  state: StudioState,
+  sources: SnapSources,
+  canvasPosition: Vector,
+  earlierInputs: ToolInput[] = state.inputs,
+): ToolInput {
   const touchPosition = convertToFigure(state.viewport, canvasPosition);
   const options = getSnapOptions(state);
-  return { ...options, touchPosition, target: findSnapTarget(sources, touchPosition, options) };
+  const joinsInputs = isDrawingTool(state.tool) && DRAWING_TOOLS[state.tool].joinsInputs;
+  const anchors = joinsInputs ? earlierInputs.slice(-1).map(({ target }) => target.position) : [];
+  const target = findSnapTarget({ ...sources, anchors }, touchPosition, options);
+  return { ...options, touchPosition, target };
 }
 
 export function canClosePolygon({ tool, inputs }: StudioState): boolean {
@@ -87,21 +94,12 @@ export function handleTap(previousState: StudioState, canvasPosition: Vector): S
   const position = convertToFigure(viewport, canvasPosition);
   const hit = findHit(figure, getScene(state), position, viewport.zoom);
   const selectedId = hit?.objectId ?? null;
-  const object = findObject(figure, selectedId);
   const isSecondTapOnLabel = hit?.part === 'label' && selectedId === state.selectedId;
-  if (object && 'label' in object && (tool === 'label' || isSecondTapOnLabel)) {
-    const subsegment =
-      object.kind === 'line' &&
-      hit?.part === 'object' &&
-      findNearestSubsegment(figure, object, position);
-    const target = subsegment
-      ? ensureSubsegment(figure, subsegment)
-      : { figure, objectId: object.id };
-    return showSheet({ ...state, selectedId }, { kind: 'label', ...target });
-  }
-  return tool === 'label'
-    ? showSheet({ ...state, selectedId: null }, { kind: 'newText', position })
-    : { ...state, selectedId };
+  if (tool === 'select' && !isSecondTapOnLabel) return { ...state, selectedId };
+  const target = findLabelTarget(figure, hit, position, viewport.zoom);
+  return target
+    ? showSheet({ ...state, selectedId }, { kind: 'label', ...target })
+    : showSheet({ ...state, selectedId: null }, { kind: 'newText', position });
 }
 
 export function recordTouchDown(state: StudioState, touchDownPosition: Vector): StudioState {
@@ -146,7 +144,7 @@ export function moveDrag(state: StudioState, canvasPosition: Vector): StudioStat
       return { ...state, previewFigure: result.figure, snapTarget: result.snapTarget ?? null };
     }
     case 'draw': {
-      const currentInput = readInput(state, drag.sources, canvasPosition);
+      const currentInput = readInput(state, drag.sources, canvasPosition, drag.inputs);
       const inputs = [...drag.inputs, currentInput];
       const isComplete = isDrawingTool(tool) && inputs.length === DRAWING_TOOLS[tool].inputCount;
       const result = isComplete ? applyTool(figure, tool, inputs) : null;

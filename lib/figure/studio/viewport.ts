@@ -17,14 +17,20 @@ const MIN_ZOOM = 0.25;
 const MAX_ZOOM = 6;
 const MAX_FITTED_ZOOM = 1.6;
 const FIT_MARGIN_DP = 12;
-/** Extra space at the top, where buttons cover a corner of the canvas. */
-const FIT_TOP_INSET_DP = 28;
-const FIT_ITERATION_COUNT = 3;
+/** A canvas whose shorter side exceeds this shows everything larger. */
+const PHONE_CANVAS_SIZE_DP = 400;
+const FIT_ITERATION_COUNT = 5;
 
 /** Maps figure units to dp on the canvas: `position * zoom + offset`. */
 export interface Viewport {
   zoom: number;
   offset: Vector;
+}
+
+interface CanvasContent {
+  figure: Figure;
+  canvasSize: Size;
+  measureLabel: MeasureLabel;
 }
 
 export function convertToFigure({ zoom, offset }: Viewport, canvasPosition: Vector): Vector {
@@ -45,28 +51,49 @@ export function zoomViewport(viewport: Viewport, factor: number, focus: Vector):
   return createViewport(zoom, convertToFigure(viewport, focus), focus);
 }
 
-/** Lays out `figure` with labels and lines of a constant size on the screen. */
-export function buildStudioScene(figure: Figure, zoom: number, measureLabel: MeasureLabel): Scene {
-  return buildScene(figure, LABEL_SIZE_DP / zoom, measureLabel);
+/** 1 on a phone, and about 1.7 on a tablet. */
+function getCanvasScale({ width, height }: Size): number {
+  return Math.max(1, Math.min(width, height) / PHONE_CANVAS_SIZE_DP);
 }
 
-/** Returns the viewport that centres the whole of `figure` on the canvas. */
-export function fitViewport(figure: Figure, canvas: Size, measureLabel: MeasureLabel): Viewport {
-  const canvasCenter = { x: canvas.width / 2, y: canvas.height / 2 };
-  let viewport = createViewport(1, ORIGIN, canvasCenter);
-  if (isFigureEmpty(figure)) return viewport;
-  const figureCenter = addVectors(canvasCenter, { x: 0, y: FIT_TOP_INSET_DP / 2 });
+/** Lays out `figure` with labels and lines of a constant size on the screen. */
+export function buildStudioScene(
+  { figure, canvasSize, measureLabel }: CanvasContent,
+  zoom: number,
+): Scene {
+  const labelSizeDp = LABEL_SIZE_DP * Math.sqrt(getCanvasScale(canvasSize));
+  return buildScene(figure, labelSizeDp / zoom, measureLabel);
+}
+
+/** Returns the viewport that centres the whole figure on the canvas. */
+export function fitViewport(content: CanvasContent, maxZoom = MAX_ZOOM): Viewport {
+  const { width, height } = content.canvasSize;
+  const canvasCenter = { x: width / 2, y: height / 2 };
+  const canvasScale = getCanvasScale(content.canvasSize);
+  const margin = FIT_MARGIN_DP * canvasScale;
+  let viewport = createViewport(canvasScale, ORIGIN, canvasCenter);
+  if (isFigureEmpty(content.figure)) return viewport;
   // The bounds include the labels, whose size in figure units depends on the zoom.
   for (let iteration = 0; iteration < FIT_ITERATION_COUNT; iteration++) {
-    const bounds = getSceneBounds(buildStudioScene(figure, viewport.zoom, measureLabel));
+    const bounds = getSceneBounds(buildStudioScene(content, viewport.zoom));
     const fittingZoom = Math.min(
-      (canvas.width - 2 * FIT_MARGIN_DP) / bounds.width,
-      (canvas.height - 2 * FIT_MARGIN_DP - FIT_TOP_INSET_DP) / bounds.height,
+      (width - 2 * margin) / bounds.width,
+      (height - 2 * margin) / bounds.height,
+      maxZoom,
     );
-    const zoom = clamp(fittingZoom, MIN_ZOOM, MAX_FITTED_ZOOM);
-    viewport = createViewport(zoom, getCenter(bounds), figureCenter);
+    const zoom = clamp(fittingZoom, MIN_ZOOM, MAX_FITTED_ZOOM * canvasScale);
+    viewport = createViewport(zoom, getCenter(bounds), canvasCenter);
   }
   return viewport;
+}
+
+export function isFigureInView(content: CanvasContent, viewport: Viewport): boolean {
+  const { canvasSize } = content;
+  const bounds = getSceneBounds(buildStudioScene(content, viewport.zoom));
+  const { x, y } = convertToCanvas(viewport, bounds);
+  const right = x + bounds.width * viewport.zoom;
+  const bottom = y + bounds.height * viewport.zoom;
+  return x >= 0 && y >= 0 && right <= canvasSize.width && bottom <= canvasSize.height;
 }
 
 /** The grid halves or doubles so that its dots stay apart on the screen. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { DatabaseReader, Transaction } from '@/lib/storage/database';
+import type { Transaction } from '@/lib/storage/database';
 import { readSetting, writeSetting, type SettingDefinition } from '@/lib/storage/settingRepository';
 
 const MAX_RECENT_COUNT = 8;
@@ -18,13 +18,6 @@ export const EQUATION_DRAFT: SettingDefinition<string | null> = {
   schema: z.string(),
   defaultValue: null,
 };
-
-/** An equation that was never inserted or discarded comes first. */
-export async function readRecentEquations(reader: DatabaseReader): Promise<string[]> {
-  const draft = await readSetting(reader, EQUATION_DRAFT);
-  const sources = await readSetting(reader, RECENT_EQUATIONS);
-  return draft ? [...new Set([draft, ...sources])] : sources;
-}
 
 export async function addRecentEquation(transaction: Transaction, latex: string): Promise<void> {
   const sources = new Set([latex, ...(await readSetting(transaction, RECENT_EQUATIONS))]);

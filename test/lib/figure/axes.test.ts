@@ -129,10 +129,34 @@ describe('graphs', () => {
     ['', 'syntax'],
     ['2x+', 'syntax'],
     ['x+y', 'syntax'],
+    ['x^2+y^2=4', 'syntax'],
+    ['x^2=4', 'syntax'],
+    ['x=y=2', 'syntax'],
+    ['x=9', 'notVisible'],
     ['x^2+100', 'notVisible'],
     ['tan(1000x)', 'notVisible'],
   ])('refuses "%s" as %s', (expression, expectedCode) => {
     expect(validateGraph({ expression, angleMode: 'rad' }, DEFAULT_AXES)).toBe(expectedCode);
+  });
+
+  test.each(['2x+3y=6', '2X + 3Y - 6 = 0', 'x/3+y/2=1'])('draws the line %s', (text) => {
+    const samples = sampleValues(normalizeExpression(text)).flat();
+
+    expect(samples.length).toBeGreaterThan(100);
+    for (const { xValue, yValue } of samples) expect(2 * xValue + 3 * yValue).toBeCloseTo(6);
+  });
+
+  test('draws a vertical line', () => {
+    expect(sampleValues('x = -2')).toEqual([
+      [
+        { xValue: -2, yValue: -5 },
+        { xValue: -2, yValue: 5 },
+      ],
+    ]);
+  });
+
+  test('typesets a typed equation for its label', () => {
+    expect(formatGraphEquation('2x-3y=-6')).toBe('2x − 3y = −6');
   });
 
   test('typesets a typed expression for its label', () => {

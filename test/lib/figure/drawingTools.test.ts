@@ -177,10 +177,10 @@ describe('tangents', () => {
   test('keeps both tangents touching when the external point moves', () => {
     const studio = drawCircle().tapWith('tangent', [300, 0], [0, 100]);
 
-    studio.movePoint('A', [200, 0]);
+    studio.movePoint('P', [200, 0]);
 
-    expect(studio.getPosition('B')).toEqual([50, -86.6]);
-    expect(studio.getPosition('C')).toEqual([50, 86.6]);
+    expect(studio.getPosition('A')).toEqual([50, -86.6]);
+    expect(studio.getPosition('B')).toEqual([50, 86.6]);
   });
 
   test('draws the tangent at a point of the circle at right angles to the radius', () => {
@@ -199,6 +199,6 @@ describe('tangents', () => {
   test('does not let the external point be dragged into the circle', () => {
     const studio = drawCircle().tapWith('tangent', [300, 0], [0, 100]);
 
-    expect(studio.movePoint('A', [40, 0]).getPosition('A')).toEqual([300, 0]);
+    expect(studio.movePoint('P', [40, 0]).getPosition('P')).toEqual([300, 0]);
   });
 });

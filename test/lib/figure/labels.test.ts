@@ -1,7 +1,7 @@
 import { findUnusedLabel, normalizeLabel, splitLabelRuns } from '@/lib/figure/labelText';
 import { containsPosition } from '@/lib/figure/polygons';
 import { finishShape } from '@/lib/figure/studio/touchHandling';
-import { drawCircle, StudioDriver, type Position } from '@/test/support/studioDriver';
+import { drawCircle, drawTriangle, StudioDriver, type Position } from '@/test/support/studioDriver';
 
 test.each<[string, Position[]]>([
   [
@@ -81,4 +81,19 @@ test.each([
   const italicRuns = splitLabelRuns(label).filter(({ isItalic }) => isItalic);
 
   expect(italicRuns.map(({ text }) => text)).toEqual(expectedRuns);
+});
+
+test.each<[string, Position]>([
+  ['Angle ABC', [26, 182]],
+  ['Segment BC', [40, 197]],
+])('labels %s for a tap at %j, in a triangle without angle marks', (expectedName, position) => {
+  const studio = drawTriangle().tapWith('label', position).enterLabel('x');
+
+  expect(studio.getSelectionName()).toBe(expectedName);
+});
+
+test('marks a corner only once its label is entered', () => {
+  expect(drawTriangle().tapWith('label', [26, 182]).state.figure).toEqual(
+    drawTriangle().state.figure,
+  );
 });

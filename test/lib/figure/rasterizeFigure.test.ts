@@ -25,9 +25,9 @@ beforeAll(async () => {
   measureLabel = createLabelMeasurer(graphics);
 });
 
-function renderBitmap(figure: Figure, widthPt: number) {
+async function renderBitmap(figure: Figure, widthPt: number) {
   const size = calculateFigureSize(figure, widthPt, measureLabel);
-  return decodeBitmap(rasterizeFigure(graphics, figure, size));
+  return decodeBitmap(await rasterizeFigure(graphics, figure, size));
 }
 
 /** Returns the grey levels of a short row of pixels a little above the centre. */

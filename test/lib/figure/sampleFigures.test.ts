@@ -70,7 +70,7 @@ const DRAWINGS: [SampleFigureName, () => StudioDriver][] = [
 ];
 
 async function renderPixels(figure: Figure) {
-  const base64 = rasterizeFigure(
+  const base64 = await rasterizeFigure(
     await loadNodeGraphics(),
     figure,
     { widthPt: 200, heightPt: 200 },

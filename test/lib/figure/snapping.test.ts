@@ -1,5 +1,6 @@
 import { toggleSnapping } from '@/lib/figure/studio/studioState';
 import { zoomCanvas } from '@/lib/figure/studio/touchHandling';
+import { addTemplate } from '@/lib/figure/templates';
 import { drawCircle, drawTriangle, StudioDriver } from '@/test/support/studioDriver';
 
 test('snaps to the grid', () => {
@@ -94,4 +95,30 @@ test('levels a segment between two sides of a triangle with its base', () => {
     [56, 60],
     [128, 60],
   ]);
+});
+
+describe('parallel lines', () => {
+  test('prefers a parallel to a nearer midpoint', () => {
+    const studio = drawTriangle().tapWith('segment', [48, 80], [153, 92]);
+
+    expect(studio.getPosition('E')).toEqual([144, 80]);
+  });
+
+  test('snaps parallel to a slanting side', () => {
+    const studio = drawTriangle().dragWith('segment', [60, 200], [24, 142]);
+
+    expect(studio.getPosition('E')).toEqual([20, 150]);
+  });
+
+  test('snaps a moved end back to the parallel', () => {
+    const studio = drawTriangle().tapWith('segment', [60, 200], [56, 60]);
+
+    expect(studio.movePoint('E', [24, 142]).getPosition('E')).toEqual([20, 150]);
+  });
+
+  test('keeps DE parallel to BC when a vertex of the template moves', () => {
+    const studio = new StudioDriver(addTemplate('similarTriangles')).movePoint('A', [-40, -100]);
+
+    expect(studio.getPosition('D')[1]).toBe(studio.getPosition('E')[1]);
+  });
 });

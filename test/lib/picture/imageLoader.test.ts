@@ -43,10 +43,10 @@ test('keeps line art as a PNG', async () => {
 
 test('turns transparent pixels white when a PNG becomes a JPEG', async () => {
   const { services } = await setUpLoader();
-  const { skia } = await services.loadGraphics();
-  const transparentPng = skia.Surface.Make(8, 8)!.makeImageSnapshot().encodeToBase64();
+  const graphics = await services.loadGraphics();
+  const transparentPng = graphics.skia.Surface.Make(8, 8)!.makeImageSnapshot().encodeToBase64();
 
-  const { pixels } = await decodeBitmap(convertPngToJpeg(skia, transparentPng));
+  const { pixels } = await decodeBitmap(await convertPngToJpeg(graphics, transparentPng));
 
   expect(Math.min(...pixels)).toBe(255);
 });

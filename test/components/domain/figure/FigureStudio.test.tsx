@@ -1,45 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { FigureStudio } from '@/components/domain/figure/FigureStudio';
-import { createSampleFigure, SAMPLE_FIGURES, writeSampleFigures } from '@/dev/seeds/sampleFigures';
+import { createSampleFigure, SAMPLE_FIGURES } from '@/dev/seeds/sampleFigures';
 import { getObjects } from '@/lib/figure/figure';
 import { describeObject } from '@/lib/figure/studio/descriptions';
 import { POINTS_PER_CM } from '@/lib/figure/studio/widthChoices';
-import type { FigureNode } from '@/lib/richText/types';
 import { readFigure } from '@/lib/storage/figureRepository';
-import { advanceTime, enterText, pressControl, renderInApp } from '@/test/support/renderApp';
+import { enterText, pressControl } from '@/test/support/renderApp';
+import { renderStudio, selectPart, tapCanvas } from '@/test/support/renderStudio';
 import { fillStorage, freeStorage } from '@/test/support/storageFaults';
 
 const RIGHT_TRIANGLE = SAMPLE_FIGURES.rightTriangle.attrs;
-
-async function renderStudio(initialFigure: FigureNode['attrs'] | null = null, maxWidthPt = 450) {
-  const callbacks = { onSubmit: jest.fn(), onClose: jest.fn() };
-  const { database } = await renderInApp(
-    <FigureStudio initialFigure={initialFigure} maxWidthPt={maxWidthPt} {...callbacks} />,
-    { seed: writeSampleFigures },
-  );
-
-  async function saveFigure() {
-    await pressControl('Save');
-    await pressControl(/^(Insert|Update)$/);
-    const [attrs] = callbacks.onSubmit.mock.lastCall;
-    return { attrs, figure: (await readFigure(database, attrs.figureId))! };
-  }
-  return { ...callbacks, database, saveFigure };
-}
-
-async function tapCanvas(...positions: [x: number, y: number][]) {
-  for (const [x, y] of positions) {
-    act(() => fireGestureHandler(getByGestureTestId('studio-tap'), [{ x, y }]));
-  }
-  await advanceTime(0);
-}
-
-async function selectPart(name: string) {
-  await pressControl('Parts of the diagram');
-  await pressControl(name);
-}
 
 test('stores a polygon drawn by taps', async () => {
   const { saveFigure } = await renderStudio();
@@ -106,7 +76,7 @@ test('keeps the width and wrap of a reopened figure', async () => {
 });
 
 test('clamps the width to a narrow column', async () => {
-  const { saveFigure } = await renderStudio(RIGHT_TRIANGLE, 100);
+  const { saveFigure } = await renderStudio(RIGHT_TRIANGLE, { maxWidthPt: 100 });
 
   expect((await saveFigure()).attrs.widthPt).toBeLessThanOrEqual(100);
 });
@@ -134,6 +104,64 @@ test('inserts a symbol at the caret of a label', async () => {
   expect(getObjects((await saveFigure()).figure, 'line')[0].label).toBe('1√2 m');
 });
 
+test('selects the whole label, so that typing replaces it', async () => {
+  await renderStudio(RIGHT_TRIANGLE);
+  await selectPart('Segment BC');
+
+  await pressControl('Edit label');
+
+  expect(screen.getByLabelText('Label text')).toHaveProp('selection', { start: 0, end: 4 });
+});
+
+test.each([
+  ['A′', 'A′'],
+  ['θ', 'θ'],
+])('the key %s turns the selected label A into %s', async (caption, expectedLabel) => {
+  await renderStudio(RIGHT_TRIANGLE);
+  await selectPart('Point A');
+  await pressControl('Edit label');
+
+  await pressControl(`Insert ${caption}`);
+
+  expect(screen.getByLabelText('Label text')).toHaveDisplayValue(expectedLabel);
+});
+
+test('widens an angle across the line that divides it', async () => {
+  const { saveFigure } = await renderStudio();
+  await pressControl('Segment', 'radio');
+  await tapCanvas([0, 0], [200, 0], [0, 0], [200, 100], [0, 0], [100, 200]);
+  await pressControl('Angle', 'radio');
+  await tapCanvas([40, 8]);
+
+  await pressControl('Whole angle BAD');
+
+  const { figure } = await saveFigure();
+  expect(getObjects(figure, 'angle').map((angle) => describeObject(figure, angle))).toEqual([
+    'Angle BAD',
+  ]);
+});
+
+test('cuts a circle out of a shaded shape with one tap', async () => {
+  const { saveFigure } = await renderStudio(RIGHT_TRIANGLE);
+  await selectPart('Triangle ABC');
+  await pressControl('Shade', 'checkbox');
+  await pressControl('Circle', 'radio');
+  await tapCanvas([60, 100], [80, 100]);
+
+  await pressControl('Leave white');
+
+  expect(getObjects((await saveFigure()).figure, 'circle')[0].style.shading).toBe('white');
+});
+
+test('offers the tangent tool right after a circle is drawn', async () => {
+  await renderStudio();
+  await pressControl('Circle', 'radio');
+
+  await tapCanvas([100, 100], [160, 100]);
+
+  expect(screen.getByRole('radio', { name: 'Tangent' })).toBeOnTheScreen();
+});
+
 test.each([
   ['x from', '5', /more than “from”/],
   ['y step', '0', /more than 0/],
@@ -158,7 +186,7 @@ test('plots a point and a graph on new axes', async () => {
   await enterText('y', '2');
   await pressControl('Plot');
   await pressControl('Graph');
-  await enterText('y =', 'y = x^2');
+  await enterText('Equation', 'y = x^2');
   await pressControl('Draw graph');
 
   expect((await saveFigure()).figure.objects).toMatchObject([

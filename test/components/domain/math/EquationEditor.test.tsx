@@ -1,8 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { EquationEditor } from '@/components/domain/math/EquationEditor';
-import { addRecentEquation, readRecentEquations } from '@/lib/math/keyboard/recentEquations';
+import {
+  addRecentEquation,
+  EQUATION_DRAFT,
+  RECENT_EQUATIONS,
+} from '@/lib/math/keyboard/recentEquations';
 import { AUTOSAVE_DELAY_MS } from '@/lib/storage/autosave';
+import { readSetting, writeSetting } from '@/lib/storage/settingRepository';
 import { QUADRATIC_FORMULA, QUADRATIC_FORMULA_KEYS } from '@/test/support/mathKeys';
 import { advanceTime, enterText, renderInApp } from '@/test/support/renderApp';
 
@@ -149,7 +154,7 @@ test('an inserted equation joins the recent ones', async () => {
 
   await tapControls('x, Square, Insert');
 
-  expect(await readRecentEquations(database)).toEqual(['x^{2}']);
+  expect(await readSetting(database, RECENT_EQUATIONS)).toEqual(['x^{2}']);
 });
 
 test('a recent equation goes in at the caret', async () => {
@@ -160,16 +165,26 @@ test('a recent equation goes in at the caret', async () => {
   expectPreview('2\\pi r');
 });
 
-test('an equation that is still open is stored as the most recent one', async () => {
+test('an equation that is still open is stored as a draft', async () => {
   const { database } = await renderEditor();
 
   await tapControls('x, Fraction');
   await advanceTime(AUTOSAVE_DELAY_MS);
 
-  expect(await readRecentEquations(database)).toEqual(['\\frac{x}{}']);
+  expect(await readSetting(database, EQUATION_DRAFT)).toBe('\\frac{x}{}');
 });
 
-test('a discarded equation does not join the recent ones', async () => {
+test('the draft of a killed process is offered as a recent equation', async () => {
+  await renderEditor(undefined, {
+    seed: (transaction) => writeSetting(transaction, EQUATION_DRAFT, '\\frac{x}{}'),
+  });
+
+  await tapControls('Recent: \\frac{x}{}, 2');
+
+  expectPreview('\\frac{x}{2}');
+});
+
+test('a discarded equation leaves no draft', async () => {
   const { database } = await renderEditor();
   await tapControls('x');
   await advanceTime(AUTOSAVE_DELAY_MS);
@@ -177,7 +192,7 @@ test('a discarded equation does not join the recent ones', async () => {
   await tapControls('Close, Discard');
   await advanceTime(AUTOSAVE_DELAY_MS);
 
-  expect(await readRecentEquations(database)).toEqual([]);
+  expect(await readSetting(database, EQUATION_DRAFT)).toBeNull();
 });
 
 test('the subject tab last used follows the general tabs when the keys are next shown', async () => {
