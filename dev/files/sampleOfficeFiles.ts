@@ -21,6 +21,18 @@ export function createWorkbook(
   return new Uint8Array(write(workbook, { type: 'buffer', bookSST: true, compression: true }));
 }
 
+/** Writes an XLSX file with one sheet, which hides some of its rows and one column. */
+export function createFilteredWorkbook(
+  rows: unknown[][],
+  isRowHidden: (rowIndex: number) => boolean,
+  hiddenColumnIndex: number,
+): Uint8Array {
+  const worksheet = utils.aoa_to_sheet(rows, { dense: true });
+  worksheet['!rows'] = rows.map((_, rowIndex) => ({ hidden: isRowHidden(rowIndex) }));
+  worksheet['!cols'] = rows[0]?.map((_, index) => ({ hidden: index === hiddenColumnIndex }));
+  return new Uint8Array(write(utils.book_new(worksheet), { type: 'buffer' }));
+}
+
 function buildRelationships(type: string, targets: string[]): string {
   const relationships = targets.map(
     (target, index) =>

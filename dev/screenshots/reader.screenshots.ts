@@ -14,12 +14,20 @@ import {
 
 import { openApp, tapButton } from '@/dev/browser/appPage';
 import { pickReaderFile, searchPdf } from '@/dev/browser/toolPages';
-import { createPresentation, createWorkbook, LESSON_SLIDES } from '@/dev/files/sampleOfficeFiles';
+import {
+  createFilteredWorkbook,
+  createPresentation,
+  createWorkbook,
+  LESSON_SLIDES,
+} from '@/dev/files/sampleOfficeFiles';
 import { createSamplePdf, NOTES_PAGES } from '@/dev/files/samplePdf';
 import { createMarkRows, MEETING_NOTES } from '@/dev/files/sampleTexts';
 
 import type { ScreenshotScenarios } from './scenario';
 
+const HIGHLIGHT_TIMEOUT_MS = 1000;
+const LONG_FILE_NAME =
+  'कक्षा 10 अर्धवार्षिक परीक्षा, consolidated marks of all sections (final) v3.xlsx';
 const PICTURE_BYTES = readFileSync(path.join(__dirname, '../../assets/icon.png'));
 
 function createWorksheetDocx(): Promise<Uint8Array> {
@@ -60,9 +68,12 @@ export const scenarios: ScreenshotScenarios = {
     await page.getByText('4 matches').waitFor();
     await captureScreenshot('reader-pdf-matches');
     await tapButton(page, 'Previous match');
+    await page.waitForTimeout(HIGHLIGHT_TIMEOUT_MS);
     await captureScreenshot('reader-pdf-match');
     await page.getByRole('searchbox').fill('prism');
     await captureScreenshot('reader-pdf-no-matches');
+    await page.getByRole('searchbox').fill('दर्पण');
+    await captureScreenshot('reader-pdf-no-matches-hindi');
     await tapButton(page, 'Back');
 
     await pickReaderFile(page, 'Scan 0042.pdf', createSamplePdf([[]]));
@@ -107,11 +118,19 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('reader-sheet-empty');
     await tapButton(page, 'Back');
 
+    const filteredWorkbook = createFilteredWorkbook(
+      createMarkRows(8),
+      (index) => index % 3 === 2,
+      2,
+    );
+    await captureFile('reader-sheet-hidden', LONG_FILE_NAME, filteredWorkbook, 'Aarav');
     const presentation = await createPresentation(LESSON_SLIDES, PICTURE_BYTES);
     await captureFile('reader-slides', 'Photosynthesis.pptx', presentation, 'The starch test');
     await captureFile('reader-text', 'Staff meeting.txt', MEETING_NOTES, 'science exhibition');
     await captureFile('reader-legacy', 'Circular 2009.doc', 'DOC', 'Open in another app');
     await captureFile('reader-unsupported', 'Assembly.mp3', 'ID3', 'Open in another app');
+    await captureFile('reader-backup', 'Chalkleaf backup 2027-01-13.tar', 'tar', 'Go to Backup');
+    await captureFile('reader-too-large', 'Log.txt', 'a'.repeat(6_000_000), 'larger than');
     await captureFile('reader-corrupt', 'Timetable.xlsx', workbook.subarray(0, 900), 'incomplete');
     await pickReaderFile(page, 'Worksheet 3.docx', await createWorksheetDocx());
     await page.getByText('Linear').filter({ visible: true }).first().waitFor();
@@ -123,5 +142,11 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('reader-recent');
     await tapButton(page, 'More actions for Staff meeting.txt');
     await captureScreenshot('reader-recent-menu');
+    await tapButton(page, 'Rename');
+    await captureScreenshot('reader-recent-rename');
+    await tapButton(page, 'Close');
+    await tapButton(page, `More actions for ${LONG_FILE_NAME}`);
+    await tapButton(page, 'Remove from recent files');
+    await captureScreenshot('reader-recent-remove');
   },
 };

@@ -19,6 +19,11 @@ const manifestSchema = versionSchema.extend({ createdAt: z.iso.datetime() });
 
 export type Manifest = z.infer<typeof manifestSchema>;
 
+/** Allows for the suffixes and underscores that other apps add to a name. */
+export function isBackupFileName(name: string): boolean {
+  return /^Chalkleaf.*\.tar$/i.test(name);
+}
+
 export function formatManifest(timestamp: number): string {
   const manifest: Manifest = {
     formatVersion: BACKUP_FORMAT_VERSION,

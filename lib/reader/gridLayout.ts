@@ -1,6 +1,6 @@
 import { clamp } from '@/lib/common/numbers';
 
-import { countColumns } from './sheet';
+import { countColumns, MAX_COLUMN_COUNT, NO_HIDDEN_INDEXES, type HiddenIndexes } from './sheet';
 
 const MIN_COLUMN_WIDTH = 64;
 const MAX_COLUMN_WIDTH = 220;
@@ -20,18 +20,19 @@ export interface GridCell extends GridColumn {
 
 /** Whether `text` is a number, amount, date or time, which a grid sets flush right. */
 export function isNumericText(text: string): boolean {
-  return /\d/.test(text) && /^[\d\s.,:/%()+\-E$₹€£]+$/.test(text);
+  return /\d/.test(text) && /^[\d\s.,:/%()+\-$₹€£]+(E[+-]\d+)?$/.test(text);
 }
 
 function estimateCellWidth(text: string, fontScale: number): number {
   return Math.ceil(text.length * CHARACTER_WIDTH * fontScale) + CELL_PADDING;
 }
 
-/** Sizes each column to its first rows, and adds empty columns up to `minTotalWidth`. */
+/** Sizes each visible column to its first rows, and adds empty columns up to `minTotalWidth`. */
 export function layOutColumns(
   rows: string[][],
   minTotalWidth: number,
   fontScale = 1,
+  hidden = NO_HIDDEN_INDEXES,
 ): GridColumn[] {
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
   // A row with one cell is a title, which runs on over its empty neighbours instead.
@@ -40,7 +41,9 @@ export function layOutColumns(
   );
   const columnCount = countColumns(rows);
   const columns: GridColumn[] = [];
-  for (let index = 0, left = 0; index < columnCount || left < minTotalWidth; index++) {
+  for (let index = 0, left = 0; index < MAX_COLUMN_COUNT; index++) {
+    if (index >= columnCount && left >= minTotalWidth) break;
+    if (hidden.columns.has(index)) continue;
     const textWidth = Math.max(
       ...tableRows.map((row) => estimateCellWidth(row[index] ?? '', fontScale)),
     );
@@ -49,6 +52,19 @@ export function layOutColumns(
     left += width;
   }
   return columns;
+}
+
+/** Lists the indexes of the visible rows, then of empty rows up to `minCount` in all. */
+export function listRowIndexes(
+  rowCount: number,
+  minCount: number,
+  hidden: HiddenIndexes,
+): number[] {
+  const indexes: number[] = [];
+  for (let index = 0; index < rowCount || indexes.length < minCount; index++) {
+    if (!hidden.rows.has(index)) indexes.push(index);
+  }
+  return indexes;
 }
 
 export function selectVisible<Item extends GridColumn>(

@@ -6,6 +6,7 @@ import { FileFormatError } from '@/lib/office/fileFormatError';
 import { findMainPartPath, readRelationships } from '@/lib/office/relationships';
 import { readZipDirectory } from '@/lib/office/zipDirectory';
 
+import { findHiddenIndexes } from './hiddenIndexes';
 import { applyNumberFormats } from './numberFormats';
 import { selectSharedStrings, splitSharedStrings } from './sharedStrings';
 import { parseNextChunk, type ChunkParser, type Sheet } from './sheet';
@@ -103,7 +104,11 @@ export async function readWorkbook(bytes: Uint8Array, locale?: string): Promise<
       const { worksheetXml, stringsXml } = selectSharedStrings(xml, strings);
       const parts = new Map(sharedParts).set(path, utf8fromStringLoose(worksheetXml));
       if (stringsPath) parts.set(stringsPath, utf8fromStringLoose(stringsXml));
-      return { worksheet: parseWorksheet(parts, sheetIndex, locale), rowOffset: 0 };
+      return {
+        worksheet: parseWorksheet(parts, sheetIndex, locale),
+        rowOffset: 0,
+        hidden: findHiddenIndexes(xml),
+      };
     });
   }
 

@@ -5,11 +5,16 @@ import { yieldToEventLoop } from '@/lib/common/scheduling';
 import { ReaderError } from './readerError';
 
 const MAX_ROW_COUNT = 100_000;
-const MAX_COLUMN_COUNT = 1000;
+export const MAX_COLUMN_COUNT = 1000;
+
+/** The rows and columns that a workbook hides, by hand or with a filter. */
+export type HiddenIndexes = Record<'rows' | 'columns', ReadonlySet<number>>;
+export const NO_HIDDEN_INDEXES: HiddenIndexes = { rows: new Set(), columns: new Set() };
 
 /** The rows that have been parsed so far, as displayed text. `rows[0][0]` is A1. */
 export interface SheetRows {
   rows: string[][];
+  hidden: HiddenIndexes;
   /** Parses the next chunk. `null` after the last one. */
   readMore: (() => Promise<SheetRows>) | null;
 }
@@ -21,7 +26,7 @@ export interface Sheet {
 }
 
 /** Returns a dense worksheet, and the sheet's row index at which its row 0 belongs. */
-export type ChunkParser = () => { worksheet: WorkSheet; rowOffset: number };
+export type ChunkParser = () => { worksheet: WorkSheet; rowOffset: number; hidden?: HiddenIndexes };
 
 export function assertSheetSize(rowCount: number, columnCount: number): void {
   if (rowCount <= MAX_ROW_COUNT && columnCount <= MAX_COLUMN_COUNT) return;
@@ -44,20 +49,39 @@ function appendRows(rows: string[][], { worksheet, rowOffset }: ReturnType<Chunk
   });
 }
 
-/** Parses up to the first chunk that adds rows: a sheet can hold thousands of blank ones. */
+/** Parses up to the first chunk that adds a visible row: thousands can be blank or hidden. */
 export async function parseNextChunk(
   chunkParsers: ChunkParser[],
-  previousRows: string[][] = [],
+  previous: Omit<SheetRows, 'readMore'> = { rows: [], hidden: NO_HIDDEN_INDEXES },
 ): Promise<SheetRows> {
-  const rows = [...previousRows];
+  const rows = [...previous.rows];
+  const hidden = { ...previous.hidden, rows: new Set(previous.hidden.rows) };
+  let hasVisibleRow = false;
   for (const [index, parseChunk] of chunkParsers.entries()) {
-    if (rows.length > previousRows.length) {
-      return { rows, readMore: () => parseNextChunk(chunkParsers.slice(index), rows) };
+    if (hasVisibleRow) {
+      const remainingParsers = chunkParsers.slice(index);
+      return { rows, hidden, readMore: () => parseNextChunk(remainingParsers, { rows, hidden }) };
     }
     if (index > 0) await yieldToEventLoop();
-    appendRows(rows, parseChunk());
+    const chunk = parseChunk();
+    const startIndex = rows.length;
+    appendRows(rows, chunk);
+    chunk.hidden?.rows.forEach((rowIndex) => hidden.rows.add(rowIndex));
+    hidden.columns = chunk.hidden?.columns ?? hidden.columns;
+    hasVisibleRow = rows
+      .slice(startIndex)
+      .some((_, offset) => !hidden.rows.has(startIndex + offset));
   }
-  return { rows, readMore: null };
+  return { rows, hidden, readMore: null };
+}
+
+export function hasHiddenText({ rows, hidden }: SheetRows): boolean {
+  if (hidden.rows.size + hidden.columns.size === 0) return false;
+  return rows.some((row, rowIndex) =>
+    row.some(
+      (text, index) => text !== '' && (hidden.rows.has(rowIndex) || hidden.columns.has(index)),
+    ),
+  );
 }
 
 export function countColumns(rows: string[][]): number {

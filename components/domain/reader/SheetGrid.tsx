@@ -11,27 +11,32 @@ import {
 
 import { AppText } from '@/components/ui/AppText';
 import { palette, sizes, space } from '@/constants/tokens';
-import { layOutCells, layOutColumns, selectVisible } from '@/lib/reader/gridLayout';
-import { formatColumnName, type CellPosition } from '@/lib/reader/sheet';
+import { layOutCells, layOutColumns, listRowIndexes, selectVisible } from '@/lib/reader/gridLayout';
+import { formatColumnName, type CellPosition, type HiddenIndexes } from '@/lib/reader/sheet';
 
 import { CellContentBar } from './CellContentBar';
-import { ROW_HEADER_WIDTH, SheetRow } from './SheetRow';
+import { ROW_HEADER_WIDTH, ROW_HEIGHT, SheetRow } from './SheetRow';
 
 /** Columns are mounted in steps of this width, one step beyond each edge of the viewport. */
 const WINDOW_STEP = 240;
 
 export interface SheetGridProps {
   rows: string[][];
+  hidden: HiddenIndexes;
   onEndReached: () => void;
 }
 
 /** A grid with fixed headers that mounts only the rows and columns near the viewport. */
-export function SheetGrid({ rows, onEndReached }: SheetGridProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+export function SheetGrid({ rows, hidden, onEndReached }: SheetGridProps): ReactNode {
+  const { width, height, fontScale } = useWindowDimensions();
   const viewportWidth = Math.min(width, sizes.contentMaxWidth) - ROW_HEADER_WIDTH;
   const columns = useMemo(
-    () => layOutColumns(rows, viewportWidth, fontScale),
-    [rows, viewportWidth, fontScale],
+    () => layOutColumns(rows, viewportWidth, fontScale, hidden),
+    [rows, viewportWidth, fontScale, hidden],
+  );
+  const rowIndexes = useMemo(
+    () => listRowIndexes(rows.length, height / ROW_HEIGHT, hidden),
+    [rows, height, hidden],
   );
   const [selection, setSelection] = useState<CellPosition | null>(null);
   const [scrollX] = useState(() => new Animated.Value(0));
@@ -81,16 +86,20 @@ export function SheetGrid({ rows, onEndReached }: SheetGridProps): ReactNode {
             ))}
           </View>
           <FlashList
-            data={rows}
+            data={rowIndexes}
             onEndReached={onEndReached}
             onEndReachedThreshold={2}
             maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item, index }) => (
+            renderItem={({ item: rowIndex }) => (
               <SheetRow
-                rowIndex={index}
-                cells={selectVisible(layOutCells(item, columns, fontScale), left, right)}
+                rowIndex={rowIndex}
+                cells={selectVisible(
+                  layOutCells(rows[rowIndex] ?? [], columns, fontScale),
+                  left,
+                  right,
+                )}
                 selectedColumnIndex={
-                  selection?.rowIndex === index ? selection.columnIndex : undefined
+                  selection?.rowIndex === rowIndex ? selection.columnIndex : undefined
                 }
                 scrollX={scrollX}
                 onSelect={setSelection}

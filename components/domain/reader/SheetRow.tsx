@@ -8,7 +8,7 @@ import { isNumericText, type GridCell } from '@/lib/reader/gridLayout';
 import { formatCellAddress, type CellPosition } from '@/lib/reader/sheet';
 
 export const ROW_HEADER_WIDTH = 48;
-const ROW_HEIGHT = sizes.touchTarget;
+export const ROW_HEIGHT = sizes.touchTarget;
 
 export interface SheetRowProps {
   rowIndex: number;
@@ -73,5 +73,9 @@ const styles = StyleSheet.create({
     backgroundColor: palette.inset,
   },
   cell: { ...gridLines, paddingHorizontal: space.sm, paddingVertical: space.md - 1 },
-  selected: { color: tones.tools.accent, backgroundColor: tones.tools.tint },
+  selected: {
+    color: tones.tools.accent,
+    backgroundColor: tones.tools.tint,
+    boxShadow: `inset 0 0 0 2px ${tones.tools.accent}`,
+  },
 });

@@ -10,20 +10,27 @@ import type { SlideBlock, SlideTable } from '@/lib/reader/slide';
 import { SlidePictureView } from './SlidePictureView';
 import { SlideTextView } from './SlideTextView';
 
-const TABLE_COLUMN_WIDTH = 97;
+/** A small phone shows three columns and part of a fourth, which invites a scroll. */
+const MIN_COLUMN_WIDTH = 88;
 
 export interface SlideBlockViewProps {
   block: SlideBlock;
 }
 
-function renderTableRow(cells: SlideTable['rows'][number], rowIndex: number): ReactNode {
+type TableRow = SlideTable['rows'][number];
+
+function countColumns(cells: TableRow = []): number {
+  return cells.reduce((count, cell) => count + cell.columnSpan, 0);
+}
+
+function renderTableRow(cells: TableRow, rowIndex: number): ReactNode {
   return (
     <View key={rowIndex} style={[styles.row, rowIndex === 0 && styles.firstRow]}>
       {cells.map((cell, index) => (
         <SlideTextView
           key={index}
           content={cell}
-          style={[styles.cell, { width: cell.columnSpan * TABLE_COLUMN_WIDTH }]}
+          style={[styles.cell, { width: `${(100 * cell.columnSpan) / countColumns(cells)}%` }]}
         />
       ))}
     </View>
@@ -46,8 +53,15 @@ export function SlideBlockView({ block }: SlideBlockViewProps): ReactNode {
       );
     case 'table':
       return (
-        <ScrollView horizontal tabIndex={0}>
-          <View style={styles.table}>{block.rows.map(renderTableRow)}</View>
+        <ScrollView
+          horizontal
+          tabIndex={0}
+          contentContainerStyle={[
+            styles.table,
+            { minWidth: countColumns(block.rows[0]) * MIN_COLUMN_WIDTH },
+          ]}
+        >
+          {block.rows.map(renderTableRow)}
         </ScrollView>
       );
     case 'picture':
@@ -63,7 +77,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   marker: { paddingRight: space.sm, color: palette.muted },
   text: { flex: 1 },
-  table: { borderTopWidth: 1, borderLeftWidth: 1, borderColor: palette.insetStrong },
+  table: {
+    width: '100%',
+    flexDirection: 'column',
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+    borderColor: palette.insetStrong,
+  },
   firstRow: { backgroundColor: palette.background },
   cell: {
     padding: space.sm,

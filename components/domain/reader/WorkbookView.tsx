@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { space } from '@/constants/tokens';
-import type { Sheet } from '@/lib/reader/sheet';
+import { parseNextChunk, type Sheet } from '@/lib/reader/sheet';
 
 import { SheetView } from './SheetView';
 
 /** For a workbook that holds only charts. */
-const EMPTY_SHEET: Sheet = { name: '', readFirstRows: async () => ({ rows: [], readMore: null }) };
+const EMPTY_SHEET: Sheet = { name: '', readFirstRows: () => parseNextChunk([]) };
 
 export interface WorkbookViewProps {
   sheets: Sheet[];

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,10 +6,12 @@ import { ExternalAppButton } from '@/components/domain/reader/ExternalAppButton'
 import { SlideList } from '@/components/domain/reader/SlideList';
 import { TextFileView } from '@/components/domain/reader/TextFileView';
 import { WorkbookView } from '@/components/domain/reader/WorkbookView';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { Illustration } from '@/components/ui/Illustration';
 import { LoadingView } from '@/components/ui/LoadingView';
 import { MessageView } from '@/components/ui/MessageView';
 import { useOpenedFile } from '@/hooks/reader/useOpenedFile';
+import { isBackupFileName } from '@/lib/backup/backupFormat';
 import type { FileReference } from '@/lib/reader/openFile';
 
 import { DocxPanel } from './DocxPanel';
@@ -31,6 +34,19 @@ export function FilePanel(reference: FileReference): ReactNode {
   }
 
   const { file, content } = result.value;
+  if (isBackupFileName(file.name)) {
+    return (
+      <ReaderScreen fileName={file.name}>
+        <MessageView
+          illustration={<Illustration icon="archive-outline" />}
+          title={t('backup.title')}
+          message={t('backup.message')}
+        >
+          <ActionButton label={t('backup.open')} onPress={() => router.replace('/backup')} />
+        </MessageView>
+      </ReaderScreen>
+    );
+  }
   switch (content.kind) {
     case 'error':
       return <FileErrorPanel file={file} error={content.error} />;

@@ -1,4 +1,4 @@
-import { layOutCells, layOutColumns, selectVisible } from '@/lib/reader/gridLayout';
+import { isNumericText, layOutCells, layOutColumns, selectVisible } from '@/lib/reader/gridLayout';
 import { formatColumnName } from '@/lib/reader/sheet';
 
 test('names columns as Excel does', () => {
@@ -25,4 +25,12 @@ test('selects only the columns near the viewport of a wide sheet', () => {
   expect(
     selectVisible(columns, columns[100].left, columns[103].left).map((column) => column.index),
   ).toEqual([100, 101, 102]);
+});
+
+test.each([
+  ['12,34,567.50', true],
+  ['6.02E+23', true],
+  ['E1', false],
+])('isNumericText(%j) is %s', (text, expected) => {
+  expect(isNumericText(text)).toBe(expected);
 });

@@ -1,7 +1,11 @@
 import JSZip from 'jszip';
 
 import { readAllRows } from '@/dev/cli/describeFile';
-import { createPresentation, createWorkbook } from '@/dev/files/sampleOfficeFiles';
+import {
+  createFilteredWorkbook,
+  createPresentation,
+  createWorkbook,
+} from '@/dev/files/sampleOfficeFiles';
 import { createMarkRows, createRemarkRows } from '@/dev/files/sampleTexts';
 import { readWorkbook } from '@/lib/reader/readWorkbook';
 
@@ -111,6 +115,24 @@ test('leaves out hidden sheets', async () => {
   );
 
   expect(await Promise.all(sheets.map(readAllRows))).toEqual([[['shown']]]);
+});
+
+test('reads past hidden rows to the first visible one', async () => {
+  const workbook = createFilteredWorkbook(createMarkRows(1000), (index) => index !== 700, 2);
+  const [sheet] = await readWorkbook(workbook);
+
+  const { rows, hidden } = await sheet.readFirstRows();
+
+  expect([...rows.keys()].filter((index) => !hidden.rows.has(index))).toEqual([700]);
+});
+
+test('reads a range of hidden columns as LibreOffice writes it', async () => {
+  const columns = '<col hidden="false" max="1" min="1"/><col hidden="true" max="3" min="2"/>';
+  const [sheet] = await readEditedWorkbook([['a']], SHEET_PATH, (xml) =>
+    xml.replace('<sheetData>', `<cols>${columns}</cols><sheetData>`),
+  );
+
+  expect((await sheet.readFirstRows()).hidden.columns).toEqual(new Set([1, 2]));
 });
 
 test('refuses a worksheet that was cut short', async () => {

@@ -1,7 +1,12 @@
 import { Document, Packer, Paragraph } from 'docx';
 import { screen } from 'expo-router/testing-library';
 
-import { createPresentation, createWorkbook, LESSON_SLIDES } from '@/dev/files/sampleOfficeFiles';
+import {
+  createFilteredWorkbook,
+  createPresentation,
+  createWorkbook,
+  LESSON_SLIDES,
+} from '@/dev/files/sampleOfficeFiles';
 import { readDocument } from '@/lib/storage/documentRepository';
 import { renderReader } from '@/test/support/reader';
 import { pressControl } from '@/test/support/renderApp';
@@ -37,6 +42,39 @@ test('switches between sheets', async () => {
   await pressControl('10 B', 'radio');
 
   expect(await screen.findByLabelText('A1: Rohan')).toBeOnTheScreen();
+});
+
+describe('a sheet that hides row 2 and column B', () => {
+  const rows = ['Diya', 'Rohan', 'Meera'].map((name) => [name, 'Fees due']);
+  const renderSheet = () =>
+    renderReader(
+      'Marks.xlsx',
+      createFilteredWorkbook(rows, (index) => index === 1, 1),
+    );
+
+  test('shows the other cells at their own addresses', async () => {
+    await renderSheet();
+
+    const cells = await screen.findAllByLabelText(/^[A-Z]\d: ./);
+
+    expect(cells.map((cell) => cell.props['aria-label'])).toEqual(['A1: Diya', 'A3: Meera']);
+  });
+
+  test('shows them on request', async () => {
+    await renderSheet();
+
+    await pressControl('Show');
+
+    expect(await screen.findByLabelText('B2: Fees due')).toBeOnTheScreen();
+  });
+});
+
+test('leads from a backup file to the Backup screen', async () => {
+  await renderReader('Chalkleaf backup 2027-01-13 (2).tar', 'tar');
+
+  await pressControl('Go to Backup');
+
+  expect(screen).toHavePathname('/backup');
 });
 
 test('shows the titles, tables and pictures of slides', async () => {
