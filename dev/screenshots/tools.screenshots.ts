@@ -44,6 +44,17 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('scan-no-text');
   },
 
+  'scan failures': async (page, captureScreenshot) => {
+    await openApp(page, { path: '/tools?camera=failed' });
+    await openScanner(page);
+    await captureScreenshot('scan-camera-failed');
+    await openApp(page, { path: '/tools?ocr=failed' });
+    await openScanner(page);
+    await tapButtons(page, 'Take photo', 'Read text');
+    await page.getByText("Couldn't read this picture").waitFor();
+    await captureScreenshot('scan-failed');
+  },
+
   calculator: async (page, captureScreenshot) => {
     await openApp(page, { path: '/calculator' });
     await captureScreenshot('calculator-empty');
@@ -62,6 +73,12 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('calculator-error');
     await tapButton(page, 'History');
     await captureScreenshot('calculator-history');
+    await tapButtons(page, 'Close', 'AC, Clear all');
+    for (const digit of '123456') {
+      await tapButtons(page, 'log, Logarithm', digit, '0', 'Close bracket', 'Plus');
+    }
+    await tapButton(page, '1');
+    await captureScreenshot('calculator-long');
   },
 
   'omr new': async (page, captureScreenshot) => {

@@ -1,4 +1,6 @@
-import { TEXT_SCRIPTS, type ToolServices } from '@/lib/services/toolServices';
+import { useEffect } from 'react';
+
+import { TEXT_SCRIPTS, type ToolServices, type ViewfinderProps } from '@/lib/services/toolServices';
 
 import { BrowserBannerAd } from './BrowserBannerAd';
 import { BrowserPdfView } from './BrowserPdfView';
@@ -14,7 +16,12 @@ function addNetworkListener(listener: (isOnline: boolean) => void): () => void {
   return () => controller.abort();
 }
 
-/** `?ads=loaded`, `?ads=failed`, `?camera=denied` and `?ocr=empty` select the other outcomes. */
+function FailingViewfinder({ onError }: ViewfinderProps): null {
+  useEffect(onError, [onError]);
+  return null;
+}
+
+/** `?ads=loaded|failed`, `?camera=denied|failed` and `?ocr=empty|failed` select the other outcomes. */
 export function createBrowserToolServices(): ToolServices {
   const parameters = new URLSearchParams(location.search);
   const hasPermission = async (): Promise<boolean> => parameters.get('camera') !== 'denied';
@@ -25,11 +32,17 @@ export function createBrowserToolServices(): ToolServices {
       if (parameters.get('ads') === 'failed') throw new Error('The ad request failed');
       return parameters.get('ads') === 'loaded' ? BrowserBannerAd : null;
     },
-    camera: { hasPermission, requestPermission: hasPermission, Viewfinder: BrowserViewfinder },
+    camera: {
+      hasPermission,
+      requestPermission: hasPermission,
+      Viewfinder: parameters.get('camera') === 'failed' ? FailingViewfinder : BrowserViewfinder,
+    },
     textRecognizer: {
       scripts: TEXT_SCRIPTS,
-      recognize: async () =>
-        parameters.get('ocr') === 'empty' ? '' : SAMPLE_PAGE_LINES.join('\n'),
+      async recognize() {
+        if (parameters.get('ocr') === 'failed') throw new Error('Text recognition failed');
+        return parameters.get('ocr') === 'empty' ? '' : SAMPLE_PAGE_LINES.join('\n');
+      },
     },
     openAppSettings: async () => alert('A phone opens the app’s settings here.'),
     PdfView: BrowserPdfView,

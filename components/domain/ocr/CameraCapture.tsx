@@ -40,7 +40,13 @@ export function CameraCapture({ onCapture, onOpenGallery }: CameraCaptureProps):
   if (permission === 'pending') return <LoadingView />;
   if (permission === 'denied' || cameraStatus === 'failed') {
     const cause = permission === 'denied' ? 'denied' : 'unavailable';
-    return <CameraFallback cause={cause} onOpenGallery={onOpenGallery} />;
+    return (
+      <CameraFallback
+        cause={cause}
+        onOpenGallery={onOpenGallery}
+        onRetry={() => setCameraStatus('starting')}
+      />
+    );
   }
   return (
     <>

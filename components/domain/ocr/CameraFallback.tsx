@@ -10,11 +10,12 @@ import { useServices } from '@/hooks/app/useServices';
 export interface CameraFallbackProps {
   cause: 'denied' | 'unavailable';
   onOpenGallery: () => void;
+  onRetry: () => void;
 }
 
-/** Offers the gallery and the app's settings when the camera cannot be used. */
-export function CameraFallback({ cause, onOpenGallery }: CameraFallbackProps): ReactNode {
-  const { t } = useTranslation('tools');
+/** Offers the gallery, and the app's settings or another try, when the camera cannot be used. */
+export function CameraFallback({ cause, onOpenGallery, onRetry }: CameraFallbackProps): ReactNode {
+  const { t } = useTranslation(['tools', 'common']);
   const settingsAction = useAsyncAction(useServices().openAppSettings);
 
   return (
@@ -24,12 +25,21 @@ export function CameraFallback({ cause, onOpenGallery }: CameraFallbackProps): R
       message={t(`ocr.${cause}.message`)}
     >
       <ActionButton label={t('ocr.gallery')} icon="images-outline" onPress={onOpenGallery} />
-      <ActionButton
-        label={t('ocr.openSettings')}
-        icon="settings-outline"
-        variant="tinted"
-        onPress={settingsAction.run}
-      />
+      {cause === 'denied' ? (
+        <ActionButton
+          label={t('ocr.openSettings')}
+          icon="settings-outline"
+          variant="tinted"
+          onPress={settingsAction.run}
+        />
+      ) : (
+        <ActionButton
+          label={t('common:tryAgain')}
+          icon="refresh"
+          variant="tinted"
+          onPress={onRetry}
+        />
+      )}
     </MessageView>
   );
 }

@@ -16,6 +16,7 @@ import { space } from '@/constants/tokens';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
 import { useSetting } from '@/hooks/storage/useSetting';
+import { joinWrappedLines } from '@/lib/ocr/joinWrappedLines';
 import type { SourceImage, TransformedImage } from '@/lib/services/pictureServices';
 import { TEXT_SCRIPTS, type TextScript } from '@/lib/services/toolServices';
 import type { SettingDefinition } from '@/lib/storage/settingRepository';
@@ -50,7 +51,7 @@ export function TextScanner({ onSubmit, onClose }: TextScannerProps): ReactNode 
   const recognizeAction = useAsyncAction(
     async ({ uri }: TransformedImage) => {
       setStep({ name: 'recognizing' });
-      const text = (await textRecognizer.recognize(uri, script)).trim();
+      const text = joinWrappedLines(await textRecognizer.recognize(uri, script)).trim();
       setStep(text === '' ? { name: 'empty' } : { name: 'review', text });
     },
     () => setStep({ name: 'failed' }),
@@ -114,6 +115,12 @@ export function TextScanner({ onSubmit, onClose }: TextScannerProps): ReactNode 
             message={t(`ocr.${step.name}.message`)}
           >
             <ActionButton label={t('ocr.retake')} icon="camera-outline" onPress={restartCapture} />
+            <ActionButton
+              label={t('ocr.gallery')}
+              icon="images-outline"
+              variant="tinted"
+              onPress={galleryAction.run}
+            />
           </MessageView>
         )}
       </Screen>

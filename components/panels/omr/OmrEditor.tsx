@@ -10,6 +10,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useServices } from '@/hooks/app/useServices';
 import { useEditableRecord } from '@/hooks/storage/useEditableRecord';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
+import { joinDetails } from '@/lib/common/joinDetails';
 import { buildFileName } from '@/lib/export/fileName';
 import { buildOmrHtml } from '@/lib/omr/drawOmrSheet';
 import { chooseOmrGrid } from '@/lib/omr/omrGrid';
@@ -18,7 +19,7 @@ import type { LocalFile } from '@/lib/services/coreServices';
 import { OMR_TEMPLATE_RECORD } from '@/lib/storage/omrTemplateRepository';
 
 export interface OmrEditorProps {
-  /** One that is not stored yet becomes a saved template on its first edit, or through Save. */
+  /** One that is not stored yet is saved on its first edit or export, or through Save. */
   initialTemplate: OmrTemplate;
 }
 
@@ -31,13 +32,17 @@ export function OmrEditor({ initialTemplate }: OmrEditorProps): ReactNode {
   const [validityByField, setValidityByField] = useState<Record<string, boolean>>({});
   const storedTemplate = record.status === 'ready' ? record.value : undefined;
   const template = storedTemplate ?? initialTemplate;
-  const pagePosition = t('omr.pagePosition', { pageCount: chooseOmrGrid(template).pageCount });
+  const pageSummary = t('omr.pageSummary', {
+    pageSize: template.pageSize,
+    count: chooseOmrGrid(template).pageCount,
+  });
 
   function saveFields(fields: Partial<OmrTemplate>): void {
     recordStore.putRecord(OMR_TEMPLATE_RECORD, { ...template, ...fields });
   }
 
   function createFile(): Promise<LocalFile> {
+    if (!storedTemplate) saveFields({});
     return createPdf({
       html: buildOmrHtml(template),
       pageSize: template.pageSize,
@@ -53,11 +58,10 @@ export function OmrEditor({ initialTemplate }: OmrEditorProps): ReactNode {
     >
       <TopBar
         title={t('omr.editorTitle')}
-        subtitle={
-          !storedTemplate
-            ? pagePosition
-            : `${t(`common:saveStatus.${saveStatus}`)} · ${pagePosition}`
-        }
+        subtitle={joinDetails([
+          storedTemplate && t(`common:saveStatus.${saveStatus}`),
+          pageSummary,
+        ])}
       >
         {storedTemplate === null && (
           <ChoiceChip label={t('common:save')} onPress={() => saveFields({})} />

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { TextScanner } from '@/components/domain/ocr/TextScanner';
@@ -28,6 +28,16 @@ test('inserts the text as the teacher corrected it', async () => {
   await pressControl('Insert');
 
   expect(onSubmit).toHaveBeenCalledWith('State Hooke’s law.');
+});
+
+test('shows a wrapped sentence as one line', async () => {
+  const { services } = await renderScanner();
+  const lines = ['State and explain the two laws of', 'reflection.'];
+  services.textRecognizer.recognize.mockResolvedValueOnce(lines.join('\n'));
+
+  await scanPage();
+
+  expect(await screen.findByLabelText('Recognised text')).toHaveProp('value', lines.join(' '));
 });
 
 test('inserts nothing on Discard', async () => {
@@ -103,4 +113,14 @@ test('starts the camera once it has been allowed in the settings', async () => {
   );
 
   expect(await screen.findByRole('button', { name: 'Take photo' })).toBeEnabled();
+});
+
+test('starts the camera again after it has failed', async () => {
+  const { services } = await renderScanner();
+  await screen.findByRole('button', { name: 'Take photo' });
+  fireEvent(screen.UNSAFE_getByType(services.camera.Viewfinder), 'error');
+
+  await pressControl('Try again');
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
 });

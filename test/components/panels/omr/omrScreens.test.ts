@@ -51,6 +51,15 @@ test('stores an untouched sheet only on Save', async () => {
   expect(await listOmrTemplates(database)).toHaveLength(1);
 });
 
+test('keeps an untouched sheet that was shared', async () => {
+  const { database } = await renderApp({ path: '/omr/new' });
+
+  await pressControl('Share');
+  await advanceTime(1000);
+
+  expect(await listOmrTemplates(database)).toHaveLength(1);
+});
+
 test('reopens a saved template', async () => {
   await renderList();
 
