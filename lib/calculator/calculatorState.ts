@@ -7,12 +7,17 @@ import { MAX_EXPRESSION_LENGTH } from './tokenizeExpression';
 const MAX_HISTORY_LENGTH = 100;
 const ANSWER_TERM = 'Ans';
 const SUBTRACTION_TERM = ' − ';
+const MULTIPLICATION_TERM = ' × ';
+const DIVISION_TERM = ' ÷ ';
 const NEGATION_TERM = '−';
 
 const DIGIT_PATTERN = /^[\d.]$/;
 const NUMBER_PART_PATTERN = /^[\d.E−]$/;
 const INFIX_PATTERN = /^( . |\^)$/;
 const POSTFIX_PATTERN = /^([²³!%]|⁻¹|ˣ√\()$/;
+const OPERAND_START_PATTERN = /^(π|e|Ans|(?!ˣ).*\()$/;
+const OPERAND_END_PATTERN = /^([\d.)πe²³!%]|⁻¹|Ans)$/;
+const FRACTION_OR_EXPONENT_END_PATTERN = /(\.|E−?)\d*$/;
 
 export interface Calculation {
   terms: string[];
@@ -70,6 +75,26 @@ export function deleteTerm(state: CalculatorState): CalculatorState {
   return spliceAtCursor(state, 1);
 }
 
+/** Whether the last operator in the innermost open bracket of `terms` is a division. */
+function endsInDivisor(terms: string[]): boolean {
+  const lastOperatorByDepth = [''];
+  for (const term of terms) {
+    if (term.endsWith('(')) lastOperatorByDepth.push('');
+    else if (term === ')') lastOperatorByDepth.pop();
+    else if (term.startsWith(' ')) lastOperatorByDepth.splice(-1, 1, term);
+  }
+  return lastOperatorByDepth.at(-1) === DIVISION_TERM;
+}
+
+/** Without the sign, 2 10^(3) reads as 210^(3), and 1 ÷ 2π as the 1 ÷ (2π) that a Casio takes it for. */
+function needsMultiplicationSign(precedingTerms: string[], term: string): boolean {
+  const previousTerm = precedingTerms.at(-1) ?? '';
+  const followsDigit = DIGIT_PATTERN.test(previousTerm);
+  if (term === '10^(' && followsDigit) return true;
+  const startsOperand = DIGIT_PATTERN.test(term) ? !followsDigit : OPERAND_START_PATTERN.test(term);
+  return startsOperand && OPERAND_END_PATTERN.test(previousTerm) && endsInDivisor(precedingTerms);
+}
+
 /** After a result, an operator continues from Ans and any other term starts afresh. */
 export function insertTerm(state: CalculatorState, term: string): CalculatorState {
   const takesLeftOperand = INFIX_PATTERN.test(term) || POSTFIX_PATTERN.test(term);
@@ -79,16 +104,19 @@ export function insertTerm(state: CalculatorState, term: string): CalculatorStat
 
   if (buildSource([...state.terms, term]).length >= MAX_EXPRESSION_LENGTH) return state;
 
-  const previousTerm = state.terms[state.cursorIndex - 1] ?? '(';
-  const followsDigit = DIGIT_PATTERN.test(previousTerm);
+  const precedingTerms = state.terms.slice(0, state.cursorIndex);
+  if (term === '.' && FRACTION_OR_EXPONENT_END_PATTERN.test(precedingTerms.join(''))) return state;
+
+  const previousTerm = precedingTerms.at(-1) ?? '(';
   const followsInfix = INFIX_PATTERN.test(previousTerm);
   if (term === SUBTRACTION_TERM && (followsInfix || /[(E−]$/.test(previousTerm))) {
     return spliceAtCursor(state, 0, NEGATION_TERM);
   }
   if (takesLeftOperand && state.terms.length === 0)
     return spliceAtCursor(state, 0, ANSWER_TERM, term);
-  if (term === '10^(' && followsDigit) return spliceAtCursor(state, 0, ' × ', term);
-  if (term === 'E' && !followsDigit) return spliceAtCursor(state, 0, '1', term);
+  if (needsMultiplicationSign(precedingTerms, term))
+    return spliceAtCursor(state, 0, MULTIPLICATION_TERM, term);
+  if (term === 'E' && !DIGIT_PATTERN.test(previousTerm)) return spliceAtCursor(state, 0, '1', term);
   return spliceAtCursor(state, followsInfix && INFIX_PATTERN.test(term) ? 1 : 0, term);
 }
 

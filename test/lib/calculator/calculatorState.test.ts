@@ -52,6 +52,19 @@ test('replaces an operator with the next one', () => {
   expect(enterTerms(['6', ' + ', ' × ']).terms).toEqual(['6', ' × ']);
 });
 
+test.each([
+  [['1', ' ÷ ', '2', 'π'], '1 ÷ 2 × π'],
+  [['6', ' ÷ ', '(', '1', ' + ', '2', ')', '√('], '6 ÷ (1 + 2) × √('],
+  [['1', ' ÷ ', '(', '2', 'π'], '1 ÷ (2π'],
+  [['1', ' ÷ ', '2', '5', ' + ', '2', 'π'], '1 ÷ 25 + 2π'],
+])('shows a multiplication sign only where it ends a divisor: %j', (terms, expected) => {
+  expect(enterTerms(terms).terms.join('')).toBe(expected);
+});
+
+test('ignores a second decimal point in a number', () => {
+  expect(calculateResult(['1', '.', '.', '5', '.', ' + ', '.', '5'])).toBe('2');
+});
+
 test('inserts at the cursor', () => {
   const state = moveCursor(enterTerms(['1', ' + ', '2']), 1);
 
