@@ -1,52 +1,33 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
-import { palette, radii, space, tones } from '@/constants/tokens';
+import { SummaryCard } from '@/components/ui/SummaryCard';
 import { useServices } from '@/hooks/app/useServices';
 import { useLastBackupTime } from '@/hooks/backup/useLastBackupTime';
 import { describeLastBackup, formatDateTime } from '@/lib/backup/labels';
+import { DAY_MS } from '@/lib/backup/retention';
 
-/** The coloured card with the time of the last backup. */
+const MAX_RECENT_AGE_MS = 30 * DAY_MS;
+
+/** The coloured card with the time of the last backup, or a prompt to make one. */
 export function LastBackupCard(): ReactNode {
   const { t } = useTranslation('backup');
   const { getCurrentTime } = useServices();
   const lastBackupTime = useLastBackupTime();
-  const hasNoBackup = lastBackupTime === null;
 
+  if (lastBackupTime === undefined) return null;
+  const title = describeLastBackup(lastBackupTime, getCurrentTime());
+  if (lastBackupTime === null || getCurrentTime() - lastBackupTime > MAX_RECENT_AGE_MS) {
+    return (
+      <SummaryCard title={title} caption={t('lastBackup.prompt')}>
+        <IconTile icon="alert-circle" tone="warning" variant="tinted" />
+      </SummaryCard>
+    );
+  }
   return (
-    <View style={styles.card}>
-      <View style={styles.texts}>
-        {lastBackupTime !== undefined && (
-          <>
-            <AppText size="title" weight="medium" color={palette.onAccent}>
-              {describeLastBackup(lastBackupTime, getCurrentTime())}
-            </AppText>
-            <AppText color={tones.tools.tint}>
-              {hasNoBackup ? t('lastBackup.neverCaption') : formatDateTime(lastBackupTime)}
-            </AppText>
-          </>
-        )}
-      </View>
-      <IconTile
-        icon={hasNoBackup ? 'alert-circle' : 'shield-checkmark'}
-        tone={hasNoBackup ? 'warning' : 'tools'}
-        variant="tinted"
-      />
-    </View>
+    <SummaryCard title={title} caption={formatDateTime(lastBackupTime)}>
+      <IconTile icon="shield-checkmark" variant="tinted" />
+    </SummaryCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.lg,
-    borderRadius: radii.xl,
-    backgroundColor: tones.tools.accent,
-  },
-  texts: { flex: 1, paddingLeft: space.xs },
-});

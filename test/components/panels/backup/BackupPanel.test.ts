@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/lib/backup/retention';
+import { LAST_BACKUP_TIME } from '@/lib/backup/workspaceContents';
+import { writeSetting } from '@/lib/storage/settingRepository';
 import { launchDeviceWithPaper } from '@/test/support/device';
 import { TEST_TIME } from '@/test/support/factories';
-import { advanceTime, enterText, pressControl } from '@/test/support/renderApp';
+import { advanceTime, enterText, pressControl, renderApp } from '@/test/support/renderApp';
 import { navigateTo, renderDevice, saveBackupWithPaper } from '@/test/support/renderDevice';
 import { fillStorage } from '@/test/support/storageFaults';
 
@@ -39,6 +41,15 @@ test('shows the date of the last backup in Tools', async () => {
   await navigateTo('/tools');
 
   expect(await screen.findByRole('button', { name: /Last saved today/ })).toBeOnTheScreen();
+});
+
+test('asks for a new backup when the last one is over a month old', async () => {
+  await renderApp({
+    path: '/backup',
+    seed: (transaction) => writeSetting(transaction, LAST_BACKUP_TIME, TEST_TIME - 45 * DAY_MS),
+  });
+
+  expect(await screen.findByText('Back up to protect your work')).toBeOnTheScreen();
 });
 
 test('does not count a cancelled save as a backup', async () => {
