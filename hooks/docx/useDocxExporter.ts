@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
-import type { ProgressListener } from '@/lib/common/scheduling';
+import type { ExportOptions } from '@/lib/docx/export/exportDocx';
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import type { RichTextAssets } from '@/lib/richText/assets';
 
@@ -9,7 +9,7 @@ export interface DocxExporter {
   exportDocx(
     printable: PrintableDocument,
     assets: RichTextAssets,
-    onProgress?: ProgressListener,
+    options: Omit<ExportOptions, 'rasterizeEquation'>,
   ): Promise<Uint8Array>;
   /** One full sentence for each kind of content that Word approximates. */
   describeApproximations(printable: PrintableDocument, assets: RichTextAssets): Promise<string[]>;
@@ -21,13 +21,13 @@ export function useDocxExporter(): DocxExporter {
 
   return useMemo(
     () => ({
-      async exportDocx(printable, assets, onProgress) {
+      async exportDocx(printable, assets, options) {
         const { exportDocx } = await import('@/lib/docx/export/exportDocx');
         const { rasterizeEquation } = await import('@/lib/docx/equation/rasterizeEquation');
         const { skia } = await loadGraphics();
         return exportDocx(printable, assets, {
+          ...options,
           rasterizeEquation: (rendering) => rasterizeEquation(skia, rendering),
-          onProgress,
         });
       },
       async describeApproximations(printable, assets) {

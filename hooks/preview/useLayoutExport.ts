@@ -33,12 +33,15 @@ export function useLayoutExport(layout: PreviewLayout | null, format: ExportForm
   const approximations = useAsyncValue(loadApproximations);
 
   async function createDocxFile(
-    { printable, assets }: PreviewLayout,
+    { printable, assets, columnStartIndexes }: PreviewLayout,
     name: string,
   ): Promise<LocalFile> {
     setProgress(0);
     try {
-      const bytes = await exportDocx(printable, assets, setProgress);
+      const bytes = await exportDocx(printable, assets, {
+        columnStartIndexes,
+        onProgress: setProgress,
+      });
       return {
         uri: await fileStore.writeTemporaryFile(name, bytes),
         name,

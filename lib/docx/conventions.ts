@@ -1,6 +1,12 @@
 /** How rich text is expressed in Word. The exporter writes these and the importer reads them. */
 import type { PrintFont } from '@/lib/page/pageSetup';
-import type { AnswerSpaceStyle, EquationNode, InlineNode, NumberStyle } from '@/lib/richText/types';
+import type {
+  AnswerSpaceStyle,
+  EquationNode,
+  InlineNode,
+  NumberStyle,
+  TopLevelNode,
+} from '@/lib/richText/types';
 
 /** Word keeps a style's name when it saves a file, but may change its id. */
 export const STYLE_NAMES = {
@@ -61,4 +67,10 @@ export function isDisplayEquation(
   node: InlineNode | undefined,
 ): node is EquationNode & { attrs: { isDisplay: true } } {
   return node?.type === 'equation' && node.attrs.isDisplay;
+}
+
+/** True for the first node, and for one that follows a page or column break. */
+export function isAtColumnTop(nodes: TopLevelNode[], index: number): boolean {
+  const previousType = nodes[index - 1]?.type;
+  return index === 0 || previousType === 'pageBreak' || previousType === 'columnBreak';
 }

@@ -12,7 +12,7 @@ export type PreviewCommand =
 
 export interface PreviewResults {
   measureWidths: number[];
-  showDocument: { pageCount: number };
+  showDocument: { pageCount: number; columnStartIndexes: number[] };
   createPrintHtml: string;
 }
 

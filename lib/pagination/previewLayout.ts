@@ -15,6 +15,8 @@ export interface PreviewLayout {
   printable: PrintableDocument;
   assets: RichTextAssets;
   pageCount: number;
+  /** For the Word export: see `findColumnStartIndexes`. */
+  columnStartIndexes: number[];
   /** Rejects once the preview shows another layout. */
   createPrintHtml(): Promise<string>;
 }
@@ -65,7 +67,7 @@ export async function createPreviewLayout(
   if (signal.aborted) throw new Error('The layout was aborted');
 
   const layoutId = ++lastLayoutId;
-  const { pageCount } = await connection.sendCommand({
+  const { pageCount, columnStartIndexes } = await connection.sendCommand({
     type: 'showDocument',
     layoutId,
     printable,
@@ -76,6 +78,7 @@ export async function createPreviewLayout(
     printable,
     assets,
     pageCount,
+    columnStartIndexes,
     createPrintHtml: () => connection.sendCommand({ type: 'createPrintHtml', layoutId }),
   };
 }

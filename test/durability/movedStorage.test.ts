@@ -53,7 +53,9 @@ describe.each([
     const services = { fileStore, ...createFakePictureServices(fileStore) };
     const images = await createImageLoader(database, services)(findNodes(body, 'picture'));
 
-    const bytes = await exportPrintable(createPrintable(body.content), { equations: {}, images });
+    const bytes = await exportPrintable(createPrintable(body.content), {
+      assets: { equations: {}, images },
+    });
 
     expect((await JSZip.loadAsync(bytes)).file(/^word\/media\/.+\.jpe?g$/)).toHaveLength(1);
   });

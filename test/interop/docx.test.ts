@@ -36,6 +36,11 @@ const FRAGILE_EQUATIONS = [
   '\\begin{aligned}a&=b\\\\&=c\\end{aligned}',
 ];
 
+const WRAPPED_PICTURE = {
+  type: 'picture',
+  attrs: { filePath: 'a.png', widthPt: 100, heightPt: 70, wrap: 'left' },
+} as const;
+
 const classTest = createClassTest();
 const PAPERS = {
   'class-test': buildPaperDocument(classTest),
@@ -55,6 +60,14 @@ const DOCUMENTS = {
     { type: 'sectionBreak', attrs: { columns: 2 } },
     ...TWO_COLUMN_DOCUMENT.body.content,
     createTable([[createTableCell([createParagraph('Cell')])]]),
+    { type: 'sectionBreak', attrs: { columns: 1 } },
+    createParagraph('End'),
+  ]),
+  'wrapped-picture': createPrintable([
+    createParagraph('Title'),
+    { type: 'sectionBreak', attrs: { columns: 2 } },
+    createParagraph('Alpha '.repeat(60)),
+    createParagraph([WRAPPED_PICTURE, 'Bravo '.repeat(30)]),
     { type: 'sectionBreak', attrs: { columns: 1 } },
     createParagraph('End'),
   ]),
@@ -79,6 +92,8 @@ const DOCUMENTS = {
     ),
   ]),
 };
+
+const EXPORT_OPTIONS = { 'wrapped-picture': { columnStartIndexes: [2] } };
 
 let outputDirectory: string;
 
@@ -109,7 +124,10 @@ function readWordBoxes(name: string) {
 beforeAll(async () => {
   outputDirectory = mkdtempSync(path.join(tmpdir(), 'chalkleaf-docx-'));
   for (const [name, printable] of Object.entries(DOCUMENTS)) {
-    writeFileSync(path.join(outputDirectory, `${name}.docx`), await exportPrintable(printable));
+    writeFileSync(
+      path.join(outputDirectory, `${name}.docx`),
+      await exportPrintable(printable, EXPORT_OPTIONS[name]),
+    );
   }
   const profileOption = `-env:UserInstallation=${pathToFileURL(path.join(outputDirectory, 'profile'))}`;
   const fileNames = Object.keys(DOCUMENTS).map((name) => `${name}.docx`);
@@ -131,6 +149,12 @@ test('LibreOffice keeps the table that ends a section in its column', () => {
   const cell = readWordBoxes('table-before-section-break').find(({ text }) => text === 'Cell');
 
   expect(cell.left).toBeGreaterThan(PAGE_CENTRE_PT);
+});
+
+test('LibreOffice wraps text around a picture in the second of two balanced columns', () => {
+  const bravo = readWordBoxes('wrapped-picture').find(({ text }) => text === 'Bravo');
+
+  expect(bravo.left).toBeGreaterThan(PAGE_CENTRE_PT + WRAPPED_PICTURE.attrs.widthPt);
 });
 
 test('LibreOffice shows the same list labels', () => {

@@ -43,7 +43,8 @@ export function createAssets(body: RichText) {
 
 export function exportPrintable(
   printable: PrintableDocument,
-  assets = createAssets(printable.body),
+  { assets = createAssets(printable.body), columnStartIndexes = [] } = {},
 ) {
-  return exportDocx(printable, assets, { rasterizeEquation: () => PNG_MEDIA['photo.png'] });
+  const rasterizeEquation = () => PNG_MEDIA['photo.png'];
+  return exportDocx(printable, assets, { rasterizeEquation, columnStartIndexes });
 }

@@ -1,5 +1,6 @@
 import { buildInlineFontCss } from '@/components/dom/fonts/inlineFonts';
 import { loadPrintFonts } from '@/components/dom/fonts/printFonts';
+import { findColumnStartIndexes } from '@/lib/docx/columnStarts';
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import { buildPrintHtml } from '@/lib/pagination/buildPrintHtml';
 import { buildPagesHtml } from '@/lib/pagination/html/pageHtml';
@@ -14,6 +15,7 @@ import { createTextMeasurer } from './textMeasurer';
 export interface RenderedPages {
   geometry: PageGeometry;
   pageCount: number;
+  columnStartIndexes: number[];
   pagesHtml: string;
   /** Wraps `pagesHtml` for the printer, with the fonts that it uses. */
   createPrintHtml(): Promise<string>;
@@ -40,6 +42,7 @@ export async function renderPages(
   return {
     geometry: layout.geometry,
     pageCount: layout.pages.length,
+    columnStartIndexes: findColumnStartIndexes(layout),
     pagesHtml,
     createPrintHtml: async () =>
       buildPrintHtml(printable, pagesHtml, await buildInlineFontCss(faces)),

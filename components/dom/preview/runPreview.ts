@@ -32,7 +32,7 @@ export async function runPreview(
         if (shownLayout && shownLayout.title !== printable.title) viewer.resetPosition();
         viewer.showPages(pages);
         shownLayout = { layoutId, title: printable.title, pages };
-        return { pageCount: pages.pageCount };
+        return { pageCount: pages.pageCount, columnStartIndexes: pages.columnStartIndexes };
       }
       case 'createPrintHtml':
         if (shownLayout?.layoutId !== command.layoutId) {

@@ -24,7 +24,7 @@ const TEXT_ESCAPES: Record<string, string | undefined> = {
 /** Zero-width spaces, invisible operators and Word's invisible grouping brackets. */
 const INVISIBLE_CHARACTERS = /[\u200B\u2060-\u2064〖〗]/g;
 /** LaTeX adds its own space around these. */
-const SPACED_OPERATOR = / ?([=+<>−×÷≤≥≠-]) ?/g;
+const SPACED_OPERATOR = / ?([=+<>−×÷≤≥≠-]) ?|(,)\u2009/g;
 /** Latin words, words in scripts that the maths fonts lack, and single characters. */
 const TOKEN_PATTERN =
   /([A-Za-z]+)|([\u0400-\u1FFF\u3040-\u9FFF][\u0400-\u1FFF\u3040-\u9FFF ]*)|[^]/gu;
@@ -78,7 +78,7 @@ export function convertMathRun(run: XmlElement, allowsAlignment: boolean): strin
   const style = readMathProperty(run, 'sty') ?? 'i';
   const fontCommand = SCRIPT_COMMANDS[readMathProperty(run, 'scr') ?? ''] ?? STYLE_COMMANDS[style];
 
-  const tokens = [...text.replace(SPACED_OPERATOR, '$1').matchAll(TOKEN_PATTERN)];
+  const tokens = [...text.replace(SPACED_OPERATOR, '$1$2').matchAll(TOKEN_PATTERN)];
   const parts = tokens.map(([token, latinWord, otherWord]) => {
     if (otherWord) return convertText(otherWord);
     const isFunction =

@@ -18,6 +18,8 @@ const UNPAIRED_FORMS = new Map([
 const CELL_SEPARATOR_PATTERN = /^(?:&|\\\\)$/;
 const BINARY_OPERATOR_PATTERN =
   /^(?:[=<>*/]|\\(?:times|div|cdot|ast|circ|[lg]eq?|neq?|approx|equiv|sim|propto|in|notin|cup|cap|su[bp]set(?:eq)?|perp|parallel|mid))$/;
+/** What follows the first comma of 1,000 or 1,00,000. */
+const THOUSANDS_PATTERN = /^(?:\d\d,)*\d{3}(?!\d)/;
 const SIGN_PATTERN = /^(?:[+-]|\\pm|\\mp)$/;
 
 function isOperator(token: string): boolean {
@@ -92,10 +94,24 @@ function addEmptyOperands(tokens: string[]): string[] {
   });
 }
 
+/** Office math sets "3,4" as one number. Only a group of thousands may keep that look. */
+function addSpaceAfterCommas(tokens: string[]): string[] {
+  return tokens.map((token, index) => {
+    if (token !== ',' || !/^\d$/.test(tokens[index - 1] ?? '')) return token;
+    const nextText = tokens.slice(index + 1).join('');
+    return /^\d/.test(nextText) && !THOUSANDS_PATTERN.test(nextText) ? ',\\,' : token;
+  });
+}
+
 function replaceNotation(latex: string): string {
   return (
     latex
       .replace(/\^\s*(?:\\circ(?![a-zA-Z])|\{\s*\\circ\s*\})/g, '°')
+      // LibreOffice italicises a function name that it does not know, unless it is text.
+      .replace(
+        /\\(sec|csc)(?![a-zA-Z])|\\operatorname\{([a-zA-Z]+)\}/g,
+        '\\operatorname{\\text{$1$2}}',
+      )
       // LibreOffice draws the alignment points of an equation array as "∧".
       .replace(/\\begin\{(?:aligned|align\*?|split)\}/g, '\\begin{array}{rlrlrl}')
       .replace(/\\end\{(?:aligned|align\*?|split)\}/g, '\\end{array}')
@@ -109,6 +125,8 @@ export function prepareLatex(latex: string): string {
   // The prime character is already raised. In a superscript it would be too small to see.
   const tokens = matches.map(([token]) => (token === "'" ? '\\prime' : token));
   return joinLatex(
-    addEmptyOperands(pairDelimiters(tokens)).map((token, index) => spaces[index] + token),
+    addEmptyOperands(pairDelimiters(addSpaceAfterCommas(tokens))).map(
+      (token, index) => spaces[index] + token,
+    ),
   );
 }

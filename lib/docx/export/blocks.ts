@@ -1,47 +1,47 @@
-import type { Paragraph, Table } from 'docx';
+import type { FileChild } from 'docx';
 
-import { PARAGRAPH_STYLE } from '@/lib/page/typography';
 import type { BlockNode, ListNode } from '@/lib/richText/types';
 
-import { convertToTwips } from '../units';
+import { estimateHeightPt } from './estimateHeight';
 import type { BlockContainer, ExportContext } from './exportContext';
-import { convertTextBlock, createSpacer, type ListLabel } from './paragraphs';
+import { convertTextBlock, type ListLabel } from './paragraphs';
+import { createFallbackColumnBreak, createTableSpacer } from './spacers';
 import { convertAnswerSpace, convertTable } from './tables';
-
-/** Word has no space after a table, and joins two tables that have no paragraph between them. */
-function createTableSpacer(keepWithNext: boolean): Paragraph {
-  return createSpacer({
-    keepNext: keepWithNext || undefined,
-    spacing: { line: convertToTwips(PARAGRAPH_STYLE.spaceAfterPt), lineRule: 'exact' },
-  });
-}
 
 function convertList(
   list: ListNode,
   container: BlockContainer,
   context: ExportContext,
-): (Paragraph | Table)[] {
+): FileChild[] {
   const labels = context.listRegistry
     .registerList(list, container)
     .map((numbering) => ({ numbering, widthPt: list.attrs.indentPt }));
-  const itemContainer = {
-    ...container,
-    listDepth: container.listDepth + 1,
-    listIndentPt: container.listIndentPt + list.attrs.indentPt,
-  };
-  return list.content.flatMap((item, itemIndex) =>
-    item.content.flatMap((block, blockIndex) =>
+  const listIndentPt = container.listIndentPt + list.attrs.indentPt;
+
+  return list.content.flatMap((item, itemIndex) => {
+    const heightPt = estimateHeightPt(
+      item,
+      container.widthPt - listIndentPt,
+      context.pageSetup.fontSizePt,
+    );
+    const itemContainer = {
+      ...container,
+      listDepth: container.listDepth + 1,
+      listIndentPt,
+      exceedsPage: container.exceedsPage || heightPt > context.textHeightPt,
+    };
+    return item.content.flatMap((block, blockIndex) =>
       convertBlock(block, itemContainer, context, blockIndex === 0 ? labels[itemIndex] : undefined),
-    ),
-  );
+    );
+  });
 }
 
-export function convertBlock(
+function convertBlockContent(
   block: BlockNode,
   container: BlockContainer,
   context: ExportContext,
   label?: ListLabel,
-): (Paragraph | Table)[] {
+): FileChild[] {
   switch (block.type) {
     case 'paragraph':
     case 'heading':
@@ -50,12 +50,28 @@ export function convertBlock(
     case 'bulletList':
       return convertList(block, container, context);
     case 'table': {
-      const table = convertTable(block, container, (cellBlocks, cellContainer) =>
-        cellBlocks.flatMap((cellBlock) => convertBlock(cellBlock, cellContainer, context)),
+      const table = convertTable(block, container, (cellBlock, cellContainer) =>
+        convertBlock(cellBlock, cellContainer, context),
       );
       return [table, createTableSpacer(block.attrs.keepWithNext)];
     }
-    case 'answerSpace':
-      return [convertAnswerSpace(block, container), createTableSpacer(block.attrs.keepWithNext)];
+    case 'answerSpace': {
+      const table = context.componentCache.getComponent(JSON.stringify([block, container]), () =>
+        convertAnswerSpace(block, container),
+      );
+      return [table, createTableSpacer(block.attrs.keepWithNext)];
+    }
   }
+}
+
+export function convertBlock(
+  block: BlockNode,
+  container: BlockContainer,
+  context: ExportContext,
+  label?: ListLabel,
+): FileChild[] {
+  const children = convertBlockContent(block, container, context, label);
+  // A node can recur, as a question's "OR" does, and only one occurrence may take the break.
+  const startsColumn = context.columnStartNodes.delete(block);
+  return startsColumn ? [createFallbackColumnBreak(), ...children] : children;
 }

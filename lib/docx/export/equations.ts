@@ -1,4 +1,4 @@
-import { TextRun, type MathComponent, type ParagraphChild } from 'docx';
+import { TextRun, type MathComponent, type XmlComponent } from 'docx';
 import { latexToMath, Math as OfficeMath, MathParagraph } from 'docx/math';
 
 import { getEquationKey, type RenderedEquation, type RichTextAssets } from '@/lib/richText/assets';
@@ -20,6 +20,9 @@ export type EquationForm =
 /** Office math has no lines between rows or columns, and `latexToMath` drops them silently. */
 const ARRAY_RULE_PATTERN = /\\hline|\\begin\{array\}\s*\{[^}]*\|/;
 
+/** The warning banner converts every equation of a preview, and its export reuses the results. */
+const formsByAssets = new WeakMap<RichTextAssets, Map<string, EquationForm>>();
+
 function convertToOfficeMath(latex: string): readonly MathComponent[] | null {
   if (ARRAY_RULE_PATTERN.test(latex)) return null;
   try {
@@ -30,11 +33,7 @@ function convertToOfficeMath(latex: string): readonly MathComponent[] | null {
   }
 }
 
-/** Chooses the most editable form in which Word can show `equation`. */
-export function chooseEquationForm(
-  equation: EquationNode['attrs'],
-  assets: RichTextAssets,
-): EquationForm {
+function createEquationForm(equation: EquationNode['attrs'], assets: RichTextAssets): EquationForm {
   const rendering = assets.equations[getEquationKey(equation)];
   if (rendering?.status === 'unsupported') return { kind: 'source' };
   const components = convertToOfficeMath(equation.latex);
@@ -44,11 +43,23 @@ export function chooseEquationForm(
     : { kind: 'source' };
 }
 
+/** Chooses the most editable form in which Word can show `equation`. */
+export function chooseEquationForm(
+  equation: EquationNode['attrs'],
+  assets: RichTextAssets,
+): EquationForm {
+  const forms = formsByAssets.get(assets) ?? new Map<string, EquationForm>();
+  const key = getEquationKey(equation);
+  const form = forms.get(key) ?? createEquationForm(equation, assets);
+  formsByAssets.set(assets, forms.set(key, form));
+  return form;
+}
+
 export function convertEquation(
   { attrs }: EquationNode,
   maxWidthPt: number,
   { assets, rasterizeEquation, pageSetup: { fontSizePt } }: ExportContext,
-): ParagraphChild {
+): XmlComponent {
   const form = chooseEquationForm(attrs, assets);
   if (form.kind === 'math') {
     const math = new OfficeMath({ children: form.components });

@@ -1,19 +1,22 @@
-import { ColumnBreak, Document, Packer, PageBreak, Table, type Paragraph } from 'docx';
+import { Document, Packer, type FileChild } from 'docx';
 
 import type { ProgressListener } from '@/lib/common/scheduling';
-import { calculateColumnWidthPt } from '@/lib/page/pageSetup';
+import { calculateColumnWidthPt, PAGE_DIMENSIONS } from '@/lib/page/pageSetup';
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import type { RichTextAssets } from '@/lib/richText/assets';
 import { DEFAULT_TAB_WIDTH_PT } from '@/lib/richText/attributes';
-import type { ColumnCount } from '@/lib/richText/types';
+import type { ColumnCount, TopLevelNode } from '@/lib/richText/types';
 
+import { findColumnStartNodes } from '../columnStarts';
+import { isAtColumnTop } from '../conventions';
 import { createProgressReporter, type ProgressReporter } from '../progress';
 import { convertToTwips } from '../units';
 import { convertBlock } from './blocks';
+import { ComponentCache } from './componentCache';
 import { createContainer, type ExportContext } from './exportContext';
 import { ListRegistry } from './listRegistry';
-import { createSpacer } from './paragraphs';
 import { buildFooter, buildSectionProperties } from './sections';
+import { createBreak, createSpacer } from './spacers';
 import { buildStyles } from './styles';
 import { removeInvalidCharacters } from './xmlText';
 
@@ -24,12 +27,23 @@ const COMPATIBILITY_VERSION = 14;
 const CONVERSION_SHARE = 0.5;
 
 export interface ExportOptions extends Pick<ExportContext, 'rasterizeEquation'> {
+  /** From `findColumnStartIndexes`. */
+  columnStartIndexes?: number[];
   onProgress?: ProgressListener;
 }
 
 interface Section {
   columnCount: ColumnCount;
-  children: (Paragraph | Table)[];
+  children: FileChild[];
+}
+
+/** Word leaves a heading's space even at the top of a column. */
+function removeSpaceAtColumnTops(nodes: TopLevelNode[]): TopLevelNode[] {
+  return nodes.map((node, index) =>
+    node.type === 'heading' && isAtColumnTop(nodes, index)
+      ? { ...node, attrs: { ...node.attrs, spaceBeforePt: 0 } }
+      : node,
+  );
 }
 
 async function convertSections(
@@ -39,17 +53,17 @@ async function convertSections(
 ): Promise<Section[]> {
   let section: Section = { columnCount, children: [] };
   const sections = [section];
-  for (const [index, node] of body.content.entries()) {
+  for (const [index, node] of removeSpaceAtColumnTops(body.content).entries()) {
     switch (node.type) {
       case 'sectionBreak':
+        // This paragraph carries the section's properties.
+        section.children.push(createSpacer());
         section = { columnCount: node.attrs.columns, children: [] };
         sections.push(section);
         break;
       case 'pageBreak':
-        section.children.push(createSpacer({ children: [new PageBreak()] }));
-        break;
       case 'columnBreak':
-        section.children.push(createSpacer({ children: [new ColumnBreak()] }));
+        section.children.push(createBreak(node.type));
         break;
       default: {
         const container = createContainer(calculateColumnWidthPt(pageSetup, section.columnCount));
@@ -61,29 +75,23 @@ async function convertSections(
   return sections;
 }
 
-/**
- * A section's properties go on its last paragraph. If that is the spacer after a table, LibreOffice
- * drops it and moves the table out of the section's columns.
- */
-function addSectionEnd(children: Section['children']): Section['children'] {
-  const needsSpacer = children.length === 0 || children.at(-2) instanceof Table;
-  return needsSpacer ? [...children, createSpacer()] : children;
-}
-
 /** Writes `printable` as an editable Word file. */
 export async function exportDocx(
   printable: PrintableDocument,
   assets: RichTextAssets,
-  { rasterizeEquation, onProgress }: ExportOptions,
+  { rasterizeEquation, columnStartIndexes = [], onProgress }: ExportOptions,
 ): Promise<Uint8Array> {
   const { pageSetup } = printable;
+  const { pageSize, marginsPt } = pageSetup;
   const listRegistry = new ListRegistry();
   const context: ExportContext = {
     pageSetup,
+    textHeightPt: PAGE_DIMENSIONS[pageSize].heightPt - marginsPt.top - marginsPt.bottom,
     assets,
     rasterizeEquation,
     listRegistry,
-    convertedEquations: new Map(),
+    componentCache: new ComponentCache(),
+    columnStartNodes: findColumnStartNodes(printable, columnStartIndexes),
   };
   const sections = await convertSections(printable, context, createProgressReporter(onProgress));
 
@@ -99,7 +107,7 @@ export async function exportDocx(
       properties: buildSectionProperties(pageSetup, columnCount),
       // Later sections inherit the footer.
       footers: index === 0 ? { default: buildFooter(printable) } : undefined,
-      children: addSectionEnd(children),
+      children,
     })),
   });
   // `Packer.toBuffer` needs Node's Buffer, which Hermes lacks.

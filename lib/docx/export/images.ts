@@ -5,11 +5,11 @@ import {
   TextWrappingType,
   type IFloating,
   type IImageOptions,
-  type ParagraphChild,
+  type XmlComponent,
 } from 'docx';
 
 import { i18n } from '@/lib/i18n';
-import { PAGE_DIMENSIONS, PIXELS_PER_POINT } from '@/lib/page/pageSetup';
+import { PIXELS_PER_POINT } from '@/lib/page/pageSetup';
 import { getImageKey } from '@/lib/richText/assets';
 import type { ImageAttrs, ImageNode } from '@/lib/richText/types';
 
@@ -50,13 +50,12 @@ export function createImageRun(
 export function convertImage(
   node: ImageNode,
   maxWidthPt: number,
-  { assets, pageSetup: { pageSize, marginsPt } }: ExportContext,
-): ParagraphChild {
+  { assets, textHeightPt }: ExportContext,
+): XmlComponent {
   const asset = assets.images[getImageKey(node)];
   if (asset?.status !== 'loaded') return new TextRun(i18n.t('missingImage', { ns: 'docx' }));
   const type = asset.mimeType === 'image/png' ? 'png' : 'jpg';
-  const maxHeightPt = PAGE_DIMENSIONS[pageSize].heightPt - marginsPt.top - marginsPt.bottom;
-  const widthAtMaxHeightPt = (maxHeightPt * node.attrs.widthPt) / node.attrs.heightPt;
+  const widthAtMaxHeightPt = (textHeightPt * node.attrs.widthPt) / node.attrs.heightPt;
   return createImageRun(
     { type, data: fromBase64(asset.base64) },
     node.attrs,

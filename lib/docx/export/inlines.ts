@@ -1,8 +1,8 @@
-import { Tab, TextRun, type IRunOptions, type ParagraphChild } from 'docx';
+import { Tab, TextRun, type IRunOptions, type XmlComponent } from 'docx';
 
 import type { PageSetup } from '@/lib/page/pageSetup';
 import { getEquationKey } from '@/lib/richText/assets';
-import type { BlankNode, InlineNode, MarkType, TextNode } from '@/lib/richText/types';
+import type { BlankNode, InlineNode, MarkType, TabNode, TextNode } from '@/lib/richText/types';
 
 import { STYLE_NAMES, UNDERSCORE_WIDTHS_EM } from '../conventions';
 import { convertEquation } from './equations';
@@ -19,20 +19,23 @@ const MARK_OPTIONS: Record<MarkType, IRunOptions> = {
   subscript: { subScript: true },
   superscript: { superScript: true },
 };
-/** Shared, because a paper has a tab after each label and before each mark. */
-const PLAIN_TAB_RUN = new TextRun({ children: [new Tab()] });
 
 function createRun({ marks = [] }: InlineNode, options: IRunOptions): TextRun {
   return new TextRun(Object.assign({}, options, ...marks.map(({ type }) => MARK_OPTIONS[type])));
 }
 
-function convertText(node: TextNode, { font }: PageSetup): TextRun[] {
-  return splitByDirection(removeInvalidCharacters(node.text)).map(({ text, isRightToLeft }) =>
-    createRun(
-      node,
-      isRightToLeft ? { text, rightToLeft: true, font: { cs: FONT_NAMES[font] } } : { text },
-    ),
-  );
+function convertText(node: TextNode, { pageSetup, componentCache }: ExportContext): XmlComponent[] {
+  return splitByDirection(removeInvalidCharacters(node.text)).map(({ text, isRightToLeft }) => {
+    if (isRightToLeft)
+      return createRun(node, { text, rightToLeft: true, font: { cs: FONT_NAMES[pageSetup.font] } });
+    if (node.marks) return createRun(node, { text });
+    return componentCache.getComponent(`text ${text}`, () => new TextRun(text));
+  });
+}
+
+function convertTab(node: TabNode, { componentCache }: ExportContext): XmlComponent {
+  const createTab = (): TextRun => createRun(node, { children: [new Tab()] });
+  return node.marks ? createTab() : componentCache.getComponent('tab', createTab);
 }
 
 function convertBlank(node: BlankNode, { font, fontSizePt }: PageSetup): TextRun {
@@ -47,16 +50,15 @@ export function convertInline(
   node: InlineNode,
   maxWidthPt: number,
   context: ExportContext,
-): ParagraphChild[] {
+): XmlComponent[] {
   switch (node.type) {
     case 'text':
-      return convertText(node, context.pageSetup);
+      return convertText(node, context);
     case 'equation': {
-      const key = `${maxWidthPt} ${getEquationKey(node.attrs)}`;
-      const equation =
-        context.convertedEquations.get(key) ?? convertEquation(node, maxWidthPt, context);
-      context.convertedEquations.set(key, equation);
-      return [equation];
+      const key = `equation ${maxWidthPt} ${getEquationKey(node.attrs)}`;
+      return [
+        context.componentCache.getComponent(key, () => convertEquation(node, maxWidthPt, context)),
+      ];
     }
     case 'figure':
     case 'picture':
@@ -66,6 +68,6 @@ export function convertInline(
     case 'hardBreak':
       return [createRun(node, { break: 1 })];
     case 'tab':
-      return [node.marks ? createRun(node, { children: [new Tab()] }) : PLAIN_TAB_RUN];
+      return [convertTab(node, context)];
   }
 }

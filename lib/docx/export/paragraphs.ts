@@ -1,11 +1,13 @@
-import { Paragraph, type IParagraphOptions } from 'docx';
+import { ParagraphProperties, type IParagraphOptions } from 'docx';
 
 import { BORDER_PADDING_PT } from '@/lib/page/typography';
 import { createText } from '@/lib/richText/builders';
+import { isImageNode } from '@/lib/richText/traversal';
 import type { InlineNode, ParagraphAttrs, TabStop, TextBlockNode } from '@/lib/richText/types';
 
 import { LIST_CONTINUATION_STYLE_NAMES, STYLE_NAMES, ZERO_WIDTH_SPACE } from '../conventions';
 import { convertToTwips } from '../units';
+import { BlockElement } from './blockElement';
 import { splitAtDisplayEquations } from './displayEquations';
 import type { BlockContainer, ExportContext } from './exportContext';
 import { convertInline } from './inlines';
@@ -16,6 +18,14 @@ import { isRightToLeftBlock } from './textDirection';
 const ALIGNMENTS = { start: undefined, center: 'center', end: 'right', justify: 'both' } as const;
 const RTL_ALIGNMENTS = { ...ALIGNMENTS, end: 'left' } as const;
 const PARAGRAPH_BORDER = { ...SOLID_BORDER, space: BORDER_PADDING_PT };
+/** LibreOffice clips a border that reaches the padding of its table cell. */
+const SIDE_BORDER = { ...SOLID_BORDER, space: BORDER_PADDING_PT - 1 };
+const BOX_BORDERS = {
+  top: PARAGRAPH_BORDER,
+  left: SIDE_BORDER,
+  bottom: PARAGRAPH_BORDER,
+  right: SIDE_BORDER,
+};
 
 /** The label that hangs before the first paragraph of a list item. */
 export interface ListLabel {
@@ -23,8 +33,9 @@ export interface ListLabel {
   widthPt: number;
 }
 
-export function createSpacer(options: IParagraphOptions = {}): Paragraph {
-  return new Paragraph({ ...options, style: getStyleId(STYLE_NAMES.spacer) });
+interface ParagraphRole {
+  label?: ListLabel;
+  styleName?: string;
 }
 
 function chooseStyleName(node: TextBlockNode, listDepth: number): string | undefined {
@@ -67,7 +78,9 @@ function buildSpacing({
 function buildBorder({
   hasTopBorder,
   hasBottomBorder,
+  isBoxed,
 }: ParagraphAttrs): IParagraphOptions['border'] {
+  if (isBoxed) return BOX_BORDERS;
   if (!hasTopBorder && !hasBottomBorder) return undefined;
   return {
     top: hasTopBorder ? PARAGRAPH_BORDER : undefined,
@@ -82,22 +95,23 @@ function keepEquationInline(content: InlineNode[]): InlineNode[] {
   return isAlone ? [...content, createText(ZERO_WIDTH_SPACE)] : content;
 }
 
-function createWordParagraph(
+function buildFormat(
   node: TextBlockNode,
-  container: BlockContainer,
-  context: ExportContext,
-  { label, styleName }: { label?: ListLabel; styleName?: string },
-): Paragraph {
+  { listIndentPt, keepWithNext, exceedsPage }: BlockContainer,
+  { label, styleName }: ParagraphRole,
+): IParagraphOptions {
   const { attrs, content = [] } = node;
-  const { listIndentPt } = container;
   const isRightToLeft = isRightToLeftBlock(node);
-  const lineWidthPt = container.widthPt - listIndentPt - attrs.indentPt - attrs.endIndentPt;
   const tabStops = [...(label ? buildLabelTabStops(attrs, listIndentPt) : []), ...attrs.tabStops];
+  const hasInlineImage = content.some(
+    (inline) => isImageNode(inline) && inline.attrs.wrap === 'inline',
+  );
 
-  return new Paragraph({
+  return {
     style: styleName && getStyleId(styleName),
     numbering: label?.numbering,
     alignment: (isRightToLeft ? RTL_ALIGNMENTS : ALIGNMENTS)[attrs.align],
+    verticalAlign: hasInlineImage ? 'center' : undefined,
     bidirectional: attrs.direction === 'ltr' ? false : isRightToLeft || undefined,
     indent: buildIndent(attrs, listIndentPt, label),
     spacing: buildSpacing(attrs),
@@ -106,12 +120,29 @@ function createWordParagraph(
       type: align,
       position: convertToTwips(positionPt),
     })),
-    keepNext: attrs.keepWithNext || container.keepWithNext || undefined,
+    keepNext: (!exceedsPage && (attrs.keepWithNext || keepWithNext)) || undefined,
     keepLines: attrs.keepTogether || undefined,
-    children: keepEquationInline(content).flatMap((inline) =>
-      convertInline(inline, lineWidthPt, context),
-    ),
-  });
+  };
+}
+
+function createWordParagraph(
+  node: TextBlockNode,
+  container: BlockContainer,
+  context: ExportContext,
+  role: ParagraphRole,
+): BlockElement {
+  const { attrs, content = [] } = node;
+  const format = buildFormat(node, container, role);
+  const properties = context.componentCache.getComponent(
+    JSON.stringify(format),
+    () => new ParagraphProperties(format),
+  );
+  const lineWidthPt =
+    container.widthPt - container.listIndentPt - attrs.indentPt - attrs.endIndentPt;
+  const runs = keepEquationInline(content).flatMap((inline) =>
+    convertInline(inline, lineWidthPt, context),
+  );
+  return new BlockElement('w:p', [properties, ...runs]);
 }
 
 export function convertTextBlock(
@@ -119,18 +150,16 @@ export function convertTextBlock(
   container: BlockContainer,
   context: ExportContext,
   label?: ListLabel,
-): Paragraph[] {
+): BlockElement[] {
   const segments =
     node.type === 'paragraph' ? splitAtDisplayEquations(node, !!label, context.assets) : [node];
-  const firstOptions = label
-    ? { label }
-    : { styleName: chooseStyleName(node, container.listDepth) };
+  const firstRole = label ? { label } : { styleName: chooseStyleName(node, container.listDepth) };
   return segments.map((segment, index) =>
     createWordParagraph(
       segment,
       container,
       context,
-      index === 0 ? firstOptions : { styleName: STYLE_NAMES.continuation },
+      index === 0 ? firstRole : { styleName: STYLE_NAMES.continuation },
     ),
   );
 }

@@ -15,6 +15,8 @@ import { FOOTER_STYLE_NAME, getStyleId } from './styles';
 import { removeInvalidCharacters } from './xmlText';
 
 const MIN_FOOTER_OFFSET_PT = 10;
+/** The share of the bottom margin's free space that lies below the footer. */
+const FOOTER_OFFSET_SHARE = 0.7;
 
 /** Word's exact sizes. `PAGE_DIMENSIONS` rounds A4 to whole points. */
 const PAGE_SIZES_TWIPS: Record<PageSize, { width: number; height: number }> = {
@@ -26,7 +28,8 @@ export function buildSectionProperties(
   { pageSize, marginsPt }: PageSetup,
   columnCount: ColumnCount,
 ): ISectionPropertiesOptions {
-  const footerOffsetPt = (marginsPt.bottom - FOOTER_FONT_SIZE_PT * LINE_HEIGHT_RATIO) / 2;
+  const footerOffsetPt =
+    (marginsPt.bottom - FOOTER_FONT_SIZE_PT * LINE_HEIGHT_RATIO) * FOOTER_OFFSET_SHARE;
   return {
     type: 'continuous',
     column: { count: columnCount, space: convertToTwips(COLUMN_GAP_PT), separate: columnCount > 1 },

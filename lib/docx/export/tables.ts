@@ -6,6 +6,7 @@ import {
   type IBorderOptions,
   type ITableBordersOptions,
   type ITableOptions,
+  type FileChild,
   type Paragraph,
 } from 'docx';
 
@@ -13,13 +14,13 @@ import { sumValues } from '@/lib/common/numbers';
 import { POINTS_PER_MM } from '@/lib/page/pageSetup';
 import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
 import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
-import { measureTable } from '@/lib/richText/tableGeometry';
+import { getTableOverhangPt, measureTable } from '@/lib/richText/tableGeometry';
 import type { AnswerSpaceNode, AnswerSpaceStyle, BlockNode, TableNode } from '@/lib/richText/types';
 
 import { ANSWER_SPACE_STYLE_NAMES } from '../conventions';
 import { convertToTwips } from '../units';
 import { createContainer, type BlockContainer } from './exportContext';
-import { createSpacer } from './paragraphs';
+import { createSpacer } from './spacers';
 import { getStyleId, SOLID_BORDER } from './styles';
 
 const GRID_SQUARE_PT = 5 * POINTS_PER_MM;
@@ -32,7 +33,7 @@ const ANSWER_SPACE_BORDERS: Record<AnswerSpaceStyle, ITableBordersOptions> = {
   grid: buildAllBorders(GRID_BORDER),
 };
 
-type ConvertBlocks = (blocks: BlockNode[], container: BlockContainer) => (Paragraph | Table)[];
+type ConvertBlock = (block: BlockNode, container: BlockContainer) => FileChild[];
 
 function buildAllBorders(border: IBorderOptions): ITableBordersOptions {
   return Object.fromEntries(Object.keys(TableBorders.NONE).map((side) => [side, border]));
@@ -65,15 +66,16 @@ function removeTrailingSpace(blocks: BlockNode[]): BlockNode[] {
 export function convertTable(
   table: TableNode,
   { widthPt, listIndentPt }: BlockContainer,
-  convertBlocks: ConvertBlocks,
+  convertBlock: ConvertBlock,
 ): Table {
-  const { hasBorders, keepTogether, keepWithNext } = table.attrs;
+  const { hasBorders, centersCells, keepTogether, keepWithNext } = table.attrs;
   const { columnWidthsPt, rows } = measureTable(table, widthPt - listIndentPt);
   const horizontal = convertToTwips(TABLE_CELL_PADDING_PT.horizontal);
   const vertical = convertToTwips(TABLE_CELL_PADDING_PT.vertical);
 
   // Word 2010 layout measures the indent to the first cell's text, not to its border.
-  return createFixedTable(columnWidthsPt, listIndentPt + TABLE_CELL_PADDING_PT.horizontal, {
+  const indentPt = listIndentPt + TABLE_CELL_PADDING_PT.horizontal - getTableOverhangPt(table);
+  return createFixedTable(columnWidthsPt, indentPt, {
     borders: hasBorders ? buildAllBorders(SOLID_BORDER) : TableBorders.NONE,
     margins: { left: horizontal, right: horizontal, top: vertical, bottom: vertical },
     rows: rows.map((cells, rowIndex) => {
@@ -83,7 +85,10 @@ export function convertTable(
         return new TableCell({
           columnSpan: attrs.colspan > 1 ? attrs.colspan : undefined,
           rowSpan: attrs.rowspan,
-          children: convertBlocks(removeTrailingSpace(content), container),
+          verticalAlign: centersCells && 'center',
+          children: removeTrailingSpace(content).flatMap((block) =>
+            convertBlock(block, container),
+          ) as Paragraph[],
         });
       });
       return new TableRow({ children, cantSplit: keepTogether || undefined });

@@ -5,6 +5,7 @@ import { findChild, parseXml, type XmlElement } from '@/lib/office/xml';
 import { createRichText } from '@/lib/richText/builders';
 import type { TopLevelNode } from '@/lib/richText/types';
 
+import { isAtColumnTop } from '../conventions';
 import { createProgressReporter, type ProgressReporter } from '../progress';
 import { fitToColumns } from './fitToColumns';
 import { FontUsage } from './fontUsage';
@@ -90,6 +91,13 @@ async function readPictures(
   return pictures;
 }
 
+/** No space prints at the top of a column, so a heading there can take the default. */
+function restoreHeadingSpaces(nodes: TopLevelNode[]): void {
+  nodes.forEach((node, index) => {
+    if (node.type === 'heading' && isAtColumnTop(nodes, index)) node.attrs.spaceBeforePt = null;
+  });
+}
+
 /** Converts a Word file to rich text, and stores nothing. Throws FileFormatError for a bad file. */
 export async function importDocx(
   bytes: Uint8Array,
@@ -104,6 +112,7 @@ export async function importDocx(
   const endnotes = await readNotes(wordPackage, 'endnote', context);
   const { footer, leadingNodes, trailingNodes } = await readHeadersAndFooters(wordPackage, context);
   const nodes = [...leadingNodes, ...bodyNodes, ...footnotes, ...endnotes, ...trailingNodes];
+  restoreHeadingSpaces(nodes);
 
   const pageSetup = readPageSetup(context);
   const columnCount = readColumnCount(context.sections[0], context);

@@ -38,6 +38,7 @@ const TAB_ALIGNMENTS = new Map<string | undefined, TabStop['align']>([
   ['decimal', 'right'],
 ]);
 
+type Borders = Pick<ParagraphAttrs, 'hasTopBorder' | 'hasBottomBorder' | 'isBoxed'>;
 type Indents = Pick<ParagraphAttrs, 'indentPt' | 'endIndentPt' | 'firstLineIndentPt'>;
 
 function findHeadingLevel({ names }: ResolvedStyle): HeadingAttrs['level'] | undefined {
@@ -86,6 +87,13 @@ function readDirection(bidi: XmlElement | undefined): ParagraphAttrs['direction'
   return isEnabled(bidi) ? 'rtl' : 'ltr';
 }
 
+function readBorders(borders: XmlElement | undefined): Borders {
+  const hasBorder = (side: string): boolean => isEnabled(findChild(borders, `w:${side}`));
+  return ['top', 'left', 'bottom', 'right'].every(hasBorder)
+    ? { hasTopBorder: false, hasBottomBorder: false, isBoxed: true }
+    : { hasTopBorder: hasBorder('top'), hasBottomBorder: hasBorder('bottom') };
+}
+
 function readAttrs(
   properties: Properties,
   indents: Indents,
@@ -99,8 +107,7 @@ function readAttrs(
     spaceBeforePt: readSpacePt(properties, 'w:before', defaults.spaceBeforePt),
     spaceAfterPt: readSpacePt(properties, 'w:after', defaults.spaceAfterPt),
     tabStops: readTabStops(properties['w:tabs']),
-    hasTopBorder: isEnabled(findChild(properties['w:pBdr'], 'w:top')),
-    hasBottomBorder: isEnabled(findChild(properties['w:pBdr'], 'w:bottom')),
+    ...readBorders(properties['w:pBdr']),
     keepWithNext: isEnabled(properties['w:keepNext']),
     keepTogether: isEnabled(properties['w:keepLines']),
   };

@@ -1,5 +1,5 @@
 import { findChild, findChildren, findDescendants, type XmlElement } from '@/lib/office/xml';
-import { ANSWER_SPACE_STYLES, type AnswerSpaceNode } from '@/lib/richText/types';
+import { ANSWER_SPACE_STYLES, type AnswerSpaceNode, type TableAttrs } from '@/lib/richText/types';
 
 import { ANSWER_SPACE_STYLE_NAMES } from '../conventions';
 import { addLoss, type ImportContext, type Marker } from './importContext';
@@ -55,7 +55,11 @@ export function readTableMarker(
   if (hasStyledRows || cellFormats.some((format) => hasShading(findChild(format, 'w:shd')))) {
     addLoss(context, 'tableStyle');
   }
-  const attrs = {
+  const centersCells = cellFormats.every(
+    (format) => readValue(findChild(format, 'w:vAlign')) === 'center',
+  );
+  const attrs: TableAttrs = {
+    ...(centersCells && { centersCells }),
     hasBorders:
       hasVisibleBorder(properties['w:tblBorders']) ||
       cellFormats.some((format) => hasVisibleBorder(findChild(format, 'w:tcBorders'))),

@@ -2,11 +2,14 @@ import { findChild, findDescendants, type XmlElement } from '@/lib/office/xml';
 
 import { addLoss, type ImportContext } from './importContext';
 
-/** Word stores a drawing twice, and the newer form has more detail. Other content is the reverse. */
+/**
+ * Word stores a drawing twice, and the newer form has more detail. Other content is read from the
+ * fallback, unless the choice is empty, in which case Word shows nothing.
+ */
 function chooseAlternative(alternatives: XmlElement): XmlElement | undefined {
   const choice = findChild(alternatives, 'mc:Choice');
-  const isDrawing = findDescendants(choice, 'w:drawing').length > 0;
-  return isDrawing ? choice : (findChild(alternatives, 'mc:Fallback') ?? choice);
+  const isChosen = choice?.children.length === 0 || findDescendants(choice, 'w:drawing').length > 0;
+  return isChosen ? choice : (findChild(alternatives, 'mc:Fallback') ?? choice);
 }
 
 /** Returns the children of `parent` without their wrappers, with tracked changes accepted. */

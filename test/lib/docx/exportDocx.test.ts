@@ -85,6 +85,23 @@ describe('layout', () => {
     ]);
   });
 
+  test.each([
+    ['keeps a question that fits a page together', 5, 5],
+    ['lets a question taller than a page break anywhere', 60, 0],
+  ])('%s', async (_, lineCount, expectedCount) => {
+    const lines = Array(lineCount).fill(createParagraph('Line', { keepWithNext: true }));
+
+    const { root } = await exportNodes(createOrderedList([lines]));
+
+    expect(findDescendants(root, 'w:keepNext')).toHaveLength(expectedCount);
+  });
+
+  test('starts a leading heading at the top margin', async () => {
+    const { root } = await exportNodes(createHeading(1, 'Title'));
+
+    expect(getAttributes(root, 'w:spacing')).toEqual([{ 'w:before': '0' }]);
+  });
+
   test('writes page numbers as fields', async () => {
     const footer = { text: '', pageNumberPattern: 'Page {page} of {pageCount}' };
     const { readPart } = await exportParts(createPrintable([], { footer }));

@@ -36,6 +36,7 @@ const { latex } = fc.letrec((tie) => ({
       '2(n-k+1)',
       '(a+b)^{2}',
       '\\sin\\theta',
+      '\\sec^{2}A',
       '30^{\\circ}',
       "f'(x)",
       '[0,1)',
@@ -183,6 +184,11 @@ test.each([
   ['a blank', createParagraph(['Name ', createBlank(72)])],
   ['an equation that was exported as a picture', createParagraph([createEquation('\\ce{H2O}')])],
   ['unsupported LaTeX', createParagraph([createEquation('\\unknown{x}')])],
+  ['a boxed paragraph', createParagraph('Set A', { isBoxed: true })],
+  [
+    'vertically centred cells',
+    createTable([[createTableCell([createParagraph('a')])]], { centersCells: true }),
+  ],
   [
     'two labels on one line',
     createOrderedList([
@@ -211,4 +217,11 @@ test.each([
 
   expect(listQuestions(body)).toEqual(listQuestions(printable.body));
   expect(losses).toEqual([]);
+});
+
+test('reopens without the column breaks that are meant for LibreOffice', async () => {
+  const paragraphs = [createParagraph('Alpha'), createParagraph('Bravo')];
+  const bytes = await exportPrintable(createPrintable(paragraphs), { columnStartIndexes: [1] });
+
+  expect((await importValidDocx(bytes)).nodes).toEqual(paragraphs);
 });

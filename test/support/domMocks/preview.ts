@@ -45,7 +45,10 @@ jest.mock('@/components/dom/preview/PreviewDom', () => {
           html: plainText + buildArtworkHtml(command.assets),
         };
         setText(plainText);
-        return { pageCount: findNodes(command.printable.body, 'pageBreak').length + 1 };
+        return {
+          pageCount: findNodes(command.printable.body, 'pageBreak').length + 1,
+          columnStartIndexes: [],
+        };
       }
 
       async function runCommands() {
