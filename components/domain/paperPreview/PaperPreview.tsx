@@ -49,6 +49,9 @@ export function PaperPreview({ paper, onUpdate }: PaperPreviewProps): ReactNode 
   function reshuffleVariants(): void {
     const { shuffleSeed } = paper;
     changePaper({ shuffleSeed: generateId() });
+    setOpenSheet(null);
+    // Set A is never shuffled, so it would show no change.
+    setSelectedVariantIndex(Math.max(1, variantIndex));
     showUndoToast(t('sets.reshuffled'), () => changePaper({ shuffleSeed }));
   }
 

@@ -18,6 +18,7 @@ export interface ExportActionsProps {
   isDisabled?: boolean;
   /** Listed for confirmation before an export goes on. */
   warnings?: string[];
+  onAcceptWarnings?: () => void;
 }
 
 /** The Print, Save to files and Share buttons. */
@@ -26,6 +27,7 @@ export function ExportActions({
   canPrint = true,
   isDisabled = false,
   warnings = [],
+  onAcceptWarnings,
 }: ExportActionsProps): ReactNode {
   const { t } = useTranslation('preview');
   const { activeTarget, exportFile } = useFileExport(createFile);
@@ -37,6 +39,11 @@ export function ExportActions({
       isDisabled: isDisabled || (activeTarget !== null && activeTarget !== target),
       onPress: () => (warnings.length > 0 ? setUnconfirmedTarget(target) : exportFile(target)),
     };
+  }
+
+  function exportDespiteWarnings(target: ExportTarget): Promise<void> {
+    onAcceptWarnings?.();
+    return exportFile(target);
   }
 
   return (
@@ -60,7 +67,7 @@ export function ExportActions({
           title={t('warnings.title')}
           message={t('warnings.message')}
           confirmLabel={t('warnings.confirm')}
-          onConfirm={() => exportFile(unconfirmedTarget)}
+          onConfirm={() => exportDespiteWarnings(unconfirmedTarget)}
           onClose={() => setUnconfirmedTarget(null)}
         >
           <View style={styles.warnings}>

@@ -27,7 +27,7 @@ export interface ExportPreviewProps {
   topBarAction?: ReactNode;
   /** A row under the top bar. */
   controls?: ReactNode;
-  /** Listed for confirmation before an export goes on. */
+  /** Listed for confirmation before the first export goes on. */
   exportWarnings?: string[];
   onPageCountChange?: (pageCount: number) => void;
 }
@@ -43,12 +43,16 @@ export function ExportPreview({
 }: ExportPreviewProps): ReactNode {
   const { t } = useTranslation('preview');
   const [format, setFormat] = useState<ExportFormat>('pdf');
+  const [acceptedWarnings, setAcceptedWarnings] = useState<string[]>([]);
   const controller = usePagePreview(buildDocument, useAssetLoader());
   const layout = controller.state.status === 'ready' ? controller.state.layout : null;
   const { createFile, approximations, progress } = useLayoutExport(layout, format);
   const assetWarnings = useMemo(
     () => (layout ? describeAssetWarnings(layout.printable.body, layout.assets) : []),
     [layout],
+  );
+  const newWarnings = [...exportWarnings, ...assetWarnings].filter(
+    (warning) => !acceptedWarnings.includes(warning),
   );
 
   useEffect(() => {
@@ -79,7 +83,8 @@ export function ExportPreview({
         createFile={createFile}
         canPrint={format === 'pdf'}
         isDisabled={!layout}
-        warnings={[...exportWarnings, ...assetWarnings]}
+        warnings={newWarnings}
+        onAcceptWarnings={() => setAcceptedWarnings([...acceptedWarnings, ...newWarnings])}
       />
     </>
   );

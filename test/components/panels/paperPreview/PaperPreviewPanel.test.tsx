@@ -54,6 +54,19 @@ test("shares no answer with the pupil's copy after the key was shared", async ()
   expect((await sharePdf(services)).html).not.toContain('Exactly two factors');
 });
 
+test('does not repeat an accepted warning for the answer key', async () => {
+  const incompleteQuestion = createQuestion({ marks: 0 });
+  const { services } = await openPreview({
+    sections: [createSection({ items: [incompleteQuestion] })],
+  });
+  await pressControl('Share');
+  await pressControl('Export anyway');
+
+  await pressControl('Answer key', 'radio');
+
+  expect((await sharePdf(services)).fileName).toBe('Unit test - Answer key.pdf');
+});
+
 test('shares the chosen set', async () => {
   const { services } = await openPreview();
 
@@ -121,6 +134,10 @@ describe('after Shuffle again is confirmed', () => {
 
   test('the paper has a new seed', async () => {
     expect((await readSavedPaper(database)).shuffleSeed).not.toBe('first seed');
+  });
+
+  test('the preview shows a set that changed', () => {
+    expect(screen.getByRole('button', { name: 'Set B' })).toBeOnTheScreen();
   });
 
   test('Undo restores the previous seed', async () => {
