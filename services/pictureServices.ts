@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -27,6 +28,10 @@ export function createDevicePictureServices(): PictureServices {
     async takePhoto() {
       const { granted } = await requestCameraPermissionsAsync();
       return granted ? getSourceImage(await launchCameraAsync(PICKER_OPTIONS)) : 'denied';
+    },
+    async readPendingImage() {
+      const result = await getPendingResultAsync();
+      return result && 'assets' in result ? getSourceImage(result) : null;
     },
     transformImage,
     loadGraphics: () => loadGraphics(rasterize),

@@ -84,6 +84,18 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Draw graph');
     await captureScreenshot('studio-graph');
   },
+  draft: async (page, captureScreenshot) => {
+    await openApp(page, { path: '/papers/geometry/questions/geometry-1', seed: 'figure-draft' });
+    await tapButton(page, 'Diagram');
+    await page.getByText('Your unsaved drawing is back.').waitFor();
+    await captureScreenshot('studio-draft-restored');
+    await tapButton(page, 'Parts of the diagram');
+    await tapButton(page, 'Segment l');
+    await tapButton(page, 'Edit label');
+    await getField(page, 'Label text').fill('तिर्यक ऊँचाई = 5√5 cm');
+    await tapButton(page, 'Done');
+    await captureScreenshot('studio-long-label');
+  },
   'missing figure': async (page, captureScreenshot) => {
     await openApp(page, { path: '/papers/geometry/questions/geometry-1', seed: 'missing-figures' });
     await tapButton(page, 'Edit diagram');

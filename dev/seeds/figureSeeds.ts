@@ -2,10 +2,17 @@ import { calculateColumnWidthPt, DEFAULT_PAGE_SETUP } from '@/lib/page/pageSetup
 import type { Paper } from '@/lib/paper/paper';
 import { STORED_LONG_EDGE_PX } from '@/lib/picture/pictureSize';
 import { createParagraph } from '@/lib/richText/builders';
+import { defineDraftSetting } from '@/lib/storage/figureRepository';
 import { writePaper } from '@/lib/storage/paperRepository';
+import { writeSetting } from '@/lib/storage/settingRepository';
 
 import { centerFigure, SamplePaperBuilder } from './papers/samplePaperBuilder';
-import { SAMPLE_FIGURES, writeSampleFigures, type SampleFigureName } from './sampleFigures';
+import {
+  createSampleFigure,
+  SAMPLE_FIGURES,
+  writeSampleFigures,
+  type SampleFigureName,
+} from './sampleFigures';
 import { drawSamplePhoto } from './samplePhoto';
 import type { SeedWriters } from './seed';
 
@@ -78,6 +85,12 @@ export const figureSeeds: SeedWriters = {
   async geometry(transaction, { getCurrentTime }) {
     await writeSampleFigures(transaction);
     await writePaper(transaction, createGeometryPaper(getCurrentTime()));
+  },
+  /** The geometry paper, with a new drawing that a killed process left unsaved. */
+  async 'figure-draft'(transaction, { getCurrentTime }) {
+    await writeSampleFigures(transaction);
+    await writePaper(transaction, createGeometryPaper(getCurrentTime()));
+    await writeSetting(transaction, defineDraftSetting(null), createSampleFigure('cone'));
   },
   /** The geometry paper without the records of its figures. */
   'missing-figures': (transaction, { getCurrentTime }) =>

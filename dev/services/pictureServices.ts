@@ -13,6 +13,7 @@ export function createBrowserPictureServices(): PictureServices {
       const { state } = await navigator.permissions.query({ name: 'camera' });
       return state === 'denied' ? 'denied' : pickBrowserFile(['image/*']);
     },
+    readPendingImage: () => Promise.resolve(null),
     transformImage,
     loadGraphics: () => loadGraphics(rasterizePicture),
   };

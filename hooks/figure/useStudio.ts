@@ -4,10 +4,9 @@ import { useAsyncValue, type AsyncValue } from '@/hooks/app/useAsyncValue';
 import { useServices } from '@/hooks/app/useServices';
 import { useDraft } from '@/hooks/storage/useDraft';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
-import { EMPTY_FIGURE, figureSchema, type Figure } from '@/lib/figure/figure';
+import { EMPTY_FIGURE } from '@/lib/figure/figure';
 import { restoreDraft } from '@/lib/figure/studio/studioState';
-import { readFigure } from '@/lib/storage/figureRepository';
-import type { SettingDefinition } from '@/lib/storage/settingRepository';
+import { defineDraftSetting, readFigure } from '@/lib/storage/figureRepository';
 
 import { createStudioStore, hasUnsavedChanges, type StudioStore } from './studioStore';
 
@@ -15,10 +14,6 @@ export interface Studio {
   /** Its value is `null` when the stored figure is missing or unreadable. */
   store: AsyncValue<StudioStore | null>;
   deleteDraft: () => void;
-}
-
-function defineDraftSetting(figureId: string | null): SettingDefinition<Figure | null> {
-  return { key: `figure.draft.${figureId ?? 'new'}`, schema: figureSchema, defaultValue: null };
 }
 
 /** Opens the figure `figureId`, or a new one for `null`. Every edit is autosaved as its draft. */

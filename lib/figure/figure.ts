@@ -215,6 +215,13 @@ export function hasEndpoints(line: ObjectOf<'line'>, pointIds: [number, number])
   return pointIds.every((pointId) => line.pointIds.includes(pointId));
 }
 
+/** Returns the other end of each line that ends at the point `pointId`. */
+export function listAdjacentPointIds(figure: Figure, pointId: number): number[] {
+  return getObjects(figure, 'line')
+    .filter(({ pointIds }) => pointIds.includes(pointId))
+    .map(({ pointIds: [fromId, toId] }) => (fromId === pointId ? toId : fromId));
+}
+
 export function hasSide(polygon: ObjectOf<'polygon'>, line: ObjectOf<'line'>): boolean {
   return (
     polygon.pointIds.includes(line.pointIds[0]) &&

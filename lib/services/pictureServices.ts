@@ -30,6 +30,8 @@ export interface PictureServices {
   pickGalleryImage(): Promise<SourceImage | null>;
   /** Asks for the camera permission if necessary. Resolves to `null` when the teacher cancels. */
   takePhoto(): Promise<SourceImage | 'denied' | null>;
+  /** Android may end the app while the camera is open. Resolves once to the photo taken then. */
+  readPendingImage(): Promise<SourceImage | null>;
   /** Applies the EXIF orientation first. Rejects when `uri` is not a decodable image. */
   transformImage(uri: string, transform: ImageTransform): Promise<TransformedImage>;
   /** Resolves to the same object on every call. */

@@ -3,12 +3,18 @@ import type { FigureNode } from '@/lib/richText/types';
 
 import type { DatabaseReader, Transaction } from './database';
 import { tryParseJsonColumn } from './jsonColumn';
+import type { SettingDefinition } from './settingRepository';
 import { upsertRow } from './upsertRow';
 
 export interface FigureRecord extends Figure {
   id: string;
   /** The width chosen in the studio. A node that refers to the figure has its own size. */
   widthPt: number;
+}
+
+/** The unsaved edit of the figure `figureId`, or of a new figure for `null`. */
+export function defineDraftSetting(figureId: string | null): SettingDefinition<Figure | null> {
+  return { key: `figure.draft.${figureId ?? 'new'}`, schema: figureSchema, defaultValue: null };
 }
 
 /** Returns `null` for a missing or unreadable figure, so that the text around it still opens. */

@@ -49,6 +49,7 @@ export function createFakePictureServices(fileStore: FakeFileStore) {
   return {
     pickGalleryImage: jest.fn().mockResolvedValue(null),
     takePhoto: jest.fn().mockResolvedValue(null),
+    readPendingImage: jest.fn().mockResolvedValue(null),
     transformImage: jest.fn(transformImage),
     loadGraphics: jest.fn(loadTestGraphics),
   };

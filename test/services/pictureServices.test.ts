@@ -4,6 +4,7 @@ import { createDevicePictureServices } from '@/services/pictureServices';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -31,4 +32,11 @@ test('returns null when the gallery is cancelled', async () => {
   picker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await createDevicePictureServices().pickGalleryImage()).toBeNull();
+});
+
+test('returns the photo that was taken while Android ended the app', async () => {
+  const photo = { uri: 'file:///cache/photo.jpg', mimeType: 'image/jpeg' };
+  picker.getPendingResultAsync.mockResolvedValue({ canceled: false, assets: [photo] });
+
+  expect(await createDevicePictureServices().readPendingImage()).toEqual(photo);
 });

@@ -53,7 +53,7 @@ export function LabelSheet({ figure, object, onSubmit, onClose }: LabelSheetProp
         autoCapitalize={object?.kind === 'point' ? 'sentences' : 'none'}
         maxLength={MAX_LABEL_LENGTH}
         keyRows={KEY_ROWS}
-        isInitiallySelected
+        selectTextOnFocus
       >
         {!!suggestion && (
           <ActionButton

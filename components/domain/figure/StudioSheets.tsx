@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import type { StudioStore } from '@/hooks/figure/studioStore';
-import { AXES_ID, findObject, type Figure } from '@/lib/figure/figure';
-import { describeObject } from '@/lib/figure/studio/descriptions';
+import { findObject, type Figure } from '@/lib/figure/figure';
+import { listParts } from '@/lib/figure/studio/descriptions';
 import {
   addText,
   applyAxes,
@@ -111,14 +111,8 @@ export function StudioSheets({
       );
     }
     case 'parts': {
-      const parts = figure.objects.map((part) => ({
-        id: part.id,
-        label: describeObject(figure, part),
-      }));
-      if (axes) parts.push({ id: AXES_ID, label: t('tools.axes') });
-      parts.sort((first, second) => first.label.localeCompare(second.label));
-      const items = parts.map(({ id, label }) => ({
-        label,
+      const items = listParts(figure).map(({ id, name }) => ({
+        label: name,
         onPress: () => store.dispatch(selectObject, id),
       }));
       return <MenuSheet title={t('studio.parts')} items={items} onClose={closeSheet} />;

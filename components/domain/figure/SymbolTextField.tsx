@@ -19,8 +19,6 @@ export interface SymbolKey {
 export interface SymbolTextFieldProps extends TextFieldProps {
   keyRows: SymbolKey[][];
   maxLength: number;
-  /** Starts with the text selected, so that typing replaces it. */
-  isInitiallySelected?: boolean;
   /** Shown between the field and the keys. */
   children?: ReactNode;
 }
@@ -28,19 +26,17 @@ export interface SymbolTextFieldProps extends TextFieldProps {
 /** A focused text field with keys for symbols that a phone's keyboard hides. */
 export function SymbolTextField({
   keyRows,
-  isInitiallySelected = false,
+  selectTextOnFocus,
   children,
   ...fieldProps
 }: SymbolTextFieldProps): ReactNode {
   const { t } = useTranslation('figure');
   const { value, maxLength, onChangeText } = fieldProps;
   const inputRef = useRef<TextInput>(null);
-  const initialSelection = { start: isInitiallySelected ? 0 : value.length, end: value.length };
-  const selectionRef = useRef(initialSelection);
-  // Set at the start, because `autoFocus` ignores `selectTextOnFocus` on iOS, and after a key.
-  // A selection that is always controlled fights Android's keyboards.
-  const [caret, setCaret] = useState(isInitiallySelected ? initialSelection : undefined);
-  const [initialValue] = useState(value);
+  const selectionRef = useRef({ start: selectTextOnFocus ? 0 : value.length, end: value.length });
+  // Set only after a key: a selection that is always controlled fights Android's keyboards.
+  const [caret, setCaret] = useState<{ start: number; end: number }>();
+  const [isEdited, setIsEdited] = useState(false);
 
   function insertSymbol({ text, isSuffix }: SymbolKey): void {
     const { end } = selectionRef.current;
@@ -49,6 +45,7 @@ export function SymbolTextField({
     if (nextValue.length > maxLength) return;
     selectionRef.current = { start: start + text.length, end: start + text.length };
     onChangeText(nextValue);
+    setIsEdited(true);
     setCaret(selectionRef.current);
     inputRef.current?.focus();
   }
@@ -57,6 +54,7 @@ export function SymbolTextField({
     const caretIndex = Math.max(0, selectionRef.current.end + text.length - value.length);
     selectionRef.current = { start: caretIndex, end: caretIndex };
     setCaret(undefined);
+    setIsEdited(true);
     onChangeText(text);
   }
 
@@ -65,7 +63,7 @@ export function SymbolTextField({
       <TextField
         ref={inputRef}
         autoFocus
-        selectTextOnFocus={isInitiallySelected && value === initialValue}
+        selectTextOnFocus={selectTextOnFocus && !isEdited}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"

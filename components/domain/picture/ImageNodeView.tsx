@@ -69,6 +69,8 @@ export function ImageNodeView({ node, maxWidth, maxHeight }: ImageNodeViewProps)
       accessibilityLabel={t(`image.${node.type}`)}
       source={{ uri }}
       resizeMode="contain"
+      // Android would decode a data URL at its full print resolution.
+      resizeMethod="resize"
       onError={() => setUndecodableUri(uri)}
       style={size}
     />

@@ -6,6 +6,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
+import { useAsyncValue } from '@/hooks/app/useAsyncValue';
 import { useServices } from '@/hooks/app/useServices';
 import { choosePictureFormat } from '@/lib/picture/pictureFormat';
 import { calculateInitialPictureSize } from '@/lib/picture/pictureSize';
@@ -33,8 +34,13 @@ export function PicturePicker({
   onClose,
 }: PicturePickerProps): ReactNode {
   const { t } = useTranslation('figure');
-  const { fileStore, generateId, openAppSettings, pickGalleryImage, takePhoto } = useServices();
-  const [pickResult, setPickResult] = useState<SourceImage | 'denied' | 'failed' | null>(null);
+  const { fileStore, generateId, openAppSettings, pickGalleryImage, readPendingImage, takePhoto } =
+    useServices();
+  const pendingImage = useAsyncValue(readPendingImage);
+  const initialResult = pendingImage.status === 'ready' ? pendingImage.value : null;
+  const [pickResult = initialResult, setPickResult] = useState<
+    SourceImage | 'denied' | 'failed' | null
+  >();
   const pickAction = useAsyncAction(
     async (pickImage: PictureServices['takePhoto']) => setPickResult(await pickImage()),
     () => setPickResult('failed'),

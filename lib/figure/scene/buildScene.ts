@@ -15,18 +15,11 @@ import {
   type ObjectOf,
   type PointObject,
 } from '@/lib/figure/figure';
-import { getGraphBranches } from '@/lib/figure/graphSampling';
-import {
-  EPSILON,
-  findMinimum,
-  getCentroid,
-  getDistance,
-  offsetPosition,
-  ORIGIN,
-} from '@/lib/figure/vector';
+import { EPSILON, getCentroid, getDistance, offsetPosition, ORIGIN } from '@/lib/figure/vector';
 
 import { addAngleParts } from './angleParts';
 import { addAxesParts } from './axesParts';
+import { addGraphParts } from './graphParts';
 import { createLabelDirectionLookup } from './labelDirections';
 import { addLabel, LABEL_GAP_EM, offsetFromPoint } from './labelParts';
 import { addLineParts } from './lineParts';
@@ -51,17 +44,6 @@ function addEllipseParts({ scene, getCoords }: SceneContext, ellipse: ObjectOf<'
     { objectId: ellipse.id, style: 'solid', path: front },
     { objectId: ellipse.id, style: ellipse.style.isBackDashed ? 'dashed' : 'solid', path: back },
   );
-}
-
-function addGraphParts(context: SceneContext, graph: ObjectOf<'graph'>): void {
-  const branches = getGraphBranches(graph, context.figure.axes);
-  const style = graph.style.isDashed ? 'dashed' : 'solid';
-  for (const path of branches) context.scene.strokes.push({ objectId: graph.id, style, path });
-  // Of equally high samples, the rightmost carries the label.
-  const highestSample = findMinimum(branches.flat().reverse(), ({ y }) => y);
-  if (!highestSample) return;
-  const awayFromYAxis = highestSample.x < 0 ? (-3 * Math.PI) / 4 : -Math.PI / 4;
-  addLabel(context, graph, highestSample, offsetFromPoint(awayFromYAxis));
 }
 
 /** Produces a side, dashed, to the foot of a perpendicular that falls outside it. */

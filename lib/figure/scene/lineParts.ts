@@ -7,10 +7,16 @@ import {
   resolveCurve,
   type Curve,
 } from '@/lib/figure/curves';
-import { getCyclicPairs, hasSide, type ObjectOf, type PointObject } from '@/lib/figure/figure';
+import {
+  getObjects,
+  hasSide,
+  listAdjacentPointIds,
+  type ObjectOf,
+  type PointObject,
+} from '@/lib/figure/figure';
 import {
   EPSILON,
-  findMinimum,
+  findWidestInterval,
   getCentroid,
   getDirection,
   interpolatePosition,
@@ -70,9 +76,8 @@ function findClearPosition(points: PointObject[], curve: Curve, hasTicks: boolea
   const parameters = points
     .filter(({ constraint }) => constraint && isConstrainedTo(constraint, curve.reference))
     .map(({ coords }) => clamp(projectOntoCurve(curve, coords), 0, 1))
-    .concat(hasTicks ? [0, 0.5, 1] : [0, 1])
-    .sort((first, second) => first - second);
-  const [start, end] = findMinimum(getCyclicPairs(parameters), ([from, to]) => from - to) ?? [0, 1];
+    .concat(hasTicks ? [0, 0.5, 1] : [0, 1]);
+  const [start, end] = findWidestInterval(parameters);
   return evaluateCurve(curve, (start + end) / 2);
 }
 
@@ -91,17 +96,21 @@ function addMarks(
   for (const path of paths) scene.strokes.push({ objectId: line.id, style: 'thin', path });
 }
 
-/** Returns the normal that points out of the line's polygon, or else away from the figure. */
-function getOutwardNormal(
+/** Returns the centre of the line's polygon, or else of the points joined to it, or of the figure. */
+function findInterior(
   { figure, getCoords, centroid }: SceneContext,
   line: ObjectOf<'line'>,
-  middle: Vector,
-  direction: number,
-): number {
-  const polygon = figure.objects.find(
-    (object): object is ObjectOf<'polygon'> => object.kind === 'polygon' && hasSide(object, line),
-  );
-  const interior = polygon ? getCentroid(polygon.pointIds.map(getCoords)) : centroid;
+): Vector {
+  const polygon = getObjects(figure, 'polygon').find((candidate) => hasSide(candidate, line));
+  const pointIds =
+    polygon?.pointIds ??
+    line.pointIds
+      .flatMap((pointId) => listAdjacentPointIds(figure, pointId))
+      .filter((pointId) => !line.pointIds.includes(pointId));
+  return pointIds.length > 0 ? getCentroid(pointIds.map(getCoords)) : centroid;
+}
+
+function getOutwardNormal(interior: Vector, middle: Vector, direction: number): number {
   const upwardNormal = direction + (Math.cos(direction) >= 0 ? -Math.PI / 2 : Math.PI / 2);
   const interiorOffset =
     (interior.x - middle.x) * Math.cos(upwardNormal) +
@@ -132,7 +141,7 @@ export function addLineParts(context: SceneContext, line: ObjectOf<'line'>): voi
   const hasMarks = tickCount + parallelCount > 0;
   if (hasMarks) addMarks(context, line, curve);
   if (line.label === '') return;
-  const normal = getOutwardNormal(context, line, middle, direction);
+  const normal = getOutwardNormal(findInterior(context, line), middle, direction);
   const gapEm = LABEL_GAP_EM + (hasMarks ? MARK_HALF_WIDTH_EM / 2 : 0);
   addLabel(context, line, middle, offsetFromLine(normal, gapEm));
 }

@@ -22,7 +22,7 @@ function getKindName(object: FigureObject): string {
   return t(`tools.${object.kind === 'text' ? 'label' : object.kind}`);
 }
 
-/** Returns "ABC" for that angle, or an empty string if one of its points has no letter. */
+/** Returns "ABC" for that angle, or its own label if one of its points has no letter. */
 export function getOwnName(figure: Figure, object: FigureObject): string {
   if (object.kind === 'graph') return formatGraphEquation(object.expression);
   if (!('pointIds' in object)) return object.label;
@@ -30,7 +30,7 @@ export function getOwnName(figure: Figure, object: FigureObject): string {
   const labels = object.pointIds.map((pointId) => getPoint(pointId).label);
   const [first = '', second = '', third = ''] = labels;
   if (object.kind === 'circle') return first;
-  if (labels.includes('')) return '';
+  if (labels.includes('')) return 'label' in object ? object.label : '';
   return object.kind === 'angle' || object.kind === 'arc'
     ? second + first + third
     : labels.join('');
@@ -39,6 +39,20 @@ export function getOwnName(figure: Figure, object: FigureObject): string {
 /** Names an object as a teacher would, such as "Angle ABC". */
 export function describeObject(figure: Figure, object: FigureObject): string {
   return `${getKindName(object)} ${getOwnName(figure, object)}`.trim();
+}
+
+/** Lists the objects and the axes by name. Objects of the same name are numbered. */
+export function listParts(figure: Figure): { id: number; name: string }[] {
+  const idsByName = new Map<string, number[]>(figure.axes ? [[t('tools.axes'), [AXES_ID]]] : []);
+  for (const object of figure.objects) {
+    const name = describeObject(figure, object);
+    idsByName.set(name, [...(idsByName.get(name) ?? []), object.id]);
+  }
+  return [...idsByName]
+    .sort(([firstName], [secondName]) => firstName.localeCompare(secondName))
+    .flatMap(([name, ids]) =>
+      ids.map((id, index) => ({ id, name: ids.length > 1 ? `${name} ${index + 1}` : name })),
+    );
 }
 
 /** Typesets a typed expression: `x^2-3` becomes `y = x² − 3`. */

@@ -11,6 +11,7 @@ import {
   findObject,
   getObjects,
   getParentIds,
+  listAdjacentPointIds,
   replaceObject,
   type Figure,
   type FigureObject,
@@ -67,8 +68,7 @@ function createPointMove(figure: Figure, point: PointObject, options: SnapOption
   const handleIds = findRadiusHandleIds(figure, point);
   const getCoords = createCoordsLookup(figure);
   const movingIds = findDescendantIds(figure, [point.id, ...handleIds]);
-  const anchors = getObjects(figure, 'line')
-    .flatMap(({ pointIds }) => (pointIds.includes(point.id) ? pointIds : []))
+  const anchors = listAdjacentPointIds(figure, point.id)
     .filter((pointId) => !movingIds.has(pointId))
     .map(getCoords);
   const sources = { ...collectSnapSources(figure, movingIds), anchors };

@@ -97,3 +97,13 @@ test('marks a corner only once its label is entered', () => {
     drawTriangle().state.figure,
   );
 });
+
+test('sets the label of an angle beside the line that bisects it', () => {
+  const studio = new StudioDriver()
+    .tapWith('segment', [0, 0], [200, -100], [0, 0], [200, 100])
+    .tapWith('angle', [30, 0])
+    .enterLabel('50°')
+    .tapWith('segment', [0, 0], [200, 0]);
+
+  expect(Math.abs(studio.getLabelCenter('50°').y)).toBeGreaterThan(9);
+});

@@ -1,3 +1,5 @@
+import { listParts } from '@/lib/figure/studio/descriptions';
+import { applyTemplate } from '@/lib/figure/studio/studioCommands';
 import { getScene } from '@/lib/figure/studio/studioState';
 import { addTemplate } from '@/lib/figure/templates';
 import { getBounds } from '@/lib/figure/vector';
@@ -44,4 +46,17 @@ test('keeps the apex of a cone above the centre of its base', () => {
   const studio = new StudioDriver(addTemplate('cone')).dragWith('select', [100, 0], [300, -40]);
 
   expect(measureStrokes(studio, 'solid')).toEqual([0, -40, 200, 292]);
+});
+
+test('keeps the slant height label outside a cone that has another solid beside it', () => {
+  const studio = new StudioDriver(addTemplate('cone'));
+  const expectedCenter = studio.getLabelCenter('l');
+
+  expect(studio.dispatch(applyTemplate, 'cylinder').getLabelCenter('l')).toEqual(expectedCenter);
+});
+
+test('gives each part of a solid its own name', () => {
+  const names = listParts(addTemplate('hemisphere')).map(({ name }) => name);
+
+  expect(names).toEqual(['Arc', 'Oval', 'Point 1', 'Point 2', 'Point 3', 'Segment r']);
 });

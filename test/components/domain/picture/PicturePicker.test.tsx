@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { PicturePicker } from '@/components/domain/picture/PicturePicker';
 import { addSourceImage } from '@/test/fakes/pictureServices';
+import { createFakeServices } from '@/test/fakes/services';
 import { decodeBitmap } from '@/test/support/bitmaps';
 import { enterText, pressControl, renderInApp } from '@/test/support/renderApp';
 
@@ -93,4 +94,15 @@ test('does not blame the picture when full storage stops it from opening', async
   await pressControl('Choose from gallery');
 
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+});
+
+test('continues with the photo that was taken while the system ended the app', async () => {
+  const services = createFakeServices();
+  services.readPendingImage.mockResolvedValue(await addSourceImage(services.fileStore));
+
+  await renderInApp(<PicturePicker maxWidthPt={450} onSubmit={jest.fn()} onClose={jest.fn()} />, {
+    services,
+  });
+
+  expect(await screen.findByRole('button', { name: 'Use picture' })).toBeOnTheScreen();
 });
