@@ -1,23 +1,29 @@
-const SOFT_HYPHEN = '\u00AD';
-/** A Latin word that may be wider than a cell, with the spaces before it. */
-const LONG_WORD = /( *)([a-z]{8,})/gi;
-/** The consonants that start a syllable, at least 4 letters into a word and 2 before its end. */
-const SYLLABLE_ONSET = /(?<=.{4})(?:[cpst]h|[bcfgp][lr]|[dt]r|qu|[^aeiouy])(?=[aeiouy].)/gi;
+/** Vowel signs and other marks that add no width. */
+const NONSPACING_MARKS = /\p{Mn}/gu;
 
 /**
- * Starts each long word of `text` on a new line and adds soft hyphens between its syllables.
- * Without them, a text view breaks a word that is too wide after any letter.
+ * Wraps `text` at spaces into lines of up to `lineLength` letters. A longer word has a line to
+ * itself, and line number `lineCount` holds all that is left.
  */
-export function hyphenateLongWords(text: string): string {
-  return text.replace(LONG_WORD, (_match, spaces: string, word: string) => {
-    const lineBreak = spaces === '' ? '' : '\n';
-    return lineBreak + word.replace(SYLLABLE_ONSET, `${SOFT_HYPHEN}$&`);
-  });
+export function wrapWords(text: string, lineLength: number, lineCount: number): string[] {
+  const lines: string[] = [];
+  let line = '';
+  for (const word of text.trim().split(/\s+/)) {
+    const extendedLine = `${line} ${word}`.trimStart();
+    const isTooLong = extendedLine.replace(NONSPACING_MARKS, '').length > lineLength;
+    if (isTooLong && line !== '' && lines.length < lineCount - 1) {
+      lines.push(line);
+      line = word;
+    } else {
+      line = extendedLine;
+    }
+  }
+  return [...lines, line];
 }
 
-/** Such as "10 A", "9-B" or "8th C". */
-const GRADE_AND_SECTION = /\b\d{1,2}(?:st|nd|rd|th)?[ -]?[^\s\d](?!\S)/;
-const TEXT_FROM_GRADE = /\b\d{1,2}(?!\d).*/;
+/** Such as "10 A", "9-B", "8th C" or "XII B". */
+const GRADE_AND_SECTION = /\b(?:\d{1,2}(?:st|nd|rd|th)?[ -]?|[IVX]{1,4}[ -])[^\s\d](?!\S)/;
+const TEXT_FROM_GRADE = /\b(?:\d{1,2}(?!\d)|[IVX]{1,4}\b).*/;
 
 /** Returns the part of a group's `name` that best tells it from other groups in a narrow cell. */
 export function abbreviateGroupName(name: string): string {

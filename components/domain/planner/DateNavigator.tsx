@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { DateTimePrompt } from '@/components/ui/DateTimePrompt';
+import { Icon } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
 import { Touchable } from '@/components/ui/Touchable';
-import { sizes, space } from '@/constants/tokens';
+import { palette, sizes, space } from '@/constants/tokens';
 import type { DateSelection } from '@/hooks/planner/usePlannerWeek';
 import { formatLocalDate } from '@/lib/common/dates';
 import { addDays, DAYS_PER_WEEK, findWorkingDate } from '@/lib/planner/calendar';
@@ -29,8 +30,7 @@ export function DateNavigator({ unit, week, selection }: DateNavigatorProps): Re
   const { workingDays } = week.setup;
   const visibleDates = unit === 'week' ? week.dates : [week.focusDate];
   const dateRange = formatDateRange(visibleDates, now.date);
-  const title =
-    unit === 'week' ? dateRange : `${dayjs(week.focusDate).format('dddd')} ${dateRange}`;
+  const title = unit === 'week' ? dateRange : `${dayjs(week.focusDate).format('ddd')} ${dateRange}`;
 
   function stepDate(direction: 1 | -1): void {
     const dayCount = direction * (unit === 'week' ? DAYS_PER_WEEK : 1);
@@ -40,19 +40,15 @@ export function DateNavigator({ unit, week, selection }: DateNavigatorProps): Re
 
   return (
     <View style={styles.bar}>
-      <IconAction
-        icon="chevron-back"
-        label={t(`navigation.${unit}.previous`)}
-        onPress={() => stepDate(-1)}
-      />
       <Touchable
         accessibilityHint={t('navigation.goToDate')}
         onPress={() => setIsPickerOpen(true)}
         style={styles.title}
       >
-        <AppText size="large" weight="medium" align="center" aria-live="polite">
+        <AppText size="large" weight="medium" aria-live="polite" style={styles.titleText}>
           {title}
         </AppText>
+        <Icon name="chevron-down" size="sm" color={palette.muted} />
       </Touchable>
       {!visibleDates.includes(findWorkingDate(now.date, workingDays)) && (
         <ActionButton
@@ -62,6 +58,11 @@ export function DateNavigator({ unit, week, selection }: DateNavigatorProps): Re
           onPress={() => selectDate(null)}
         />
       )}
+      <IconAction
+        icon="chevron-back"
+        label={t(`navigation.${unit}.previous`)}
+        onPress={() => stepDate(-1)}
+      />
       <IconAction
         icon="chevron-forward"
         label={t(`navigation.${unit}.next`)}
@@ -81,6 +82,13 @@ export function DateNavigator({ unit, week, selection }: DateNavigatorProps): Re
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
-  title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  bar: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingLeft: space.lg },
+  title: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  titleText: { flexShrink: 1 },
 });

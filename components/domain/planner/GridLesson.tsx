@@ -6,7 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { abbreviateGroupName } from '@/lib/planner/gridLabels';
 import type { LessonSummary } from '@/lib/planner/lesson';
 
-import { GRID } from './gridMetrics';
+import { useGridMetrics } from './gridMetrics';
 import { GridText } from './GridText';
 
 export interface GridLessonProps {
@@ -17,6 +17,8 @@ export interface GridLessonProps {
 
 /** A lesson in a grid cell: its group and status icon, above its title. */
 export function GridLesson({ lesson, color, icon }: GridLessonProps): ReactNode {
+  const { iconSize, lineCount } = useGridMetrics();
+
   return (
     <>
       <View style={styles.heading}>
@@ -24,14 +26,13 @@ export function GridLesson({ lesson, color, icon }: GridLessonProps): ReactNode 
           text={abbreviateGroupName(lesson.groupName ?? '')}
           weight="medium"
           color={color}
-          numberOfLines={1}
         />
-        <Ionicons name={icon} size={GRID.iconSize} color={color} aria-hidden />
+        <Ionicons name={icon} size={iconSize} color={color} aria-hidden />
       </View>
       <GridText
         text={lesson.title}
         color={color}
-        numberOfLines={lesson.hasConflict ? 1 : GRID.maxLineCount}
+        lineCount={lesson.hasConflict ? 1 : lineCount - 1}
       />
     </>
   );

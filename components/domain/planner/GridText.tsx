@@ -3,39 +3,41 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, type AppTextProps } from '@/components/ui/AppText';
 import { palette } from '@/constants/tokens';
-import { hyphenateLongWords } from '@/lib/planner/gridLabels';
+import { wrapWords } from '@/lib/planner/gridLabels';
 
-import { GRID } from './gridMetrics';
+import { useGridMetrics } from './gridMetrics';
 
-export interface GridTextProps extends Pick<
-  AppTextProps,
-  'weight' | 'align' | 'color' | 'numberOfLines'
-> {
+export interface GridTextProps extends Pick<AppTextProps, 'weight' | 'align' | 'color'> {
   text: string;
+  lineCount?: number;
 }
 
-/** Small text in the grid. A word that is wider than its cell is hyphenated. */
+/**
+ * Small text in the grid. Each line is a text view of its own, so a word that is wider than the
+ * cell ends in an ellipsis. One multiline view would break it after any letter.
+ */
 export function GridText({
   text,
+  lineCount = 1,
   color = palette.muted,
-  numberOfLines = GRID.maxLineCount,
   ...textProps
 }: GridTextProps): ReactNode {
-  return (
+  const { fontSize, lineHeight, lineLength, maxFontScale } = useGridMetrics();
+
+  return wrapWords(text, lineLength, lineCount).map((line, index) => (
     <AppText
+      key={index}
       {...textProps}
       color={color}
-      numberOfLines={numberOfLines}
-      maxFontSizeMultiplier={GRID.maxFontScale}
-      // With the default, "none", Android ignores soft hyphens.
-      android_hyphenationFrequency="normal"
-      style={styles.text}
+      numberOfLines={1}
+      maxFontSizeMultiplier={maxFontScale}
+      style={[styles.line, { fontSize, lineHeight }]}
     >
-      {numberOfLines > 1 ? hyphenateLongWords(text) : text}
+      {line}
     </AppText>
-  );
+  ));
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontSize: GRID.fontSize, lineHeight: GRID.lineHeight },
+  line: { flexShrink: 1 },
 });

@@ -11,7 +11,6 @@ import { findSlotGroup, type Slot } from '@/lib/planner/slot';
 
 import { GridCell, type GridCellProps } from './GridCell';
 import { GridLesson } from './GridLesson';
-import { GridText } from './GridText';
 import { STATUS_STYLES } from './statusStyles';
 
 export interface SlotCellProps extends Pick<GridCellProps, 'isChecked' | 'onPress'> {
@@ -43,9 +42,8 @@ export function SlotCell({ week, slot, now, ...cellProps }: SlotCellProps): Reac
         {...cellProps}
         label={`${slotLabel}, ${describeFreeSlot(note)}`}
         tone={holiday && 'neutral'}
-      >
-        {!!note && isNoteShown && <GridText text={note} />}
-      </GridCell>
+        note={isNoteShown ? note : undefined}
+      />
     );
   }
 

@@ -1,29 +1,31 @@
 import fc from 'fast-check';
 
-import { abbreviateGroupName, hyphenateLongWords } from '@/lib/planner/gridLabels';
+import { abbreviateGroupName, wrapWords } from '@/lib/planner/gridLabels';
 
-const SOFT_HYPHEN = '\u00AD';
-
-test.each([
-  ['Factorising', 'Facto-ri-sing'],
-  ['Trigonometric ratios', 'Trigo-no-me-tric ratios'],
-  ['Photosynthesis', 'Photo-syn-the-sis'],
-])('hyphenates "%s" between syllables', (text, expectedText) => {
-  expect(hyphenateLongWords(text).replaceAll(SOFT_HYPHEN, '-')).toBe(expectedText);
+test('fills each line with the words that fit', () => {
+  expect(wrapWords('Nature of roots', 10, 3)).toEqual(['Nature of', 'roots']);
 });
 
-test('starts a long word on a new line', () => {
-  expect(hyphenateLongWords('Word problems')).toMatch(/^Word\nprob/);
+test('gives a long word a line to itself', () => {
+  expect(wrapWords('On photosynthesis in plants', 10, 3)).toEqual([
+    'On',
+    'photosynthesis',
+    'in plants',
+  ]);
 });
 
-test.each(['Nature of roots', 'त्रिकोणमिति का परिचय'])('leaves "%s" unchanged', (text) => {
-  expect(hyphenateLongWords(text)).toBe(text);
+test('puts the remaining words on the last line', () => {
+  expect(wrapWords('Acids, bases and salts', 8, 2)).toEqual(['Acids,', 'bases and salts']);
+});
+
+test('gives no width to the vowel signs above and below Devanagari letters', () => {
+  expect(wrapWords('मेरे गुरु', 5, 2)).toEqual(['मेरे गुरु']);
 });
 
 test('keeps every word of any text', () => {
   fc.assert(
-    fc.property(fc.lorem(), (text) => {
-      expect(hyphenateLongWords(text).replaceAll(SOFT_HYPHEN, '').replaceAll('\n', ' ')).toBe(text);
+    fc.property(fc.lorem(), fc.integer({ min: 1, max: 20 }), (text, lineLength) => {
+      expect(wrapWords(text, lineLength, 3).join(' ')).toBe(text);
     }),
     { seed: 1 },
   );
@@ -35,6 +37,9 @@ test.each([
   ['Science 8th C', '8th C'],
   ['कक्षा 10 अ', '10 अ'],
   ['Class 11 Commerce', '11 Commerce'],
+  ['Science X-B', 'X-B'],
+  ['Class XII Commerce', 'XII Commerce'],
+  ['IIT batch', 'IIT batch'],
   ['JEE 2027', 'JEE 2027'],
 ])('abbreviates the group "%s" as "%s"', (name, expectedText) => {
   expect(abbreviateGroupName(name)).toBe(expectedText);
