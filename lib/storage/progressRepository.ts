@@ -10,6 +10,7 @@ import type { SyllabusTree } from '@/lib/syllabus/syllabusTree';
 
 import type { DatabaseReader, Transaction } from './database';
 import { listGroups } from './plannerSetupRepository';
+import { readJsonRows } from './readJsonRows';
 import { readSetting, writeSetting, type SettingDefinition } from './settingRepository';
 import { countLinksByNode } from './syllabusLinkRepository';
 import { readSyllabusTree } from './syllabusRepository';
@@ -31,13 +32,14 @@ export async function readProgressSource(reader: DatabaseReader): Promise<Progre
   return {
     tree: await readSyllabusTree(reader),
     groups: await listGroups(reader),
-    taughtCounts: await reader.getAllAsync<TaughtCount>(
+    taughtCounts: await readJsonRows<TaughtCount>(
+      reader,
       // The groups follow the plan index. Without the unary plus, SQLite sorts every lesson anyway.
-      `SELECT node_id AS nodeId, group_id AS groupId, lessonCount
+      `SELECT json_group_array(
+         json_object('nodeId', node_id, 'groupId', group_id, 'lessonCount', lessonCount)) AS json
        FROM (SELECT plan_id, group_id, count(*) AS lessonCount FROM scheduled_lessons
              WHERE +status = 'taught' GROUP BY plan_id, status, group_id)
        JOIN lesson_plans ON id = plan_id WHERE node_id IS NOT NULL`,
-      [],
     ),
   };
 }

@@ -11,6 +11,7 @@ import {
 
 import type { DatabaseReader, SqlValue, Transaction } from './database';
 import { insertRows } from './insertRows';
+import { readJsonRows } from './readJsonRows';
 import type { SettingDefinition } from './settingRepository';
 
 export const EXPANDED_NODE_IDS: SettingDefinition<string[]> = {
@@ -23,9 +24,11 @@ const NODE_COLUMNS = 'id, parent_id AS parentId, level, name, planned_periods AS
 
 export async function readSyllabusTree(reader: DatabaseReader): Promise<SyllabusTree> {
   return buildSyllabusTree(
-    await reader.getAllAsync<SyllabusNode>(
-      `SELECT ${NODE_COLUMNS} FROM syllabus_nodes ORDER BY sort_index`,
-      [],
+    await readJsonRows<SyllabusNode>(
+      reader,
+      `SELECT json_group_array(json_object('id', id, 'parentId', parent_id, 'level', level,
+         'name', name, 'plannedPeriods', planned_periods) ORDER BY sort_index) AS json
+       FROM syllabus_nodes`,
     ),
   );
 }
