@@ -11,7 +11,18 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('planner-week-empty');
     await tapButton(page, /^Thu 14 Jan, period 1/);
     await captureScreenshot('planner-quick-entry');
+    await tapChoice(page, 'Lesson plan');
+    await captureScreenshot('planner-add-lesson-empty');
+    await tapButton(page, 'New lesson plan');
+    await page.getByText('Add to Thu 14 Jan, period 1').waitFor();
+    await captureScreenshot('lesson-plan-for-slot');
+    await tapButton(page, 'Choose a topic');
+    await page.getByText('No syllabus yet').waitFor();
+    await captureScreenshot('lesson-plan-topic-picker-empty');
     await tapButton(page, 'Close');
+    await tapButton(page, 'Back');
+    await tapChoice(page, 'Day');
+    await captureScreenshot('planner-day-empty');
     await tapChoice(page, 'Unplaced');
     await captureScreenshot('planner-unplaced-empty');
     await tapChoice(page, 'Lesson plans');
@@ -22,6 +33,12 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Back');
     await tapButton(page, 'Planner settings');
     await captureScreenshot('planner-settings-empty');
+    await tapButton(page, 'Add group');
+    await tapChoice(page, 'Monday, period 1', 'checkbox');
+    await tapButton(page, 'Save');
+    await captureScreenshot('planner-group-errors');
+    await tapButton(page, 'Close');
+    await captureScreenshot('planner-discard');
   },
 
   lessons: async (page, captureScreenshot) => {
@@ -36,8 +53,15 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Push back');
     await captureScreenshot('planner-push-back');
     await tapButton(page, 'Close');
+    await tapButton(page, 'Move');
+    await tapChoice(page, /^Thu 14 Jan, period 3/, 'checkbox');
+    await captureScreenshot('planner-move');
+    await tapButton(page, 'Close');
     await tapButton(page, 'Add another lesson');
     await captureScreenshot('planner-add-lesson');
+    await tapButton(page, 'Close');
+    await tapButton(page, /^Mon 11 Jan, period 1/);
+    await captureScreenshot('planner-lesson-taught');
     await tapButton(page, 'Close');
     await tapChoice(page, 'Day');
     await captureScreenshot('planner-day');
@@ -90,11 +114,15 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Cancel');
     await tapButton(page, '10 A Maths');
     await captureScreenshot('planner-group');
+    await tapButton(page, 'Delete group');
+    await captureScreenshot('planner-group-delete');
+    await tapButton(page, 'Cancel');
     await tapButton(page, 'Close');
     await tapButton(page, 'Sports day');
     await captureScreenshot('planner-holiday');
     await tapButton(page, 'Close');
     await tapButton(page, 'Edit periods');
+    await captureScreenshot('planner-periods');
     await tapButton(page, /^Period 2 starts/);
     await page.locator('input[type=time]').fill('08:30');
     await tapButton(page, 'Done');
@@ -112,7 +140,46 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Back');
     await page.getByText('Reschedule').waitFor();
     await captureScreenshot('planner-week-holiday');
-    await tapButton(page, /^Reschedule/);
+    await tapButton(page, /^Tue 12 Jan, period 2/);
     await captureScreenshot('planner-lesson-holiday');
+  },
+
+  longText: async (page, captureScreenshot) => {
+    await openAppMidweek(page, { path: '/planner', seed: 'long-planning' });
+    await page.getByText('11 – 16 January').waitFor();
+    await captureScreenshot('planner-week-long');
+    await tapButton(page, /^Wed 13 Jan, period 1/);
+    await captureScreenshot('planner-lesson-long');
+    await tapButton(page, 'Add another lesson');
+    await captureScreenshot('planner-add-lesson-long');
+    await tapButton(page, 'Close');
+    await tapChoice(page, 'Day');
+    await tapButton(page, 'Next day');
+    await captureScreenshot('planner-day-long');
+    await tapChoice(page, 'Lesson plans');
+    await captureScreenshot('planner-plans-long');
+    await page.getByRole('searchbox').fill('calculus');
+    await captureScreenshot('planner-plans-no-results');
+    await page.getByRole('searchbox').fill('');
+    await tapButton(page, /^More actions for Solving/);
+    await tapButton(page, 'Delete');
+    await captureScreenshot('lesson-plan-delete');
+    await tapButton(page, 'Cancel');
+    await tapButton(page, /^Nature of roots/);
+    await page.getByText('Fri 15 Jan, period 1').scrollIntoViewIfNeeded();
+    await captureScreenshot('lesson-plan-lessons');
+    await tapButton(page, 'Back');
+    await tapButton(page, 'Planner settings');
+    await page.getByText(/^Annual inter-house/).scrollIntoViewIfNeeded();
+    await captureScreenshot('planner-settings-long');
+    await tapButton(page, '10 B Maths');
+    await tapChoice(page, /^Tuesday, period 2/, 'checkbox');
+    await captureScreenshot('planner-group-shared-period');
+  },
+
+  error: async (page, captureScreenshot) => {
+    await openAppMidweek(page, { path: '/planner', seed: 'unreadable-planning' });
+    await page.getByText('Try again').waitFor();
+    await captureScreenshot('planner-error');
   },
 };

@@ -26,6 +26,10 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, /^Class 11/);
     await page.getByText('No lesson plans yet.').waitFor();
     await captureScreenshot('syllabus-node-empty');
+    await tapButton(page, 'Link');
+    await page.getByText('No papers or documents yet').waitFor();
+    await captureScreenshot('syllabus-link-items-empty');
+    await tapButton(page, 'Done');
     await tapButton(page, 'Schedule this class');
     await captureScreenshot('syllabus-schedule-no-timetable');
   },
@@ -42,6 +46,19 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, /^Quadratic equations/);
     await page.getByText('Papers and documents').waitFor();
     await captureScreenshot('syllabus-node');
+    await tapButton(page, 'More actions for Word problems');
+    await tapButton(page, 'Schedule this topic');
+    await captureScreenshot('syllabus-schedule-no-periods');
+    await tapButton(page, 'Set planned periods');
+    await captureScreenshot('syllabus-form-edit');
+    await tapButton(page, 'Close');
+    await tapButton(page, 'Close');
+    await page.getByText('Factorising notes.txt').scrollIntoViewIfNeeded();
+    await captureScreenshot('syllabus-node-materials');
+    await tapButton(page, 'Link');
+    await page.getByRole('checkbox').first().waitFor();
+    await captureScreenshot('syllabus-link-items');
+    await tapButton(page, 'Done');
     await tapButton(page, 'Back');
     await tapButton(page, 'Search the syllabus');
     await page.getByRole('searchbox').fill('calculus');
@@ -60,5 +77,34 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Link to syllabus');
     await page.getByRole('checkbox').first().waitFor();
     await captureScreenshot('syllabus-link-sheet');
+    await tapButton(page, 'Done');
+    await tapButton(page, 'More actions for Factorising notes.txt');
+    await captureScreenshot('syllabus-file-menu');
+    await tapButton(page, 'Delete');
+    await captureScreenshot('syllabus-file-delete');
+  },
+
+  longText: async (page, captureScreenshot) => {
+    await openAppMidweek(page, { path: '/syllabus', seed: 'long-planning' });
+    await page.getByText('Nature of roots').scrollIntoViewIfNeeded();
+    await captureScreenshot('syllabus-tree-long');
+    await tapButton(page, /^Solving quadratic/);
+    await page.getByText('Papers and documents').waitFor();
+    await captureScreenshot('syllabus-node-long');
+  },
+
+  error: async (page, captureScreenshot) => {
+    await openAppMidweek(page, { path: '/syllabus', seed: 'unreadable-planning' });
+    await page.getByText('Try again').waitFor();
+    await captureScreenshot('syllabus-error');
+  },
+
+  failedSave: async (page, captureScreenshot) => {
+    await openAppMidweek(page, { path: '/syllabus', seed: 'unwritable-planning' });
+    await tapButton(page, 'Add class');
+    await page.getByRole('textbox', { name: 'Name' }).fill('Class 8');
+    await tapButton(page, 'Save');
+    await tapButton(page, 'Close');
+    await captureScreenshot('syllabus-keep-draft');
   },
 };

@@ -105,6 +105,7 @@ export const syllabusSeeds: SeedWriters = {
   sample: writeSampleSyllabus,
   planning: writeSampleSyllabus,
   'six-day-week': writeSampleSyllabus,
+  'long-planning': writeSampleSyllabus,
   async large(transaction) {
     await insertNodes(transaction, createLargeSyllabus());
     await writeSetting(transaction, EXPANDED_NODE_IDS, ['node-1', 'node-1-1', 'node-1-1-1']);

@@ -4,15 +4,10 @@ import { showUndoToast } from '@/hooks/app/toastStore';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
-import type { Lesson, LessonStatus } from '@/lib/planner/lesson';
+import { moveLesson, type Lesson, type LessonStatus } from '@/lib/planner/lesson';
 import type { LessonMove } from '@/lib/planner/shiftLessons';
 import type { PendingWrite } from '@/lib/storage/autosave';
-import {
-  deleteLessons,
-  insertLessons,
-  moveLessons,
-  updateLessonStatus,
-} from '@/lib/storage/lessonRepository';
+import { deleteLessons, insertLessons, updateLessons } from '@/lib/storage/lessonRepository';
 
 export interface LessonActions {
   addLessons(lessons: Lesson[]): Promise<void>;
@@ -34,6 +29,14 @@ export function useLessonActions(onCommit?: () => void): LessonActions {
     },
   );
 
+  function replaceLessons(message: string, originals: Lesson[], edited: Lesson[]): Promise<void> {
+    return commitWithUndo(
+      message,
+      (transaction) => updateLessons(transaction, edited),
+      (transaction) => updateLessons(transaction, originals),
+    );
+  }
+
   return {
     addLessons(lessons) {
       const lessonIds = lessons.map((lesson) => lesson.id);
@@ -45,19 +48,14 @@ export function useLessonActions(onCommit?: () => void): LessonActions {
     },
     setStatus(lesson, status) {
       const taughtAt = status === 'taught' ? getCurrentTime() : null;
-      return commitWithUndo(
-        t(`lesson.marked.${status}`, { title: lesson.title }),
-        (transaction) => updateLessonStatus(transaction, { ...lesson, status, taughtAt }),
-        (transaction) => updateLessonStatus(transaction, lesson),
-      );
+      const message = t(`lesson.marked.${status}`, { title: lesson.title });
+      return replaceLessons(message, [lesson], [{ ...lesson, status, taughtAt }]);
     },
     applyMoves(moves) {
-      const originalLessons = moves.map(({ lesson }) => lesson);
-      const movedLessons = moves.map(({ lesson, targetSlot }) => ({ ...lesson, ...targetSlot }));
-      return commitWithUndo(
+      return replaceLessons(
         t('lesson.moved', { count: moves.length }),
-        (transaction) => moveLessons(transaction, movedLessons),
-        (transaction) => moveLessons(transaction, originalLessons),
+        moves.map(({ lesson }) => lesson),
+        moves.map(({ lesson, targetSlot }) => moveLesson(lesson, targetSlot)),
       );
     },
     removeLesson(lesson) {

@@ -1,6 +1,8 @@
+import { showToast } from '@/hooks/app/toastStore';
 import { useAsyncAction, type AsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
+import { i18n } from '@/lib/i18n';
 import { writeResource } from '@/lib/storage/resourceRepository';
 import { insertLink } from '@/lib/storage/syllabusLinkRepository';
 import { buildResourcePath } from '@/lib/syllabus/resource';
@@ -24,6 +26,10 @@ export function useFileAttachment(nodeId: string): AsyncAction<[]> {
     } catch (error) {
       await fileStore.deleteFile(filePath);
       throw error;
+    } finally {
+      // The picker made a copy of its own in the cache.
+      await fileStore.deleteTemporaryFile(file.uri);
     }
+    showToast(i18n.t('syllabus:detail.attached', { name: file.name }));
   });
 }

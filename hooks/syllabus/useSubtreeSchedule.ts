@@ -9,7 +9,7 @@ import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import { getLocalDateTime } from '@/lib/planner/calendar';
 import { hasTimetable } from '@/lib/planner/freeSlots';
-import type { PlannerSetup, TeachingGroup } from '@/lib/planner/plannerSetup';
+import { canStudyClass, type PlannerSetup, type TeachingGroup } from '@/lib/planner/plannerSetup';
 import type { ProposedLesson } from '@/lib/planner/subtreeSchedule';
 import { readPlannerSetup } from '@/lib/storage/plannerSetupRepository';
 import {
@@ -51,9 +51,7 @@ export function useSubtreeSchedule(
         const setup = await readPlannerSetup(reader);
         const [root] = getNodePath(tree, node.id);
         const eligibleGroups = setup.groups.filter(
-          (group) =>
-            hasTimetable(setup, group) &&
-            (group.rootNodeId === null || group.rootNodeId === root?.id),
+          (group) => hasTimetable(setup, group) && canStudyClass(group, root?.id ?? null),
         );
         const group = eligibleGroups.find(({ id }) => id === groupId) ?? eligibleGroups[0];
         const now = getLocalDateTime(services.getCurrentTime());

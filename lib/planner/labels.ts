@@ -6,7 +6,14 @@ import { i18n } from '@/lib/i18n';
 import { abbreviateGroupName } from './gridLabels';
 import type { DisplayStatus, LessonSummary } from './lesson';
 import type { LessonPlanSummary } from './lessonPlan';
-import { getPeriodNumber, type Period } from './plannerSetup';
+import {
+  findTimetableGroup,
+  getPeriodNumber,
+  type Period,
+  type PlannerSetup,
+  type TeachingGroup,
+  type TimetableSlot,
+} from './plannerSetup';
 import type { Slot } from './slot';
 
 /** Formats `08:00` as `8:00`. */
@@ -50,6 +57,33 @@ export function formatSlot(periods: Period[], { date, periodId }: Slot): string 
   });
 }
 
+export function formatTimetableSlot(
+  periods: Period[],
+  { weekday, periodId }: TimetableSlot,
+): string {
+  return i18n.t('planner:slot', {
+    date: formatWeekday(weekday, 'dddd'),
+    number: getPeriodNumber(periods, periodId),
+  });
+}
+
+/** Names a weekly slot of `group` that another group also has, if there is one. */
+export function describeSharedSlot(
+  { groups, periods }: PlannerSetup,
+  group: TeachingGroup,
+): string | null {
+  const otherGroups = groups.filter(({ id }) => id !== group.id);
+  for (const slot of group.slots) {
+    const name = findTimetableGroup(otherGroups, slot)?.name;
+    if (name)
+      return i18n.t('planner:groups.sharedSlot', {
+        name,
+        slot: formatTimetableSlot(periods, slot),
+      });
+  }
+  return null;
+}
+
 /** Describes a lesson for screen readers. */
 export function describeLesson(lesson: LessonSummary, status: DisplayStatus): string {
   return joinDetails(
@@ -75,6 +109,12 @@ export function describeFreeSlot(note: string | undefined): string {
 /** Names the lesson's group, and its topic unless the title repeats it. */
 export function formatLessonDetails({ title, groupName, topicName }: LessonSummary): string {
   return joinDetails([groupName, topicName !== title && topicName]);
+}
+
+/** Names the plan's class and topic, except where the title repeats them. */
+export function formatPlanTopic({ title, rootName, topicName }: LessonPlanSummary): string {
+  if (topicName === null) return i18n.t('planner:plans.noTopic');
+  return joinDetails([rootName !== topicName && rootName, topicName !== title && topicName]);
 }
 
 export function formatPlanCounts({

@@ -32,6 +32,9 @@ export interface LessonSummary extends Lesson {
 
 export type PlacedLesson = LessonSummary & Slot;
 
+/** Where a lesson is to be added. */
+export type LessonTarget = Slot & Pick<Lesson, 'groupId'>;
+
 export function createLesson(id: string, slot: Slot, fields: Partial<Lesson> = {}): Lesson & Slot {
   return {
     id,
@@ -48,6 +51,12 @@ export function createLesson(id: string, slot: Slot, fields: Partial<Lesson> = {
 
 export function isPlaced<Value extends Lesson>(lesson: Value): lesson is Value & Slot {
   return lesson.periodId !== null;
+}
+
+/** A cancelled lesson that is given a new slot is planned again. */
+export function moveLesson(lesson: Lesson, { date, periodId }: Slot): Lesson {
+  const status = lesson.status === 'cancelled' ? 'planned' : lesson.status;
+  return { ...lesson, date, periodId, status };
 }
 
 export function getDisplayStatus(

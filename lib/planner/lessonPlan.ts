@@ -14,6 +14,9 @@ export interface LessonPlan extends Record<(typeof PLAN_SECTIONS)[number], strin
 
 export interface LessonPlanSummary extends Pick<LessonPlan, 'id' | 'title' | 'plannedPeriods'> {
   topicName: string | null;
+  /** The class that the topic is in. */
+  rootNodeId: string | null;
+  rootName: string | null;
   plannedLessonCount: number;
   taughtLessonCount: number;
 }
@@ -43,5 +46,5 @@ export function getPlanTitle(title: string, topicName: string | null): string {
 
 export function searchLessonPlans(plans: LessonPlanSummary[], query: string): LessonPlanSummary[] {
   const isMatch = createTextMatcher(query);
-  return plans.filter((plan) => isMatch(`${plan.title} ${plan.topicName ?? ''}`));
+  return plans.filter((plan) => isMatch([plan.title, plan.topicName, plan.rootName].join(' ')));
 }

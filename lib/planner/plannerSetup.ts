@@ -60,6 +60,11 @@ export function findTimetableGroup(
   return groups.find((group) => group.slots.some((other) => isSameTimetableSlot(other, slot)));
 }
 
+/** False only when `group` follows a class other than `rootNodeId`. */
+export function canStudyClass(group: GroupSummary, rootNodeId: string | null): boolean {
+  return group.rootNodeId === null || rootNodeId === null || group.rootNodeId === rootNodeId;
+}
+
 export function createGroup(id: string, rootNodeId: string | null): TeachingGroup {
   return { id, name: '', rootNodeId, slots: [] };
 }

@@ -47,11 +47,18 @@ export async function listLessonPlans(
   const countSql = 'SELECT count(*) FROM scheduled_lessons WHERE plan_id = lesson_plans.id';
   const nodeConditionSql = "AND (node.id = ? OR (node.parent_id = ? AND node.level = 'topic'))";
   const rows = await reader.getAllAsync<LessonPlanSummary>(
-    `SELECT lesson_plans.id, title, lesson_plans.planned_periods AS plannedPeriods,
-       node.name AS topicName,
+    `WITH RECURSIVE node AS (
+       SELECT id, parent_id, level, name, id AS root_id, name AS root_name
+       FROM syllabus_nodes WHERE parent_id IS NULL
+       UNION ALL
+       SELECT child.id, child.parent_id, child.level, child.name, root_id, root_name
+       FROM syllabus_nodes child JOIN node ON child.parent_id = node.id
+     )
+     SELECT lesson_plans.id, title, lesson_plans.planned_periods AS plannedPeriods,
+       node.name AS topicName, root_id AS rootNodeId, root_name AS rootName,
        (${countSql} AND status = 'planned') AS plannedLessonCount,
        (${countSql} AND status = 'taught') AS taughtLessonCount
-     FROM lesson_plans LEFT JOIN syllabus_nodes node ON node.id = node_id
+     FROM lesson_plans LEFT JOIN node ON node.id = node_id
      WHERE deleted_at IS NULL ${nodeId === undefined ? '' : nodeConditionSql}
      ORDER BY updated_at DESC, lesson_plans.rowid`,
     nodeId === undefined ? [] : [nodeId, nodeId],
@@ -67,7 +74,8 @@ export async function listCurrentLessonPlans(
   const storedSummaries = await listLessonPlans(reader);
   const unsavedSummaries: LessonPlanSummary[] = [];
   for (const { id, nodeId, title, plannedPeriods } of unsavedPlans) {
-    const topicName = (await readNodePath(reader, nodeId)).at(-1)?.name ?? null;
+    const topicPath = await readNodePath(reader, nodeId);
+    const topicName = topicPath.at(-1)?.name ?? null;
     const { plannedLessonCount = 0, taughtLessonCount = 0 } =
       storedSummaries.find((summary) => summary.id === id) ?? {};
     unsavedSummaries.push({
@@ -75,6 +83,8 @@ export async function listCurrentLessonPlans(
       title: getPlanTitle(title, topicName),
       plannedPeriods,
       topicName,
+      rootNodeId: topicPath[0]?.id ?? null,
+      rootName: topicPath[0]?.name ?? null,
       plannedLessonCount,
       taughtLessonCount,
     });

@@ -7,8 +7,6 @@ import type { DatabaseReader, SqlValue, Transaction } from './database';
 import { insertRows } from './insertRows';
 import { readPlannerSetup } from './plannerSetupRepository';
 
-export type LessonPosition = Pick<Lesson, 'id' | 'date' | 'periodId'>;
-
 type LessonRow = Omit<LessonSummary, 'hasPlan' | 'hasConflict'> &
   Record<'hasPlan' | 'hasConflict', 0 | 1>;
 
@@ -85,24 +83,13 @@ export function insertLessons(transaction: Transaction, lessons: Lesson[]): Prom
   return insertRows(transaction, 'scheduled_lessons', rows);
 }
 
-export async function updateLessonStatus(
-  transaction: Transaction,
-  { id, status, taughtAt }: Pick<Lesson, 'id' | 'status' | 'taughtAt'>,
-): Promise<void> {
+/** Stores the slot and the status of each of `lessons`. */
+export async function updateLessons(transaction: Transaction, lessons: Lesson[]): Promise<void> {
   await transaction.runAsync(
-    'UPDATE scheduled_lessons SET status = ?, taught_at = ? WHERE id = ?',
-    [status, taughtAt, id],
-  );
-}
-
-export async function moveLessons(
-  transaction: Transaction,
-  positions: LessonPosition[],
-): Promise<void> {
-  await transaction.runAsync(
-    `UPDATE scheduled_lessons SET date = value ->> 'date', period_id = value ->> 'periodId'
+    `UPDATE scheduled_lessons SET date = value ->> 'date', period_id = value ->> 'periodId',
+       status = value ->> 'status', taught_at = value ->> 'taughtAt'
      FROM json_each(?) WHERE scheduled_lessons.id = value ->> 'id'`,
-    [JSON.stringify(positions, ['id', 'date', 'periodId'])],
+    [JSON.stringify(lessons, ['id', 'date', 'periodId', 'status', 'taughtAt'])],
   );
 }
 

@@ -1,4 +1,4 @@
-import { createLesson } from '@/lib/planner/lesson';
+import { createLesson, type Lesson } from '@/lib/planner/lesson';
 import { createLessonPlan, type LessonPlan } from '@/lib/planner/lessonPlan';
 import {
   assignFreeSlots,
@@ -13,13 +13,20 @@ import type { SyllabusTree } from '@/lib/syllabus/syllabusTree';
 
 import type { DatabaseReader, Transaction } from './database';
 import { writeLessonPlan } from './lessonPlanRepository';
-import { deleteLessons, insertLessons, listLessonsFromDate } from './lessonRepository';
+import {
+  deleteLessons,
+  insertLessons,
+  listLessonsFromDate,
+  listUnplacedLessons,
+} from './lessonRepository';
 
 /** The records that one `insertProposedLessons` call created. */
 export interface CreatedRecords {
   lessonIds: string[];
   planIds: string[];
   createdAt: number;
+  /** The unplaced lessons that the new ones replaced. */
+  replacedLessons: Lesson[];
 }
 
 /** As in progress, a lesson without a group counts for every group. */
@@ -44,6 +51,17 @@ export async function proposeSubtreeLessons(
   const plans = await listPlanUsage(reader, options.group.id);
   const lessons = await listLessonsFromDate(reader, options.startDate);
   return assignFreeSlots(listMissingLessons(tree, root, plans), { ...options, lessons });
+}
+
+/** Finds, for each of `lessons`, at most one unplaced lesson with its plan, group and status. */
+async function findReplacedLessons(reader: DatabaseReader, lessons: Lesson[]): Promise<Lesson[]> {
+  const candidates = await listUnplacedLessons(reader);
+  return lessons.flatMap(({ planId, groupId, status }) => {
+    const index = candidates.findIndex(
+      (other) => other.planId === planId && other.groupId === groupId && other.status === status,
+    );
+    return index < 0 ? [] : candidates.splice(index, 1);
+  });
 }
 
 /**
@@ -78,20 +96,27 @@ export async function insertProposedLessons(
   );
   const newPlans = [...newPlansByNodeId.values()];
   for (const plan of newPlans) await writeLessonPlan(transaction, plan);
+  const replacedLessons = await findReplacedLessons(transaction, lessons);
+  await deleteLessons(
+    transaction,
+    replacedLessons.map(({ id }) => id),
+  );
   await insertLessons(transaction, lessons);
   return {
     lessonIds: lessons.map(({ id }) => id),
     planIds: newPlans.map(({ id }) => id),
     createdAt,
+    replacedLessons,
   };
 }
 
 /** Reverts `insertProposedLessons`. A plan that was since edited or scheduled again is kept. */
 export async function deleteCreatedRecords(
   transaction: Transaction,
-  { lessonIds, planIds, createdAt }: CreatedRecords,
+  { lessonIds, planIds, createdAt, replacedLessons }: CreatedRecords,
 ): Promise<void> {
   await deleteLessons(transaction, lessonIds);
+  await insertLessons(transaction, replacedLessons);
   await transaction.runAsync(
     `DELETE FROM lesson_plans
      WHERE id IN (SELECT value FROM json_each(?)) AND updated_at = ?

@@ -29,6 +29,18 @@ export function listLinkedItems(reader: DatabaseReader, nodeId: string): Promise
   );
 }
 
+/** Lists every paper and document, latest edit first. */
+export function listLinkableItems(reader: DatabaseReader): Promise<LinkedItem[]> {
+  return reader.getAllAsync<LinkedItem>(
+    `SELECT 'paper' AS targetKind, id AS targetId, title, updated_at AS updatedAt
+     FROM papers WHERE deleted_at IS NULL
+     UNION ALL
+     SELECT 'document', id, title, updated_at FROM documents WHERE deleted_at IS NULL
+     ORDER BY updatedAt DESC`,
+    [],
+  );
+}
+
 export async function countLinksByNode(reader: DatabaseReader): Promise<Map<string, number>> {
   const rows = await reader.getAllAsync<{ nodeId: string; linkCount: number }>(
     `SELECT node_id AS nodeId, count(*) AS linkCount FROM (${VISIBLE_LINKS_SQL}) GROUP BY node_id`,

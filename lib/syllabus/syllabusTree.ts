@@ -37,9 +37,13 @@ export function getChildren(tree: SyllabusTree, parentId: string | null): Syllab
   return tree.childrenByParentId.get(parentId) ?? [];
 }
 
+export function findNode(tree: SyllabusTree, nodeId: string | null): SyllabusNode | undefined {
+  return nodeId === null ? undefined : tree.nodesById.get(nodeId);
+}
+
 /** Returns the nodes from the root down to `nodeId`, inclusive. */
 export function getNodePath(tree: SyllabusTree, nodeId: string | null): SyllabusNode[] {
-  const node = nodeId === null ? undefined : tree.nodesById.get(nodeId);
+  const node = findNode(tree, nodeId);
   return node ? [...getNodePath(tree, node.parentId), node] : [];
 }
 
@@ -62,7 +66,7 @@ export function suggestChildLevel(tree: SyllabusTree, parent: SyllabusNode | nul
 
 /** Lists the levels that are below the parent of `node` and above all of its children. */
 export function listAllowedLevels(tree: SyllabusTree, node: SyllabusNode): SyllabusLevel[] {
-  const parent = getNodePath(tree, node.parentId).at(-1);
+  const parent = findNode(tree, node.parentId);
   return getChildLevels(parent?.level ?? null).filter((level) =>
     getChildren(tree, node.id).every((child) => getChildLevels(level).includes(child.level)),
   );

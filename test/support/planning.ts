@@ -3,9 +3,9 @@ import { insertNodes } from '@/dev/seeds/syllabusSeeds';
 import { createLesson, type Lesson } from '@/lib/planner/lesson';
 import { createLessonPlan, type LessonPlan } from '@/lib/planner/lessonPlan';
 import type { Holiday, PlannerSetup, TeachingGroup } from '@/lib/planner/plannerSetup';
-import type { Transaction } from '@/lib/storage/database';
+import type { DatabaseReader, Transaction } from '@/lib/storage/database';
 import { writeLessonPlan } from '@/lib/storage/lessonPlanRepository';
-import { insertLessons } from '@/lib/storage/lessonRepository';
+import { insertLessons, listLessonsFromDate } from '@/lib/storage/lessonRepository';
 import { writeGroup, writeHoliday } from '@/lib/storage/plannerSetupRepository';
 import type { SyllabusLevel, SyllabusNode } from '@/lib/syllabus/syllabusNode';
 
@@ -88,4 +88,8 @@ export async function openPlanningDatabase(records: PlanningRecords) {
   const database = await openMemoryDatabase();
   await database.runTransaction((transaction) => writePlanningRecords(transaction, records));
   return database;
+}
+
+export function listStoredLessons(reader: DatabaseReader) {
+  return listLessonsFromDate(reader, '2000-01-01');
 }

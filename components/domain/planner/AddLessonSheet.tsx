@@ -10,10 +10,11 @@ import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/hooks/app/useServices';
 import { useLessonActions } from '@/hooks/planner/useLessonActions';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
+import { useFormDraft } from '@/hooks/storage/useFormDraft';
 import { formatSlot } from '@/lib/planner/labels';
 import { createLesson, type Lesson } from '@/lib/planner/lesson';
 import type { PlannerSetup } from '@/lib/planner/plannerSetup';
-import { findSlotGroup, type Slot } from '@/lib/planner/slot';
+import { findSlotGroup, getSlotKey, type Slot } from '@/lib/planner/slot';
 import { listLessonPlans } from '@/lib/storage/lessonPlanRepository';
 
 import { DiscardGuard } from './DiscardGuard';
@@ -33,34 +34,43 @@ export interface AddLessonSheetProps {
 export function AddLessonSheet({ setup, slot, onClose }: AddLessonSheetProps): ReactNode {
   const { t } = useTranslation('planner');
   const { generateId } = useServices();
-  const { addLessons } = useLessonActions(onClose);
+  const titleDraft = useFormDraft(`quickEntry:${getSlotKey(slot)}`, '');
+  const { addLessons } = useLessonActions(() => {
+    titleDraft.release();
+    onClose();
+  });
   const plansQuery = useDatabaseQuery(listLessonPlans);
   const [selectedMode, setSelectedMode] = useState<(typeof MODES)[number]>();
   const [groupId, setGroupId] = useState(findSlotGroup(setup.groups, slot)?.id ?? null);
-  const [titleText, setTitleText] = useState('');
-  const title = titleText.trim();
+  const group = setup.groups.find(({ id }) => id === groupId);
+  const title = titleDraft.value.trim();
   const hasNoPlans = plansQuery.status === 'ready' && plansQuery.value.length === 0;
-  const mode = selectedMode ?? (hasNoPlans ? 'quickEntry' : 'plan');
+  const mode = selectedMode ?? (hasNoPlans || titleDraft.isRetained ? 'quickEntry' : 'plan');
 
   function addLesson(fields: Partial<Lesson>): void {
     void addLessons([createLesson(generateId(), slot, { ...fields, groupId })]);
   }
 
-  function openNewPlan(): void {
-    onClose();
-    router.navigate('/lesson-plans/new');
+  function addQuickEntry(): void {
+    if (title === '') return;
+    titleDraft.retain();
+    addLesson({ title });
   }
 
-  const footer = mode === 'quickEntry' && (
-    <ActionButton
-      label={t('add.addEntry')}
-      isDisabled={title === ''}
-      onPress={() => addLesson({ title })}
-    />
-  );
+  function openNewPlan(): void {
+    onClose();
+    router.navigate({ pathname: '/lesson-plans/new', params: { ...slot, groupId: group?.id } });
+  }
+
+  const footer =
+    mode === 'quickEntry' ? (
+      <ActionButton label={t('add.addEntry')} isDisabled={title === ''} onPress={addQuickEntry} />
+    ) : (
+      <ActionButton label={t('plans.create')} icon="add" variant="tinted" onPress={openNewPlan} />
+    );
 
   return (
-    <DiscardGuard hasChanges={title !== ''} onClose={onClose}>
+    <DiscardGuard draft={titleDraft} onClose={onClose}>
       {(requestClose) => (
         <BottomSheet title={formatSlot(setup.periods, slot)} onClose={requestClose} footer={footer}>
           {setup.groups.length > 0 && (
@@ -84,19 +94,19 @@ export function AddLessonSheet({ setup, slot, onClose }: AddLessonSheetProps): R
             <TextField
               label={t('form.title')}
               placeholder={t('add.quickEntryPlaceholder')}
-              value={titleText}
-              onChangeText={setTitleText}
+              value={titleDraft.value}
+              onChangeText={titleDraft.setValue}
               autoFocus
               returnKeyType="done"
-              onSubmitEditing={() => title !== '' && addLesson({ title })}
+              onSubmitEditing={addQuickEntry}
             />
           ) : (
             <AsyncContent source={plansQuery}>
               {(plans) => (
                 <LessonPlanChoices
                   plans={plans}
+                  rootNodeId={group?.rootNodeId ?? null}
                   onSelect={(planId) => addLesson({ planId })}
-                  onCreate={openNewPlan}
                 />
               )}
             </AsyncContent>

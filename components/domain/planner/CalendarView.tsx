@@ -1,11 +1,11 @@
 import { useCallback, useState, type ReactNode } from 'react';
 
-import { hideToast } from '@/hooks/app/toastStore';
+import type { PlacedLesson } from '@/lib/planner/lesson';
 import type { Slot } from '@/lib/planner/slot';
 
 import { DateNavigator, type DateNavigatorProps } from './DateNavigator';
 import { DayAgenda } from './DayAgenda';
-import { SlotSheet } from './SlotSheet';
+import { SlotSheet, type SlotSheetProps } from './SlotSheet';
 import { WeekGrid } from './WeekGrid';
 import { WeekPrompt } from './WeekPrompt';
 
@@ -13,14 +13,16 @@ export type CalendarViewProps = DateNavigatorProps;
 
 /** The Week or Day view. A tap on a slot opens its sheet. */
 export function CalendarView({ unit, week, selection }: CalendarViewProps): ReactNode {
-  const [openSlot, setOpenSlot] = useState<Slot | null>(null);
+  const [sheet, setSheet] = useState<Pick<SlotSheetProps, 'slot' | 'rescheduledLesson'> | null>(
+    null,
+  );
   const { now } = selection;
 
-  const showSlot = useCallback((slot: Slot) => {
-    // The Undo toast of the previous edit would cover the sheet's buttons.
-    hideToast();
-    setOpenSlot(slot);
-  }, []);
+  const showSlot = useCallback((slot: Slot) => setSheet({ slot }), []);
+
+  function rescheduleLesson(lesson: PlacedLesson): void {
+    setSheet({ slot: { date: lesson.date, periodId: lesson.periodId }, rescheduledLesson: lesson });
+  }
 
   return (
     <>
@@ -28,14 +30,12 @@ export function CalendarView({ unit, week, selection }: CalendarViewProps): Reac
       {unit === 'week' ? (
         <>
           <WeekGrid week={week} now={now} onPressSlot={showSlot} />
-          <WeekPrompt week={week} now={now} onPressSlot={showSlot} />
+          <WeekPrompt week={week} now={now} onReschedule={rescheduleLesson} />
         </>
       ) : (
         <DayAgenda week={week} now={now} onPressSlot={showSlot} />
       )}
-      {openSlot && (
-        <SlotSheet week={week} slot={openSlot} now={now} onClose={() => setOpenSlot(null)} />
-      )}
+      {sheet && <SlotSheet {...sheet} week={week} now={now} onClose={() => setSheet(null)} />}
     </>
   );
 }

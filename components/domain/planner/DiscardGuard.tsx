@@ -1,31 +1,45 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
 import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
+import type { FormDraft } from '@/hooks/storage/useFormDraft';
 
 export interface DiscardGuardProps {
-  hasChanges: boolean;
+  draft: Pick<FormDraft<unknown>, 'hasChanges' | 'isRetained' | 'release'>;
   onClose: () => void;
   /** Renders a form overlay that calls `requestClose` in place of `onClose`. */
   children: (requestClose: () => void) => ReactNode;
 }
 
-/** Asks before a form with unsaved changes closes. */
-export function DiscardGuard({ hasChanges, onClose, children }: DiscardGuardProps): ReactNode {
-  const { t } = useTranslation('planner');
+/** Asks before a form with unsaved changes closes. After a failed save it offers to keep them. */
+export function DiscardGuard({ draft, onClose, children }: DiscardGuardProps): ReactNode {
+  const { t } = useTranslation(['planner', 'common']);
   const [isPromptOpen, setIsPromptOpen] = useState(false);
+
+  const prompt = draft.isRetained ? (
+    <ConfirmPrompt
+      title={t('draft.keepTitle')}
+      message={t('draft.keepMessage')}
+      confirmLabel={t('common:discard')}
+      cancelLabel={t('draft.keep')}
+      isDestructive
+      onConfirm={draft.release}
+      onClose={onClose}
+    />
+  ) : (
+    <DiscardPrompt
+      title={t('draft.discardTitle')}
+      message={t('draft.discardMessage')}
+      onConfirm={onClose}
+      onClose={() => setIsPromptOpen(false)}
+    />
+  );
 
   return (
     <>
-      {children(hasChanges ? () => setIsPromptOpen(true) : onClose)}
-      {isPromptOpen && (
-        <DiscardPrompt
-          title={t('settings.discardTitle')}
-          message={t('settings.discardMessage')}
-          onConfirm={onClose}
-          onClose={() => setIsPromptOpen(false)}
-        />
-      )}
+      {children(draft.hasChanges || draft.isRetained ? () => setIsPromptOpen(true) : onClose)}
+      {isPromptOpen && prompt}
     </>
   );
 }

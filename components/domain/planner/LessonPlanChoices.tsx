@@ -2,13 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { palette } from '@/constants/tokens';
 import { joinDetails } from '@/lib/common/joinDetails';
-import { formatPlanCounts } from '@/lib/planner/labels';
+import { formatPlanCounts, formatPlanTopic } from '@/lib/planner/labels';
 import { searchLessonPlans, type LessonPlanSummary } from '@/lib/planner/lessonPlan';
 
 const MAX_ROW_COUNT = 20;
@@ -16,28 +15,27 @@ const MIN_SEARCHABLE_COUNT = 6;
 
 export interface LessonPlanChoicesProps {
   plans: LessonPlanSummary[];
+  /** The class whose plans come first. */
+  rootNodeId: string | null;
   onSelect: (planId: string) => void;
-  onCreate: () => void;
 }
 
 /** The latest lesson plans as rows of a sheet, with a search for the others. */
 export function LessonPlanChoices({
   plans,
+  rootNodeId,
   onSelect,
-  onCreate,
 }: LessonPlanChoicesProps): ReactNode {
   const { t } = useTranslation(['planner', 'common']);
   const [query, setQuery] = useState('');
-  const matches = searchLessonPlans(plans, query);
+  const isInClass = (plan: LessonPlanSummary): boolean =>
+    rootNodeId !== null && plan.rootNodeId === rootNodeId;
+  const matches = searchLessonPlans(
+    [...plans.filter(isInClass), ...plans.filter((plan) => !isInClass(plan))],
+    query,
+  );
 
-  if (plans.length === 0) {
-    return (
-      <>
-        <AppText color={palette.muted}>{t('add.noPlans')}</AppText>
-        <ActionButton label={t('plans.create')} icon="add" onPress={onCreate} />
-      </>
-    );
-  }
+  if (plans.length === 0) return <AppText color={palette.muted}>{t('add.noPlans')}</AppText>;
   return (
     <>
       {plans.length >= MIN_SEARCHABLE_COUNT && (
@@ -49,10 +47,7 @@ export function LessonPlanChoices({
             key={plan.id}
             icon="reader-outline"
             label={plan.title}
-            description={joinDetails([
-              plan.topicName !== plan.title && plan.topicName,
-              formatPlanCounts(plan),
-            ])}
+            description={joinDetails([formatPlanTopic(plan), formatPlanCounts(plan)])}
             onPress={() => onSelect(plan.id)}
           />
         ))}

@@ -17,7 +17,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useScrollReset } from '@/components/ui/useScrollReset';
 import { palette, space } from '@/constants/tokens';
 import { useRecordListQuery } from '@/hooks/storage/useRecordListQuery';
-import { formatPlanCounts } from '@/lib/planner/labels';
+import { formatPlanCounts, formatPlanTopic } from '@/lib/planner/labels';
 import { searchLessonPlans, type LessonPlanSummary } from '@/lib/planner/lessonPlan';
 import { LESSON_PLAN_RECORD, listCurrentLessonPlans } from '@/lib/storage/lessonPlanRepository';
 
@@ -39,9 +39,7 @@ export function LessonPlanList(): ReactNode {
     return (
       <CardRow
         title={plan.title}
-        subtitle={
-          plan.topicName === plan.title ? undefined : (plan.topicName ?? t('plans.noTopic'))
-        }
+        subtitle={formatPlanTopic(plan)}
         leading={<IconTile icon="reader" variant="tinted" />}
         onPress={() => router.navigate(`/lesson-plans/${plan.id}`)}
         onOpenMenu={() => setMenuPlan(plan)}
@@ -75,16 +73,18 @@ export function LessonPlanList(): ReactNode {
           style={styles.search}
         />
         {matches.length > 0 ? (
-          <CardList
-            ref={listRef}
-            data={matches}
-            keyExtractor={(plan) => plan.id}
-            renderItem={renderPlan}
-          />
+          <>
+            <CardList
+              ref={listRef}
+              data={matches}
+              keyExtractor={(plan) => plan.id}
+              renderItem={renderPlan}
+            />
+            <FloatingButton label={t('plans.create')} onPress={openNewPlan} />
+          </>
         ) : (
           <NoResultsView onClear={() => setQuery('')} />
         )}
-        <FloatingButton label={t('plans.create')} onPress={openNewPlan} />
       </>
     );
   }

@@ -16,7 +16,7 @@ import { deleteLessonPlan, LESSON_PLAN_RECORD } from '@/lib/storage/lessonPlanRe
 import { SchedulePlanPicker } from './SchedulePlanPicker';
 
 export interface LessonPlanMenuProps {
-  plan: Pick<LessonPlanSummary, 'id' | 'title' | 'plannedLessonCount'>;
+  plan: Pick<LessonPlanSummary, 'id' | 'title' | 'rootNodeId' | 'plannedLessonCount'>;
   onDeleted?: () => void;
   onClose: () => void;
 }
@@ -48,7 +48,7 @@ export function LessonPlanMenu({ plan, onDeleted, onClose }: LessonPlanMenuProps
 
   switch (step) {
     case 'schedule':
-      return <SchedulePlanPicker planId={id} planTitle={title} onClose={onClose} />;
+      return <SchedulePlanPicker plan={plan} onClose={onClose} />;
     case 'delete':
       return (
         <ConfirmPrompt

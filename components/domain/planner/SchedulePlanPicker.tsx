@@ -6,6 +6,8 @@ import { useServices } from '@/hooks/app/useServices';
 import { useLessonActions } from '@/hooks/planner/useLessonActions';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
 import { createLesson } from '@/lib/planner/lesson';
+import type { LessonPlanSummary } from '@/lib/planner/lessonPlan';
+import { canStudyClass } from '@/lib/planner/plannerSetup';
 import { findSlotGroup, type Slot } from '@/lib/planner/slot';
 import { readPlannerSetup } from '@/lib/storage/plannerSetupRepository';
 
@@ -16,23 +18,19 @@ import { SlotPicker } from './SlotPicker';
 const TIMETABLE_GROUP = 'timetable';
 
 export interface SchedulePlanPickerProps {
-  planId: string;
-  planTitle: string;
+  plan: Pick<LessonPlanSummary, 'id' | 'title' | 'rootNodeId'>;
   onClose: () => void;
 }
 
 /** Schedules a stored lesson plan in the chosen slots, open while mounted. */
-export function SchedulePlanPicker({
-  planId,
-  planTitle,
-  onClose,
-}: SchedulePlanPickerProps): ReactNode {
+export function SchedulePlanPicker({ plan, onClose }: SchedulePlanPickerProps): ReactNode {
   const { t } = useTranslation('planner');
   const { generateId } = useServices();
   const { addLessons } = useLessonActions(onClose);
   const [groupChoice, setGroupChoice] = useState<string | null>(TIMETABLE_GROUP);
   const setupQuery = useDatabaseQuery(readPlannerSetup);
-  const groups = setupQuery.status === 'ready' ? setupQuery.value.groups : [];
+  const allGroups = setupQuery.status === 'ready' ? setupQuery.value.groups : [];
+  const groups = allGroups.filter((group) => canStudyClass(group, plan.rootNodeId));
 
   function getGroupId(slot: Slot): string | null {
     return groupChoice === TIMETABLE_GROUP
@@ -42,12 +40,14 @@ export function SchedulePlanPicker({
 
   function scheduleSlots(slots: Slot[]): void {
     void addLessons(
-      slots.map((slot) => createLesson(generateId(), slot, { planId, groupId: getGroupId(slot) })),
+      slots.map((slot) =>
+        createLesson(generateId(), slot, { planId: plan.id, groupId: getGroupId(slot) }),
+      ),
     );
   }
 
   return (
-    <SlotPicker subtitle={planTitle} onSubmit={scheduleSlots} onClose={onClose}>
+    <SlotPicker subtitle={plan.title} onSubmit={scheduleSlots} onClose={onClose}>
       {groups.length > 0 && (
         <ChipGroup<string | null>
           layout="scroll"

@@ -50,7 +50,7 @@ export function SchedulePreview({ rows }: SchedulePreviewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.sm },
+  list: { gap: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   date: { minWidth: sizes.field, alignItems: 'center', padding: space.xs, borderRadius: radii.md },
 });

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { usePlannerWeek } from '@/hooks/planner/usePlannerWeek';
 import { toggleItem } from '@/lib/common/toggleItem';
+import { formatSlot } from '@/lib/planner/labels';
 import { isPlaced, listSlotLessons, type Lesson } from '@/lib/planner/lesson';
 import type { PlannerWeek } from '@/lib/planner/plannerWeek';
 import { isSameSlot, type Slot } from '@/lib/planner/slot';
@@ -40,6 +41,7 @@ export function SlotPicker({
   );
   const [slots, setSlots] = useState<(Slot & { isTaken: boolean })[]>([]);
   const [firstSlot, ...otherSlots] = slots;
+  const takenSlot = slots.find((slot) => slot.isTaken);
   const title = t(movedLesson ? 'slotPicker.moveTitle' : 'slotPicker.scheduleTitle');
 
   function toggleSlot(week: PlannerWeek, slot: Slot): void {
@@ -52,8 +54,13 @@ export function SlotPicker({
 
   const footer = (
     <>
-      {slots.some((slot) => slot.isTaken) && (
-        <NoticeBanner tone="danger" message={t('slotPicker.conflictNotice')} />
+      {takenSlot && weekQuery.status === 'ready' && (
+        <NoticeBanner
+          tone="danger"
+          message={t('slotPicker.conflictNotice', {
+            slot: formatSlot(weekQuery.value.setup.periods, takenSlot),
+          })}
+        />
       )}
       <ActionButton
         label={

@@ -9,7 +9,7 @@ import type { LocalDateTime } from '@/lib/planner/calendar';
 import { hasTimetable } from '@/lib/planner/freeSlots';
 import { formatSlot } from '@/lib/planner/labels';
 import { getDisplayStatus, listSlotLessons, type PlacedLesson } from '@/lib/planner/lesson';
-import { findHoliday, type TeachingGroup } from '@/lib/planner/plannerSetup';
+import { findHoliday, type PlannerSetup, type TeachingGroup } from '@/lib/planner/plannerSetup';
 import type { PlannerWeek } from '@/lib/planner/plannerWeek';
 import type { Slot } from '@/lib/planner/slot';
 
@@ -23,33 +23,51 @@ type Step =
   | { name: 'move'; lesson: PlacedLesson }
   | { name: 'shift'; lesson: PlacedLesson; group: TeachingGroup };
 
+/** Returns `null` for a lesson that is taught or whose group has no timetable. */
+function createShiftStep(setup: PlannerSetup, lesson: PlacedLesson): Step | null {
+  const group = setup.groups.find(({ id }) => id === lesson.groupId);
+  const canShift = lesson.status !== 'taught' && group && hasTimetable(setup, group);
+  return canShift ? { name: 'shift', lesson, group } : null;
+}
+
 export interface SlotSheetProps {
   week: PlannerWeek;
   slot: Slot;
+  /** Opens at Push back for this lesson, or at Move where it cannot be pushed back. */
+  rescheduledLesson?: PlacedLesson;
   now: LocalDateTime;
   onClose: () => void;
 }
 
 /** The lessons of a slot and the steps that edit them. An empty slot starts at adding one. */
-export function SlotSheet({ week, slot, now, onClose }: SlotSheetProps): ReactNode {
+export function SlotSheet({
+  week,
+  slot,
+  rescheduledLesson,
+  now,
+  onClose,
+}: SlotSheetProps): ReactNode {
   const { t } = useTranslation('planner');
   const { setup } = week;
   const lessons = listSlotLessons(week.lessons, slot);
   const holiday = findHoliday(setup.holidays, slot.date);
-  const [step, setStep] = useState<Step>({ name: lessons.length > 0 ? 'lessons' : 'add' });
+  const [step, setStep] = useState<Step>(() =>
+    rescheduledLesson
+      ? (createShiftStep(setup, rescheduledLesson) ?? { name: 'move', lesson: rescheduledLesson })
+      : { name: lessons.length > 0 ? 'lessons' : 'add' },
+  );
   const { applyMoves } = useLessonActions(onClose);
   const showLessons = (): void => setStep({ name: 'lessons' });
 
   function renderLesson(lesson: PlacedLesson): ReactNode {
-    const group = setup.groups.find(({ id }) => id === lesson.groupId);
-    const canShift = lesson.status === 'planned' && group && hasTimetable(setup, group);
+    const shiftStep = createShiftStep(setup, lesson);
     return (
       <LessonDetail
         key={lesson.id}
         lesson={lesson}
         status={getDisplayStatus(lesson, setup.periods, now)}
         onMove={() => setStep({ name: 'move', lesson })}
-        onShift={canShift ? () => setStep({ name: 'shift', lesson, group }) : undefined}
+        onShift={shiftStep ? () => setStep(shiftStep) : undefined}
         onClose={onClose}
       />
     );

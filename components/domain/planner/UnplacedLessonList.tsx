@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AsyncContent } from '@/components/ui/AsyncContent';
@@ -10,6 +10,7 @@ import { IconAction } from '@/components/ui/IconAction';
 import { Illustration } from '@/components/ui/Illustration';
 import { MessageView } from '@/components/ui/MessageView';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import { Tag } from '@/components/ui/Tag';
 import { palette, space } from '@/constants/tokens';
 import { useLessonActions } from '@/hooks/planner/useLessonActions';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
@@ -18,8 +19,8 @@ import { formatShortDate } from '@/lib/planner/labels';
 import type { LessonSummary } from '@/lib/planner/lesson';
 import { listUnplacedLessons } from '@/lib/storage/lessonRepository';
 
-import { LessonTags } from './LessonTags';
 import { SlotPicker } from './SlotPicker';
+import { STATUS_STYLES } from './statusStyles';
 
 export interface UnplacedLessonListProps {
   onShowWeek: () => void;
@@ -39,27 +40,30 @@ export function UnplacedLessonList({ onShowWeek }: UnplacedLessonListProps): Rea
         <CaptionedText
           text={title}
           size="large"
-          caption={joinDetails(
-            [groupName, t('unplaced.previousDate', { date: formatShortDate(date) })],
-            '\n',
-          )}
-        >
-          <LessonTags status={status} hasConflict={false} />
-        </CaptionedText>
-        <ActionButton
-          label={t('form.schedule')}
-          accessibilityLabel={t('unplaced.schedule', { title })}
-          variant="tinted"
-          isCompact
-          onPress={() => setMovedLesson(lesson)}
+          caption={joinDetails([
+            groupName,
+            t('unplaced.previousDate', { date: formatShortDate(date) }),
+          ])}
         />
-        <IconAction
-          icon="trash-outline"
-          size="md"
-          color={palette.muted}
-          label={t('unplaced.remove', { title })}
-          onPress={() => removeLesson(lesson)}
-        />
+        <View style={styles.actions}>
+          <View style={styles.status}>
+            <Tag label={t(`status.${status}`)} {...STATUS_STYLES[status]} />
+          </View>
+          <IconAction
+            icon="trash-outline"
+            size="md"
+            color={palette.muted}
+            label={t('unplaced.remove', { title })}
+            onPress={() => removeLesson(lesson)}
+          />
+          <ActionButton
+            label={t('form.schedule')}
+            accessibilityLabel={t('unplaced.schedule', { title })}
+            variant="tinted"
+            isCompact
+            onPress={() => setMovedLesson(lesson)}
+          />
+        </View>
       </SurfaceCard>
     );
   }
@@ -98,5 +102,7 @@ export function UnplacedLessonList({ onShowWeek }: UnplacedLessonListProps): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.xs },
+  card: { gap: space.xs, paddingBottom: space.md },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  status: { flex: 1, alignItems: 'flex-start' },
 });

@@ -7,7 +7,7 @@ import { useLessonActions } from '@/hooks/planner/useLessonActions';
 import { joinDetails } from '@/lib/common/joinDetails';
 import { getWeekday } from '@/lib/planner/calendar';
 import { formatWeekday } from '@/lib/planner/labels';
-import type { Lesson } from '@/lib/planner/lesson';
+import type { Lesson, PlacedLesson } from '@/lib/planner/lesson';
 import { findHoliday, getPeriodNumber } from '@/lib/planner/plannerSetup';
 import { isSlotPast } from '@/lib/planner/slot';
 
@@ -17,13 +17,15 @@ import type { WeekGridProps } from './WeekGrid';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 
-export type WeekPromptProps = Omit<WeekGridProps, 'selectedSlots'>;
+export interface WeekPromptProps extends Pick<WeekGridProps, 'week' | 'now'> {
+  onReschedule: (lesson: PlacedLesson) => void;
+}
 
 /**
  * The card under the grid: the week's first planned lesson that is past or on a holiday, or how
  * to start an empty week.
  */
-export function WeekPrompt({ week, now, onPressSlot }: WeekPromptProps): ReactNode {
+export function WeekPrompt({ week, now, onReschedule }: WeekPromptProps): ReactNode {
   const { t } = useTranslation('planner');
   const { setStatus } = useLessonActions();
   const { periods, holidays, groups } = week.setup;
@@ -68,7 +70,7 @@ export function WeekPrompt({ week, now, onPressSlot }: WeekPromptProps): ReactNo
       action={{
         label: t('lesson.reschedule'),
         accessibilityLabel: t('lesson.rescheduleTitle', { title }),
-        onPress: () => onPressSlot({ date, periodId }),
+        onPress: () => onReschedule(lesson),
       }}
     />
   ) : (

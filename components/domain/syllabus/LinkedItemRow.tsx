@@ -10,15 +10,15 @@ import { showUndoToast } from '@/hooks/app/toastStore';
 import { useServices } from '@/hooks/app/useServices';
 import { useTransactionAction } from '@/hooks/storage/useTransactionAction';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
-import { formatRelativeDate } from '@/lib/common/dates';
-import { joinDetails } from '@/lib/common/joinDetails';
 import { deleteLink, insertLink, type LinkedItem } from '@/lib/storage/syllabusLinkRepository';
 
-const TARGET_KINDS = {
-  paper: { icon: 'newspaper-outline', routePrefix: '/papers/' },
-  document: { icon: 'document-text-outline', routePrefix: '/documents/' },
-  resource: { icon: 'document-attach-outline', routePrefix: '/reader?resourceId=' },
-} as const;
+import { describeItem, getItemName, ITEM_ICONS } from './linkedItemLabels';
+
+const ROUTE_PREFIXES = {
+  paper: '/papers/',
+  document: '/documents/',
+  resource: '/reader?resourceId=',
+};
 
 export interface LinkedItemRowProps {
   nodeId: string;
@@ -27,13 +27,10 @@ export interface LinkedItemRowProps {
 
 /** A paper, document or file that is linked to `nodeId`. It opens on a tap, and can be unlinked. */
 export function LinkedItemRow({ nodeId, item }: LinkedItemRowProps): ReactNode {
-  const { t } = useTranslation(['syllabus', 'common']);
+  const { t } = useTranslation('syllabus');
   const { getCurrentTime } = useServices();
   const { database } = useWorkspace();
-  const { icon, routePrefix } = TARGET_KINDS[item.targetKind];
-  const name =
-    item.title ||
-    t(item.targetKind === 'paper' ? 'common:untitledPaper' : 'common:untitledDocument');
+  const name = getItemName(item);
   const unlinkItem = useTransactionAction(
     (transaction) => deleteLink(transaction, nodeId, item),
     () =>
@@ -46,13 +43,10 @@ export function LinkedItemRow({ nodeId, item }: LinkedItemRowProps): ReactNode {
     <View style={styles.row}>
       <View style={styles.item}>
         <ListRow
-          icon={icon}
+          icon={ITEM_ICONS[item.targetKind]}
           label={name}
-          description={joinDetails([
-            t(`detail.kinds.${item.targetKind}`),
-            formatRelativeDate(item.updatedAt, getCurrentTime()),
-          ])}
-          onPress={() => router.navigate(routePrefix + item.targetId)}
+          description={describeItem(item, getCurrentTime())}
+          onPress={() => router.navigate(ROUTE_PREFIXES[item.targetKind] + item.targetId)}
         />
       </View>
       <IconAction

@@ -17,14 +17,16 @@ import {
   type TreeRow,
 } from '@/lib/syllabus/syllabusTree';
 
-import { NodeChoiceRow, type NodeChoiceRowProps } from './NodeChoiceRow';
+import { ChoiceRow, type ChoiceRowProps } from './ChoiceRow';
+import { ExpandToggle } from './ExpandToggle';
 
 /** A larger tree opens only along the paths to the selected nodes. */
 const MAX_FULLY_EXPANDED_NODE_COUNT = 60;
 
-export interface NodeChoiceListProps extends Pick<NodeChoiceRowProps, 'role' | 'onSelect'> {
+export interface NodeChoiceListProps extends Pick<ChoiceRowProps, 'role'> {
   tree: SyllabusTree;
   selectedIds: string[];
+  onSelect: (nodeId: string) => void;
 }
 
 function getInitialExpandedIds(tree: SyllabusTree, selectedIds: string[]): string[] {
@@ -71,12 +73,19 @@ export function NodeChoiceList({
           keyExtractor={(row) => row.node.id}
           ItemSeparatorComponent={null}
           renderItem={({ item: row }) => (
-            <NodeChoiceRow
-              row={row}
+            <ChoiceRow
+              leading={
+                <ExpandToggle
+                  row={row}
+                  onToggle={(nodeId) => setExpandedIds((ids) => toggleItem(ids, nodeId))}
+                />
+              }
+              text={row.node.name}
+              weight={row.node.level === 'topic' ? 'regular' : 'medium'}
+              caption={t(`levels.${row.node.level}`)}
               role={role}
               isSelected={selectedIds.includes(row.node.id)}
-              onSelect={onSelect}
-              onToggle={(nodeId) => setExpandedIds((ids) => toggleItem(ids, nodeId))}
+              onPress={() => onSelect(row.node.id)}
             />
           )}
         />

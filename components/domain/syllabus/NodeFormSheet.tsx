@@ -10,6 +10,8 @@ import { NumberField } from '@/components/ui/NumberField';
 import { TextField } from '@/components/ui/TextField';
 import { space } from '@/constants/tokens';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
+import { useFormDraft } from '@/hooks/storage/useFormDraft';
+import type { Transaction } from '@/lib/storage/database';
 import {
   MAX_PLANNED_PERIODS,
   type NodeFields,
@@ -19,40 +21,45 @@ import {
 export interface NodeFormSheetProps {
   /** `add` also offers to save and start on another node. */
   mode: 'add' | 'edit';
+  draftKey: string;
   initialFields: NodeFields;
   levels: SyllabusLevel[];
-  /** If it rejects, the sheet stays open with its text. */
-  onSubmit: (fields: NodeFields) => Promise<unknown>;
+  focusedField?: 'name' | 'plannedPeriods';
+  writeFields: (transaction: Transaction, fields: NodeFields) => Promise<unknown>;
   onClose: () => void;
 }
 
 /** The name, level and planned periods of a syllabus node. Open while mounted. */
 export function NodeFormSheet({
   mode,
+  draftKey,
   initialFields,
   levels,
-  onSubmit,
+  focusedField = 'name',
+  writeFields,
   onClose,
 }: NodeFormSheetProps): ReactNode {
   const { t } = useTranslation(['syllabus', 'common']);
   const nameInputRef = useRef<TextInput>(null);
-  const [fields, setFields] = useState(initialFields);
+  const draft = useFormDraft(draftKey, initialFields);
+  const { value: fields, setValue: setFields } = draft;
   const [isPeriodCountValid, setIsPeriodCountValid] = useState(true);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [addedName, setAddedName] = useState<string>();
   const name = fields.name.trim();
-  const hasChanges =
-    name !== initialFields.name || fields.plannedPeriods !== initialFields.plannedPeriods;
+  // After "Save and add another", an untouched form has nothing to save and nothing to correct.
+  const isFinished = addedName !== undefined && name === '' && fields.plannedPeriods === 0;
 
   const submitForm = useAsyncAction(async (onSaved: () => void) => {
+    if (isFinished) return onSaved();
     setWasSubmitted(true);
     if (name === '' || !isPeriodCountValid) return;
-    await onSubmit({ ...fields, name });
+    await draft.save((transaction) => writeFields(transaction, { ...fields, name }));
+    setAddedName(name);
     onSaved();
   });
 
   function resetForm(): void {
-    setAddedName(name);
     setWasSubmitted(false);
     setFields({ ...initialFields, level: fields.level });
     nameInputRef.current?.focus();
@@ -77,7 +84,7 @@ export function NodeFormSheet({
   );
 
   return (
-    <DiscardGuard hasChanges={hasChanges} onClose={onClose}>
+    <DiscardGuard draft={draft} onClose={onClose}>
       {(requestClose) => (
         <BottomSheet
           title={t(`${mode}Level.${fields.level}`)}
@@ -88,7 +95,7 @@ export function NodeFormSheet({
             ref={nameInputRef}
             label={t('form.name')}
             placeholder={t(`namePlaceholders.${fields.level}`)}
-            autoFocus
+            autoFocus={focusedField === 'name'}
             returnKeyType="done"
             value={fields.name}
             onChangeText={(text) => setFields({ ...fields, name: text })}
@@ -99,6 +106,7 @@ export function NodeFormSheet({
             label={t('form.plannedPeriods')}
             hint={fields.level === 'topic' ? undefined : t('form.plannedPeriodsHint')}
             value={fields.plannedPeriods || null}
+            autoFocus={focusedField === 'plannedPeriods'}
             minimum={0}
             maximum={MAX_PLANNED_PERIODS}
             isInteger

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AsyncContent } from '@/components/ui/AsyncContent';
@@ -11,6 +11,8 @@ import { formatPlanCounts } from '@/lib/planner/labels';
 import { listLessonPlans } from '@/lib/storage/lessonPlanRepository';
 import { listLinkedItems, type LinkedItem } from '@/lib/storage/syllabusLinkRepository';
 
+import { ItemLinkSheet } from './ItemLinkSheet';
+import { getTargetKey } from './linkedItemLabels';
 import { LinkedItemRow } from './LinkedItemRow';
 
 export interface NodeMaterialsProps {
@@ -21,25 +23,28 @@ export interface NodeMaterialsProps {
 export function NodeMaterials({ nodeId }: NodeMaterialsProps): ReactNode {
   const { t } = useTranslation('syllabus');
   const attachFile = useFileAttachment(nodeId);
+  const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
   const materialsQuery = useDatabaseQuery(
     useCallback(
-      async (reader) => ({
-        plans: await listLessonPlans(reader, nodeId),
-        items: await listLinkedItems(reader, nodeId),
-      }),
+      async (reader) => {
+        const items = await listLinkedItems(reader, nodeId);
+        return {
+          plans: await listLessonPlans(reader, nodeId),
+          papers: items.filter((item) => item.targetKind !== 'resource'),
+          files: items.filter((item) => item.targetKind === 'resource'),
+        };
+      },
       [nodeId],
     ),
   );
 
   function renderItem(item: LinkedItem): ReactNode {
-    return (
-      <LinkedItemRow key={`${item.targetKind}:${item.targetId}`} nodeId={nodeId} item={item} />
-    );
+    return <LinkedItemRow key={getTargetKey(item)} nodeId={nodeId} item={item} />;
   }
 
   return (
     <AsyncContent source={materialsQuery}>
-      {({ plans, items }) => (
+      {({ plans, papers, files }) => (
         <>
           <SectionCard
             title={t('detail.lessonPlans')}
@@ -60,8 +65,16 @@ export function NodeMaterials({ nodeId }: NodeMaterialsProps): ReactNode {
               />
             ))}
           </SectionCard>
-          <SectionCard title={t('detail.papers')} emptyMessage={t('detail.noPapers')}>
-            {items.filter((item) => item.targetKind !== 'resource').map(renderItem)}
+          <SectionCard
+            title={t('detail.papers')}
+            emptyMessage={t('detail.noPapers')}
+            action={{
+              label: t('detail.link'),
+              icon: 'link-outline',
+              onPress: () => setIsLinkSheetOpen(true),
+            }}
+          >
+            {papers.map(renderItem)}
           </SectionCard>
           <SectionCard
             title={t('detail.files')}
@@ -73,8 +86,15 @@ export function NodeMaterials({ nodeId }: NodeMaterialsProps): ReactNode {
               onPress: attachFile.run,
             }}
           >
-            {items.filter((item) => item.targetKind === 'resource').map(renderItem)}
+            {files.map(renderItem)}
           </SectionCard>
+          {isLinkSheetOpen && (
+            <ItemLinkSheet
+              nodeId={nodeId}
+              linkedItems={papers}
+              onClose={() => setIsLinkSheetOpen(false)}
+            />
+          )}
         </>
       )}
     </AsyncContent>

@@ -9,18 +9,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { palette } from '@/constants/tokens';
 import { useServices } from '@/hooks/app/useServices';
 import { useTransactionAction } from '@/hooks/storage/useTransactionAction';
-import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import type { SyllabusOverview } from '@/lib/storage/progressRepository';
-import { deleteNode, duplicateNode, moveNode, updateNode } from '@/lib/storage/syllabusRepository';
+import { deleteNode, duplicateNode, moveNode } from '@/lib/storage/syllabusRepository';
 import type { SyllabusNode } from '@/lib/syllabus/syllabusNode';
-import {
-  countDescendants,
-  getChildren,
-  listAllowedLevels,
-  suggestChildLevel,
-} from '@/lib/syllabus/syllabusTree';
+import { countDescendants, getChildren, suggestChildLevel } from '@/lib/syllabus/syllabusTree';
 
-import { NodeFormSheet } from './NodeFormSheet';
+import { EditNodeSheet } from './EditNodeSheet';
 import { OutlineImporter } from './OutlineImporter';
 import { SubtreeScheduleSheet } from './SubtreeScheduleSheet';
 
@@ -45,7 +39,6 @@ export function NodeMenu({
 }: NodeMenuProps): ReactNode {
   const { t } = useTranslation(['syllabus', 'common']);
   const { generateId } = useServices();
-  const { database } = useWorkspace();
   const [step, setStep] = useState<'menu' | 'edit' | 'outline' | 'schedule' | 'delete'>('menu');
   const { tree } = overview;
   const { name } = node;
@@ -71,17 +64,7 @@ export function NodeMenu({
 
   switch (step) {
     case 'edit':
-      return (
-        <NodeFormSheet
-          mode="edit"
-          initialFields={node}
-          levels={listAllowedLevels(tree, node)}
-          onSubmit={(fields) =>
-            database.runTransaction((transaction) => updateNode(transaction, node.id, fields))
-          }
-          onClose={onClose}
-        />
-      );
+      return <EditNodeSheet tree={tree} node={node} onClose={onClose} />;
     case 'outline':
       return <OutlineImporter parent={node} onAdded={onOutlineAdded} onClose={onClose} />;
     case 'schedule':

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { CaptionedText } from '@/components/ui/CaptionedText';
 import { Icon } from '@/components/ui/Icon';
-import { IconAction } from '@/components/ui/IconAction';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { Touchable } from '@/components/ui/Touchable';
-import { palette, sizes, space } from '@/constants/tokens';
+import { palette, sizes, space, tones } from '@/constants/tokens';
 import { joinDetails } from '@/lib/common/joinDetails';
 import type { SyllabusOverview } from '@/lib/storage/progressRepository';
 import { calculatePercent, getNodeProgress } from '@/lib/syllabus/progress';
@@ -19,7 +18,7 @@ import type { SyllabusNode } from '@/lib/syllabus/syllabusNode';
 export interface NodeRowProps {
   node: SyllabusNode;
   overview: SyllabusOverview;
-  onOpenMenu: (node: SyllabusNode) => void;
+  onOpenMenu: (nodeId: string) => void;
 }
 
 /** A syllabus node with its progress. A tap opens its detail screen. */
@@ -28,7 +27,7 @@ export const NodeRow = memo(function NodeRow({
   overview,
   onOpenMenu,
 }: NodeRowProps): ReactNode {
-  const { t } = useTranslation(['syllabus', 'common']);
+  const { t } = useTranslation('syllabus');
   const progress = getNodeProgress(overview.progress, node.id);
   const percent = calculatePercent(progress);
   const linkCount = overview.linkCountsByNodeId.get(node.id) ?? 0;
@@ -39,45 +38,42 @@ export const NodeRow = memo(function NodeRow({
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={joinDetails([node.name, ...details, linkLabel, formatPercent(progress)], ', ')}
+        aria-label={joinDetails([node.name, ...details, formatPercent(progress), linkLabel], ', ')}
         onPress={() => router.navigate(`/syllabus/${node.id}`)}
-        onLongPress={() => onOpenMenu(node)}
+        onLongPress={() => onOpenMenu(node.id)}
         style={styles.summary}
       >
-        <CaptionedText
-          text={node.name}
-          numberOfLines={3}
-          weight={node.level === 'topic' ? 'regular' : 'medium'}
-          caption={joinDetails(details)}
-        >
-          {linkLabel && (
-            <View style={styles.links}>
-              <Icon name="link-outline" size="sm" color={palette.muted} />
-              <AppText size="caption" color={palette.muted}>
-                {linkLabel}
-              </AppText>
-            </View>
-          )}
-        </CaptionedText>
-        <View style={styles.progress}>
-          <AppText size="caption" color={palette.muted} align="right">
+        <View style={styles.line}>
+          <AppText
+            numberOfLines={3}
+            weight={node.level === 'topic' ? 'regular' : 'medium'}
+            style={styles.text}
+          >
+            {node.name}
+          </AppText>
+          {linkLabel && <Icon name="link-outline" size="sm" color={palette.muted} />}
+        </View>
+        <View style={styles.line}>
+          <AppText size="caption" color={palette.muted} style={styles.text}>
+            {joinDetails(details)}
+          </AppText>
+          <AppText
+            size="caption"
+            weight={percent ? 'medium' : 'regular'}
+            color={percent ? tones.syllabus.accent : palette.muted}
+          >
             {formatPercent(progress)}
           </AppText>
-          {percent !== null && (
-            <ProgressMeter
-              label={t('progress.label', { name: node.name })}
-              fraction={percent / 100}
-            />
-          )}
         </View>
+        {percent !== null && (
+          <ProgressMeter
+            label={t('progress.label', { name: node.name })}
+            fraction={percent / 100}
+            style={styles.meter}
+          />
+        )}
       </Touchable>
-      <IconAction
-        icon="ellipsis-vertical"
-        size="sm"
-        color={palette.muted}
-        label={t('common:moreActionsFor', { name: node.name })}
-        onPress={() => onOpenMenu(node)}
-      />
+      <MenuButton name={node.name} onPress={() => onOpenMenu(node.id)} />
     </View>
   );
 });
@@ -87,11 +83,10 @@ const styles = StyleSheet.create({
   summary: {
     flex: 1,
     minHeight: sizes.topBar,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
+    justifyContent: 'center',
     paddingVertical: space.sm,
   },
-  links: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  progress: { minWidth: sizes.touchTarget, gap: space.xxs },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
+  text: { flex: 1 },
+  meter: { marginVertical: space.xs },
 });

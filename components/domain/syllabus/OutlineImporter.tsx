@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardGuard } from '@/components/domain/planner/DiscardGuard';
 import { TextSourceScreen } from '@/components/domain/questionImport/TextSourceScreen';
 import { Overlay } from '@/components/ui/Overlay';
 import { showUndoToast } from '@/hooks/app/toastStore';
 import { useServices } from '@/hooks/app/useServices';
+import { useFormDraft } from '@/hooks/storage/useFormDraft';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import { deleteNode, insertSubtrees } from '@/lib/storage/syllabusRepository';
 import { buildSubtrees, type OutlineRow } from '@/lib/syllabus/outlineTree';
@@ -30,10 +32,9 @@ export function OutlineImporter({ parent, onAdded, onClose }: OutlineImporterPro
   const { t } = useTranslation('syllabus');
   const { generateId } = useServices();
   const { database } = useWorkspace();
-  const [text, setText] = useState('');
+  const draft = useFormDraft(`outline:${parent?.id}`, '');
   const [items, setItems] = useState<OutlineItem[]>([]);
   const [errorMessage, setErrorMessage] = useState<string>();
-  const returnToText = (): void => setItems([]);
 
   function validateLength(outline: string): string | null {
     return isOutlineTooLong(outline)
@@ -49,7 +50,7 @@ export function OutlineImporter({ parent, onAdded, onClose }: OutlineImporterPro
   }
 
   async function addRows(rows: OutlineRow[]): Promise<void> {
-    const nodeIds = await database.runTransaction((transaction) =>
+    const nodeIds = await draft.save((transaction) =>
       insertSubtrees(transaction, parent?.id ?? null, buildSubtrees(rows), generateId),
     );
     onClose();
@@ -61,32 +62,47 @@ export function OutlineImporter({ parent, onAdded, onClose }: OutlineImporterPro
     );
   }
 
+  function discardText(): void {
+    draft.release();
+    onClose();
+  }
+
+  function renderStep(requestClose: () => void): ReactNode {
+    // The text step can only discard, so after a failed save Back offers to keep the outline.
+    const leaveReview = draft.isRetained ? requestClose : (): void => setItems([]);
+    return (
+      <Overlay label={t('outline.title')} onClose={leaveReview}>
+        {items.length > 0 ? (
+          <OutlineReview
+            initialItems={items}
+            parent={parent}
+            onSubmit={addRows}
+            onBack={leaveReview}
+          />
+        ) : (
+          <TextSourceScreen
+            labels={{
+              title: t('outline.title'),
+              field: t('outline.field'),
+              placeholder: t('outline.placeholder'),
+              hint: t('outline.hint'),
+              submit: t('outline.submit'),
+            }}
+            value={draft.value}
+            onChangeText={draft.setValue}
+            validatePaste={validateLength}
+            errorMessage={errorMessage}
+            onSubmit={submitText}
+            onClose={discardText}
+          />
+        )}
+      </Overlay>
+    );
+  }
+
   return (
-    <Overlay label={t('outline.title')} onClose={returnToText}>
-      {items.length > 0 ? (
-        <OutlineReview
-          initialItems={items}
-          parent={parent}
-          onSubmit={addRows}
-          onBack={returnToText}
-        />
-      ) : (
-        <TextSourceScreen
-          labels={{
-            title: t('outline.title'),
-            field: t('outline.field'),
-            placeholder: t('outline.placeholder'),
-            hint: t('outline.hint'),
-            submit: t('outline.submit'),
-          }}
-          value={text}
-          onChangeText={setText}
-          validatePaste={validateLength}
-          errorMessage={errorMessage}
-          onSubmit={submitText}
-          onClose={onClose}
-        />
-      )}
-    </Overlay>
+    <DiscardGuard draft={draft} onClose={onClose}>
+      {renderStep}
+    </DiscardGuard>
   );
 }

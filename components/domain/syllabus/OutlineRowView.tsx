@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CaptionedText } from '@/components/ui/CaptionedText';
-import { IconAction } from '@/components/ui/IconAction';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { palette, space } from '@/constants/tokens';
 import { createRange } from '@/lib/common/createRange';
 import { joinDetails } from '@/lib/common/joinDetails';
@@ -19,11 +19,11 @@ export interface OutlineRowViewProps {
 
 /** One item of a pasted outline. */
 export function OutlineRowView({ row, nextDepth, onOpenMenu }: OutlineRowViewProps): ReactNode {
-  const { t } = useTranslation(['syllabus', 'common']);
+  const { t } = useTranslation(['syllabus', 'planner']);
   const { name, level, plannedPeriods, depth } = row;
   const caption = joinDetails([
     t(`levels.${level}`),
-    plannedPeriods > 0 && t('outline.periods', { count: plannedPeriods }),
+    plannedPeriods > 0 && t('planner:periodCount', { count: plannedPeriods }),
   ]);
 
   return (
@@ -39,13 +39,7 @@ export function OutlineRowView({ row, nextDepth, onOpenMenu }: OutlineRowViewPro
           weight={level === 'topic' ? 'regular' : 'medium'}
         />
       </View>
-      <IconAction
-        icon="ellipsis-vertical"
-        size="md"
-        color={palette.muted}
-        label={t('common:moreActionsFor', { name })}
-        onPress={onOpenMenu}
-      />
+      <MenuButton name={name} onPress={onOpenMenu} />
     </TreeCardRow>
   );
 }

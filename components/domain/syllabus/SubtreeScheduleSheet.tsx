@@ -22,6 +22,8 @@ import type { SyllabusOverview } from '@/lib/storage/progressRepository';
 import { findRootProgress, getNodeProgress } from '@/lib/syllabus/progress';
 import type { SyllabusNode } from '@/lib/syllabus/syllabusNode';
 
+import { EditNodeSheet } from './EditNodeSheet';
+
 export interface SubtreeScheduleSheetProps {
   node: SyllabusNode;
   overview: SyllabusOverview;
@@ -40,6 +42,7 @@ export function SubtreeScheduleSheet({
   const [groupId, setGroupId] = useState(rootProgress?.selectedGroup?.id);
   const [startDate, setStartDate] = useState(() => formatLocalDate(getCurrentTime()));
   const [editedGroup, setEditedGroup] = useState<TeachingGroup | null>(null);
+  const [isNodeFormOpen, setIsNodeFormOpen] = useState(false);
   const [proposalQuery, commitProposal] = useSubtreeSchedule(
     { tree, node, groupId, startDate },
     onClose,
@@ -55,7 +58,12 @@ export function SubtreeScheduleSheet({
 
   function renderProposal({ setup, eligibleGroups, group, lessons }: SubtreeProposal): ReactNode {
     if (getNodeProgress(progress, node.id).plannedPeriods === 0) {
-      return <NoticeBanner message={t('subtree.noPeriods')} />;
+      return (
+        <>
+          <AppText color={palette.muted}>{t('subtree.noPeriods', { name: node.name })}</AppText>
+          <ActionButton label={t('subtree.setPeriods')} onPress={() => setIsNodeFormOpen(true)} />
+        </>
+      );
     }
     if (!group) {
       return (
@@ -68,11 +76,11 @@ export function SubtreeScheduleSheet({
         </>
       );
     }
-    const rows = lessons.map((lesson) => ({
+    const rows = lessons.map((lesson, index) => ({
       ...lesson,
       caption: joinDetails([
         formatSlot(setup.periods, lesson),
-        lesson.planId === null && t('subtree.newPlan'),
+        lesson.planId === null && lesson.node !== lessons[index - 1]?.node && t('subtree.newPlan'),
       ]),
     }));
     return (
@@ -121,6 +129,14 @@ export function SubtreeScheduleSheet({
       >
         <AsyncContent source={proposalQuery}>{renderProposal}</AsyncContent>
       </BottomSheet>
+      {isNodeFormOpen && (
+        <EditNodeSheet
+          tree={tree}
+          node={node}
+          focusedField="plannedPeriods"
+          onClose={() => setIsNodeFormOpen(false)}
+        />
+      )}
       {proposal && editedGroup && (
         <GroupEditor
           setup={proposal.setup}

@@ -1,11 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '@/components/ui/ActionButton';
 import { AsyncContent } from '@/components/ui/AsyncContent';
-import { Overlay } from '@/components/ui/Overlay';
-import { Screen } from '@/components/ui/Screen';
-import { TopBar } from '@/components/ui/TopBar';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
 import { useTransactionAction } from '@/hooks/storage/useTransactionAction';
 import {
@@ -16,6 +12,7 @@ import {
 } from '@/lib/storage/syllabusLinkRepository';
 import { readSyllabusTree } from '@/lib/storage/syllabusRepository';
 
+import { LinkOverlay } from './LinkOverlay';
 import { NodeChoiceList } from './NodeChoiceList';
 
 export interface SyllabusLinkSheetProps extends LinkTarget {
@@ -28,7 +25,7 @@ export function SyllabusLinkSheet({
   targetId,
   onClose,
 }: SyllabusLinkSheetProps): ReactNode {
-  const { t } = useTranslation(['syllabus', 'common']);
+  const { t } = useTranslation('syllabus');
   const linksQuery = useDatabaseQuery(
     useCallback(
       async (reader) => ({
@@ -45,25 +42,17 @@ export function SyllabusLinkSheet({
   });
 
   return (
-    <Overlay label={t('picker.linkTitle')} onClose={onClose}>
-      <Screen footer={<ActionButton label={t('common:done')} onPress={onClose} />}>
-        <TopBar
-          title={t('picker.linkTitle')}
-          subtitle={t('picker.linkedCount', { count: linkedIds.length })}
-          leaveIcon="close"
-          onLeave={onClose}
-        />
-        <AsyncContent source={linksQuery}>
-          {({ tree }) => (
-            <NodeChoiceList
-              tree={tree}
-              role="checkbox"
-              selectedIds={linkedIds}
-              onSelect={toggleLink.run}
-            />
-          )}
-        </AsyncContent>
-      </Screen>
-    </Overlay>
+    <LinkOverlay title={t('picker.linkTitle')} linkCount={linkedIds.length} onClose={onClose}>
+      <AsyncContent source={linksQuery}>
+        {({ tree }) => (
+          <NodeChoiceList
+            tree={tree}
+            role="checkbox"
+            selectedIds={linkedIds}
+            onSelect={toggleLink.run}
+          />
+        )}
+      </AsyncContent>
+    </LinkOverlay>
   );
 }

@@ -9,7 +9,7 @@ import { palette, space } from '@/constants/tokens';
 import { useExpandedNodeIds } from '@/hooks/syllabus/useExpandedNodeIds';
 import type { SyllabusOverview } from '@/lib/storage/progressRepository';
 import type { SyllabusNode } from '@/lib/syllabus/syllabusNode';
-import { listVisibleRows, type TreeRow } from '@/lib/syllabus/syllabusTree';
+import { findNode, listVisibleRows, type TreeRow } from '@/lib/syllabus/syllabusTree';
 
 import { AddNodeSheet } from './AddNodeSheet';
 import { ExpandToggle } from './ExpandToggle';
@@ -18,6 +18,9 @@ import { NodeRow } from './NodeRow';
 import { ProgressGroupChips } from './ProgressGroupChips';
 import { ProgressSummaryCard } from './ProgressSummaryCard';
 import { TreeCardRow } from './TreeCardRow';
+
+/** By default FlashList fills the screen two rows at a time, with a layout pass for each pair. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 10 };
 
 export interface SyllabusTreeListProps {
   overview: SyllabusOverview;
@@ -36,9 +39,10 @@ export function SyllabusTreeList({
   const { t } = useTranslation('syllabus');
   const [expandedIds, toggleNode] = useExpandedNodeIds(initialExpandedIds);
   const listRef = useScrollReset<TreeRow>(query);
-  const [menuNode, setMenuNode] = useState<SyllabusNode | null>(null);
+  const [menuNodeId, setMenuNodeId] = useState<string | null>(null);
   const [parentOfNewNode, setParentOfNewNode] = useState<SyllabusNode | null>(null);
   const { tree, progress } = overview;
+  const menuNode = findNode(tree, menuNodeId);
   const isSearching = query.trim() !== '';
   const rows = useMemo(() => listVisibleRows(tree, expandedIds, query), [tree, expandedIds, query]);
   const summaryTitle = progress.roots.every(({ root }) => root.level === 'class')
@@ -65,7 +69,7 @@ export function SyllabusTreeList({
             onToggle={toggleNode}
             onAddChild={isSearching ? undefined : () => openAddSheet(row.node)}
           />
-          <NodeRow node={row.node} overview={overview} onOpenMenu={setMenuNode} />
+          <NodeRow node={row.node} overview={overview} onOpenMenu={setMenuNodeId} />
         </View>
         {rootProgress && row.isExpanded && (
           <ProgressGroupChips rootProgress={rootProgress} style={styles.groups} />
@@ -84,6 +88,7 @@ export function SyllabusTreeList({
           data={rows}
           keyExtractor={(row) => row.node.id}
           renderItem={renderRow}
+          overrideProps={FIRST_RENDER_OPTIONS}
           ItemSeparatorComponent={null}
           ListHeaderComponent={
             !isSearching ? (
@@ -106,7 +111,7 @@ export function SyllabusTreeList({
           overview={overview}
           onAddChild={openAddSheet}
           onOutlineAdded={() => expandNode(menuNode)}
-          onClose={() => setMenuNode(null)}
+          onClose={() => setMenuNodeId(null)}
         />
       )}
     </>

@@ -17,7 +17,11 @@ import { TopBar } from '@/components/ui/TopBar';
 import { space } from '@/constants/tokens';
 import { navigateBack } from '@/hooks/app/navigateBack';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
+import { useServices } from '@/hooks/app/useServices';
+import { useLessonActions } from '@/hooks/planner/useLessonActions';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
+import { formatSlot } from '@/lib/planner/labels';
+import { createLesson, type LessonTarget } from '@/lib/planner/lesson';
 import { getPlanTitle, PLAN_SECTIONS, type LessonPlan } from '@/lib/planner/lessonPlan';
 import type { SaveStatus } from '@/lib/storage/autosave';
 import { readLessonPlanContext } from '@/lib/storage/lessonPlanRepository';
@@ -25,6 +29,8 @@ import { MAX_PLANNED_PERIODS } from '@/lib/syllabus/syllabusNode';
 
 export interface LessonPlanFormProps {
   plan: LessonPlan;
+  /** The empty slot that the plan is written for. Saving then schedules the plan there. */
+  lessonTarget?: LessonTarget;
   /** `null` for a new plan that has not been edited. */
   saveStatus: SaveStatus | null;
   onChange: (fields: Partial<LessonPlan>) => void;
@@ -35,11 +41,14 @@ export interface LessonPlanFormProps {
 /** The lesson plan screen: its fields, its scheduled lessons, Schedule and Save. */
 export function LessonPlanForm({
   plan,
+  lessonTarget,
   saveStatus,
   onChange,
   onSave,
 }: LessonPlanFormProps): ReactNode {
   const { t } = useTranslation(['planner', 'common']);
+  const { generateId } = useServices();
+  const { addLessons } = useLessonActions(navigateBack);
   const scrollViewRef = useRef<ScrollView>(null);
   const [overlay, setOverlay] = useState<'menu' | 'schedule' | null>(null);
   const [isPeriodCountValid, setIsPeriodCountValid] = useState(true);
@@ -50,15 +59,18 @@ export function LessonPlanForm({
   );
   const context = contextQuery.status === 'ready' ? contextQuery.value : null;
   const topicName = context?.topicPath.at(-1)?.name ?? null;
-  const title = getPlanTitle(plan.title, topicName);
   const hasTitle = plan.title.trim() !== '' || nodeId !== null;
-  const plannedLessonCount =
-    context?.lessons.filter((lesson) => lesson.status === 'planned').length ?? 0;
+  const summary = {
+    id,
+    title: getPlanTitle(plan.title, topicName),
+    rootNodeId: context?.topicPath[0]?.id ?? null,
+    plannedLessonCount: context?.lessons.filter(({ status }) => status === 'planned').length ?? 0,
+  };
 
-  const savePlan = useAsyncAction(async (onSaved: () => void) => {
+  const savePlan = useAsyncAction(async (onSaved: () => unknown) => {
     setWasSubmitted(true);
     if (!hasTitle || !isPeriodCountValid) scrollViewRef.current?.scrollTo({ y: 0 });
-    else if (await onSave()) onSaved();
+    else if (await onSave()) await onSaved();
   });
 
   function openMenu(): void {
@@ -67,7 +79,17 @@ export function LessonPlanForm({
     setOverlay('menu');
   }
 
-  const footer = (
+  const addButton = lessonTarget && context && (
+    <ActionButton
+      label={t('form.addToSlot', { slot: formatSlot(context.periods, lessonTarget) })}
+      onPress={() =>
+        savePlan.run(() =>
+          addLessons([createLesson(generateId(), lessonTarget, { ...lessonTarget, planId: id })]),
+        )
+      }
+    />
+  );
+  const saveButtons = (
     <View style={styles.actions}>
       <ActionButton
         label={t('form.schedule')}
@@ -85,7 +107,7 @@ export function LessonPlanForm({
   );
 
   return (
-    <Screen tone="planner" footer={footer}>
+    <Screen tone="planner" footer={lessonTarget ? addButton : saveButtons}>
       <TopBar
         title={t('form.heading')}
         subtitle={saveStatus ? t(`common:saveStatus.${saveStatus}`) : undefined}
@@ -137,14 +159,10 @@ export function LessonPlanForm({
         {context && <PlanLessonsCard context={context} />}
       </FormScrollView>
       {overlay === 'schedule' && (
-        <SchedulePlanPicker planId={id} planTitle={title} onClose={() => setOverlay(null)} />
+        <SchedulePlanPicker plan={summary} onClose={() => setOverlay(null)} />
       )}
       {overlay === 'menu' && (
-        <LessonPlanMenu
-          plan={{ id, title, plannedLessonCount }}
-          onDeleted={navigateBack}
-          onClose={() => setOverlay(null)}
-        />
+        <LessonPlanMenu plan={summary} onDeleted={navigateBack} onClose={() => setOverlay(null)} />
       )}
     </Screen>
   );

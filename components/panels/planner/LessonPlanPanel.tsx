@@ -10,11 +10,11 @@ import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import { createLessonPlan, type LessonPlan } from '@/lib/planner/lessonPlan';
 import { LESSON_PLAN_RECORD } from '@/lib/storage/lessonPlanRepository';
 
-import { LessonPlanForm } from './LessonPlanForm';
+import { LessonPlanForm, type LessonPlanFormProps } from './LessonPlanForm';
 
 const NEW_PLAN_ID = 'new';
 
-export interface LessonPlanPanelProps {
+export interface LessonPlanPanelProps extends Pick<LessonPlanFormProps, 'lessonTarget'> {
   /** `new` opens a blank plan, which is stored on its first edit. */
   planId: string;
   /** The topic of a new plan. */
@@ -22,7 +22,7 @@ export interface LessonPlanPanelProps {
 }
 
 /** Loads a lesson plan and autosaves the form's edits. */
-export function LessonPlanPanel({ planId, nodeId }: LessonPlanPanelProps): ReactNode {
+export function LessonPlanPanel({ planId, nodeId, lessonTarget }: LessonPlanPanelProps): ReactNode {
   const { t } = useTranslation('planner');
   const { generateId, getCurrentTime } = useServices();
   const { recordStore, autosave } = useWorkspace();
@@ -58,6 +58,7 @@ export function LessonPlanPanel({ planId, nodeId }: LessonPlanPanelProps): React
     return (
       <LessonPlanForm
         plan={plan}
+        lessonTarget={lessonTarget}
         saveStatus={storedPlan && saveStatus}
         onChange={changePlan}
         onSave={savePlan}

@@ -24,6 +24,7 @@ import { readSyllabusOverview } from '@/lib/storage/progressRepository';
 import { findRootProgress, getNodeProgress } from '@/lib/syllabus/progress';
 import type { SyllabusNode } from '@/lib/syllabus/syllabusNode';
 import {
+  findNode,
   formatNodePath,
   getChildren,
   getNodePath,
@@ -40,7 +41,7 @@ export function NodeDetailPanel({ nodeId }: NodeDetailPanelProps): ReactNode {
   const overviewQuery = useDatabaseQuery(readSyllabusOverview);
   const [isScheduleOpen, setIsScheduleOpen] = useState(false);
   const [parentOfNewNode, setParentOfNewNode] = useState<SyllabusNode | null>(null);
-  const [menuNode, setMenuNode] = useState<SyllabusNode | null>(null);
+  const [menuNodeId, setMenuNodeId] = useState<string | null>(null);
   const overview = overviewQuery.status === 'ready' ? overviewQuery.value : null;
   const node = overview?.tree.nodesById.get(nodeId);
 
@@ -54,6 +55,7 @@ export function NodeDetailPanel({ nodeId }: NodeDetailPanelProps): ReactNode {
   }
 
   const { tree, progress } = overview;
+  const menuNode = findNode(tree, menuNodeId);
   const rootProgress = findRootProgress(tree, progress, nodeId);
   return (
     <Screen
@@ -70,7 +72,7 @@ export function NodeDetailPanel({ nodeId }: NodeDetailPanelProps): ReactNode {
         <IconAction
           icon="ellipsis-horizontal"
           label={t('common:moreActions')}
-          onPress={() => setMenuNode(node)}
+          onPress={() => setMenuNodeId(nodeId)}
         />
       </TopBar>
       <FormScrollView>
@@ -92,7 +94,7 @@ export function NodeDetailPanel({ nodeId }: NodeDetailPanelProps): ReactNode {
           >
             {getChildren(tree, nodeId).map((child) => (
               <View key={child.id} style={styles.child}>
-                <NodeRow node={child} overview={overview} onOpenMenu={setMenuNode} />
+                <NodeRow node={child} overview={overview} onOpenMenu={setMenuNodeId} />
               </View>
             ))}
           </SectionCard>
@@ -119,7 +121,7 @@ export function NodeDetailPanel({ nodeId }: NodeDetailPanelProps): ReactNode {
           overview={overview}
           onAddChild={setParentOfNewNode}
           onDeleted={menuNode.id === nodeId ? navigateBack : undefined}
-          onClose={() => setMenuNode(null)}
+          onClose={() => setMenuNodeId(null)}
         />
       )}
     </Screen>

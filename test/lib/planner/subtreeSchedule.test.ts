@@ -1,4 +1,5 @@
 import { listLessonPlans, writeLessonPlan } from '@/lib/storage/lessonPlanRepository';
+import { listUnplacedLessons } from '@/lib/storage/lessonRepository';
 import { readPlannerSetup } from '@/lib/storage/plannerSetupRepository';
 import {
   deleteCreatedRecords,
@@ -126,4 +127,36 @@ test('keeps a created plan that was edited before the undo', async () => {
   expect(await listLessonPlans(database)).toMatchObject([
     { title: 'Edited', plannedLessonCount: 0 },
   ]);
+});
+
+describe('with an unplaced lesson of the chapter for each group', () => {
+  async function scheduleChapter() {
+    const { database, lessons } = await proposeChapter({
+      plans: [createPlan('Theorem', 'Chords')],
+      lessons: [GROUP, OTHER_GROUP].map(({ id }) => ({
+        ...createTestLesson('2027-01-04', 1, { planId: 'Theorem', groupId: id }),
+        periodId: null,
+      })),
+    });
+    const createdRecords = await database.runTransaction((transaction) =>
+      insertProposedLessons(transaction, lessons, GROUP.id, SERVICES),
+    );
+    return { database, createdRecords };
+  }
+
+  test('replaces that of the scheduled group', async () => {
+    const { database } = await scheduleChapter();
+
+    expect(await listUnplacedLessons(database)).toMatchObject([{ groupId: OTHER_GROUP.id }]);
+  });
+
+  test('restores it on undo', async () => {
+    const { database, createdRecords } = await scheduleChapter();
+
+    await database.runTransaction((transaction) =>
+      deleteCreatedRecords(transaction, createdRecords),
+    );
+
+    expect(await listUnplacedLessons(database)).toHaveLength(2);
+  });
 });

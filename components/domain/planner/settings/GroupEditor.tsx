@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { IconAction } from '@/components/ui/IconAction';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
@@ -17,8 +18,10 @@ import { TopBar } from '@/components/ui/TopBar';
 import { palette, space } from '@/constants/tokens';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
+import { useFormDraft } from '@/hooks/storage/useFormDraft';
 import { useTransactionAction } from '@/hooks/storage/useTransactionAction';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
+import { describeSharedSlot } from '@/lib/planner/labels';
 import {
   validateGroupName,
   type PlannerSetup,
@@ -40,18 +43,24 @@ export interface GroupEditorProps {
 export function GroupEditor({ setup, initialGroup, onClose }: GroupEditorProps): ReactNode {
   const { t } = useTranslation(['planner', 'common']);
   const { database } = useWorkspace();
-  const [group, setGroup] = useState(initialGroup);
+  const isStored = setup.groups.some(({ id }) => id === initialGroup.id);
+  const draft = useFormDraft(`group:${isStored ? initialGroup.id : 'new'}`, initialGroup);
+  const { value: group, setValue: setGroup } = draft;
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [deletedLessonCount, setDeletedLessonCount] = useState<number | null>(null);
   const rootsQuery = useDatabaseQuery(listRootNodes);
   const roots = rootsQuery.status === 'ready' ? rootsQuery.value : [];
-  const isStored = setup.groups.some(({ id }) => id === group.id);
   const title = t(isStored ? 'groups.edit' : 'groups.add');
   const nameError = validateGroupName(group, setup.groups);
-  const saveGroup = useTransactionAction(
-    (transaction) => writeGroup(transaction, { ...group, name: group.name.trim() }),
-    onClose,
-  );
+  const sharedSlotNotice = describeSharedSlot(setup, group);
+  const saveGroup = useAsyncAction(async () => {
+    setWasSubmitted(true);
+    if (nameError) return;
+    await draft.save((transaction) =>
+      writeGroup(transaction, { ...group, name: group.name.trim() }),
+    );
+    onClose();
+  });
   const removeGroup = useTransactionAction(
     (transaction) => deleteGroup(transaction, group.id),
     onClose,
@@ -60,16 +69,18 @@ export function GroupEditor({ setup, initialGroup, onClose }: GroupEditorProps):
     setDeletedLessonCount(await countGroupLessons(database, group.id)),
   );
 
-  function submitGroup(): void {
-    setWasSubmitted(true);
-    if (!nameError) void saveGroup.run();
-  }
+  const footer = (
+    <>
+      {!!sharedSlotNotice && <NoticeBanner message={sharedSlotNotice} />}
+      <ActionButton label={t('common:save')} onPress={saveGroup.run} />
+    </>
+  );
 
   return (
-    <DiscardGuard hasChanges={group !== initialGroup} onClose={onClose}>
+    <DiscardGuard draft={draft} onClose={onClose}>
       {(requestClose) => (
         <Overlay label={title} onClose={requestClose}>
-          <Screen footer={<ActionButton label={t('common:save')} onPress={submitGroup} />}>
+          <Screen footer={footer}>
             <TopBar
               title={title}
               subtitle={t('groups.slotCount', { count: group.slots.length })}

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { useServices } from '@/hooks/app/useServices';
+import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
 import { joinDetails } from '@/lib/common/joinDetails';
 import { listWeekdays } from '@/lib/planner/calendar';
 import { formatWeekday } from '@/lib/planner/labels';
 import { createGroup, type PlannerSetup, type TeachingGroup } from '@/lib/planner/plannerSetup';
+import { listRootNodes } from '@/lib/storage/syllabusRepository';
 
 import { GroupEditor } from './GroupEditor';
 
@@ -20,6 +22,11 @@ export function GroupsCard({ setup }: GroupsCardProps): ReactNode {
   const { t } = useTranslation('planner');
   const { generateId } = useServices();
   const [openGroup, setOpenGroup] = useState<TeachingGroup | null>(null);
+  const rootsQuery = useDatabaseQuery(listRootNodes);
+  const onlyRoot =
+    rootsQuery.status === 'ready' && rootsQuery.value.length === 1
+      ? rootsQuery.value[0]
+      : undefined;
 
   function describeSlots({ slots }: TeachingGroup): string {
     const dayNames = listWeekdays(setup.weekStart)
@@ -36,7 +43,7 @@ export function GroupsCard({ setup }: GroupsCardProps): ReactNode {
         action={{
           label: t('groups.add'),
           icon: 'add',
-          onPress: () => setOpenGroup(createGroup(generateId(), null)),
+          onPress: () => setOpenGroup(createGroup(generateId(), onlyRoot?.id ?? null)),
         }}
       >
         {setup.groups.map((group) => (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,8 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { TextField } from '@/components/ui/TextField';
 import { space } from '@/constants/tokens';
 import { showUndoToast } from '@/hooks/app/toastStore';
+import { useAsyncAction } from '@/hooks/app/useAsyncAction';
+import { useFormDraft } from '@/hooks/storage/useFormDraft';
 import { useTransactionAction } from '@/hooks/storage/useTransactionAction';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import type { Holiday } from '@/lib/planner/plannerSetup';
@@ -24,13 +26,14 @@ export interface HolidaySheetProps {
 export function HolidaySheet({ initialHoliday, isStored, onClose }: HolidaySheetProps): ReactNode {
   const { t } = useTranslation(['planner', 'common']);
   const { database } = useWorkspace();
-  const [holiday, setHoliday] = useState(initialHoliday);
+  const draft = useFormDraft(`holiday:${isStored ? initialHoliday.id : 'new'}`, initialHoliday);
+  const { value: holiday, setValue: setHoliday } = draft;
   const isEndBeforeStart = holiday.endDate < holiday.startDate;
-  const saveHoliday = useTransactionAction(
-    (transaction) =>
-      writeHoliday(transaction, { ...holiday, name: holiday.name.trim() || t('holiday') }),
-    onClose,
-  );
+  const saveHoliday = useAsyncAction(async () => {
+    const name = holiday.name.trim() || t('holiday');
+    await draft.save((transaction) => writeHoliday(transaction, { ...holiday, name }));
+    onClose();
+  });
   const removeHoliday = useTransactionAction(
     (transaction) => deleteHoliday(transaction, holiday.id),
     () => {
@@ -66,7 +69,7 @@ export function HolidaySheet({ initialHoliday, isStored, onClose }: HolidaySheet
   );
 
   return (
-    <DiscardGuard hasChanges={holiday !== initialHoliday} onClose={onClose}>
+    <DiscardGuard draft={draft} onClose={onClose}>
       {(requestClose) => (
         <BottomSheet
           title={t(isStored ? 'holidays.edit' : 'holidays.add')}

@@ -13,7 +13,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
-import { useTransactionAction } from '@/hooks/storage/useTransactionAction';
+import { useFormDraft } from '@/hooks/storage/useFormDraft';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import {
   createNextPeriod,
@@ -38,17 +38,17 @@ export function PeriodEditor({ initialPeriods, onClose }: PeriodEditorProps): Re
   const { t } = useTranslation(['planner', 'common']);
   const { generateId } = useServices();
   const { database } = useWorkspace();
-  const [editedPeriods, setEditedPeriods] = useState<Period[] | null>(null);
+  const draft = useFormDraft('periods', initialPeriods);
+  const { value: periods, setValue: setPeriods } = draft;
   const [unplacedCount, setUnplacedCount] = useState(0);
   const [shiftsLaterTimes, setShiftsLaterTimes] = useState(true);
   const applyEdit = shiftsLaterTimes ? shiftPeriodTimes : setPeriodTime;
-  const periods = editedPeriods ?? initialPeriods;
   const lastPeriod = periods.at(-1);
   const hasErrors = periods.some((period) => validatePeriod(period, periods) !== null);
-  const savePeriods = useTransactionAction(
-    (transaction) => replacePeriods(transaction, periods),
-    onClose,
-  );
+  const savePeriods = useAsyncAction(async () => {
+    await draft.save((transaction) => replacePeriods(transaction, periods));
+    onClose();
+  });
   const requestSave = useAsyncAction(async () => {
     const lessonCount = await countLessonsOutsidePeriods(database, periods);
     if (lessonCount > 0) setUnplacedCount(lessonCount);
@@ -63,7 +63,7 @@ export function PeriodEditor({ initialPeriods, onClose }: PeriodEditorProps): Re
   );
 
   return (
-    <DiscardGuard hasChanges={editedPeriods !== null} onClose={onClose}>
+    <DiscardGuard draft={draft} onClose={onClose}>
       {(requestClose) => (
         <Overlay label={t('periods.edit')} onClose={requestClose}>
           <Screen footer={footer}>
@@ -83,8 +83,8 @@ export function PeriodEditor({ initialPeriods, onClose }: PeriodEditorProps): Re
                     key={period.id}
                     period={period}
                     periods={periods}
-                    onEdit={(edit) => setEditedPeriods(applyEdit(periods, edit))}
-                    onRemove={() => setEditedPeriods(periods.filter((other) => other !== period))}
+                    onEdit={(edit) => setPeriods(applyEdit(periods, edit))}
+                    onRemove={() => setPeriods(periods.filter((other) => other !== period))}
                   />
                 ))}
               </SurfaceCard>
@@ -94,7 +94,7 @@ export function PeriodEditor({ initialPeriods, onClose }: PeriodEditorProps): Re
                   icon="add"
                   variant="tinted"
                   onPress={() =>
-                    setEditedPeriods([...periods, createNextPeriod(generateId(), lastPeriod)])
+                    setPeriods([...periods, createNextPeriod(generateId(), lastPeriod)])
                   }
                 />
               )}

@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GridCell } from '@/components/domain/planner/GridCell';
-import { GridText } from '@/components/domain/planner/GridText';
 import { PeriodGrid } from '@/components/domain/planner/PeriodGrid';
 import { joinDetails } from '@/lib/common/joinDetails';
 import { toggleItem } from '@/lib/common/toggleItem';
 import { listWeekdays } from '@/lib/planner/calendar';
-import { formatWeekday } from '@/lib/planner/labels';
+import { formatTimetableSlot, formatWeekday } from '@/lib/planner/labels';
 import {
   findTimetableGroup,
-  getPeriodNumber,
   isSameTimetableSlot,
   type Period,
   type PlannerSetup,
@@ -26,7 +23,6 @@ export interface TimetableGridProps {
 
 /** Chooses the weekly slots of `group`, with those of the other groups shown. */
 export function TimetableGrid({ setup, group, onChange }: TimetableGridProps): ReactNode {
-  const { t } = useTranslation('planner');
   const weekdays = listWeekdays(setup.weekStart).filter((weekday) =>
     setup.workingDays.includes(weekday),
   );
@@ -35,19 +31,14 @@ export function TimetableGrid({ setup, group, onChange }: TimetableGridProps): R
   function renderCell(weekday: number, period: Period): ReactNode {
     const slot = { weekday, periodId: period.id };
     const otherGroup = findTimetableGroup(otherGroups, slot);
-    const slotLabel = t('slot', {
-      date: formatWeekday(weekday, 'dddd'),
-      number: getPeriodNumber(setup.periods, period.id),
-    });
     return (
       <GridCell
-        label={joinDetails([slotLabel, otherGroup?.name], ', ')}
+        label={joinDetails([formatTimetableSlot(setup.periods, slot), otherGroup?.name], ', ')}
         tone={otherGroup && 'neutral'}
+        note={otherGroup?.name}
         isChecked={group.slots.some((groupSlot) => isSameTimetableSlot(groupSlot, slot))}
         onPress={() => onChange(toggleItem(group.slots, slot, isSameTimetableSlot))}
-      >
-        {otherGroup && <GridText text={otherGroup.name} />}
-      </GridCell>
+      />
     );
   }
 

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { SegmentedField } from '@/components/ui/SegmentedField';
@@ -17,6 +16,8 @@ import { formatWeekday } from '@/lib/planner/labels';
 import { countLessonsOutsideDays } from '@/lib/storage/lessonCountRepository';
 import { replaceWorkingDays, WEEK_START } from '@/lib/storage/plannerSetupRepository';
 import { writeSetting } from '@/lib/storage/settingRepository';
+
+import { WeekdayToggle } from './WeekdayToggle';
 
 /** Saturday, Sunday and Monday. */
 const WEEK_START_DAYS = [6, 0, 1];
@@ -49,11 +50,9 @@ export function WeekRulesCard({ workingDays, weekStart }: WeekRulesCardProps): R
       <FieldFrame label={t('settings.workingDays')} error={error}>
         <View style={styles.days}>
           {listWeekdays(weekStart).map((weekday) => (
-            <ChoiceChip
+            <WeekdayToggle
               key={weekday}
-              role="checkbox"
-              label={formatWeekday(weekday)}
-              accessibilityLabel={formatWeekday(weekday, 'dddd')}
+              weekday={weekday}
               isSelected={workingDays.includes(weekday)}
               onPress={() => requestToggle.run(weekday)}
             />
@@ -82,5 +81,6 @@ export function WeekRulesCard({ workingDays, weekStart }: WeekRulesCardProps): R
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  // Leaves seven touch targets of 44 pt on a 360 pt screen.
+  days: { flexDirection: 'row', marginHorizontal: -space.sm },
 });

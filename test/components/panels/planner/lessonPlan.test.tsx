@@ -2,7 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { AUTOSAVE_DELAY_MS } from '@/lib/storage/autosave';
 import { listLessonPlans, readLessonPlan } from '@/lib/storage/lessonPlanRepository';
-import { createPlan, NODE_CHAIN } from '@/test/support/planning';
+import {
+  createNode,
+  createPlan,
+  createTestLesson,
+  createWeeklyGroup,
+  listStoredLessons,
+  NODE_CHAIN,
+} from '@/test/support/planning';
 import { advanceTime, enterText } from '@/test/support/renderApp';
 import { pressLabel, renderPlanning } from '@/test/support/renderPlanning';
 import { fillStorage } from '@/test/support/storageFaults';
@@ -96,6 +103,43 @@ test('schedules a new plan in several slots across weeks', async () => {
 
   expect(screen.getByText('Fri 15 Jan, period 1')).toBeOnTheScreen();
   expect(screen.getByText('Mon 18 Jan, period 2')).toBeOnTheScreen();
+});
+
+test("does not give a plan to the timetable's group of another class", async () => {
+  const { database } = await renderPlanning('/lesson-plans/new?nodeId=Factorising', {
+    nodes: [...NODE_CHAIN, createNode('Class 9', 'class', null)],
+    groups: [{ ...createWeeklyGroup('9 A', [5]), rootNodeId: 'Class 9' }],
+  });
+
+  await pressLabel('Schedule');
+  await pressLabel(/^Fri 15 Jan, period 1/);
+  await pressLabel('Schedule 1 lesson');
+
+  expect(await listStoredLessons(database)).toMatchObject([{ groupId: null }]);
+});
+
+test('names a taken slot that was chosen in another week', async () => {
+  await renderPlanning('/lesson-plans/Triangles', {
+    plans: [PLAN],
+    lessons: [createTestLesson('2027-01-15', 1, { title: 'Duty' })],
+  });
+  await pressLabel('Schedule');
+
+  await pressLabel(/^Fri 15 Jan, period 1/);
+  await pressLabel('Next week');
+
+  expect(screen.getByText(/^Fri 15 Jan, period 1 is taken/)).toBeOnTheScreen();
+});
+
+test("names the class of a plan's topic in the list", async () => {
+  await renderPlanning('/planner', {
+    nodes: NODE_CHAIN,
+    plans: [createPlan('Middle term', 'Factorising')],
+  });
+
+  await pressLabel('Lesson plans');
+
+  expect(await screen.findByText('Class 10 · Factorising')).toBeOnTheScreen();
 });
 
 test('opens a duplicate with the same content', async () => {

@@ -1,22 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Database } from '@/lib/storage/database';
-import { listLessonsFromDate } from '@/lib/storage/lessonRepository';
 import { TEST_TIME } from '@/test/support/factories';
 import {
-  createHoliday,
   createPlan,
   createTestLesson,
   createWeeklyGroup,
+  listStoredLessons,
+  NODE_CHAIN,
 } from '@/test/support/planning';
 import { advanceTime, enterText, pressControl } from '@/test/support/renderApp';
 import { pressLabel, renderPlanning } from '@/test/support/renderPlanning';
 
 const THURSDAY_LESSON = createTestLesson('2027-01-14', 1, { title: 'Revision' });
-
-function listStoredLessons(database: Database) {
-  return listLessonsFromDate(database, '2000-01-01');
-}
 
 test('returns to the current week with Today', async () => {
   await renderPlanning('/planner');
@@ -39,14 +34,44 @@ test('adds a quick entry to an empty slot', async () => {
   expect(screen.getByLabelText('Thu 14 Jan, period 3, Exam duty, Planned')).toBeOnTheScreen();
 });
 
-test('offers to write the first lesson plan from an empty slot', async () => {
-  await renderPlanning('/planner');
+test('puts a plan that is written from an empty slot in that slot', async () => {
+  await renderPlanning('/planner', {
+    plans: [createPlan('Triangles', null)],
+    groups: [createWeeklyGroup('9 A', [4])],
+  });
+  await pressLabel('Thu 14 Jan, period 1, Free, 9 A');
+
+  await pressLabel('New lesson plan');
+  await enterText('Title', 'Circles');
+  await pressLabel('Add to Thu 14 Jan, period 1');
+
+  expect(
+    await screen.findByLabelText('Thu 14 Jan, period 1, 9 A Circles, Planned'),
+  ).toBeOnTheScreen();
+});
+
+test('writes the first lesson plan from a slot that has no group', async () => {
+  const { database } = await renderPlanning('/planner');
   await pressLabel('Thu 14 Jan, period 3, Free');
   await pressControl('Lesson plan', 'radio');
 
   await pressLabel('New lesson plan');
+  await enterText('Title', 'Circles');
+  await pressLabel('Add to Thu 14 Jan, period 3');
 
-  expect(await screen.findByLabelText('Objectives')).toBeOnTheScreen();
+  expect(await listStoredLessons(database)).toMatchObject([{ title: 'Circles', groupId: null }]);
+});
+
+test("offers the plans of the slot's class first", async () => {
+  await renderPlanning('/planner', {
+    nodes: NODE_CHAIN,
+    plans: [createPlan('Other plan', null), createPlan('Class plan', 'Factorising')],
+    groups: [{ ...createWeeklyGroup('10 A', [4]), rootNodeId: 'Class 10' }],
+  });
+
+  await pressLabel('Thu 14 Jan, period 1, Free, 10 A');
+
+  expect((await screen.findAllByText(/^(Other|Class) plan$/))[0]).toHaveTextContent('Class plan');
 });
 
 test('gives a lesson plan the group that the timetable has in its slot', async () => {
@@ -153,75 +178,4 @@ test('schedules an unplaced lesson again with its status', async () => {
   await pressLabel('Show the week');
 
   expect(screen.getByLabelText('Tue 12 Jan, period 5, Revision, Taught')).toBeOnTheScreen();
-});
-
-describe('a planned lesson on a holiday', () => {
-  function renderHolidayLesson(date: string) {
-    return renderPlanning('/planner', {
-      holidays: [createHoliday(date)],
-      lessons: [createTestLesson(date, 1, { title: 'Revision' })],
-    });
-  }
-
-  test('opens from the card under the grid, with the name of the holiday', async () => {
-    await renderHolidayLesson('2027-01-14');
-
-    await pressLabel('Reschedule: Revision');
-
-    expect(screen.getByText('This is a day off: Republic Day.')).toBeOnTheScreen();
-  });
-
-  test('is not offered for marking as taught once it is past', async () => {
-    await renderHolidayLesson('2027-01-11');
-
-    expect(await screen.findByText('Holiday · Mon, period 1')).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^Mark taught/)).toBeNull();
-  });
-});
-
-describe('Push back', () => {
-  async function openShiftLessonsSheet() {
-    const { database } = await renderPlanning('/planner', {
-      groups: [createWeeklyGroup('10 A', [1, 2, 4])],
-      holidays: [createHoliday('2027-01-26')],
-      lessons: [
-        createTestLesson('2027-01-25', 1, { title: 'First', groupId: '10 A' }),
-        createTestLesson('2027-01-28', 1, { title: 'Second', groupId: '10 A' }),
-      ],
-    });
-    await pressLabel('Next week');
-    await pressLabel('Next week');
-    await pressLabel(/^Mon 25 Jan, period 1, .*First/);
-    await pressLabel('Push back');
-    return database;
-  }
-
-  test('shows each move before it is made', async () => {
-    await openShiftLessonsSheet();
-
-    expect(screen.getByText('Mon 1 Feb, period 1 was Thu 28 Jan, period 1')).toBeOnTheScreen();
-  });
-
-  test('moves lessons of 25 and 28 January past the holiday, to 28 January and 1 February', async () => {
-    const database = await openShiftLessonsSheet();
-
-    await pressLabel('Push back 2 lessons');
-
-    expect(await listStoredLessons(database)).toMatchObject([
-      { title: 'First', date: '2027-01-28' },
-      { title: 'Second', date: '2027-02-01' },
-    ]);
-  });
-
-  test('reverts every move with one Undo', async () => {
-    const database = await openShiftLessonsSheet();
-    await pressLabel('Push back 2 lessons');
-
-    await pressControl('Undo');
-
-    expect(await listStoredLessons(database)).toMatchObject([
-      { date: '2027-01-25' },
-      { date: '2027-01-28' },
-    ]);
-  });
 });

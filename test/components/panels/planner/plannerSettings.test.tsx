@@ -123,6 +123,23 @@ test('adds a group with its class and weekly slots', async () => {
   ]);
 });
 
+test('starts a new group in the only class', async () => {
+  await renderPlanning('/planner/settings', { nodes: NODE_CHAIN });
+
+  await pressLabel('Add group');
+
+  expect(await screen.findByLabelText('Class 10')).toBeChecked();
+});
+
+test('names the group that already has a chosen weekly slot', async () => {
+  await renderPlanning('/planner/settings', { groups: [createWeeklyGroup('10 A', [1])] });
+  await pressLabel('Add group');
+
+  await pressLabel('Monday, period 1, 10 A');
+
+  expect(screen.getByText('10 A also meets on Monday, period 1.')).toBeOnTheScreen();
+});
+
 test('refuses a second group with the same name', async () => {
   await renderPlanning('/planner/settings', { groups: [createWeeklyGroup('10 A', [1])] });
 

@@ -31,10 +31,10 @@ function renderLinkedNode() {
   });
 }
 
-async function attachFile() {
+async function attachFile(uri = PICKED_FILE.uri) {
   const app = await renderPlanning('/syllabus', { nodes: NODE_CHAIN });
-  app.services.fileStore.filesByUri.set(PICKED_FILE.uri, FILE_BYTES);
-  app.services.pickFile.mockResolvedValue(PICKED_FILE);
+  app.services.fileStore.filesByUri.set(uri, FILE_BYTES);
+  app.services.pickFile.mockResolvedValue({ ...PICKED_FILE, uri });
   await pressLabel(/^Algebra,/);
   await pressLabel('Attach file');
   return app;
@@ -74,6 +74,42 @@ test('restores an unlinked paper with Undo', async () => {
   await pressControl('Undo');
 
   expect(screen.getByRole('button', { name: 'Unit test' })).toBeOnTheScreen();
+});
+
+test('links a paper from the node', async () => {
+  await renderPlanning('/syllabus/Algebra', { nodes: NODE_CHAIN }, (transaction) =>
+    writePaper(transaction, createPaper({ examTitle: 'Unit test' })),
+  );
+
+  await pressLabel('Link');
+  await pressControl('Unit test', 'checkbox');
+  await pressLabel('Done');
+
+  expect(screen.getByLabelText('Unlink Unit test')).toBeOnTheScreen();
+});
+
+test('unlinks a document by clearing its tick', async () => {
+  await renderLinkedNode();
+
+  await pressLabel('Link');
+  await pressControl('Handout', 'checkbox');
+  await pressLabel('Done');
+
+  expect(screen.queryByText('Handout')).toBeNull();
+});
+
+test("deletes the picker's cached copy of an attached file", async () => {
+  const uri = 'file:///cache/picked';
+
+  const { services } = await attachFile(uri);
+
+  expect(services.fileStore.filesByUri.has(uri)).toBe(false);
+});
+
+test('confirms an attachment, whose row may be below the screen', async () => {
+  await attachFile();
+
+  expect(screen.getByText(`Attached ${PICKED_FILE.name}`)).toBeOnTheScreen();
 });
 
 test('copies an attached file to a path that takes only its extension', async () => {

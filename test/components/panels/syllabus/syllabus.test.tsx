@@ -52,6 +52,17 @@ test('adds several chapters directly under a class', async () => {
   expect(screen.getByLabelText('Graphs, Chapter, No plan')).toBeOnTheScreen();
 });
 
+test('closes the empty form on Save after "Save and add another"', async () => {
+  await renderPlanning('/syllabus');
+  await pressLabel('Add class');
+  await enterText('Name', 'Class 8');
+  await pressLabel('Save and add another');
+
+  await pressLabel('Save');
+
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
+
 test.each(['-1', '2.5'])('refuses %s planned periods', async (text) => {
   const { database } = await renderPlanning('/syllabus');
   await pressLabel('Add class');
@@ -169,6 +180,21 @@ describe('Schedule this chapter', () => {
     expect(
       screen.getByText('Every planned period already has a lesson for 10 A.'),
     ).toBeOnTheScreen();
+  });
+
+  test('continues after missing planned periods are set', async () => {
+    await renderPlanning('/syllabus', {
+      nodes: [createNode('Circles', 'chapter', null)],
+      groups: [createWeeklyGroup('10 A', [1])],
+    });
+    await pressLabel('More actions for Circles');
+    await pressLabel('Schedule this chapter');
+
+    await pressLabel('Set planned periods');
+    await enterText('Planned periods', '3');
+    await pressLabel('Save');
+
+    expect(await screen.findByLabelText('Schedule 3 lessons')).toBeOnTheScreen();
   });
 
   test('continues after a missing timetable is set up', async () => {

@@ -1,56 +1,45 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CaptionedText } from '@/components/ui/CaptionedText';
+import { CaptionedText, type CaptionedTextProps } from '@/components/ui/CaptionedText';
 import { Icon } from '@/components/ui/Icon';
 import { useTone } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { palette, radii, space } from '@/constants/tokens';
-import type { TreeRow } from '@/lib/syllabus/syllabusTree';
-
-import { ExpandToggle } from './ExpandToggle';
 
 const ICONS = {
   radio: { selected: 'radio-button-on', unselected: 'radio-button-off' },
   checkbox: { selected: 'checkbox', unselected: 'square-outline' },
 } as const;
 
-export interface NodeChoiceRowProps {
-  row: TreeRow;
+export interface ChoiceRowProps extends Pick<CaptionedTextProps, 'text' | 'caption' | 'weight'> {
+  leading: ReactNode;
   role: keyof typeof ICONS;
   isSelected: boolean;
-  onSelect: (nodeId: string) => void;
-  onToggle: (nodeId: string) => void;
+  onPress: () => void;
 }
 
-/** A selectable row of the syllabus tree. */
-export function NodeChoiceRow({
-  row,
+/** A row of a picker, with its radio button or checkbox at the end. */
+export function ChoiceRow({
+  leading,
   role,
   isSelected,
-  onSelect,
-  onToggle,
-}: NodeChoiceRowProps): ReactNode {
-  const { t } = useTranslation('syllabus');
+  onPress,
+  ...textProps
+}: ChoiceRowProps): ReactNode {
   const { accent, tint } = useTone();
-  const { node } = row;
 
   return (
     <View style={[styles.row, isSelected && { backgroundColor: tint }]}>
-      <ExpandToggle row={row} onToggle={onToggle} />
+      {leading}
       <Touchable
         role={role}
-        aria-label={node.name}
+        aria-label={textProps.text}
         aria-checked={isSelected}
-        onPress={() => onSelect(node.id)}
+        onPress={onPress}
         style={styles.choice}
       >
-        <CaptionedText
-          text={node.name}
-          weight={node.level === 'topic' ? 'regular' : 'medium'}
-          caption={t(`levels.${node.level}`)}
-        />
+        <CaptionedText {...textProps} />
         <Icon
           name={isSelected ? ICONS[role].selected : ICONS[role].unselected}
           size="lg"
