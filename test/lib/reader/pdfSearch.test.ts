@@ -27,6 +27,12 @@ describe('Hindi as pdf.js extracts it from a PDF that Chromium printed', () => {
     },
   );
 
+  test('shows no misspelt word in a snippet', () => {
+    const [hit] = searchPages([pageText], 'स्थिति');
+
+    expect(buildSnippet(hit)).toEqual({ before: '… ', match: 'स्थिति', after: ' और …' });
+  });
+
   test.each(['कुताब', 'प्रवेश', 'विद्यालय', 'लेखिए', 'ज्ञ'])('does not find %s', (query) => {
     expect(searchPages([pageText], query)).toEqual([]);
   });
