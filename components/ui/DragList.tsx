@@ -8,6 +8,7 @@ import type { FlatList, NativeViewGestureHandlerProps } from 'react-native-gestu
 
 import { useServices } from '@/hooks/app/useServices';
 
+import { useAddedRowScroll } from './useAddedRowScroll';
 import { useDragAutoscroll, type DragValues } from './useDragAutoscroll';
 
 /** Above the scroll view's touch slop, so a swipe outside a drag handle scrolls the list. */
@@ -37,6 +38,7 @@ export interface DragListProps<Row> extends Pick<
   renderRow: (row: Row, dragProps: DraggableRowProps) => ReactNode;
   /** The caller may apply the drop as given, adjust it or ignore it. */
   onDrop: (fromIndex: number, toIndex: number) => void;
+  scrollsToAddedRows?: boolean;
 }
 
 /** A virtualised list whose rows are reordered by dragging. */
@@ -44,6 +46,7 @@ export function DragList<Row extends { id: string }>({
   rows,
   renderRow,
   onDrop,
+  scrollsToAddedRows = false,
   ...listProps
 }: DragListProps<Row>): ReactNode {
   const { playHaptic } = useServices();
@@ -52,6 +55,7 @@ export function DragList<Row extends { id: string }>({
   const listRef = useRef<FlatList<KeyedRow<Row>>>(null);
   const valuesRef = useRef<DragValues>(null);
   useDragAutoscroll(listRef, valuesRef, draggedIndex !== null);
+  const scrollTowardsRow = useAddedRowScroll(listRef, rows, scrollsToAddedRows);
   const keyedRows = useMemo(
     () => rows.map((row) => ({ row, key: `${row.id}:${dropCountsById[row.id] ?? 0}` })),
     [rows, dropCountsById],
@@ -113,6 +117,7 @@ export function DragList<Row extends { id: string }>({
       onDragBegin={beginDrag}
       onDragEnd={endDrag}
       onScrollBeginDrag={cancelDrag}
+      onScrollToIndexFailed={scrollTowardsRow}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       autoscrollThreshold={DISABLED_AUTOSCROLL_THRESHOLD}
       animationConfig={SPRING_CONFIG}

@@ -26,6 +26,12 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('bank-entry-settings');
   },
 
+  damaged: async (page, captureScreenshot) => {
+    await openApp(page, { path: '/bank', seed: 'damagedBank' });
+    await page.getByText('This question is damaged').waitFor();
+    await captureScreenshot('bank-damaged');
+  },
+
   picker: async (page, captureScreenshot) => {
     await openApp(page, { seed: 'sample' });
     await tapButton(page, 'New paper');
@@ -36,6 +42,9 @@ export const scenarios: ScreenshotScenarios = {
     await page.getByRole('checkbox', { name: /discriminant/ }).tap();
     await page.getByRole('checkbox', { name: /tower/ }).tap();
     await captureScreenshot('bank-picker');
+    await tapButton(page, 'Add to section, Section B');
+    await captureScreenshot('bank-picker-section');
+    await page.getByRole('checkbox', { name: 'Section C' }).tap();
     await tapButton(page, 'Add to paper');
     await captureScreenshot('paper-inserted-from-bank');
     await tapButton(page, 'From bank to Section A');

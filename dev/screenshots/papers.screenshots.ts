@@ -1,4 +1,5 @@
 import { openApp, tapButton } from '@/dev/browser/appPage';
+import { tapRadio, typeInField } from '@/dev/browser/questionForm';
 
 import type { ScreenshotScenarios } from './scenario';
 
@@ -19,6 +20,23 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'From bank to Section A');
     await page.getByText('No saved questions yet').waitFor();
     await captureScreenshot('bank-picker-empty');
+  },
+
+  hindi: async (page, captureScreenshot) => {
+    await openApp(page);
+    await tapButton(page, 'Create');
+    await tapButton(page, /^Class test/);
+    await typeInField(page, 'School name', 'राजकीय उच्च माध्यमिक विद्यालय\nइकाई परीक्षा\n7\nहिंदी');
+    await tapRadio(page, 'हिन्दी');
+    await page.getByLabel('Duration (minutes)').fill('4000');
+    await captureScreenshot('paper-details-invalid');
+    await tapButton(page, 'Close');
+    await captureScreenshot('paper-hindi');
+    for (const letter of 'कखग') {
+      await tapButton(page, `More actions for खंड ${letter}`);
+      await tapButton(page, 'Delete section');
+    }
+    await captureScreenshot('paper-no-sections');
   },
 
   list: async (page, captureScreenshot) => {
@@ -66,6 +84,10 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('paper-passage-and-parts');
     await tapButton(page, /^Section A/);
     await captureScreenshot('paper-section-form');
+    await tapButton(page, 'Done');
+    await tapButton(page, 'Back');
+    await page.getByRole('searchbox').waitFor();
+    await captureScreenshot('papers-long-title');
   },
 
   damaged: async (page, captureScreenshot) => {

@@ -59,6 +59,20 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'More actions for Part (a)');
     await captureScreenshot('question-part-menu');
   },
+  'next section': async (page, captureScreenshot) => {
+    await openApp(page);
+    for (const name of ['Create', 'Class test', 'Done', 'Add question to Section B'])
+      await tapButton(page, name);
+    for (const term of ['force', 'work', 'power']) {
+      await typeInField(page, 'Question', `Define ${term}.`);
+      await tapButton(page, 'Save and add next');
+      await getField(page, 'Question').getByText(term).waitFor({ state: 'detached' });
+    }
+    await captureScreenshot('question-next-section');
+    await tapRadio(page, 'MCQ');
+    await typeInField(page, 'Question', 'The unit of power is\n');
+    await captureScreenshot('question-enter-hint');
+  },
   formatting: async (page, captureScreenshot) => {
     await openQuestionForm(page);
     await typeInField(page, 'Question', 'For the data below, find:\n');

@@ -5,7 +5,6 @@ import { buildBankRow } from '@/lib/storage/bankRepository';
 import type { Transaction } from '@/lib/storage/database';
 import { insertRows } from '@/lib/storage/insertRows';
 
-import { outlineSeeds } from './outlineSeeds';
 import { createGeneratedPaper } from './papers/generatedPapers';
 import { centerFigure, SamplePaperBuilder } from './papers/samplePaperBuilder';
 import { SAMPLE_FIGURES } from './sampleFigures';
@@ -97,5 +96,8 @@ export function writeGeneratedBank(transaction: Transaction, entryCount: number)
 export const bankSeeds: SeedWriters = {
   sample: (transaction) => writeSeedEntries(transaction, createSampleEntries()),
   large: (transaction) => writeGeneratedBank(transaction, LARGE_BANK_ENTRY_COUNT),
-  ...outlineSeeds,
+  async damagedBank(transaction) {
+    await writeGeneratedBank(transaction, 3);
+    await transaction.execAsync("UPDATE bank_questions SET content = '{' WHERE created_at = 3");
+  },
 };

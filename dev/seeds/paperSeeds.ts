@@ -5,6 +5,7 @@ import type { Transaction } from '@/lib/storage/database';
 import { insertRows } from '@/lib/storage/insertRows';
 import { buildPaperRow } from '@/lib/storage/paperRepository';
 
+import { outlineSeeds } from './outlineSeeds';
 import { createBoardExam } from './papers/boardExam';
 import { createClassTest } from './papers/classTest';
 import { createCoachingTest, createGeneratedPaper } from './papers/generatedPapers';
@@ -46,4 +47,5 @@ export const paperSeeds: SeedWriters = {
     ]),
   large: (transaction, services) =>
     writeDatedPapers(transaction, services, createLargeWorkspacePapers()),
+  ...outlineSeeds,
 };

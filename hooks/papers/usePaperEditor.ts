@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useStableCallback } from '@/hooks/app/useStableCallback';
-import { getPaperTitle, type Directions, type Paper } from '@/lib/paper/paper';
+import { isPaperNew, type Directions, type Paper } from '@/lib/paper/paper';
 import { findItem, type ItemLocation } from '@/lib/paper/paperEdits';
 import type { RecordUpdater } from '@/lib/storage/recordStore';
 
@@ -24,10 +24,6 @@ export interface PaperEditor extends StructureHistory {
   closeSheet: () => void;
   /** Opens a question in the question form, or a directions block in the text editor. */
   editItem: (itemId: string) => void;
-}
-
-function isPaperNew(paper: Paper): boolean {
-  return getPaperTitle(paper) === '' && paper.sections.every(({ items }) => items.length === 0);
 }
 
 /** The state that the paper editor's list, menus and sheets share. A new paper opens its details. */

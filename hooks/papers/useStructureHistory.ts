@@ -5,6 +5,8 @@ import { createStore, useStore } from 'zustand';
 import { showToast, showUndoToast } from '@/hooks/app/toastStore';
 import { useStableCallback } from '@/hooks/app/useStableCallback';
 import { getSectionQuestions, type Paper } from '@/lib/paper/paper';
+import { findSection } from '@/lib/paper/paperEdits';
+import { getSectionName } from '@/lib/paper/screenLabels';
 import {
   applyStructureEdit,
   invertStructureEdit,
@@ -17,7 +19,7 @@ type UndoStep = () => void;
 
 export interface StructureHistory {
   canUndo: boolean;
-  /** Applies a move or a delete. A delete also shows a toast with Undo. */
+  /** Applies a move or a delete. A delete or a move between sections also shows a toast with Undo. */
   applyEdit: (edit: UndoableEdit) => void;
   /** Records how to undo a change that the caller made. A `message` shows in a toast with Undo. */
   addUndoStep: (step: UndoStep, message: string | null) => void;
@@ -45,6 +47,14 @@ export function useStructureHistory(
     return t('section.deleted', { count: getSectionQuestions(inverse.section).length });
   }
 
+  /** An item that moves to another section can leave the screen. */
+  function describeMove(edit: UndoableEdit): string | null {
+    if (edit.kind !== 'moveItem') return null;
+    const section = findSection(paper, edit.location.sectionId);
+    if (!section || section.items.some(({ id }) => id === edit.itemId)) return null;
+    return t('editor.movedTo', { name: getSectionName(section, paper.sections.indexOf(section)) });
+  }
+
   function undoStep(step: UndoStep | undefined): void {
     const steps = stepStore.getState();
     if (!step || !steps.includes(step)) return;
@@ -64,10 +74,13 @@ export function useStructureHistory(
     const inverse = invertStructureEdit(paper, edit);
     if (!inverse) return;
     updatePaper((current) => applyStructureEdit(current, edit));
-    addUndoStep(() => {
-      updatePaper((current) => applyStructureEdit(current, inverse));
-      showToast(describeUndo(inverse));
-    }, describeDeletion(inverse));
+    addUndoStep(
+      () => {
+        updatePaper((current) => applyStructureEdit(current, inverse));
+        showToast(describeUndo(inverse));
+      },
+      describeDeletion(inverse) ?? describeMove(edit),
+    );
   });
 
   return {

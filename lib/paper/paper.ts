@@ -144,6 +144,10 @@ export function getPaperTitle(paper: Paper): string {
   return (paper.customTitle ?? paper.examTitle).trim();
 }
 
+export function isPaperNew(paper: Paper): boolean {
+  return getPaperTitle(paper) === '' && paper.sections.every(({ items }) => items.length === 0);
+}
+
 export function getSectionQuestions(section: Section): Question[] {
   return section.items.filter((item) => item.kind === 'question');
 }

@@ -3,7 +3,7 @@ import { i18n } from '@/lib/i18n';
 
 import { calculateQuestionMarks, formatMarks } from './marks';
 import { formatMarksLabel } from './marksLabel';
-import { getPaperTitle, type Paper, type Section } from './paper';
+import { getPaperTitle, getSectionQuestions, type Paper, type Section } from './paper';
 import type { Question } from './question';
 
 export function getPaperName(paper: Paper): string {
@@ -13,6 +13,19 @@ export function getPaperName(paper: Paper): string {
 /** The title of `section` for a screen or message; untitled sections are named by position. */
 export function getSectionName(section: Section, sectionIndex: number): string {
   return section.title.trim() || i18n.t('papers:section.untitled', { number: sectionIndex + 1 });
+}
+
+/** What `section` still lacks, or `null` once it has content and any suggested questions. */
+export function describeSectionProgress(section: Section): string | null {
+  const { questionDefaults, suggestedQuestionCount: suggestedCount = 0 } = section;
+  const count = getSectionQuestions(section).length;
+  if (!questionDefaults || count >= suggestedCount)
+    return section.items.length === 0 ? i18n.t('papers:section.empty') : null;
+  if (count > 0) return i18n.t('papers:section.progress', { count, suggestedCount });
+  return i18n.t('papers:section.suggestion', {
+    questions: i18n.t('questionCount', { count: suggestedCount }),
+    marks: formatMarksLabel(questionDefaults.marks),
+  });
 }
 
 /** Names a question by its number, or a directions block when `questionNumber` is `null`. */

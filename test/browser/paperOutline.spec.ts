@@ -1,6 +1,7 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 
 import { openApp, tapButton } from '@/dev/browser/appPage';
+import { typeInField } from '@/dev/browser/questionForm';
 import { dragFingers } from '@/dev/browser/touchGestures';
 
 const DRAG_HOLD_MS = 300;
@@ -41,6 +42,17 @@ test('drags a section together with its questions', async ({ page }) => {
   await dragRow(page, 'Section B', 'Section A');
 
   await expect.poll(() => readOutline(page)).toBe('B 3 4 A 1 2');
+});
+
+test('scrolls to the last of the questions that were just added', async ({ page }) => {
+  await openApp(page, { path: '/papers/thirty-items', seed: 'outline' });
+  await tapButton(page, 'More actions for Section A');
+  await tapButton(page, 'Add question');
+  await typeInField(page, 'Question', 'Added last');
+
+  await tapButton(page, 'Done');
+
+  await expect(page.getByRole('button', { name: /^Added last/ })).toBeInViewport();
 });
 
 test('a swipe beside the handles scrolls, and a drag still works there', async ({ page }) => {

@@ -50,3 +50,14 @@ test('exports a paper that was typed before a reload', async ({ page }) => {
   for (const text of expectedTexts) expect(pdfText).toContain(removeSpaces(text));
   expect(pdfText).not.toContain('Confidential');
 });
+
+test("types a new paper's heading without a tap", async ({ page }) => {
+  await openApp(page);
+  await tapButton(page, 'Create');
+  await tapButton(page, /^Blank paper/);
+  await expect(getField(page, 'School name')).toBeFocused();
+
+  await page.keyboard.type('Hill School\nUnit test\n7\nScience');
+
+  await expect(getField(page, 'Subject')).toHaveValue('Science');
+});

@@ -11,6 +11,7 @@ import { getPlainText } from '@/lib/richText/traversal';
 import { richTextParser } from './domParsing';
 import { MARK_VIEWS, richTextSerializer, STATIC_NODE_VIEWS } from './domRendering';
 import { createEmbeddedNodeViews } from './embeddedNodeViews';
+import { decorateOwnLineImages } from './imageDecorations';
 import { decorateListLabels } from './listDecorations';
 
 /** ProseMirror defers reading some DOM changes by 20 ms, such as those that end a composition. */
@@ -83,7 +84,8 @@ export class DomFieldView implements FieldView {
       domParser: richTextParser,
       nodeViews: { ...STATIC_NODE_VIEWS, ...createEmbeddedNodeViews(options) },
       markViews: MARK_VIEWS,
-      decorations: decorateListLabels,
+      decorations: (state) =>
+        decorateListLabels(state).add(state.doc, decorateOwnLineImages(state)),
       scrollMargin: CARET_MARGIN_PX,
       scrollThreshold: CARET_MARGIN_PX,
       handleDOMEvents: { focus: () => options.onFocus(), beforeinput: handleBeforeInput },

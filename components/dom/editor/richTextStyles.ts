@@ -53,8 +53,9 @@ export const RICH_TEXT_CSS = `
 .rich-text [data-status='unsupported'] small { display: block; }
 
 .rich-text :is([data-node='figure'], [data-node='picture']) {
-  width: calc(var(--width-pt) * 1pt); vertical-align: bottom;
+  --width: calc(var(--width-pt) * 1pt); width: var(--width); vertical-align: middle;
 }
+.rich-text [data-own-line] { margin: ${space.xs}px max(0px, (100% - var(--width)) / 2); }
 .rich-text [role='button'] img { display: block; width: 100%; pointer-events: none; }
 .rich-text [data-node][data-status='missing'] {
   display: inline-grid; place-content: center; min-width: 6em; padding: ${space.xs}px;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 const ICON_PATHS = {
   add: 'M12 5v14M5 12h14',
   alert: 'M12 3a9 9 0 1 0 .01 0M12 7.5v5.5M12 16.3v.2',
-  bank: 'M5 9h14a1 1 0 0 1 1 1v9a1 1 0 0 1-1 1H5a1 1 0 0 1-1-1v-9a1 1 0 0 1 1-1M7 5h10',
+  bank: 'M3 10h18v10H3zM5.5 6.5h13M8 3h8',
   checkmark: 'M5 13l4.5 4.5L19 7',
   chevronDown: 'M7 10l5 5 5-5',
   chevronForward: 'M9 5l7 7-7 7',

@@ -65,7 +65,7 @@ export const FORM_CSS = `
 .form-field-editor { flex: 1; display: grid; grid-template-columns: minmax(0, 1fr); min-width: 0; }
 .form-field .rich-text { box-sizing: border-box; padding: ${space.md}px ${space.lg}px; }
 .form-field .rich-text { font-size: ${scaleFont(QUESTION_FONT_SIZE)}; }
-.form-field .rich-text [data-node='picture'] { width: calc(100% * var(--width-pt) / var(--column-width-pt)); }
+.form-field .rich-text [data-node='picture'] { --width: calc(100% * var(--width-pt) / var(--column-width-pt)); }
 .form-field-editor:not(:first-child) .rich-text { padding-inline-start: ${space.xs}px; }
 .form-field-editor:not(:last-child) .rich-text { padding-inline-end: ${space.xs}px; }
 

@@ -19,10 +19,12 @@ import { TopicFilterChip } from './TopicFilterChip';
 export interface BankBrowserProps {
   search: BankSearch;
   renderRow: (row: BankSearchRow) => ReactElement;
+  /** Floats over the list while it has rows. */
+  children?: ReactNode;
 }
 
 /** The bank's questions, under a search box and filters by topic and type. */
-export function BankBrowser({ search, renderRow }: BankBrowserProps): ReactNode {
+export function BankBrowser({ search, renderRow, children }: BankBrowserProps): ReactNode {
   const { t } = useTranslation(['bank', 'common']);
   const { filter, setFilter } = search;
   const listRef = useScrollReset<BankSearchRow>(filter);
@@ -58,14 +60,17 @@ export function BankBrowser({ search, renderRow }: BankBrowserProps): ReactNode 
           rows.length === 0 ? (
             <NoResultsView onClear={() => setFilter(EMPTY_BANK_FILTER)} />
           ) : (
-            <CardList
-              ref={listRef}
-              data={rows}
-              keyExtractor={(row) => row.id}
-              renderItem={({ item }) => renderRow(item)}
-              onEndReached={search.loadMoreRows}
-              onEndReachedThreshold={1}
-            />
+            <>
+              <CardList
+                ref={listRef}
+                data={rows}
+                keyExtractor={(row) => row.id}
+                renderItem={({ item }) => renderRow(item)}
+                onEndReached={search.loadMoreRows}
+                onEndReachedThreshold={1}
+              />
+              {children}
+            </>
           )
         }
       </AsyncContent>

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconAction } from '@/components/ui/IconAction';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { cardSurfaceStyle } from '@/components/ui/SurfaceCard';
 import { Touchable } from '@/components/ui/Touchable';
-import { palette, space } from '@/constants/tokens';
+import { space } from '@/constants/tokens';
 import { useParsedBankEntry } from '@/hooks/bank/useParsedBankEntry';
 import { getQuestionText } from '@/lib/bank/questionContent';
 import type { BankSearchRow } from '@/lib/storage/bankSearch';
@@ -22,7 +22,7 @@ export interface BankEntryCardProps {
 
 /** One question on the bank screen. */
 export function BankEntryCard({ row, onPress, onOpenMenu }: BankEntryCardProps): ReactNode {
-  const { t } = useTranslation(['common', 'bank']);
+  const { t } = useTranslation('bank');
   const entry = useParsedBankEntry(row);
   const excerpt = entry && getQuestionText(entry.question).trim().slice(0, MENU_LABEL_LENGTH);
 
@@ -32,13 +32,7 @@ export function BankEntryCard({ row, onPress, onOpenMenu }: BankEntryCardProps):
         <BankEntryContent entry={entry} usedCount={row.usedCount} topicName={row.topicName} />
       </Touchable>
       <View style={styles.menu}>
-        <IconAction
-          icon="ellipsis-vertical"
-          size="md"
-          color={palette.muted}
-          label={t('moreActionsFor', { name: excerpt || t('bank:entryTitle') })}
-          onPress={onOpenMenu}
-        />
+        <MenuButton name={excerpt || t('entryTitle')} onPress={onOpenMenu} />
       </View>
     </View>
   );

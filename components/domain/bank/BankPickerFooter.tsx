@@ -16,6 +16,7 @@ import type { PaperEditor } from '@/hooks/papers/usePaperEditor';
 import { calculateQuestionMarks, sumMarks } from '@/lib/paper/marks';
 import { formatMarksLabel } from '@/lib/paper/marksLabel';
 import { findSection, insertItems } from '@/lib/paper/paperEdits';
+import { addAnswerSpace } from '@/lib/paper/questionEdits';
 import { getSectionName } from '@/lib/paper/screenLabels';
 
 export interface BankPickerFooterProps {
@@ -43,7 +44,9 @@ export function BankPickerFooter({
   const marks = formatMarksLabel(sumMarks(questions.map(calculateQuestionMarks)));
 
   const insertAction = useAsyncAction(() => {
-    updatePaper((current) => insertItems(current, sectionId, questions));
+    const spaceStyle = section?.questionDefaults?.answerSpace.style ?? 'none';
+    const items = questions.map((question) => addAnswerSpace(question, spaceStyle));
+    updatePaper((current) => insertItems(current, sectionId, items));
     closeSheet();
     showToast(t('picker.added', { count, name }));
     return selection.recordUse();

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardList } from '@/components/ui/CardList';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { FloatingButton } from '@/components/ui/FloatingButton';
 import { NoResultsView } from '@/components/ui/NoResultsView';
 import { SearchField } from '@/components/ui/SearchField';
 import { useScrollReset } from '@/components/ui/useScrollReset';
@@ -16,12 +17,14 @@ import { PaperCard } from './PaperCard';
 export interface PaperListProps {
   summaries: PaperSummary[];
   onOpenMenu: (summary: PaperSummary) => void;
+  onCreate: () => void;
 }
 
 /** The papers, under a search box and a filter by exam type. */
 export const PaperList = memo(function PaperList({
   summaries,
   onOpenMenu,
+  onCreate,
 }: PaperListProps): ReactNode {
   const { t } = useTranslation('papers');
   const [filter, setFilter] = useState(EMPTY_PAPER_FILTER);
@@ -56,6 +59,7 @@ export const PaperList = memo(function PaperList({
           renderItem={({ item }) => <PaperCard summary={item} onOpenMenu={onOpenMenu} />}
         />
       )}
+      {matches.length > 0 && <FloatingButton label={t('list.newPaper')} onPress={onCreate} />}
     </View>
   );
 });

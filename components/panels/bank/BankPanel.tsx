@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AdBanner } from '@/components/domain/ads/AdBanner';
 import { BankBrowser } from '@/components/domain/bank/BankBrowser';
@@ -63,19 +62,18 @@ export function BankPanel(): ReactNode {
         )}
       </TopBar>
       {entryCount > 0 ? (
-        <View style={styles.content}>
-          <BankBrowser
-            search={search}
-            renderRow={(row) => (
-              <BankEntryCard
-                row={row}
-                onPress={() => openEntry(row.id)}
-                onOpenMenu={() => setMenuEntryId(row.id)}
-              />
-            )}
-          />
+        <BankBrowser
+          search={search}
+          renderRow={(row) => (
+            <BankEntryCard
+              row={row}
+              onPress={() => openEntry(row.id)}
+              onOpenMenu={() => setMenuEntryId(row.id)}
+            />
+          )}
+        >
           <FloatingButton label={t('addQuestion')} onPress={openNewEntry} />
-        </View>
+        </BankBrowser>
       ) : (
         <AsyncContent source={search.entryCount}>
           {() => (
@@ -107,7 +105,3 @@ export function BankPanel(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-});

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AdBanner } from '@/components/domain/ads/AdBanner';
 import { CreatePaperSheet } from '@/components/domain/papers/CreatePaperSheet';
@@ -11,7 +10,6 @@ import { NewPaperImporter } from '@/components/panels/questionImport/NewPaperImp
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AsyncContent } from '@/components/ui/AsyncContent';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
-import { FloatingButton } from '@/components/ui/FloatingButton';
 import { Illustration } from '@/components/ui/Illustration';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { MessageView } from '@/components/ui/MessageView';
@@ -31,7 +29,7 @@ export function PapersPanel(): ReactNode {
   const { createPaper, renamePaper, duplicatePaper, deletePaper } = usePaperListActions();
   const [sheet, setSheet] = useState<ListSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
-  const openCreateSheet = (): void => setSheet({ kind: 'create' });
+  const openCreateSheet = useCallback(() => setSheet({ kind: 'create' }), []);
   const openMenu = useCallback((summary: PaperSummary) => setSheet({ kind: 'menu', summary }), []);
 
   const buildMenuItems = (summary: PaperSummary): MenuItem[] => [
@@ -73,10 +71,7 @@ export function PapersPanel(): ReactNode {
               <ActionButton icon="add" label={t('list.create')} onPress={openCreateSheet} />
             </MessageView>
           ) : (
-            <View style={styles.content}>
-              <PaperList summaries={summaries} onOpenMenu={openMenu} />
-              <FloatingButton label={t('list.newPaper')} onPress={openCreateSheet} />
-            </View>
+            <PaperList summaries={summaries} onOpenMenu={openMenu} onCreate={openCreateSheet} />
           )
         }
       </AsyncContent>
@@ -106,7 +101,3 @@ export function PapersPanel(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-});

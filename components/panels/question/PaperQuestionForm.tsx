@@ -20,7 +20,7 @@ import { calculatePaperMarks } from '@/lib/paper/marks';
 import type { Paper, Section } from '@/lib/paper/paper';
 import { findSection } from '@/lib/paper/paperEdits';
 import type { Question } from '@/lib/paper/question';
-import { formatTotalLabel, getSectionName } from '@/lib/paper/screenLabels';
+import { formatTotalLabel } from '@/lib/paper/screenLabels';
 import type { SaveStatus } from '@/lib/storage/autosave';
 import type { RecordUpdater } from '@/lib/storage/recordStore';
 
@@ -72,15 +72,11 @@ export function PaperQuestionForm({
   }
 
   const totalLabel = formatTotalLabel(calculatePaperMarks(paper), paper.targetMarks);
-  const suggestion = section &&
-    suggestedSection && {
-      message: t('sectionFull', {
-        name: getSectionName(section, paper.sections.indexOf(section)),
-        count: section.suggestedQuestionCount,
-      }),
-      actionLabel: t('nextSection'),
-      onAccept: () => startSection(suggestedSection),
-    };
+  const suggestion = suggestedSection && {
+    message: t('sectionFull', { count: section?.suggestedQuestionCount }),
+    actionLabel: t('nextSection'),
+    onAccept: () => startSection(suggestedSection),
+  };
 
   return (
     <QuestionForm

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DraggableRowProps } from '@/components/ui/DragList';
 import { Icon } from '@/components/ui/Icon';
-import { IconAction } from '@/components/ui/IconAction';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Touchable } from '@/components/ui/Touchable';
 import { elevations, palette, radii, sizes, space, tones } from '@/constants/tokens';
@@ -41,7 +40,6 @@ export function OutlineRowFrame({
   onOpenMenu,
   children,
 }: OutlineRowFrameProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View style={[cardSegmentStyle, isCardTop && styles.cardTop, isDragging && styles.dragging]}>
       {!isCardTop && !isDragging && <View style={styles.separator} />}
@@ -61,13 +59,7 @@ export function OutlineRowFrame({
           {children}
         </Touchable>
         <View style={styles.menu}>
-          <IconAction
-            icon="ellipsis-vertical"
-            size="md"
-            color={palette.muted}
-            label={t('moreActionsFor', { name })}
-            onPress={onOpenMenu}
-          />
+          <MenuButton name={name} onPress={onOpenMenu} />
         </View>
       </View>
       {warnings.map((warning, index) => (
@@ -93,8 +85,11 @@ const styles = StyleSheet.create({
     backgroundColor: palette.border,
   },
   row: { flexDirection: 'row' },
+  // Not the row's full height, so that a thumb at the left edge can still scroll.
   handle: {
+    alignSelf: 'flex-start',
     minWidth: sizes.touchTarget,
+    minHeight: sizes.field,
     alignItems: 'center',
     paddingTop: space.md,
     touchAction: 'none',

@@ -74,6 +74,7 @@ export const PaperOutline = memo(function PaperOutline({
       rows={rows}
       renderRow={renderRow}
       onDrop={moveRow}
+      scrollsToAddedRows
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>

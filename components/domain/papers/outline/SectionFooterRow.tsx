@@ -7,8 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { palette, radii, space } from '@/constants/tokens';
 import { openNewQuestion } from '@/hooks/papers/paperNavigation';
 import type { PaperEditor } from '@/hooks/papers/usePaperEditor';
-import { formatMarksLabel } from '@/lib/paper/marksLabel';
 import type { Section } from '@/lib/paper/paper';
+import { describeSectionProgress } from '@/lib/paper/screenLabels';
 
 import { cardSegmentStyle } from './OutlineRowFrame';
 
@@ -25,23 +25,17 @@ export const SectionFooterRow = memo(function SectionFooterRow({
   name,
   openSheet,
 }: SectionFooterRowProps): ReactNode {
-  const { t } = useTranslation(['papers', 'common', 'questionImport']);
-  const { id: sectionId, questionDefaults, suggestedQuestionCount } = section;
+  const { t } = useTranslation(['papers', 'questionImport']);
+  const sectionId = section.id;
   const buttonProps = { variant: 'tinted', isCompact: true, style: styles.button } as const;
-  const emptyMessage =
-    questionDefaults && suggestedQuestionCount
-      ? t('section.suggestion', {
-          questions: t('common:questionCount', { count: suggestedQuestionCount }),
-          marks: formatMarksLabel(questionDefaults.marks),
-        })
-      : t('section.empty');
+  const hint = describeSectionProgress(section);
 
   return (
     <View style={styles.footer}>
-      {section.items.length === 0 && (
-        <View style={styles.emptyBox}>
+      {hint !== null && (
+        <View style={styles.hint}>
           <AppText size="caption" color={palette.muted} align="center">
-            {emptyMessage}
+            {hint}
           </AppText>
         </View>
       )}
@@ -85,7 +79,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.lg,
     borderBottomRightRadius: radii.lg,
   },
-  emptyBox: { padding: space.md, borderRadius: radii.md, backgroundColor: palette.background },
+  hint: { padding: space.md, borderRadius: radii.md, backgroundColor: palette.background },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1 },
   textButton: { marginVertical: -space.sm },

@@ -8,16 +8,23 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { NumberField, type NumberFieldProps } from '@/components/ui/NumberField';
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import { space } from '@/constants/tokens';
 import type { PaperEditor } from '@/hooks/papers/usePaperEditor';
 import { calculateColumnWidthPt } from '@/lib/page/pageSetup';
-import { EXAM_TYPES, MAX_DURATION_MIN, MAX_TARGET_MARKS, type Paper } from '@/lib/paper/paper';
+import {
+  EXAM_TYPES,
+  LABEL_LANGUAGES,
+  MAX_DURATION_MIN,
+  MAX_TARGET_MARKS,
+  type Paper,
+} from '@/lib/paper/paper';
+import { changePaperLayout } from '@/lib/paper/templates';
 
+import { HeadingFields } from './HeadingFields';
 import { InstructionsField } from './InstructionsField';
 import { LogoField } from './LogoField';
 
-type TextFieldName = 'schoolName' | 'examTitle' | 'className' | 'subject';
 type NumberFieldName = 'durationMin' | 'targetMarks';
 
 export interface PaperDetailsSheetProps {
@@ -34,16 +41,6 @@ export function PaperDetailsSheet({ editor }: PaperDetailsSheetProps): ReactNode
 
   function setFields(fields: Partial<Paper>): void {
     updatePaper((current) => ({ ...current, ...fields }));
-  }
-
-  function getTextFieldProps(name: TextFieldName): TextFieldProps {
-    return {
-      label: t(`details.${name}`),
-      value: paper[name],
-      onChangeText: (text) => setFields({ [name]: text }),
-      autoCapitalize: 'words',
-      returnKeyType: 'done',
-    };
   }
 
   function getNumberFieldProps(name: NumberFieldName, maximum: number): NumberFieldProps {
@@ -80,16 +77,22 @@ export function PaperDetailsSheet({ editor }: PaperDetailsSheetProps): ReactNode
 
   return (
     <BottomSheet title={t('details.title')} onClose={closeForm} footer={footer}>
-      <TextField {...getTextFieldProps('schoolName')} />
-      <TextField {...getTextFieldProps('examTitle')} />
-      <View style={styles.row}>
-        <TextField {...getTextFieldProps('className')} style={styles.column} />
-        <TextField {...getTextFieldProps('subject')} style={styles.column} />
-      </View>
+      <HeadingFields paper={paper} onChange={setFields} />
       <View style={styles.row}>
         <NumberField {...getNumberFieldProps('durationMin', MAX_DURATION_MIN)} isInteger />
         <NumberField {...getNumberFieldProps('targetMarks', MAX_TARGET_MARKS)} />
       </View>
+      <SegmentedField
+        label={t('details.language')}
+        choices={LABEL_LANGUAGES.map((value) => ({
+          value,
+          label: t(`details.languages.${value}`),
+        }))}
+        value={paper.layout.labelLanguage}
+        onChange={(labelLanguage) =>
+          updatePaper((current) => changePaperLayout(current, { labelLanguage }))
+        }
+      />
       <DateTimeField
         label={t('details.date')}
         mode="date"

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createPaperFromTemplate } from '@/lib/paper/templates';
 import { writeBankQuestions } from '@/test/support/bank';
-import { createOptions } from '@/test/support/factories';
+import { createOptions, generateTestId } from '@/test/support/factories';
 import { createTextQuestion, formatOutline, parseOutline } from '@/test/support/outline';
 import { chooseMenuItem, renderPaperEditor } from '@/test/support/paperScreens';
 import { enterText, pressControl } from '@/test/support/renderApp';
@@ -53,6 +54,25 @@ test('inserts into the chosen section, in the order of selection', async () => {
   await pressControl('Add to paper');
 
   expect(formatOutline(await readSavedPaper())).toBe('A: one | B: angles roots');
+});
+
+test("gives only written questions a worksheet's answer lines", async () => {
+  const worksheet = createPaperFromTemplate('worksheet', null, generateTestId, 0);
+  const questions = [createTextQuestion('why'), createTextQuestion('sky', { type: 'trueFalse' })];
+  const { readSavedPaper } = await renderPaperEditor(
+    { ...worksheet, examTitle: 'Revision' },
+    (transaction) => writeBankQuestions(transaction, questions),
+  );
+  await pressControl('From bank to Section A');
+  await pressControl('why', 'checkbox');
+  await pressControl('sky', 'checkbox');
+
+  await pressControl('Add to paper');
+
+  expect((await readSavedPaper()).sections[0].items).toMatchObject([
+    { answerSpace: { style: 'lines' } },
+    { answerSpace: { style: 'none' } },
+  ]);
 });
 
 test('keeps the selection across searches', async () => {

@@ -72,6 +72,25 @@ test('clears a filter that matches nothing', async () => {
   expect(getRowNames()).toEqual(['Algebra', 'Light']);
 });
 
+test('keeps the floating button off the no-results state', async () => {
+  await renderApp({ seed: seedPapers });
+
+  await pressControl('Exams', 'radio');
+
+  expect(screen.queryByRole('button', { name: 'New paper' })).toBeNull();
+});
+
+test('starts a class test in Hindi from its details', async () => {
+  await renderApp();
+  await pressControl('Create');
+  await pressControl('Class test');
+
+  await pressControl('हिन्दी', 'radio');
+  await pressControl('Done');
+
+  expect(getRowNames()).toEqual(['खंड क', 'खंड ख', 'खंड ग']);
+});
+
 test('renames a paper', async () => {
   await renderApp({ seed: seedPapers });
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { updateSection } from '@/lib/paper/paperEdits';
 import type { Question } from '@/lib/paper/question';
 import { createPaper, createSection } from '@/test/support/factories';
 import { createTextQuestion, formatOutline, parseOutline } from '@/test/support/outline';
@@ -35,6 +36,22 @@ test('moves a question to the end of a chosen section', async () => {
   await pressControl('B', 'checkbox');
 
   expect(formatOutline(await readSavedPaper())).toBe('A: two | B: three one');
+});
+
+test('names the section that a question has moved to', async () => {
+  await renderPaperEditor(paper);
+
+  await chooseMenuItem('Question 2', 'Move down');
+
+  expect(screen.getByText('Moved to B')).toBeOnTheScreen();
+});
+
+test("counts a section's questions against its template's suggestion", async () => {
+  const fields = { questionDefaults: createTextQuestion(''), suggestedQuestionCount: 20 };
+
+  await renderPaperEditor(updateSection(paper, 'A', fields));
+
+  expect(screen.getByText('2 of 20 suggested questions')).toBeOnTheScreen();
 });
 
 test("the toast's Undo restores a section after the editor has closed", async () => {
