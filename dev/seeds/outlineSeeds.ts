@@ -44,10 +44,14 @@ function createNumberedPaper(paperId: string, questionsPerSection: number): Pape
 }
 
 export const outlineSeeds: SeedWriters = {
-  outline: async (transaction) => {
-    await writePaper(transaction, createDraftPaper());
-    await writePaper(transaction, createNumberedPaper('four-items', 2));
-    await writePaper(transaction, createNumberedPaper('thirty-items', 15));
+  outline: async (transaction, { getCurrentTime }) => {
+    const papers = [
+      createDraftPaper(),
+      createNumberedPaper('four-items', 2),
+      createNumberedPaper('thirty-items', 15),
+    ];
+    for (const paper of papers)
+      await writePaper(transaction, { ...paper, updatedAt: getCurrentTime() });
   },
   damaged: async (transaction, { getCurrentTime }) => {
     await writePaper(transaction, {

@@ -26,8 +26,11 @@ function listPrintedOptions(question: Question): RichText[] {
 /** Joins the options or match items into one lettered paragraph; `null` when there are none. */
 export function joinOptions(question: Question): RichText | null {
   const inlineNodes = listPrintedOptions(question).flatMap((content, index) => [
-    `${formatBracketedLabel(index, 'upperAlpha')} `,
-    ...findNodes(content, 'paragraph').flatMap((paragraph) => [...(paragraph.content ?? []), ' ']),
+    `${formatBracketedLabel(index, 'upperAlpha')}\u00a0`,
+    ...findNodes(content, 'paragraph').flatMap((paragraph) => [
+      ...(paragraph.content ?? []),
+      '\u2003',
+    ]),
   ]);
   return inlineNodes.length > 0 ? createInlineRichText(inlineNodes) : null;
 }

@@ -32,6 +32,7 @@ export function BankLabelFields({ labels, onChange }: BankLabelFieldsProps): Rea
       />
       <TextField
         label={t('tags')}
+        placeholder={t('tagsExample')}
         hint={t('tagsHint')}
         value={tagsText}
         onChangeText={changeTagsText}

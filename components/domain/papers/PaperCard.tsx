@@ -29,13 +29,15 @@ export const PaperCard = memo(function PaperCard({
   const { t } = useTranslation(['papers', 'common']);
   const { getCurrentTime } = useServices();
   const fault = usePaperFault(summary.id);
+  // Exam titles repeat across classes and subjects, so those come before the question count.
+  const details = [formatClassLabel(summary.className), summary.subject.trim()].filter(Boolean);
 
   return (
     <CardRow
       title={summary.title || t('common:untitledPaper')}
       subtitle={joinDetails([
-        formatClassLabel(summary.className) || summary.subject,
-        t('common:questionCount', { count: summary.questionCount }),
+        ...details,
+        details.length < 2 && t('common:questionCount', { count: summary.questionCount }),
       ])}
       leading={<MarksTile marks={summary.totalMarks} />}
       onPress={() => openPaper(summary.id)}

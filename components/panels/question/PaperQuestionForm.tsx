@@ -16,11 +16,10 @@ import {
 } from '@/lib/editor/question/questionTarget';
 import { i18n } from '@/lib/i18n';
 import { calculateColumnWidthPt } from '@/lib/page/pageSetup';
-import { calculatePaperMarks } from '@/lib/paper/marks';
+import { calculatePaperMarks, formatMarks } from '@/lib/paper/marks';
 import type { Paper, Section } from '@/lib/paper/paper';
 import { findSection } from '@/lib/paper/paperEdits';
 import type { Question } from '@/lib/paper/question';
-import { formatTotalLabel } from '@/lib/paper/screenLabels';
 import type { SaveStatus } from '@/lib/storage/autosave';
 import type { RecordUpdater } from '@/lib/storage/recordStore';
 
@@ -71,7 +70,10 @@ export function PaperQuestionForm({
     return nextTarget.question;
   }
 
-  const totalLabel = formatTotalLabel(calculatePaperMarks(paper), paper.targetMarks);
+  const totalLabel = t(paper.targetMarks === null ? 'total' : 'totalOfTarget', {
+    total: formatMarks(calculatePaperMarks(paper)),
+    target: formatMarks(paper.targetMarks ?? 0),
+  });
   const suggestion = suggestedSection && {
     message: t('sectionFull', { count: section?.suggestedQuestionCount }),
     actionLabel: t('nextSection'),

@@ -1,4 +1,4 @@
-import { Selection, type Command } from 'prosemirror-state';
+import { Selection, type Command, type Transaction } from 'prosemirror-state';
 import {
   deleteColumn as deleteSelectedColumns,
   deleteRow as deleteSelectedRows,
@@ -15,6 +15,11 @@ const NEW_TABLE_COLUMN_COUNT = 3;
 
 const { paragraph } = proseMirrorSchema.nodes;
 
+function ensureParagraphAt(transaction: Transaction, position: number): Transaction {
+  if (transaction.doc.nodeAt(position)?.isTextblock) return transaction;
+  return transaction.insert(position, paragraph.create());
+}
+
 /** Inserts a table after the current top-level block and moves the caret to its first cell. */
 export const insertTable: Command = (state, dispatch) => {
   if (isInTable(state)) return false;
@@ -27,8 +32,7 @@ export const insertTable: Command = (state, dispatch) => {
   // An empty line moves below the table, unless that would leave no line to type on above it.
   const isOnEmptyLine = $to.depth === 1 && $to.parent.childCount === 0 && $to.index(0) > 0;
   const position = isOnEmptyLine ? $to.before(1) : $to.after(1);
-  const transaction = state.tr;
-  if (!state.doc.nodeAt(position)?.isTextblock) transaction.insert(position, paragraph.create());
+  const transaction = ensureParagraphAt(state.tr, position);
   transaction.insert(position, proseMirrorSchema.nodeFromJSON(createTable(rows)));
   transaction.setSelection(Selection.near(transaction.doc.resolve(position)));
   dispatch(transaction.scrollIntoView());
@@ -42,8 +46,7 @@ export const exitTable: Command = (state, dispatch) => {
   if (!dispatch) return true;
 
   const position = table.pos + table.node.nodeSize;
-  const transaction = state.tr;
-  if (!state.doc.nodeAt(position)?.isTextblock) transaction.insert(position, paragraph.create());
+  const transaction = ensureParagraphAt(state.tr, position);
   transaction.setSelection(Selection.near(transaction.doc.resolve(position)));
   dispatch(transaction.scrollIntoView());
   return true;

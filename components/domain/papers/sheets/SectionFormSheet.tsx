@@ -48,6 +48,7 @@ export function SectionFormSheet({ editor, sectionId }: SectionFormSheetProps): 
       />
       <TextField
         label={t('section.instructions')}
+        placeholder={t('section.instructionsExample')}
         value={section.instructions}
         onChangeText={(instructions) => setFields({ instructions })}
         multiline

@@ -47,6 +47,14 @@ test('shows the total, class, question count, exam type and date of a paper', as
   );
 });
 
+test('shows the subject beside the class', async () => {
+  const paper = createPaper({ className: '10', subject: 'Science' });
+
+  await renderApp({ seed: (transaction) => writePaper(transaction, paper) });
+
+  expect(await screen.findByText('Class 10 · Science')).toBeOnTheScreen();
+});
+
 test('finds a paper by its subject', async () => {
   await renderApp({ seed: seedPapers });
 

@@ -156,7 +156,7 @@ test("shows the paper's total with the question that is being typed", async () =
 
   await enterText('Question', 'Why?');
 
-  expect(screen.getByText('Section A · 4 marks')).toBeOnTheScreen();
+  expect(screen.getByText('Section A · Total 4')).toBeOnTheScreen();
 });
 
 test('says that the question is not saved while storage is full', async () => {
