@@ -6,10 +6,15 @@ import { toggleItem } from '@/lib/common/toggleItem';
 import { writeSetting } from '@/lib/storage/settingRepository';
 import { EXPANDED_NODE_IDS } from '@/lib/storage/syllabusRepository';
 
-/** Holds the expanded nodes of the Syllabus tab and stores them for the next launch. */
-export function useExpandedNodeIds(initialIds: string[]): [string[], (nodeId: string) => void] {
+/** Holds the expanded nodes of the Syllabus tab. A toggle is stored without reloading the tree. */
+export function useExpandedNodeIds(storedIds: string[]): [string[], (nodeId: string) => void] {
   const { database } = useWorkspace();
-  const [expandedIds, setExpandedIds] = useState(initialIds);
+  const [expandedIds, setExpandedIds] = useState(storedIds);
+  const [previousStoredIds, setPreviousStoredIds] = useState(storedIds);
+  if (storedIds !== previousStoredIds) {
+    setPreviousStoredIds(storedIds);
+    setExpandedIds(storedIds);
+  }
 
   function toggleNode(nodeId: string): void {
     const nextIds = toggleItem(expandedIds, nodeId);

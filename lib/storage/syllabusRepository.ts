@@ -12,13 +12,18 @@ import {
 import type { DatabaseReader, SqlValue, Transaction } from './database';
 import { insertRows } from './insertRows';
 import { readJsonRows } from './readJsonRows';
-import type { SettingDefinition } from './settingRepository';
+import { readSetting, writeSetting, type SettingDefinition } from './settingRepository';
 
 export const EXPANDED_NODE_IDS: SettingDefinition<string[]> = {
   key: 'syllabus.expandedNodeIds',
   schema: z.array(z.string()),
   defaultValue: [],
 };
+
+export async function expandNodes(transaction: Transaction, nodeIds: string[]): Promise<void> {
+  const expandedIds = await readSetting(transaction, EXPANDED_NODE_IDS);
+  await writeSetting(transaction, EXPANDED_NODE_IDS, [...new Set([...expandedIds, ...nodeIds])]);
+}
 
 const NODE_COLUMNS = 'id, parent_id AS parentId, level, name, planned_periods AS plannedPeriods';
 

@@ -23,7 +23,6 @@ export interface NodeMenuProps {
   overview: SyllabusOverview;
   /** Called after `onClose`, to open the form for a new child of `parent`. */
   onAddChild: (parent: SyllabusNode) => void;
-  onOutlineAdded?: () => void;
   onDeleted?: () => void;
   onClose: () => void;
 }
@@ -33,7 +32,6 @@ export function NodeMenu({
   node,
   overview,
   onAddChild,
-  onOutlineAdded,
   onDeleted,
   onClose,
 }: NodeMenuProps): ReactNode {
@@ -66,7 +64,7 @@ export function NodeMenu({
     case 'edit':
       return <EditNodeSheet tree={tree} node={node} onClose={onClose} />;
     case 'outline':
-      return <OutlineImporter parent={node} onAdded={onOutlineAdded} onClose={onClose} />;
+      return <OutlineImporter parent={node} onClose={onClose} />;
     case 'schedule':
       return <SubtreeScheduleSheet node={node} overview={overview} onClose={onClose} />;
     case 'delete':

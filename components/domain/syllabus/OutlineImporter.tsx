@@ -8,7 +8,7 @@ import { showUndoToast } from '@/hooks/app/toastStore';
 import { useServices } from '@/hooks/app/useServices';
 import { useFormDraft } from '@/hooks/storage/useFormDraft';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
-import { deleteNode, insertSubtrees } from '@/lib/storage/syllabusRepository';
+import { deleteNode, expandNodes, insertSubtrees } from '@/lib/storage/syllabusRepository';
 import { buildSubtrees, type OutlineRow } from '@/lib/syllabus/outlineTree';
 import {
   isOutlineTooLong,
@@ -23,12 +23,11 @@ import { OutlineReview } from './OutlineReview';
 export interface OutlineImporterProps {
   /** `null` adds roots. */
   parent: SyllabusNode | null;
-  onAdded?: () => void;
   onClose: () => void;
 }
 
 /** Adds a pasted, scanned or typed outline under `parent`. Open while mounted. */
-export function OutlineImporter({ parent, onAdded, onClose }: OutlineImporterProps): ReactNode {
+export function OutlineImporter({ parent, onClose }: OutlineImporterProps): ReactNode {
   const { t } = useTranslation('syllabus');
   const { generateId } = useServices();
   const { database } = useWorkspace();
@@ -50,11 +49,17 @@ export function OutlineImporter({ parent, onAdded, onClose }: OutlineImporterPro
   }
 
   async function addRows(rows: OutlineRow[]): Promise<void> {
-    const nodeIds = await draft.save((transaction) =>
-      insertSubtrees(transaction, parent?.id ?? null, buildSubtrees(rows), generateId),
-    );
+    const nodeIds = await draft.save(async (transaction) => {
+      const ids = await insertSubtrees(
+        transaction,
+        parent?.id ?? null,
+        buildSubtrees(rows),
+        generateId,
+      );
+      await expandNodes(transaction, parent ? [parent.id, ...ids] : ids);
+      return ids;
+    });
     onClose();
-    onAdded?.();
     showUndoToast(t('outline.added', { count: rows.length }), () =>
       database.runTransaction(async (transaction) => {
         for (const nodeId of nodeIds) await deleteNode(transaction, nodeId);

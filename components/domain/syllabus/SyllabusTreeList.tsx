@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,10 +21,11 @@ import { TreeCardRow } from './TreeCardRow';
 
 /** By default FlashList fills the screen two rows at a time, with a layout pass for each pair. */
 const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 10 };
+const DRAW_DISTANCE = 250;
 
 export interface SyllabusTreeListProps {
   overview: SyllabusOverview;
-  initialExpandedIds: string[];
+  storedExpandedIds: string[];
   query: string;
   onClearQuery: () => void;
 }
@@ -32,13 +33,15 @@ export interface SyllabusTreeListProps {
 /** The summary card and the expandable tree. The rows under each root join into one card. */
 export function SyllabusTreeList({
   overview,
-  initialExpandedIds,
+  storedExpandedIds,
   query,
   onClearQuery,
 }: SyllabusTreeListProps): ReactNode {
   const { t } = useTranslation('syllabus');
-  const [expandedIds, toggleNode] = useExpandedNodeIds(initialExpandedIds);
+  const [expandedIds, toggleNode] = useExpandedNodeIds(storedExpandedIds);
   const listRef = useScrollReset<TreeRow>(query);
+  // The first frame holds only the visible rows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const [menuNodeId, setMenuNodeId] = useState<string | null>(null);
   const [parentOfNewNode, setParentOfNewNode] = useState<SyllabusNode | null>(null);
   const { tree, progress } = overview;
@@ -49,12 +52,8 @@ export function SyllabusTreeList({
     ? t('summary.classCount', { count: progress.roots.length })
     : t('summary.wholeSyllabus');
 
-  function expandNode({ id }: SyllabusNode): void {
-    if (!expandedIds.includes(id)) toggleNode(id);
-  }
-
   function openAddSheet(parent: SyllabusNode): void {
-    expandNode(parent);
+    if (!expandedIds.includes(parent.id)) toggleNode(parent.id);
     setParentOfNewNode(parent);
   }
 
@@ -88,6 +87,7 @@ export function SyllabusTreeList({
           data={rows}
           keyExtractor={(row) => row.node.id}
           renderItem={renderRow}
+          drawDistance={drawDistance}
           overrideProps={FIRST_RENDER_OPTIONS}
           ItemSeparatorComponent={null}
           ListHeaderComponent={
@@ -110,7 +110,6 @@ export function SyllabusTreeList({
           node={menuNode}
           overview={overview}
           onAddChild={openAddSheet}
-          onOutlineAdded={() => expandNode(menuNode)}
           onClose={() => setMenuNodeId(null)}
         />
       )}

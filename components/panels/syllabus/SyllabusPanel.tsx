@@ -27,10 +27,10 @@ import { EXPANDED_NODE_IDS } from '@/lib/storage/syllabusRepository';
 
 async function readTabContent(
   reader: DatabaseReader,
-): Promise<{ overview: SyllabusOverview; initialExpandedIds: string[] }> {
+): Promise<{ overview: SyllabusOverview; storedExpandedIds: string[] }> {
   return {
     overview: await readSyllabusOverview(reader),
-    initialExpandedIds: await readSetting(reader, EXPANDED_NODE_IDS),
+    storedExpandedIds: await readSetting(reader, EXPANDED_NODE_IDS),
   };
 }
 

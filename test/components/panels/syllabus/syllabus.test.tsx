@@ -75,6 +75,18 @@ test.each(['-1', '2.5'])('refuses %s planned periods', async (text) => {
   expect(await listRootNodes(database)).toEqual([]);
 });
 
+test('shows the contents of a pasted class', async () => {
+  await renderPlanning('/syllabus', { nodes: [createNode('Class 9', 'class', null)] });
+  await pressLabel('More actions');
+  await pressLabel('Paste an outline');
+
+  await enterText('Outline', 'Class 8\n  Light (6)');
+  await pressLabel('Show as a tree');
+  await pressLabel('Add 2 items');
+
+  expect(await screen.findByLabelText(/^Light,/)).toBeOnTheScreen();
+});
+
 test('renames a node', async () => {
   await renderPlanning('/syllabus', { nodes: NODE_CHAIN });
 
