@@ -17,6 +17,33 @@ Question 1 is compulsory. Attempt any one of the rest.
 2. Explain refraction. [6]
 3. Explain resonance. [6]`;
 
+const PAPER_WITH_SHARED_CHOICE = `Note: Attempt any two questions from Sections A and B.
+Section A
+1. Define work. [5]
+2. Explain refraction. [5]
+Section B
+3. Explain resonance. [5]`;
+
+const ASSISTANT_REPLY = `Sure! Here are your questions:
+**1.** Simplify: (a) 2x + x (b) 3y - y (c) 4z + z (d) 5w - w
+**2.** Define a polynomial.`;
+
+const HINDI_PAPER = `राजकीय उच्च माध्यमिक विद्यालय, सीकर
+खण्ड 'अ' – बहुविकल्पीय एवं अति लघु उत्तरीय प्रश्न
+प्र.1 'सूर्य' का पर्यायवाची शब्द है - (1)
+(अ) शशि (ब) दिनकर (स) जलज (द) पवन
+उत्तर - (ब)
+प्र.2 संज्ञा के ........ भेद होते हैं। (1)`;
+
+const LONG_FILE_NAME =
+  'Class 10 mathematics half-yearly examination, final copy with answers (2).txt';
+
+async function openNewPaperImporter(page: Page): Promise<void> {
+  await openApp(page);
+  await tapButton(page, 'Create');
+  await tapButton(page, /^From text or a file/);
+}
+
 async function pasteText(page: Page, text: string): Promise<void> {
   await writeClipboardText(page, text);
   await tapButton(page, 'Paste');
@@ -41,9 +68,7 @@ function waitForEquations(page: Page): Promise<void> {
 
 export const scenarios: ScreenshotScenarios = {
   review: async (page, captureScreenshot) => {
-    await openApp(page);
-    await tapButton(page, 'Create');
-    await tapButton(page, /^From text or a file/);
+    await openNewPaperImporter(page);
     await captureScreenshot('add-many-empty');
     await pasteText(page, TYPED_PAPER);
     await waitForEquations(page);
@@ -52,23 +77,47 @@ export const scenarios: ScreenshotScenarios = {
     await page.mouse.wheel(0, 1100);
     await page.getByRole('button', { name: 'More actions for Question 6' }).waitFor();
     await captureScreenshot('add-many-review-parts');
-    await page.getByRole('radio', { name: /^To check/ }).tap();
+    await page.getByRole('switch', { name: /to check$/ }).tap();
     await captureScreenshot('add-many-to-check');
     await tapButton(page, 'More actions for Question 2');
     await captureScreenshot('add-many-menu');
     await tapButton(page, 'Split in two');
     await captureScreenshot('add-many-split');
     await tapButton(page, 'Close');
-    await tapButton(page, 'More actions for Question 2');
-    await tapButton(page, 'Choose the answer');
+    await tapButton(page, 'Choose');
     await captureScreenshot('add-many-answer');
-    await page.getByRole('dialog', { name: 'Choose the answer' }).getByRole('button').nth(2).tap();
-    await page.getByRole('radio', { name: 'All' }).tap();
+    await page.getByRole('dialog', { name: 'Choose the answer' }).getByRole('radio').nth(1).tap();
+    await captureScreenshot('add-many-match');
+    await page.getByRole('switch', { name: /to check$/ }).tap();
     await tapButton(page, 'Select');
     await tapButton(page, 'Select all');
     await captureScreenshot('add-many-selection');
     await tapButton(page, 'Type, marks and topic');
     await captureScreenshot('add-many-settings');
+  },
+
+  corrections: async (page, captureScreenshot) => {
+    await openNewPaperImporter(page);
+    await pasteText(page, ASSISTANT_REPLY);
+    await captureScreenshot('add-many-corrections');
+    await tapButton(page, 'Leave out');
+    await tapButton(page, 'Select');
+    await tapButton(page, 'Select all');
+    await tapButton(page, 'Leave out');
+    await captureScreenshot('add-many-nothing-left');
+  },
+
+  content: async (page, captureScreenshot) => {
+    await openNewPaperImporter(page);
+    await openFile(page, LONG_FILE_NAME, HINDI_PAPER);
+    await page.getByRole('heading', { name: /^Check/ }).waitFor();
+    await captureScreenshot('add-many-hindi');
+    await tapButton(page, 'Back');
+    await pasteText(page, PAPER_WITH_SHARED_CHOICE);
+    await captureScreenshot('add-many-shared-choice');
+    await tapButton(page, 'Add 3 questions');
+    await page.getByText('3 questions added.').waitFor();
+    await captureScreenshot('add-many-shared-choice-added');
   },
 
   paper: async (page, captureScreenshot) => {

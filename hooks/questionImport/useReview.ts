@@ -1,75 +1,116 @@
 import { useMemo, useState } from 'react';
 
+import { useServices } from '@/hooks/app/useServices';
 import { useStableCallback } from '@/hooks/app/useStableCallback';
 import { useUndoableValue } from '@/hooks/app/useUndoableValue';
 import { toggleItem } from '@/lib/common/toggleItem';
-import { calculateQuestionNumbers } from '@/lib/paper/paper';
-import type { SplitEntry } from '@/lib/questionImport/entries/entry';
 import {
-  assembleSections,
-  summarizeEntries,
-  type EntrySummary,
-} from '@/lib/questionImport/review/summarizeEntries';
+  calculateQuestionNumbers,
+  DEFAULT_PAPER_LAYOUT,
+  type Paper,
+  type PaperLayout,
+} from '@/lib/paper/paper';
+import { deriveLabelLayout } from '@/lib/questionImport/destinations/addToPaper';
+import { assembleSections } from '@/lib/questionImport/entries/assembleSections';
+import type { QuestionEntry, SplitEntry } from '@/lib/questionImport/entries/entry';
+import { removeEntries, switchListKind } from '@/lib/questionImport/review/reviewEdits';
+import { summarizeEntries, type EntrySummary } from '@/lib/questionImport/review/summarizeEntries';
 
-export type ImportDestination = 'newPaper' | 'paper' | 'bank';
-export type ReviewFilter = 'all' | 'flagged' | 'unmarked';
+export type ImportDestination = { name: 'newPaper' | 'bank' } | { name: 'paper'; paper: Paper };
+
+type ReviewSheet =
+  | { name: 'menu' | 'split'; entry: SplitEntry }
+  | { name: 'answer'; entry: QuestionEntry }
+  | { name: 'settings'; entryIds: ReadonlySet<string> };
+
+/** What a card can do. Its identity is constant, so an edit renders only the cards that changed. */
+export interface EntryActions {
+  openSheet: (sheet: ReviewSheet) => void;
+  switchList: (entry: QuestionEntry) => void;
+  removeEntry: (entryId: string) => void;
+  toggleSelection: (entryId: string) => void;
+}
 
 export interface Review {
+  destination: ImportDestination;
+  /** Decides the labels of options and parts. */
+  layout: PaperLayout;
   entries: SplitEntry[];
-  setEntries: (entries: SplitEntry[]) => void;
+  /** Replaces the entries as one undo step, and ends the selection and the open sheet. */
+  applyEdit: (entries: SplitEntry[]) => void;
   canUndo: boolean;
   undoEdit: () => void;
   summary: EntrySummary;
   /** Maps a question's id to its number among the entries. */
   questionNumbers: Map<string, number>;
-  filter: ReviewFilter;
-  setFilter: (filter: ReviewFilter) => void;
+  showsOnlyFlagged: boolean;
+  setShowsOnlyFlagged: (showsOnlyFlagged: boolean) => void;
   visibleEntries: SplitEntry[];
   /** `null` while the teacher is not selecting. */
   selectedIds: ReadonlySet<string> | null;
   setSelectedIds: (entryIds: ReadonlySet<string> | null) => void;
-  toggleSelection: (entryId: string) => void;
+  sheet: ReviewSheet | null;
+  closeSheet: () => void;
+  actions: EntryActions;
 }
 
-/** The state of the review screen: the corrected entries, the filter and the selection. */
-export function useReview(initialEntries: SplitEntry[]): Review {
-  const {
-    value: entries,
-    setValue: setEntries,
-    canUndo,
-    undo: undoEdit,
-  } = useUndoableValue(initialEntries);
-  const [chosenFilter, setFilter] = useState<ReviewFilter>('all');
+/** The state of the review screen: the corrected entries, the filter, the selection and the sheet. */
+export function useReview(initialEntries: SplitEntry[], destination: ImportDestination): Review {
+  const { generateId } = useServices();
+  const { value: entries, setValue: setEntries, canUndo, undo } = useUndoableValue(initialEntries);
+  const [isFilterOn, setShowsOnlyFlagged] = useState(false);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const [sheet, setSheet] = useState<ReviewSheet | null>(null);
+  const [layout] = useState(() =>
+    destination.name === 'paper'
+      ? destination.paper.layout
+      : { ...DEFAULT_PAPER_LAYOUT, ...deriveLabelLayout(initialEntries) },
+  );
   const summary = useMemo(() => summarizeEntries(entries), [entries]);
   const questionNumbers = useMemo(
     () => calculateQuestionNumbers(assembleSections(entries)),
     [entries],
   );
-  // A filter ends when the last of its questions is corrected.
-  const filter =
-    chosenFilter !== 'all' && summary[`${chosenFilter}Ids`].size > 0 ? chosenFilter : 'all';
+  // The filter ends with its switch, which needs questions and a flagged entry.
+  const showsOnlyFlagged = isFilterOn && summary.flaggedIds.size > 0 && summary.questionCount > 0;
   const visibleEntries = useMemo(
-    () =>
-      filter === 'all' ? entries : entries.filter(({ id }) => summary[`${filter}Ids`].has(id)),
-    [entries, filter, summary],
+    () => (showsOnlyFlagged ? entries.filter(({ id }) => summary.flaggedIds.has(id)) : entries),
+    [entries, showsOnlyFlagged, summary],
+  );
+
+  function applyEdit(editedEntries: SplitEntry[]): void {
+    setEntries(editedEntries);
+    setSelectedIds(null);
+    setSheet(null);
+  }
+
+  const switchList = useStableCallback((entry: QuestionEntry) =>
+    applyEdit(switchListKind(entries, entry, generateId)),
+  );
+  const removeEntry = useStableCallback((entryId: string) =>
+    applyEdit(removeEntries(entries, new Set([entryId]))),
   );
   const toggleSelection = useStableCallback((entryId: string) =>
     setSelectedIds(new Set(toggleItem([...(selectedIds ?? [])], entryId))),
   );
+  const [actions] = useState({ openSheet: setSheet, switchList, removeEntry, toggleSelection });
 
   return {
+    destination,
+    layout,
     entries,
-    setEntries,
+    applyEdit,
     canUndo,
-    undoEdit,
+    undoEdit: undo,
     summary,
     questionNumbers,
-    filter,
-    setFilter,
+    showsOnlyFlagged,
+    setShowsOnlyFlagged,
     visibleEntries,
     selectedIds,
     setSelectedIds,
-    toggleSelection,
+    sheet,
+    closeSheet: () => setSheet(null),
+    actions,
   };
 }

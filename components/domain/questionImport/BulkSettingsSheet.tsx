@@ -9,30 +9,22 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { NumberField } from '@/components/ui/NumberField';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
-import type { ImportDestination, Review } from '@/hooks/questionImport/useReview';
+import type { Review } from '@/hooks/questionImport/useReview';
 import { yieldToEventLoop } from '@/lib/common/scheduling';
 import { MAX_QUESTION_MARKS } from '@/lib/paper/marks';
 import { QUESTION_TYPES, type QuestionType } from '@/lib/paper/question';
+import { getEntryName } from '@/lib/questionImport/review/getEntryName';
 import { applyOverrides, findSharedTopic, setTopic } from '@/lib/questionImport/review/reviewEdits';
 
 const MIN_MARKS = 0.25;
 
 export interface BulkSettingsSheetProps {
-  title: string;
   review: Review;
   entryIds: ReadonlySet<string>;
-  destination: ImportDestination;
-  onClose: () => void;
 }
 
 /** Sets the type, marks and topic of several questions. An untouched field changes nothing. */
-export function BulkSettingsSheet({
-  title,
-  review,
-  entryIds,
-  destination,
-  onClose,
-}: BulkSettingsSheetProps): ReactNode {
+export function BulkSettingsSheet({ review, entryIds }: BulkSettingsSheetProps): ReactNode {
   const { t } = useTranslation(['questionImport', 'common']);
   const { generateId } = useServices();
   const [type, setType] = useState<QuestionType | null>(null);
@@ -50,16 +42,20 @@ export function BulkSettingsSheet({
       type || marks
         ? applyOverrides(review.entries, entryIds, overrides, generateId)
         : review.entries;
-    review.setEntries(nodeId === undefined ? entries : setTopic(entries, entryIds, nodeId));
-    review.setSelectedIds(null);
-    onClose();
+    review.applyEdit(nodeId === undefined ? entries : setTopic(entries, entryIds, nodeId));
   });
   const hasChanges = type !== null || marks !== null || nodeId !== undefined;
+  const count = entryIds.size;
+  const soleEntry = count === 1 && review.entries.find(({ id }) => entryIds.has(id));
 
   return (
     <BottomSheet
-      title={title}
-      onClose={onClose}
+      title={
+        soleEntry
+          ? getEntryName(soleEntry, review.questionNumbers)
+          : t('common:questionCount', { count })
+      }
+      onClose={review.closeSheet}
       footer={
         <ActionButton
           label={t('settings.apply')}
@@ -69,15 +65,6 @@ export function BulkSettingsSheet({
         />
       }
     >
-      <ChipGroup
-        label={t('settings.type')}
-        choices={[
-          { value: null, label: t('settings.unchanged') },
-          ...QUESTION_TYPES.map((value) => ({ value, label: t(`common:questionTypes.${value}`) })),
-        ]}
-        value={type}
-        onChange={setType}
-      />
       <NumberField
         label={t('settings.marks')}
         placeholder={t('settings.unchanged')}
@@ -88,7 +75,16 @@ export function BulkSettingsSheet({
         onClear={() => setMarks(null)}
         onValidityChange={setAreMarksValid}
       />
-      <FieldFrame hint={destination === 'bank' ? undefined : t('settings.topicHint')}>
+      <ChipGroup
+        label={t('settings.type')}
+        choices={[
+          { value: null, label: t('settings.unchanged') },
+          ...QUESTION_TYPES.map((value) => ({ value, label: t(`common:questionTypes.${value}`) })),
+        ]}
+        value={type}
+        onChange={setType}
+      />
+      <FieldFrame hint={review.destination.name === 'bank' ? undefined : t('settings.topicHint')}>
         <TopicField
           label={t('settings.topic')}
           value={nodeId === undefined ? findSharedTopic(review.entries, entryIds) : nodeId}

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconAction } from '@/components/ui/IconAction';
-import { palette, sizes, space } from '@/constants/tokens';
+import { MenuButton } from '@/components/ui/MenuButton';
+import { sizes, space } from '@/constants/tokens';
 
 export interface EntryHeaderProps {
   /** Names the entry in the menu button's label. */
@@ -15,19 +14,10 @@ export interface EntryHeaderProps {
 
 /** The first row of a card in the review, with its menu button. */
 export function EntryHeader({ name, onOpenMenu, children }: EntryHeaderProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View style={[styles.header, onOpenMenu && styles.withMenu]}>
       {children}
-      {onOpenMenu && (
-        <IconAction
-          icon="ellipsis-vertical"
-          size="md"
-          color={palette.muted}
-          label={t('moreActionsFor', { name })}
-          onPress={onOpenMenu}
-        />
-      )}
+      {onOpenMenu && <MenuButton name={name} onPress={onOpenMenu} />}
     </View>
   );
 }

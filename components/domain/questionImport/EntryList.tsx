@@ -2,16 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RichTextView } from '@/components/domain/richText/RichTextView';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { CardList } from '@/components/ui/CardList';
+import { Illustration } from '@/components/ui/Illustration';
+import { MessageView } from '@/components/ui/MessageView';
 import { useScrollReset } from '@/components/ui/useScrollReset';
 import type { SourceFile } from '@/hooks/questionImport/useImportSource';
-import type { ImportDestination, Review } from '@/hooks/questionImport/useReview';
-import type { Paper } from '@/lib/paper/paper';
+import type { Review } from '@/hooks/questionImport/useReview';
 import type { SplitEntry } from '@/lib/questionImport/entries/entry';
 import { getEntryName } from '@/lib/questionImport/review/getEntryName';
 
 import { HeadingCard } from './HeadingCard';
-import type { LabelLayout } from './PrintedQuestion';
 import { QuestionCard } from './QuestionCard';
 import { ReviewNotices } from './ReviewNotices';
 import { SectionHeading } from './SectionHeading';
@@ -19,86 +20,77 @@ import { TextCard } from './TextCard';
 
 export interface EntryListProps {
   review: Review;
-  destination: ImportDestination;
-  /** The existing paper that takes the questions. */
-  paper?: Paper;
-  layout: LabelLayout;
   file?: SourceFile;
-  onOpenMenu: (entry: SplitEntry) => void;
 }
 
 /** The scrolling cards of the review. */
-export function EntryList({
-  review,
-  destination,
-  paper,
-  layout,
-  file,
-  onOpenMenu,
-}: EntryListProps): ReactNode {
+export function EntryList({ review, file }: EntryListProps): ReactNode {
   const { t } = useTranslation('questionImport');
-  const { visibleEntries, summary, questionNumbers, selectedIds, toggleSelection } = review;
-  const listRef = useScrollReset<SplitEntry>(review.filter);
+  const { destination, summary, questionNumbers, selectedIds, actions } = review;
+  const listRef = useScrollReset<SplitEntry>(review.showsOnlyFlagged);
+  const isForBank = destination.name === 'bank';
 
   function renderEntry({ item: entry }: { item: SplitEntry }): ReactElement {
     const headerProps = {
       name: getEntryName(entry, questionNumbers),
-      onOpenMenu: selectedIds ? undefined : () => onOpenMenu(entry),
+      onOpenMenu: selectedIds ? undefined : () => actions.openSheet({ name: 'menu', entry }),
     };
     switch (entry.kind) {
       case 'heading':
-        return (
-          <HeadingCard
-            {...headerProps}
-            details={entry.details}
-            destination={destination}
-            paper={paper}
-          />
-        );
+        return <HeadingCard {...headerProps} details={entry.details} destination={destination} />;
       case 'section':
         return (
           <SectionHeading
             {...headerProps}
             entry={entry}
-            destination={destination}
-            marks={summary.marksBySectionId.get(entry.id) ?? 0}
+            isForBank={isForBank}
+            marks={summary.marksBySectionId.get(entry.id)}
           />
         );
-      case 'directions':
+      case 'directions': {
+        const action = { label: t('actions.remove'), onPress: () => actions.removeEntry(entry.id) };
         return (
           <TextCard
             {...headerProps}
             icon="reader-outline"
-            warning={entry.isFlagged ? t('review.notQuestion') : undefined}
-            caption={destination === 'bank' ? t('review.directionsInBank') : null}
+            notice={entry.isFlagged ? { message: t('review.notQuestion'), action } : undefined}
+            caption={isForBank ? t('review.directionsInBank') : null}
           >
             <RichTextView richText={entry.content} />
           </TextCard>
         );
+      }
       case 'question':
         return (
           <QuestionCard
             entry={entry}
             number={questionNumbers.get(entry.question.id) ?? 1}
-            layout={layout}
+            layout={review.layout}
             isSelected={selectedIds?.has(entry.id)}
-            onToggle={toggleSelection}
-            onOpenMenu={onOpenMenu}
+            actions={actions}
           />
         );
     }
   }
 
+  if (review.entries.length === 0)
+    return (
+      <MessageView
+        illustration={<Illustration icon="trash-outline" />}
+        title={t('review.emptyTitle')}
+        message={t('review.emptyMessage')}
+      >
+        <ActionButton label={t('review.restore')} onPress={review.undoEdit} />
+      </MessageView>
+    );
   return (
     <CardList
       ref={listRef}
-      data={visibleEntries}
+      data={review.visibleEntries}
       keyExtractor={({ id }) => id}
       getItemType={({ kind }) => kind}
       renderItem={renderEntry}
-      ListHeaderComponent={
-        <ReviewNotices summary={summary} destination={destination} file={file} />
-      }
+      ListHeaderComponent={<ReviewNotices review={review} file={file} />}
     />
   );
 }

@@ -1,158 +1,105 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { ListRow } from '@/components/ui/ListRow';
+import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { useServices } from '@/hooks/app/useServices';
-import type { ImportDestination, Review } from '@/hooks/questionImport/useReview';
+import type { Review } from '@/hooks/questionImport/useReview';
 import {
   getEntryLines,
-  type QuestionOverrides,
+  type QuestionEntry,
   type SplitEntry,
 } from '@/lib/questionImport/entries/entry';
 import { getEntryName } from '@/lib/questionImport/review/getEntryName';
 import {
-  applyOverrides,
+  acceptsMerge,
   canConvertToDirections,
   convertToDirections,
   convertToQuestion,
-  acceptsMerge,
   listSplitIndexes,
   mergeEntries,
-  removeEntries,
-  splitEntry,
 } from '@/lib/questionImport/review/reviewEdits';
-
-import { AnswerSheet } from './AnswerSheet';
-import { BulkSettingsSheet } from './BulkSettingsSheet';
-import { SplitSheet } from './SplitSheet';
 
 export interface EntryMenuProps {
   review: Review;
   entry: SplitEntry;
-  destination: ImportDestination;
-  onClose: () => void;
 }
 
-/** The corrections of one entry and the sheets that they lead to. Open while mounted. */
-export function EntryMenu({ review, entry, destination, onClose }: EntryMenuProps): ReactNode {
+/** The corrections that apply to one entry. Open while mounted. */
+export function EntryMenu({ review, entry }: EntryMenuProps): ReactNode {
   const { t } = useTranslation('questionImport');
   const { generateId } = useServices();
-  const [step, setStep] = useState<'menu' | 'split' | 'answer' | 'settings'>('menu');
-  const { entries } = review;
-  const name = getEntryName(entry, review.questionNumbers);
-  const entryIds = new Set([entry.id]);
-  const question = entry.kind === 'question' ? entry.question : null;
+  const { entries, applyEdit, actions } = review;
   const hasText = getEntryLines(entry).length > 0;
   const previous = entries[entries.indexOf(entry) - 1];
   const next = entries[entries.indexOf(entry) + 1];
 
-  function finishEdit(editedEntries: SplitEntry[]): void {
-    review.setEntries(editedEntries);
-    onClose();
+  function listQuestionItems(questionEntry: QuestionEntry): (MenuItem | false)[] {
+    const { options, parts } = questionEntry.question;
+    return [
+      options.length > 0 && {
+        icon: 'checkmark-circle-outline',
+        label: t('actions.chooseAnswer'),
+        onPress: () => actions.openSheet({ name: 'answer', entry: questionEntry }),
+      },
+      options.length + parts.length > 0 && {
+        icon: 'swap-horizontal',
+        label: t(options.length > 0 ? 'actions.useParts' : 'actions.useOptions'),
+        onPress: () => actions.switchList(questionEntry),
+      },
+      {
+        icon: 'options-outline',
+        label: t('actions.settings'),
+        onPress: () => actions.openSheet({ name: 'settings', entryIds: new Set([entry.id]) }),
+      },
+    ];
   }
 
-  function overrideFields(overrides: QuestionOverrides): void {
-    finishEdit(applyOverrides(entries, entryIds, overrides, generateId));
-  }
-
-  if (step === 'split')
-    return (
-      <SplitSheet
-        entry={entry}
-        onSelect={(lineIndex) => finishEdit(splitEntry(entries, entry, lineIndex, generateId))}
-        onClose={onClose}
-      />
-    );
-  if (step === 'answer' && question)
-    return (
-      <AnswerSheet
-        question={question}
-        onSelect={(correctOptionIndex) => overrideFields({ correctOptionIndex })}
-        onClose={onClose}
-      />
-    );
-  if (step === 'settings')
-    return (
-      <BulkSettingsSheet
-        title={name}
-        review={review}
-        entryIds={entryIds}
-        destination={destination}
-        onClose={onClose}
-      />
-    );
+  const items: (MenuItem | false)[] = [
+    ...(entry.kind === 'question' ? listQuestionItems(entry) : []),
+    hasText &&
+      entry.kind !== 'question' && {
+        icon: 'help-circle-outline',
+        label: t('actions.makeQuestion'),
+        onPress: () => applyEdit(convertToQuestion(entries, entry, generateId)),
+      },
+    hasText &&
+      !!previous &&
+      acceptsMerge(previous) && {
+        icon: 'arrow-up',
+        label: t('actions.mergeUp'),
+        onPress: () => applyEdit(mergeEntries(entries, previous, entry, generateId)),
+      },
+    !!next &&
+      acceptsMerge(entry) &&
+      acceptsMerge(next) && {
+        icon: 'arrow-down',
+        label: t('actions.mergeDown'),
+        onPress: () => applyEdit(mergeEntries(entries, entry, next, generateId)),
+      },
+    listSplitIndexes(entry).length > 0 && {
+      icon: 'cut-outline',
+      label: t('actions.split'),
+      onPress: () => actions.openSheet({ name: 'split', entry }),
+    },
+    hasText &&
+      canConvertToDirections(entry) && {
+        icon: 'reader-outline',
+        label: t('actions.makeDirections'),
+        onPress: () => applyEdit(convertToDirections(entries, entry, generateId)),
+      },
+    {
+      icon: 'trash-outline',
+      label: t('actions.remove'),
+      isDestructive: true,
+      onPress: () => actions.removeEntry(entry.id),
+    },
+  ];
 
   return (
-    <BottomSheet title={name} onClose={onClose}>
-      <View>
-        {question && question.options.length > 0 && (
-          <>
-            <ListRow
-              icon="checkmark-circle-outline"
-              label={t('actions.chooseAnswer')}
-              onPress={() => setStep('answer')}
-            />
-            <ListRow
-              icon="swap-horizontal"
-              label={t('actions.useParts')}
-              onPress={() => overrideFields({ listKind: 'parts', type: undefined })}
-            />
-          </>
-        )}
-        {question && question.parts.length > 0 && (
-          <ListRow
-            icon="swap-horizontal"
-            label={t('actions.useOptions')}
-            onPress={() => overrideFields({ listKind: 'options', type: undefined })}
-          />
-        )}
-        {question && (
-          <ListRow
-            icon="options-outline"
-            label={t('actions.settings')}
-            onPress={() => setStep('settings')}
-          />
-        )}
-        {!question && hasText && (
-          <ListRow
-            icon="help-circle-outline"
-            label={t('actions.makeQuestion')}
-            onPress={() => finishEdit(convertToQuestion(entries, entry, generateId))}
-          />
-        )}
-        {hasText && previous && acceptsMerge(previous) && (
-          <ListRow
-            icon="arrow-up"
-            label={t('actions.mergeUp')}
-            onPress={() => finishEdit(mergeEntries(entries, previous, entry, generateId))}
-          />
-        )}
-        {next && acceptsMerge(entry) && acceptsMerge(next) && (
-          <ListRow
-            icon="arrow-down"
-            label={t('actions.mergeDown')}
-            onPress={() => finishEdit(mergeEntries(entries, entry, next, generateId))}
-          />
-        )}
-        {listSplitIndexes(entry).length > 0 && (
-          <ListRow icon="cut-outline" label={t('actions.split')} onPress={() => setStep('split')} />
-        )}
-        {hasText && canConvertToDirections(entry) && (
-          <ListRow
-            icon="reader-outline"
-            label={t('actions.makeDirections')}
-            onPress={() => finishEdit(convertToDirections(entries, entry, generateId))}
-          />
-        )}
-        <ListRow
-          icon="trash-outline"
-          label={t('actions.remove')}
-          isDestructive
-          onPress={() => finishEdit(removeEntries(entries, entryIds))}
-        />
-      </View>
-    </BottomSheet>
+    <MenuSheet
+      title={getEntryName(entry, review.questionNumbers)}
+      items={items.filter((item) => item !== false)}
+      onClose={review.closeSheet}
+    />
   );
 }

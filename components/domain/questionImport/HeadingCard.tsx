@@ -6,7 +6,6 @@ import { RichTextView } from '@/components/domain/richText/RichTextView';
 import { AppText } from '@/components/ui/AppText';
 import { palette, space } from '@/constants/tokens';
 import type { ImportDestination } from '@/hooks/questionImport/useReview';
-import type { Paper } from '@/lib/paper/paper';
 import type { PaperDetails } from '@/lib/questionImport/entries/entry';
 import {
   describeConflictingDetails,
@@ -19,31 +18,25 @@ import { TextCard } from './TextCard';
 export interface HeadingCardProps extends Omit<EntryHeaderProps, 'children'> {
   details: PaperDetails;
   destination: ImportDestination;
-  /** The existing paper that takes the questions. */
-  paper?: Paper;
 }
 
-/** What was read from a paper's heading, with a warning for whatever Add will leave out. */
-export function HeadingCard({
-  details,
-  destination,
-  paper,
-  ...headerProps
-}: HeadingCardProps): ReactNode {
+/** What was read from a paper's heading, with a note on whatever Add will leave out. */
+export function HeadingCard({ details, destination, ...headerProps }: HeadingCardProps): ReactNode {
   const { t } = useTranslation('questionImport');
   const { schoolName, examTitle, instructions } = details;
   const titles = [schoolName, examTitle].filter(Boolean).join('\n');
   const facts = formatFacts(details);
-  const isForBank = destination === 'bank';
+  const isForBank = destination.name === 'bank';
+  const conflicts =
+    destination.name === 'paper' && describeConflictingDetails(destination.paper, details);
+  const message = isForBank ? t('review.headingInBank') : conflicts;
 
   return (
     <TextCard
       {...headerProps}
       icon="school-outline"
-      caption={isForBank ? null : t(`review.headingUse.${destination}`)}
-      warning={
-        isForBank ? t('review.headingInBank') : paper && describeConflictingDetails(paper, details)
-      }
+      caption={t(`review.headingUse.${destination.name}`)}
+      notice={message ? { message, tone: 'neutral', icon: 'information-circle' } : undefined}
     >
       <View style={styles.details}>
         {!!titles && (

@@ -13,17 +13,24 @@ import { palette, space, textSizes } from '@/constants/tokens';
 
 export interface LabeledContentProps {
   label: string;
+  /** For content of one line, which a fraction may make tall. */
+  isCentered?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** An option or a part, with its label hanging before it as in print. */
-export function LabeledContent({ label, style, children }: LabeledContentProps): ReactNode {
+export function LabeledContent({
+  label,
+  isCentered,
+  style,
+  children,
+}: LabeledContentProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const fontSize = textSizes.large.fontSize * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, isCentered && styles.centered, style]}>
       <SerifText appearance={{ fontSize, color: palette.muted }} style={styles.label}>
         {label}
       </SerifText>
@@ -34,6 +41,7 @@ export function LabeledContent({ label, style, children }: LabeledContentProps):
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs },
+  centered: { alignItems: 'center' },
   label: { minWidth: space.xl },
   content: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { radii, space, tones } from '@/constants/tokens';
 import { formatBracketedLabel } from '@/lib/paper/print/itemLabels';
 import type { QuestionOption } from '@/lib/paper/question';
 import { getPlainText } from '@/lib/richText/traversal';
-import type { NumberStyle } from '@/lib/richText/types';
+import type { NumberStyle, RichText } from '@/lib/richText/types';
 
 import { LabeledContent } from './LabeledContent';
 
@@ -22,7 +22,7 @@ export interface OptionListProps {
   isSingleColumn?: boolean;
 }
 
-function isShortOption({ content }: QuestionOption): boolean {
+function isShortOption(content: RichText): boolean {
   return getPlainText(content).replace(/\\[a-z]+|[${}^_]/gi, '').length <= MAX_PAIRED_LENGTH;
 }
 
@@ -34,7 +34,7 @@ export function OptionList({
   isSingleColumn = false,
 }: OptionListProps): ReactNode {
   const { t } = useTranslation('questionImport');
-  const isPaired = !isSingleColumn && options.every(isShortOption);
+  const isPaired = !isSingleColumn && options.every(({ content }) => isShortOption(content));
 
   return (
     <View style={styles.list}>
@@ -49,7 +49,8 @@ export function OptionList({
         >
           <LabeledContent
             label={formatBracketedLabel(index, numberStyle)}
-            style={[styles.content, isPaired && styles.centered]}
+            isCentered={isShortOption(content)}
+            style={styles.content}
           >
             <RichTextView richText={content} />
           </LabeledContent>
@@ -83,5 +84,4 @@ const styles = StyleSheet.create({
   paired: { width: '49%' },
   correct: { backgroundColor: tones.success.tint },
   content: { flex: 1 },
-  centered: { alignItems: 'center' },
 });

@@ -9,18 +9,16 @@ import { formatMarks } from '@/lib/paper/marks';
 import type { PaperLayout } from '@/lib/paper/paper';
 import { formatPartLabel, getLetterStyle } from '@/lib/paper/print/itemLabels';
 import { arrangeMatchColumns } from '@/lib/paper/print/matchBlocks';
-import { getChildQuestions, type Question } from '@/lib/paper/question';
+import { isQuestionGroup, type Question } from '@/lib/paper/question';
 import { isRichTextEmpty } from '@/lib/richText/traversal';
 
 import { AnswerKeyNote } from './AnswerKeyNote';
 import { LabeledContent } from './LabeledContent';
 import { OptionList } from './OptionList';
 
-export type LabelLayout = Pick<PaperLayout, 'optionLabelStyle' | 'labelLanguage'>;
-
 export interface PrintedQuestionProps {
   question: Question;
-  layout: LabelLayout;
+  layout: PaperLayout;
   /** The number of part levels around the question. */
   depth?: number;
 }
@@ -29,7 +27,7 @@ export interface PrintedQuestionProps {
 export function PrintedQuestion({ question, layout, depth = 0 }: PrintedQuestionProps): ReactNode {
   const { t } = useTranslation('printedPaper', { lng: layout.labelLanguage });
   const { stem, options, correctOptionId, parts, alternatives } = question;
-  const type = getChildQuestions(question).length === 0 ? question.type : null;
+  const type = isQuestionGroup(question) ? null : question.type;
   const columns = type === 'match' && arrangeMatchColumns(question);
 
   return (

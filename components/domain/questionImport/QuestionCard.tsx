@@ -4,26 +4,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { palette, space, tones } from '@/constants/tokens';
+import type { EntryActions } from '@/hooks/questionImport/useReview';
+import type { PaperLayout } from '@/lib/paper/paper';
 import { describeQuestion, formatItemName } from '@/lib/paper/screenLabels';
 import type { QuestionEntry } from '@/lib/questionImport/entries/entry';
 
 import { entryCardStyle } from './entryCardStyle';
 import { EntryHeader } from './EntryHeader';
-import { PrintedQuestion, type LabelLayout } from './PrintedQuestion';
+import { PrintedQuestion } from './PrintedQuestion';
+import { QuestionWarnings } from './QuestionWarnings';
 import { TopicTag } from './TopicTag';
 
 export interface QuestionCardProps {
   entry: QuestionEntry;
   number: number;
-  layout: LabelLayout;
+  layout: PaperLayout;
   /** `undefined` while the teacher is not selecting. */
   isSelected: boolean | undefined;
-  onToggle: (entryId: string) => void;
-  onOpenMenu: (entry: QuestionEntry) => void;
+  actions: EntryActions;
 }
 
 /** One question of the review, with the reasons to check it. */
@@ -32,11 +33,10 @@ export const QuestionCard = memo(function QuestionCard({
   number,
   layout,
   isSelected,
-  onToggle,
-  onOpenMenu,
+  actions,
 }: QuestionCardProps): ReactNode {
   const { t } = useTranslation('questionImport');
-  const { question, warnings, hasMarks, source } = entry;
+  const { question, hasMarks, source } = entry;
   const { syllabusNodeId, tags } = source.labels;
   const isSelecting = isSelected !== undefined;
   const name = formatItemName(number);
@@ -44,7 +44,10 @@ export const QuestionCard = memo(function QuestionCard({
 
   return (
     <View style={[entryCardStyle, isSelected && styles.selected]}>
-      <EntryHeader name={name} onOpenMenu={isSelecting ? undefined : () => onOpenMenu(entry)}>
+      <EntryHeader
+        name={name}
+        onOpenMenu={isSelecting ? undefined : () => actions.openSheet({ name: 'menu', entry })}
+      >
         <AppText size="large" weight="medium" color={tones.papers.accent}>
           {number}
         </AppText>
@@ -68,20 +71,13 @@ export const QuestionCard = memo(function QuestionCard({
           ))}
         </View>
       )}
-      {warnings.length > 0 && (
-        <NoticeBanner
-          message={warnings
-            .map((warning) => t(`warnings.${warning}`, { number: source.number?.value }))
-            .join(' ')}
-          style={styles.warnings}
-        />
-      )}
+      <QuestionWarnings entry={entry} actions={isSelecting ? undefined : actions} />
       {isSelecting && (
         <Touchable
           role="checkbox"
           aria-label={name}
           aria-checked={isSelected}
-          onPress={() => onToggle(entry.id)}
+          onPress={() => actions.toggleSelection(entry.id)}
           style={StyleSheet.absoluteFill}
         />
       )}
@@ -93,5 +89,4 @@ const styles = StyleSheet.create({
   selected: { borderColor: tones.papers.accent },
   description: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.sm },
-  warnings: { marginTop: space.sm },
 });

@@ -6,29 +6,31 @@ import { ImportLossBanner } from '@/components/domain/docx/ImportLossBanner';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { space } from '@/constants/tokens';
 import type { SourceFile } from '@/hooks/questionImport/useImportSource';
-import type { ImportDestination } from '@/hooks/questionImport/useReview';
+import type { Review } from '@/hooks/questionImport/useReview';
 import { formatMarksLabel } from '@/lib/paper/marksLabel';
-import type { EntrySummary } from '@/lib/questionImport/review/summarizeEntries';
 
 export interface ReviewNoticesProps {
-  summary: EntrySummary;
-  destination: ImportDestination;
+  review: Review;
   file?: SourceFile;
 }
 
 /** The warnings that concern the whole import. */
-export function ReviewNotices({ summary, destination, file }: ReviewNoticesProps): ReactNode {
+export function ReviewNotices({ review, file }: ReviewNoticesProps): ReactNode {
   const { t } = useTranslation('questionImport');
-  const { questionCount, conflictingTotal, hasUnappliedChoice, totalMarks } = summary;
+  const { summary, destination, actions } = review;
+  const { questionCount, conflictingTotal, hasUnappliedChoice, totalMarks, unmarkedIds } = summary;
+  // The bank has no total.
+  const hasTotal = destination.name !== 'bank' && questionCount > 0;
   const sheetNames = file?.skippedSheetNames.join(', ');
   const messages = [
     questionCount === 0 && t('review.noQuestions'),
-    conflictingTotal !== null &&
+    hasTotal &&
+      conflictingTotal !== null &&
       t('review.conflictingTotal', {
         stated: formatMarksLabel(conflictingTotal),
         total: formatMarksLabel(totalMarks),
       }),
-    hasUnappliedChoice && destination !== 'bank' && t('review.unappliedChoice'),
+    hasTotal && hasUnappliedChoice && t('review.unappliedChoice'),
     !!sheetNames && t('review.skippedSheets', { names: sheetNames }),
   ];
 
@@ -39,6 +41,18 @@ export function ReviewNotices({ summary, destination, file }: ReviewNoticesProps
           message && <NoticeBanner key={message} message={message} style={styles.notice} />,
       )}
       <ImportLossBanner losses={file?.losses ?? []} style={styles.notice} />
+      {unmarkedIds.size > 0 && (
+        <NoticeBanner
+          tone="papers"
+          icon="information-circle"
+          message={t('review.unmarked', { count: unmarkedIds.size })}
+          action={{
+            label: t('actions.setMarks'),
+            onPress: () => actions.openSheet({ name: 'settings', entryIds: unmarkedIds }),
+          }}
+          style={styles.notice}
+        />
+      )}
     </>
   );
 }

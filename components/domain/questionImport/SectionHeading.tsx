@@ -6,33 +6,36 @@ import { CaptionedText } from '@/components/ui/CaptionedText';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Tag } from '@/components/ui/Tag';
 import { space } from '@/constants/tokens';
-import type { ImportDestination } from '@/hooks/questionImport/useReview';
 import { joinDetails } from '@/lib/common/joinDetails';
 import { formatMarksLabel } from '@/lib/paper/marksLabel';
 import type { SectionEntry } from '@/lib/questionImport/entries/entry';
+import { formatChoice } from '@/lib/questionImport/review/getEntryName';
 
 import { EntryHeader, type EntryHeaderProps } from './EntryHeader';
 
 export interface SectionHeadingProps extends Omit<EntryHeaderProps, 'children'> {
   entry: SectionEntry;
-  destination: ImportDestination;
-  marks: number;
+  isForBank: boolean;
+  /** Omitted for a section that shares a choice, and so has no total of its own. */
+  marks?: number;
 }
 
 /** A section's title above its cards, with a warning when its marks are not as stated. */
 export function SectionHeading({
   entry,
-  destination,
+  isForBank,
   marks,
   name,
   onOpenMenu,
 }: SectionHeadingProps): ReactNode {
   const { t } = useTranslation('questionImport');
   const { statedMarks, fields } = entry;
-  const total = formatMarksLabel(marks);
+  const total = marks === undefined ? null : formatMarksLabel(marks);
+  // An untitled section is named after its choice.
+  const choice = formatChoice(entry);
   const caption = joinDetails([
     fields.instructions,
-    fields.attemptCount !== null && t('review.attemptAny', { count: fields.attemptCount }),
+    choice === name ? t('review.choiceScope') : choice,
   ]);
 
   return (
@@ -40,14 +43,11 @@ export function SectionHeading({
       <View style={styles.heading}>
         <EntryHeader name={name} onOpenMenu={onOpenMenu}>
           <CaptionedText text={name} caption={caption} size="large" weight="medium" />
-          {destination === 'bank' ? (
-            <Tag label={t('review.sectionInBank')} tone="warning" />
-          ) : (
-            <Tag label={total} />
-          )}
+          {isForBank && <Tag label={t('review.sectionInBank')} tone="neutral" />}
+          {!isForBank && total !== null && <Tag label={total} />}
         </EntryHeader>
       </View>
-      {statedMarks !== null && statedMarks !== marks && (
+      {!isForBank && total !== null && statedMarks !== null && statedMarks !== marks && (
         <NoticeBanner
           message={t('review.conflictingTotal', { stated: formatMarksLabel(statedMarks), total })}
           style={styles.warning}
@@ -58,6 +58,12 @@ export function SectionHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingLeft: space.xs, paddingRight: space.lg },
+  // The border lines the menu button up with those of the cards.
+  heading: {
+    paddingLeft: space.xs,
+    paddingRight: space.lg,
+    borderRightWidth: 1,
+    borderColor: 'transparent',
+  },
   warning: { marginTop: space.sm },
 });

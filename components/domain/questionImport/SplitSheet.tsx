@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RichTextView } from '@/components/domain/richText/RichTextView';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { palette } from '@/constants/tokens';
@@ -9,7 +10,7 @@ import { getEntryLines, type SplitEntry } from '@/lib/questionImport/entries/ent
 import { listSplitIndexes } from '@/lib/questionImport/review/reviewEdits';
 import { writeRichText } from '@/lib/questionImport/text/writeLines';
 
-import { RichTextChoice } from './RichTextChoice';
+import { ChoiceRow } from './ChoiceRow';
 
 export interface SplitSheetProps {
   entry: SplitEntry;
@@ -26,16 +27,22 @@ export function SplitSheet({ entry, onSelect, onClose }: SplitSheetProps): React
     <BottomSheet title={t('actions.split')} onClose={onClose}>
       <AppText color={palette.muted}>{t('split.prompt')}</AppText>
       <View>
-        {getEntryLines(entry).map((line, index) => (
-          <RichTextChoice
-            key={index}
-            richText={writeRichText([line])}
-
-            icon="cut-outline"
-            isDisabled={!splitIndexes.has(index)}
-            onPress={() => onSelect(index)}
-          />
-        ))}
+        {getEntryLines(entry).map((line, index) => {
+          const canSplit = splitIndexes.has(index);
+          return (
+            <ChoiceRow
+              key={index}
+              icon="cut-outline"
+              onPress={canSplit ? () => onSelect(index) : undefined}
+            >
+              <RichTextView
+                richText={writeRichText([line])}
+                numberOfLines={2}
+                color={canSplit ? palette.text : palette.muted}
+              />
+            </ChoiceRow>
+          );
+        })}
       </View>
     </BottomSheet>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { NoticeBanner, type NoticeBannerProps } from '@/components/ui/NoticeBanner';
 import { palette, space } from '@/constants/tokens';
 import { joinDetails } from '@/lib/common/joinDetails';
 
@@ -14,7 +14,7 @@ export interface TextCardProps extends EntryHeaderProps {
   icon: IconName;
   /** What Add will do with the text. */
   caption: string | null;
-  warning?: string;
+  notice?: NoticeBannerProps;
 }
 
 /** The card of text that is not a question: the paper's heading, or directions. */
@@ -22,7 +22,7 @@ export function TextCard({
   icon,
   name,
   caption,
-  warning,
+  notice,
   onOpenMenu,
   children,
 }: TextCardProps): ReactNode {
@@ -35,12 +35,12 @@ export function TextCard({
         </AppText>
       </EntryHeader>
       {children}
-      {!!warning && <NoticeBanner message={warning} style={styles.warning} />}
+      {notice && <NoticeBanner {...notice} style={styles.notice} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   caption: { flex: 1 },
-  warning: { marginTop: space.sm },
+  notice: { marginTop: space.sm },
 });

@@ -39,5 +39,7 @@ export function BankImporter({ onClose }: BankImporterProps): ReactNode {
       );
   }
 
-  return <QuestionImporter destination="bank" onSubmit={addQuestions} onClose={onClose} />;
+  return (
+    <QuestionImporter destination={{ name: 'bank' }} onSubmit={addQuestions} onClose={onClose} />
+  );
 }

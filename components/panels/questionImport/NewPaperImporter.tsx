@@ -55,5 +55,7 @@ export function NewPaperImporter({ onClose }: NewPaperImporterProps): ReactNode 
     );
   }
 
-  return <QuestionImporter destination="newPaper" onSubmit={createPaper} onClose={onClose} />;
+  return (
+    <QuestionImporter destination={{ name: 'newPaper' }} onSubmit={createPaper} onClose={onClose} />
+  );
 }

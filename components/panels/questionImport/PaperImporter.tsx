@@ -48,8 +48,7 @@ export function PaperImporter({ editor, sectionId }: PaperImporterProps): ReactN
 
   return (
     <QuestionImporter
-      destination="paper"
-      paper={paper}
+      destination={{ name: 'paper', paper }}
       onSubmit={addQuestions}
       onClose={closeSheet}
     />

@@ -12,10 +12,7 @@ import { MAX_QUESTION_COUNT, MAX_TEXT_LENGTH } from '@/lib/questionImport/limits
 
 import { ReviewScreen, type ReviewScreenProps } from './ReviewScreen';
 
-export interface QuestionImporterProps extends Pick<
-  ReviewScreenProps,
-  'destination' | 'paper' | 'onSubmit'
-> {
+export interface QuestionImporterProps extends Pick<ReviewScreenProps, 'destination' | 'onSubmit'> {
   onClose: () => void;
 }
 
@@ -24,7 +21,7 @@ export function QuestionImporter({ onClose, ...reviewProps }: QuestionImporterPr
   const { t } = useTranslation('questionImport');
   const [text, setText] = useState('');
   const { step, isSplitting, submitText, openFile, chooseColumn, returnToText } = useImportSource();
-  const title = t(reviewProps.destination === 'newPaper' ? 'fromSource' : 'title');
+  const title = t(reviewProps.destination.name === 'newPaper' ? 'fromSource' : 'title');
   const limit = MAX_QUESTION_COUNT.toLocaleString();
 
   return (

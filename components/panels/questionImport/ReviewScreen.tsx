@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EntryList } from '@/components/domain/questionImport/EntryList';
-import { EntryMenu } from '@/components/domain/questionImport/EntryMenu';
+import { ReviewSheetHost } from '@/components/domain/questionImport/ReviewSheetHost';
 import { ReviewSummary } from '@/components/domain/questionImport/ReviewSummary';
 import { ReviewTopBar } from '@/components/domain/questionImport/ReviewTopBar';
 import { SelectionActions } from '@/components/domain/questionImport/SelectionActions';
@@ -13,15 +13,11 @@ import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useBackButton } from '@/hooks/app/useBackButton';
 import type { SourceFile } from '@/hooks/questionImport/useImportSource';
 import { useReview, type ImportDestination } from '@/hooks/questionImport/useReview';
-import { DEFAULT_PAPER_LAYOUT, type Paper } from '@/lib/paper/paper';
-import { deriveLabelLayout } from '@/lib/questionImport/destinations/addToPaper';
 import type { SplitEntry } from '@/lib/questionImport/entries/entry';
 
 export interface ReviewScreenProps {
   initialEntries: SplitEntry[];
   destination: ImportDestination;
-  /** The existing paper that takes the questions. Without it, the labels follow the text. */
-  paper?: Paper;
   file?: SourceFile;
   /** If it rejects, the review stays open. */
   onSubmit: (entries: SplitEntry[]) => Promise<void>;
@@ -32,17 +28,12 @@ export interface ReviewScreenProps {
 export function ReviewScreen({
   initialEntries,
   destination,
-  paper,
   file,
   onSubmit,
   onBack,
 }: ReviewScreenProps): ReactNode {
   const { t } = useTranslation('questionImport');
-  const review = useReview(initialEntries);
-  const [labelLayout] = useState(
-    () => paper?.layout ?? { ...DEFAULT_PAPER_LAYOUT, ...deriveLabelLayout(initialEntries) },
-  );
-  const [menuEntry, setMenuEntry] = useState<SplitEntry | null>(null);
+  const review = useReview(initialEntries, destination);
   const [isConfirmingBack, setIsConfirmingBack] = useState(false);
   const submitAction = useAsyncAction(() => onSubmit(review.entries));
   const { selectedIds } = review;
@@ -57,7 +48,7 @@ export function ReviewScreen({
   useBackButton(requestBack);
 
   const footer = selectedIds ? (
-    <SelectionActions review={review} selectedIds={selectedIds} destination={destination} />
+    <SelectionActions review={review} selectedIds={selectedIds} />
   ) : (
     <ActionButton
       label={t('review.submit', { count })}
@@ -71,22 +62,8 @@ export function ReviewScreen({
     <Screen footer={footer}>
       <ReviewTopBar review={review} fileName={file?.name} onLeave={requestBack} />
       <ReviewSummary review={review} />
-      <EntryList
-        review={review}
-        destination={destination}
-        paper={paper}
-        layout={labelLayout}
-        file={file}
-        onOpenMenu={setMenuEntry}
-      />
-      {menuEntry && (
-        <EntryMenu
-          review={review}
-          entry={menuEntry}
-          destination={destination}
-          onClose={() => setMenuEntry(null)}
-        />
-      )}
+      <EntryList review={review} file={file} />
+      <ReviewSheetHost review={review} />
       {isConfirmingBack && (
         <DiscardPrompt
           title={t('review.discardTitle')}

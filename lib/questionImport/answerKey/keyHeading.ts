@@ -1,26 +1,13 @@
 /** Tells the start of an answer key from the answer of a single question. */
 import { removeItemLabel } from '@/lib/questionImport/labels/itemLabel';
+import { parseKeyHeading } from '@/lib/questionImport/labels/keyLabel';
 import { isTaskHeading, parseSectionLabel } from '@/lib/questionImport/labels/sectionLabel';
 import { findNamedType } from '@/lib/questionImport/labels/wording';
 import type { Cursor } from '@/lib/questionImport/segments/cursor';
-import { OBJECT_CHARACTER, sliceLine, type Line } from '@/lib/questionImport/text/line';
-import { joinPatterns } from '@/lib/questionImport/text/patterns';
+import { sliceLine, type Line } from '@/lib/questionImport/text/line';
 
 import { countLetterEntries, splitKeyEntries } from './keyEntries';
 
-const KEY_TITLE = joinPatterns([
-  /(?:correct |model )?answers?(?: ?(?:key|sheet)s?)?/,
-  /ans\.?(?: key)?|key(?: answers)?/,
-  /(?:hints (?:and|&) )?solutions|marking scheme/,
-  /उत्तर(?:[ -]?(?:माला|कुंजी|तालिका))?/,
-]);
-/** "with explanations", "(for the teacher)" */
-const TITLE_SUFFIX = String.raw`(?: (?:with|and|&|to|for) [a-z' ]{3,30})?(?: ?\([a-z' ]{4,30}\))?`;
-const LETTERS = String.raw`\w\u0900-\u097F`;
-const KEY_HEADING = new RegExp(
-  `^[^${LETTERS}]{0,6}${KEY_TITLE}${TITLE_SUFFIX}(?![${LETTERS}])[^${LETTERS}(${OBJECT_CHARACTER}]*`,
-  'i',
-);
 /** These also label the answer of one question. */
 const SINGULAR_HEADING = /^\W*(?:correct |model )?(?:answer|ans)\W*$|^उत्तर[\s:–-]*$/i;
 const DEFINITE_HEADING = /answer ?key|scheme|माला|कुंजी/i;
@@ -74,7 +61,7 @@ function startsKey(cursor: Cursor, heading: string, questionCount: number): bool
 export function measureKeyHeading(cursor: Cursor, questionCount: number): number | null {
   const { text, role } = cursor.row.line;
   if (role || questionCount === 0) return null;
-  const heading = KEY_HEADING.exec(text)?.[0] ?? '';
+  const heading = parseKeyHeading(text);
   if (!heading && countLetterEntries(text) === 0) return null;
   return startsKey(cursor, heading, questionCount) ? heading.length : null;
 }

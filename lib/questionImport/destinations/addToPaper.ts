@@ -1,19 +1,19 @@
 import type { GenerateId } from '@/lib/common/ids';
 import { OPTION_LABEL_STYLES, type Paper, type PaperLayout, type Section } from '@/lib/paper/paper';
 import { findSection, insertItems, insertSection, updateSection } from '@/lib/paper/paperEdits';
-import { getFirstLeaf } from '@/lib/paper/questionEdits';
+import { addAnswerSpace, getFirstLeaf } from '@/lib/paper/questionEdits';
 import { createPaperFromTemplate } from '@/lib/paper/templates';
 import {
+  assembleSections,
+  LEADING_SECTION_ID,
+} from '@/lib/questionImport/entries/assembleSections';
+import {
+  getPaperDetails,
   listQuestionEntries,
   type PaperDetails,
   type SplitEntry,
 } from '@/lib/questionImport/entries/entry';
 import { parseSectionLabel } from '@/lib/questionImport/labels/sectionLabel';
-import {
-  assembleSections,
-  getPaperDetails,
-  LEADING_SECTION_ID,
-} from '@/lib/questionImport/review/summarizeEntries';
 import { createRichText } from '@/lib/richText/builders';
 import { getPlainText, isRichTextEmpty } from '@/lib/richText/traversal';
 import type { RichText } from '@/lib/richText/types';
@@ -116,6 +116,32 @@ function findEmptySection(
   );
 }
 
+/** A worksheet's section gives its answer lines to each written question. */
+function applySectionDefaults({ items }: Section, { questionDefaults }: Section): Section['items'] {
+  const style = questionDefaults?.answerSpace.style ?? 'none';
+  return items.map((item) => (item.kind === 'question' ? addAnswerSpace(item, style) : item));
+}
+
+function addSection(
+  paper: Paper,
+  added: Section,
+  targetSectionId: string | null,
+  generateId: GenerateId,
+): Paper {
+  const target =
+    added.id === LEADING_SECTION_ID && targetSectionId && findSection(paper, targetSectionId);
+  if (target) return insertItems(paper, target.id, applySectionDefaults(added, target));
+  const empty = findEmptySection(paper, added, targetSectionId);
+  if (!empty) return insertSection(paper, { ...added, id: generateId() });
+  return updateSection(paper, empty.id, {
+    ...added,
+    id: empty.id,
+    title: added.title || empty.title,
+    instructions: added.instructions || empty.instructions,
+    items: applySectionDefaults(added, empty),
+  });
+}
+
 /**
  * Adds `entries` to `paper`. Questions above the first section heading go to the section with
  * `targetSectionId`. The heading fills only the details that the paper lacks.
@@ -127,22 +153,7 @@ export function addEntriesToPaper(
   generateId: GenerateId,
 ): Paper {
   return assembleSections(entries).reduce(
-    (result, added) => {
-      if (
-        added.id === LEADING_SECTION_ID &&
-        targetSectionId &&
-        findSection(result, targetSectionId)
-      )
-        return insertItems(result, targetSectionId, added.items);
-      const empty = findEmptySection(result, added, targetSectionId);
-      if (!empty) return insertSection(result, { ...added, id: generateId() });
-      return updateSection(result, empty.id, {
-        ...added,
-        id: empty.id,
-        title: added.title || empty.title,
-        instructions: added.instructions || empty.instructions,
-      });
-    },
+    (result, added) => addSection(result, added, targetSectionId, generateId),
     fillDetails(paper, getPaperDetails(entries)),
   );
 }

@@ -1,5 +1,5 @@
 /** Decides whether a list holds options or parts, as "(a) (b)" labels both. */
-import { parseAttemptCount } from '@/lib/questionImport/labels/attemptCount';
+import { parsePartAttemptCount } from '@/lib/questionImport/labels/attemptCount';
 import { removeTick } from '@/lib/questionImport/labels/ticks';
 import { findNamedType, isCommand, isPrompt } from '@/lib/questionImport/labels/wording';
 import { hasBlank, joinTexts } from '@/lib/questionImport/text/line';
@@ -18,6 +18,7 @@ const USUAL_OPTION_COUNTS = [4, 5];
 /** Of a long lead-in, only the end says what to do with the list. */
 const MAX_PROMPT_LENGTH = 160;
 const CHOICE_PHRASE = /\bwhich\b|\b(?:choose|select|pick|tick)\b|odd one|\bexcept\b|कौन|किस|चुन/i;
+const EVERY_ITEM = /\beach of (?:these|the following)/i;
 const WRITING_COMMAND =
   /^(?:answer|attempt|define|describe|differentiate|discuss|distinguish|draw|explain|prove|give reasons?|write (?:short|a) notes?)\b/i;
 /** The stem points to every item, unlike "the largest of these" or "the following integral". */
@@ -32,7 +33,7 @@ const LIST_REFERENCE = compilePatterns(
 const LETTER_ANSWER =
   /^(?:option )?\(?(?:[a-eकखगघअबसद]|i{1,3}|iv)(?:[.)](?!.*\((?:b|ii|ख)\))(?!.* (?:b|ii)\))|$)/i;
 /** "Find the value of x." is complete without its items, but "Simplify:" and "Give reasons." are not. */
-const COMPLETE_COMMAND = /^(?!answer|give reason).*(?:\S \S+ ?[.?।]|\uFFFC)$/i;
+const COMPLETE_COMMAND = /^(?!answer|give reason).*(?:\S \S+ ?[.?।]["'”’]?|\uFFFC)$/i;
 
 /** Marks, answers, ticks and blanks settle most lists. */
 function classifyByLabels(list: ItemList, leadIn: Draft): ListKind | null {
@@ -57,7 +58,8 @@ function hasUsualOptionCount({ items }: ItemList): boolean {
 }
 
 function asksForChoice(stem: string): boolean {
-  return CHOICE_PHRASE.test(stem.slice(-MAX_PROMPT_LENGTH));
+  const prompt = stem.slice(-MAX_PROMPT_LENGTH);
+  return CHOICE_PHRASE.test(prompt) && !EVERY_ITEM.test(prompt);
 }
 
 /** Items that read as prompts are parts, except in "What should you do? (a) Draw a line…". */
@@ -73,7 +75,7 @@ function classifyPrompts(list: ItemList, stem: string): ListClassification {
 function classifyAfterCommand(list: ItemList, stem: string): ListClassification {
   const hasUsualCount = hasUsualOptionCount(list);
   if (asksForChoice(stem) && hasUsualCount) return { kind: 'options', isCertain: true };
-  if (LIST_REFERENCE.test(stem) || parseAttemptCount(stem))
+  if (LIST_REFERENCE.test(stem) || parsePartAttemptCount(stem))
     return { kind: 'parts', isCertain: true };
   const isComplete = COMPLETE_COMMAND.test(stem);
   if (list.items[0]?.label.style === 'lowerRoman') return { kind: 'parts', isCertain: !isComplete };
@@ -96,7 +98,8 @@ function classifyByWording(
   if (type === 'trueFalse' && itemCount > 2 && !asksForChoice(stem))
     return { kind: 'parts', isCertain: true };
   const lastSentence = stem.split('. ').at(-1) ?? '';
-  if (isCommand(stem) || isCommand(lastSentence)) return classifyAfterCommand(list, stem);
+  if (isCommand(stem) || isCommand(lastSentence) || EVERY_ITEM.test(stem))
+    return classifyAfterCommand(list, stem);
   if (asksForChoice(stem)) return { kind: 'options', isCertain: true };
   return {
     kind: itemCount <= Math.max(...USUAL_OPTION_COUNTS) ? 'options' : 'parts',

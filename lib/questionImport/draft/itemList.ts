@@ -1,5 +1,5 @@
 /** Finds a question's list of items. */
-import { parseAttemptCount } from '@/lib/questionImport/labels/attemptCount';
+import { parsePartAttemptCount } from '@/lib/questionImport/labels/attemptCount';
 import type { ItemLabel } from '@/lib/questionImport/labels/itemLabel';
 import { extractHeadingMarks, extractMarks } from '@/lib/questionImport/labels/statedMarks';
 import { isPrompt } from '@/lib/questionImport/labels/wording';
@@ -104,7 +104,7 @@ export function findItemList(tokens: Token[], listKind?: ListKind): ItemList | n
 export function parseLeadIn({ leadIn, items }: ItemList): Draft {
   return createDraft(leadIn, (line) => {
     const product = CLOSING_PRODUCT.test(line.text) ? extractHeadingMarks(line) : null;
-    const count = parseAttemptCount(line.text) ?? items.length;
+    const count = parsePartAttemptCount(product?.line.text ?? '') ?? items.length;
     return extractMarks(line) ?? (product?.marks.factors?.includes(count) ? product : null);
   });
 }

@@ -1,6 +1,6 @@
 /** Stage 5: a question's tokens become a tree of alternatives, parts and options. */
 import { MAX_PART_DEPTH } from '@/lib/paper/questionEdits';
-import { parseAttemptCount } from '@/lib/questionImport/labels/attemptCount';
+import { parsePartAttemptCount } from '@/lib/questionImport/labels/attemptCount';
 import { findNamedType } from '@/lib/questionImport/labels/wording';
 import { joinTexts } from '@/lib/questionImport/text/line';
 import { listTokenLines, type Token } from '@/lib/questionImport/tokens/token';
@@ -21,7 +21,7 @@ function groupAlternatives(alternatives: Draft[]): Draft {
 
 /** Marks that follow only the last part are those of the whole group. */
 function groupParts(leadIn: Draft, parts: Draft[]): Draft {
-  const attemptCount = parseAttemptCount(joinTexts(leadIn.stem));
+  const attemptCount = parsePartAttemptCount(joinTexts(leadIn.stem));
   const group = {
     ...leadIn,
     parts,

@@ -26,31 +26,34 @@ const COLUMN_TITLES = compilePatterns(
   'i',
 );
 const COLUMN_GAP = /\s+[–—→-]+\s+|\t\s*| {2,}/;
+const CLOSING_DASH = / [–—→-]+$/;
 /** One pair of an answer: "a-ii", "(1) → (c)". */
 const PAIR = new RegExp(
   String.raw`\(?(${ITEM_SYMBOL})\)? ?(?:->|[–—→=:-]) ?\(?(${ITEM_SYMBOL})\)?[\s,;.]*`,
   'g',
 );
 
+/** Splits a row at the right column's label, or else at the first gap. */
 function splitRow(line: Line): Line[] {
   const label = parseItemLabel(line.text);
-  if (!label) return [line];
+  const contentStart = line.text.length - removeItemLabel(line).text.length;
   const rightLabel = findItemLabels(line.text).find(
     ({ start, style }) =>
-      start > label.end + 1 && style !== label.style && /\s/.test(line.text.charAt(start - 1)),
+      start > contentStart && style !== label?.style && /\s/.test(line.text.charAt(start - 1)),
   );
   if (rightLabel && rightLabel.end < line.text.length)
     return [
-      removeMatch(sliceLine(line, 0, rightLabel.start), / [–—→-]+$/),
+      removeMatch(sliceLine(line, 0, rightLabel.start), CLOSING_DASH),
       sliceLine(line, rightLabel.start),
     ];
-  const contentStart = line.text.length - line.text.slice(label.end).trimStart().length;
   const gap = COLUMN_GAP.exec(line.text.slice(contentStart));
   if (!gap) return [line];
-  return [
-    sliceLine(line, 0, contentStart + gap.index),
-    sliceLine(line, contentStart + gap.index + gap[0].length),
-  ];
+  const gapStart = contentStart + gap.index;
+  return [sliceLine(line, 0, gapStart), sliceLine(line, gapStart + gap[0].length)];
+}
+
+function isRow(line: Line): boolean {
+  return Boolean(line.block ?? parseItemLabel(line.text)) || splitRow(line).length > 1;
 }
 
 /** Returns `null` unless every line belongs to one of two columns. */
@@ -65,9 +68,9 @@ function readColumns(lines: Line[]): Columns | null {
       rows.forEach((cells) => cells.forEach((cell, index) => columns[index]?.push(...cell)));
       continue;
     }
-    const style = parseItemLabel(line.text)?.style;
-    if (!style) return null;
-    if (style === leftStyle) splitRow(line).forEach((cell, index) => columns[index]?.push(cell));
+    if (!isRow(line)) return null;
+    if (parseItemLabel(line.text)?.style === leftStyle)
+      splitRow(line).forEach((cell, index) => columns[index]?.push(cell));
     else columns[1].push(line);
   }
   const [left = [], right = []] = columns.map((cells) =>
@@ -116,7 +119,7 @@ export function isMatchQuestion([firstToken]: Token[]): boolean {
 export function parseMatch(tokens: Token[]): Draft | null {
   const draft = createDraft(tokens);
   const lines = draft.stem.filter(({ text }) => text && !COLUMN_TITLES.test(text));
-  const firstRowIndex = lines.findIndex(({ block, text }) => block ?? parseItemLabel(text));
+  const firstRowIndex = lines.findIndex((line, index) => index > 0 && isRow(line));
   const columns = firstRowIndex > 0 ? readColumns(lines.slice(firstRowIndex)) : null;
   const pairs =
     columns && parsePairs(joinTexts(draft.answers.flatMap((answer) => answer.lines)), columns);

@@ -2,7 +2,7 @@ import { extractMarks, type StatedMarks } from '@/lib/questionImport/labels/stat
 import { removeTick } from '@/lib/questionImport/labels/ticks';
 import { isEmphasized, removeEmphasis } from '@/lib/questionImport/text/emphasis';
 import { hasText, type Line } from '@/lib/questionImport/text/line';
-import { continuesSentence } from '@/lib/questionImport/text/sentences';
+import { continuesSentence, isDisplayed } from '@/lib/questionImport/text/sentences';
 import { listTokenAnswers, listTokenLines } from '@/lib/questionImport/tokens/token';
 import type { MarkType } from '@/lib/richText/types';
 
@@ -63,7 +63,8 @@ export function parseOptions({ leadIn, items }: ItemList, context: ParseContext)
   const draft = createDraft(leadIn);
   const options = items.map(createOption);
   const trailing = separateMarks(takeTrailingLines(options));
-  if (trailing.lines.some(({ text }) => text.length > 1)) context.warnings.add('trailingText');
+  if (trailing.lines.some((line) => hasText(line) && !isDisplayed(line)))
+    context.warnings.add('trailingText');
   const marks = draft.marks ?? takeClosingMarks(options) ?? trailing.marks;
   removeLoneEmphasis(options, context);
   options.sort((left, right) => left.label.value - right.label.value);

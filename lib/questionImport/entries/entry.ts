@@ -72,6 +72,8 @@ export interface SectionEntry {
   id: string;
   lines: Line[];
   fields: Pick<Section, 'title' | 'instructions' | 'attemptCount' | 'restartsNumbering'>;
+  /** The untitled section whose choice this one shares. Its heading then prints as directions. */
+  parentId?: string;
   /** The total that the heading states. */
   statedMarks: number | null;
   defaults: QuestionDefaults;
@@ -96,6 +98,10 @@ export function buildDirectionsEntry(lines: Line[], generateId: GenerateId): Dir
 
 export function listQuestionEntries(entries: SplitEntry[]): QuestionEntry[] {
   return entries.filter((entry) => entry.kind === 'question');
+}
+
+export function getPaperDetails(entries: SplitEntry[]): PaperDetails {
+  return entries.find((entry) => entry.kind === 'heading')?.details ?? {};
 }
 
 export function getEntryLines(entry: SplitEntry): Line[] {

@@ -1,8 +1,19 @@
 /** Sorts the lines above the first question into paper details, instructions and directions. */
 import type { GenerateId } from '@/lib/common/ids';
 import { parseItemLabel } from '@/lib/questionImport/labels/itemLabel';
-import { isInstruction, measureInstructionsHeading } from '@/lib/questionImport/labels/wording';
-import { hasText, isPlainText, sliceLine, type Line } from '@/lib/questionImport/text/line';
+import {
+  isInstruction,
+  measureInstructionsHeading,
+  removeEmoji,
+} from '@/lib/questionImport/labels/wording';
+import {
+  hasText,
+  isPlainText,
+  removeMatch,
+  sliceLine,
+  type Line,
+} from '@/lib/questionImport/text/line';
+import { compilePatterns } from '@/lib/questionImport/text/patterns';
 import { startsInLowerCase } from '@/lib/questionImport/text/sentences';
 import { writePlainText, writeRichText } from '@/lib/questionImport/text/writeLines';
 import { createOrderedList, createRichText } from '@/lib/richText/builders';
@@ -16,18 +27,29 @@ const SCHOOL =
   /school|vidyalaya|college|academy|institute|university|convent|classes|coaching|विद्यालय|स्कूल|कॉलेज/i;
 const EXAM =
   /exam|\btest\b|paper|worksheet|assessment|assignment|quiz|परीक्षा|प्रश्न[ -]?पत्र|कार्यपत्र/i;
+const SUBJECT = compilePatterns(
+  [
+    /^(?:math(?:s|ematics)?|(?:social |computer |general )?science|physics|chemistry|biology)\b/,
+    /^(?:english|hindi|sanskrit|history|geography|economics|accountancy|business studies|EVS)\b/,
+    /^(?:गणित|(?:सामाजिक )?विज्ञान|हिंदी|हिन्दी|अंग्रेज|संस्कृत)/,
+  ],
+  'i',
+);
+const ACADEMIC_YEAR = /^\(?(?:(?:session|सत्र)[ :–-]*)?20\d\d ?[–-] ?\d{2,4}\)?$/i;
 const SENTENCE = /(?:[a-z]{3}\.|[?!:।])\W{0,3}$|^(?:sure|here|certainly)\b/i;
 /** Its full stop ends no sentence: "Time: 3 hrs." */
 const TIME_UNIT = /(?:hrs|mins?|hours|minutes)\.$/i;
 /** "Set A" is neither a title nor a subject. */
 const ANY_TITLE = /^(?!set\b).{3}/i;
 const ONE_OR_TWO_WORDS = /^(?!set\b|सेट)[a-z\u0900-\u097F]+(?: [a-z\u0900-\u097F]+)?$/i;
+/** What is left of "(class 9 science)" once the class is read. */
+const UNOPENED_BRACKET = /\)(?<=^[^(]*)$/;
 /** Text between tabs, bars, dots or wide spaces, without the punctuation around it. */
 const PHRASE = /[^\s|·,:)–—-](?:(?! {2})[^\t|·])*(?<![\s,:(–—-])/g;
 
 function listPhrases(line: Line): Line[] {
   return [...line.text.matchAll(PHRASE)].map(({ 0: text, index }) =>
-    sliceLine(line, index, index + text.length),
+    removeMatch(removeEmoji(sliceLine(line, index, index + text.length)), UNOPENED_BRACKET),
   );
 }
 
@@ -40,8 +62,12 @@ function assignTitles(phrases: Line[], details: PaperDetails): Line[] {
   }
   assignField('schoolName', SCHOOL);
   assignField('examTitle', EXAM);
+  if (details.examTitle) assignField('subject', SUBJECT);
   assignField('examTitle', ANY_TITLE);
   assignField('subject', ONE_OR_TWO_WORDS);
+  const yearIndex = remaining.findIndex(({ text }) => ACADEMIC_YEAR.test(text));
+  if (yearIndex >= 0 && details.examTitle)
+    details.examTitle += `, ${writePlainText(remaining.splice(yearIndex, 1))}`;
   return remaining.map((line) => ({ ...line, followsGap: true }));
 }
 

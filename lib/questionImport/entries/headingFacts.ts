@@ -15,7 +15,8 @@ type FactValues = (string | undefined)[];
 type FactReader = (values: FactValues) => PaperDetails | null;
 
 const MONTH_COUNT = 12;
-const COLON = '[ .:=–-]*';
+/** Hindi typists often use the visarga for a colon. */
+const COLON = '[ .:ः=–-]*';
 const MARKS_LABEL = joinPatterns([
   /(?:max(?:imum)?\.?|total|full) ?marks/,
   /\bm\. ?m|\bmm|\b(?:marks|total)(?= ?:)/,
@@ -72,7 +73,7 @@ const FACTS: [string, FactReader][] = [
   [`(?:date|दिनांक)${COLON}${DAY_MONTH_YEAR}`, readDate],
   [String.raw`(?:\b(?:class|std)|कक्षा)${COLON}${CLASS_NAME}`, ([className]) => ({ className })],
   [
-    String.raw`(?:\bsub(?:ject)?|विषय) ?[.:–-][ :–-]*${PHRASE}`,
+    String.raw`(?:\bsub(?:ject)?|विषय) ?[.:ः–-][ :–-]*${PHRASE}`,
     ([subject]) => ({ subject: subject?.trim() }),
   ],
 ];

@@ -8,7 +8,7 @@ import type { Answer } from '@/lib/questionImport/labels/answerLabel';
 import { buildQuestion } from '@/lib/questionImport/question/buildQuestion';
 import { clearMarks, findStatedTotal } from '@/lib/questionImport/question/shareMarks';
 import { isEmphasized, removeEmphasis } from '@/lib/questionImport/text/emphasis';
-import { joinTexts, sliceLine, type Line } from '@/lib/questionImport/text/line';
+import { joinTexts, removeMatch, sliceLine, type Line } from '@/lib/questionImport/text/line';
 import { compilePatterns } from '@/lib/questionImport/text/patterns';
 import { listTokenLines, type Token } from '@/lib/questionImport/tokens/token';
 import { tokenizeQuestion } from '@/lib/questionImport/tokens/tokenize';
@@ -32,6 +32,9 @@ const POSSIBLE_TRAILING_ANSWER = compilePatterns([
   /\? (?:Answer [A-Z]|उत्तर (?!.*(?:िए|दें)))/, // Why? Answer It is hot.
   /_[.।]? ?\([A-Z][^/,()]+\)$/, // The capital is ____. (Delhi)
 ]);
+const LEADING_TAG = /^(?:•|MCQ ?:|[[(]MCQ[\])]:?)/;
+/** What a PDF's text has for a glyph with no Unicode value: a control or private-use character. */
+const UNREADABLE_CHARACTER = /[^\t -\uDFFF\uF900-\uFFFC]/;
 
 function hasPossibleAnswer(tokens: Token[], { stem }: Draft): boolean {
   return (
@@ -56,13 +59,13 @@ export function createQuestionSource(
   };
 }
 
-/** Removes the number or bullet, and the bold that chat assistants put on a whole question. */
+/** Removes the number, bullet or "MCQ:", and the bold that chat assistants put on a whole question. */
 export function removeQuestionLabel({
   lines: [firstLine, ...otherLines],
   number,
 }: QuestionSource): Line[] {
   if (!firstLine) return [];
-  const line = sliceLine(firstLine, number?.end ?? (firstLine.text.startsWith('•') ? 1 : 0));
+  const line = removeMatch(sliceLine(firstLine, number?.end ?? 0), LEADING_TAG);
   return [isEmphasized(line, 'bold') ? removeEmphasis(line, 'bold') : line, ...otherLines];
 }
 
@@ -124,6 +127,7 @@ export function buildQuestionEntry(
   const statedTotal = overrides.marks ?? findStatedTotal(draft);
   if (statedTotal !== null && statedTotal !== calculateQuestionMarks(question))
     warnings.add('marksMismatch');
+  if (UNREADABLE_CHARACTER.test(joinTexts(source.lines))) warnings.add('unreadableText');
   if (!isQuestionComplete(question)) warnings.add('incomplete');
   if (!question.correctOptionId && hasPossibleAnswer(tokens, draft)) warnings.add('possibleAnswer');
 

@@ -1,8 +1,9 @@
 /** Reads a section's title, instructions, "Attempt any N" and marks. */
 import type { GenerateId } from '@/lib/common/ids';
-import { convertDevanagariDigits } from '@/lib/common/numbers';
+import type { Section } from '@/lib/paper/paper';
 import { areMarksValid } from '@/lib/paper/questionValidation';
-import { listSectionSymbols, type Choice } from '@/lib/questionImport/labels/choice';
+import { findSectionMarks } from '@/lib/questionImport/instructions/marksRules';
+import type { Choice } from '@/lib/questionImport/instructions/questionChoice';
 import { COUNT } from '@/lib/questionImport/labels/counts';
 import { parseItemLabel } from '@/lib/questionImport/labels/itemLabel';
 import { parseSectionLabel } from '@/lib/questionImport/labels/sectionLabel';
@@ -12,39 +13,34 @@ import {
   parseMarksEach,
   type StatedMarks,
 } from '@/lib/questionImport/labels/statedMarks';
-import { findNamedType, isCommand } from '@/lib/questionImport/labels/wording';
-import { joinTexts, removeMatch, type Line } from '@/lib/questionImport/text/line';
+import { findNamedType, isCommand, removeEmoji } from '@/lib/questionImport/labels/wording';
+import { hasText, joinTexts, removeMatch, type Line } from '@/lib/questionImport/text/line';
+import { compilePatterns, joinPatterns } from '@/lib/questionImport/text/patterns';
 import { writePlainText } from '@/lib/questionImport/text/writeLines';
 
-import type { SectionEntry } from './entry';
+import { NO_DEFAULTS, type SectionEntry } from './entry';
 
 export interface SectionContext {
   questionCount: number;
   restartsNumbering: boolean;
   /** The paper's heading and general instructions. */
-  headingLines: Line[];
+  instructions: string;
   choice: Choice | null;
 }
 
+const ATTEMPT_SCOPE = joinPatterns([
+  ` (?:out )?of(?: the following)?(?: (?:${COUNT}))?(?: questions)?`,
+  ' from this section',
+]);
 /** Printing writes this sentence from `attemptCount`. */
-const ATTEMPT_SENTENCE = new RegExp(
-  `[[(]?(?:attempt|answer) any (?:${COUNT})(?: questions?)?(?: (?:out )?of(?: the following)?(?: (?:${COUNT}))?(?: questions)?| from this section)?(?:[.:]?[\\])]|[.:]|$)|^किन्हीं (?:${COUNT}) प्रश्नों के उत्तर (?:दीजिए|दें)।?$`,
+const ATTEMPT_SENTENCE = compilePatterns(
+  [
+    String.raw`[[(]?(?:attempt|answer) any (?:${COUNT})(?: questions?)?${ATTEMPT_SCOPE}?(?:[.:]?[\])]|[.:]|$)`,
+    `^किन्हीं (?:${COUNT}) प्रश्नों के उत्तर (?:दीजिए|दें)।?$`,
+  ],
   'i',
 );
 const TRAILING_SEPARATOR = /[,|–—-]$/;
-
-/** Finds the marks that the general instructions give to each question of a section. */
-function findGeneralMarks(headingLines: Line[], symbol: string | undefined): number | null {
-  const sentences = writePlainText(headingLines).split(/\n|[.।] /);
-  const marks = sentences.flatMap((sentence) => {
-    const symbols = listSectionSymbols(sentence);
-    const namesQuestions = /\d ?(?:to|से|[–-]) ?Q?\.?\d/.test(sentence);
-    const applies =
-      symbols.length === 0 ? !namesQuestions : symbols.every((other) => other === symbol);
-    return (applies && parseMarksEach(convertDevanagariDigits(sentence))) || [];
-  });
-  return new Set(marks).size === 1 ? (marks[0] ?? null) : null;
-}
 
 function deriveMarksEach(marks: StatedMarks | null, count: number): number | null {
   const share = (marks?.total ?? 0) / count;
@@ -60,62 +56,73 @@ function isTitle({ text, isHeading }: Line): boolean {
   );
 }
 
+/** Leaves out the marks and the choice, which printing writes from the section's fields. */
+function readTexts(lines: Line[], hasChoice: boolean): Pick<Section, 'title' | 'instructions'> {
+  const labelPatterns = hasChoice ? [ATTEMPT_SENTENCE, TRAILING_SEPARATOR] : [TRAILING_SEPARATOR];
+  const textLines = lines
+    .map((line) => removeEmoji(extractHeadingMarks(line)?.line ?? line))
+    .map((line) => labelPatterns.reduce(removeMatch, line))
+    .filter(hasText);
+  const titleLines = textLines.slice(0, 1).filter(isTitle);
+  return {
+    title: writePlainText(titleLines).replace(/ ?:$/, ''),
+    instructions: writePlainText(textLines.slice(titleLines.length)),
+  };
+}
+
+function findDefaultMarks(
+  lines: Line[],
+  allMarks: StatedMarks[],
+  context: SectionContext,
+): number | null {
+  const { questionCount, choice, instructions } = context;
+  const attemptedCount = Math.min(
+    choice ? choice.compulsoryCount + choice.attemptCount : Infinity,
+    questionCount,
+  );
+  const marks = allMarks.find(({ factors, each }) => factors ?? each) ?? allMarks[0] ?? null;
+  return (
+    parseMarksEach(joinTexts(lines)) ??
+    deriveMarksEach(marks, attemptedCount) ??
+    findSectionMarks(instructions, parseSectionLabel(lines[0]?.text ?? '')?.symbol)
+  );
+}
+
 export function buildSectionEntry(
   lines: Line[],
   context: SectionContext,
   generateId: GenerateId,
 ): SectionEntry {
-  const { questionCount, restartsNumbering, headingLines, choice } = context;
-  const text = joinTexts(lines);
-  const extractions = lines.map(extractHeadingMarks);
-  const allMarks = extractions.flatMap((extraction) => extraction?.marks ?? []);
-  const marks = allMarks.find(({ factors, each }) => factors ?? each) ?? allMarks[0] ?? null;
-  const { compulsoryCount = 0, attemptCount: chosenCount = null } = choice ?? {};
-  const count = Math.min(compulsoryCount + (chosenCount ?? questionCount), questionCount);
-  // With compulsory questions, the choice and the stated total reach beyond this section.
-  const attemptCount = compulsoryCount === 0 ? chosenCount : null;
-  const statedMarks = compulsoryCount === 0 ? allMarks.find(({ total }) => total)?.total : null;
-
-  const labelPatterns = attemptCount
-    ? [ATTEMPT_SENTENCE, TRAILING_SEPARATOR]
-    : [TRAILING_SEPARATOR];
-  const textLines = lines
-    .map((line, index) => labelPatterns.reduce(removeMatch, extractions[index]?.line ?? line))
-    .filter((line) => line.text !== '');
-  const titleLines = textLines.slice(0, 1).filter(isTitle);
+  const { restartsNumbering, choice } = context;
+  const allMarks = lines.flatMap((line) => extractHeadingMarks(line)?.marks ?? []);
+  // The choice and the stated total then reach into the section of the optional questions.
+  const hasCompulsory = Boolean(choice?.compulsoryCount);
+  const attemptCount = hasCompulsory ? null : (choice?.attemptCount ?? null);
   return {
     kind: 'section',
     id: generateId(),
     lines,
-    fields: {
-      title: writePlainText(titleLines).replace(/ ?:$/, ''),
-      instructions: writePlainText(textLines.slice(titleLines.length)),
-      attemptCount,
-      restartsNumbering,
-    },
-    statedMarks: statedMarks ?? null,
+    fields: { ...readTexts(lines, attemptCount !== null), attemptCount, restartsNumbering },
+    statedMarks: hasCompulsory ? null : (allMarks.find(({ total }) => total)?.total ?? null),
     defaults: {
-      type: findNamedType(text),
-      marks:
-        parseMarksEach(text) ??
-        deriveMarksEach(marks, count) ??
-        findGeneralMarks(headingLines, parseSectionLabel(lines[0]?.text ?? '')?.symbol),
+      type: findNamedType(joinTexts(lines)),
+      marks: findDefaultMarks(lines, allMarks, context),
     },
   };
 }
 
-/** A section's choice covers all its questions, so those after compulsory ones get their own. */
+/** An untitled section that exists only to hold a choice. */
 export function buildChoiceSection(
-  { defaults }: SectionEntry,
   attemptCount: number,
   generateId: GenerateId,
+  restartsNumbering = false,
 ): SectionEntry {
   return {
     kind: 'section',
     id: generateId(),
     lines: [],
-    fields: { title: '', instructions: '', attemptCount, restartsNumbering: false },
+    fields: { title: '', instructions: '', attemptCount, restartsNumbering },
     statedMarks: null,
-    defaults,
+    defaults: NO_DEFAULTS,
   };
 }

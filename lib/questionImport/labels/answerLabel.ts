@@ -2,7 +2,7 @@
 import type { Line } from '@/lib/questionImport/text/line';
 import { joinPatterns } from '@/lib/questionImport/text/patterns';
 
-import { ITEM_SYMBOL } from './itemLabel';
+import { isOptionLetter, ITEM_SYMBOL } from './itemLabel';
 import { DECORATION } from './wording';
 
 export interface Answer {
@@ -30,8 +30,8 @@ const LABEL_WORD = joinPatterns([
 /** A single option's label needs no punctuation before it: "Answer (b)", "Ans B". */
 const BEFORE_OPTION = String.raw`(?= ?\((?:${ITEM_SYMBOL})\)(?! (?:and|or) )| [a-eकखगघ]\.?$)`;
 const PUNCTUATION = joinPatterns([
-  /\.? ?(?:[:：]-(?!\d)|=>|->|[:：=→–—])(?: [-–] )?/, // The minus sign of "Ans:-9" is not taken
-  /\.? ?-(?!पूर्व|पश्चिम|दक्षिण|gel)/, // Not the hyphen of "उत्तर-पूर्व" (north-east) or "sol-gel"
+  /\.? ?(?:[:：]-(?!\d)|=>|->|👉|[:：=→⇒➡➤–—])(?: [-–] )?/, // The minus sign of "Ans:-9" is not taken
+  /\.? ?-(?!पूर्व|पश्चिम|दक्षिण|पुस्तिका|book|sheet|script|gel)/, // Not the hyphen of "answer-book"
 ]);
 
 const LEADING_FORMS = joinPatterns([
@@ -70,7 +70,6 @@ const SENTENCE_BREAK = /(?:[.?!।)\]_\d\uFFFC]\s*|\t| {2})$/;
 const UNAMBIGUOUS_LABEL = /[[(]|\bans\b/i;
 /** Lower case, or हल, which also means "solve". */
 const ORDINARY_WORD = /^(?:[a-z]|हल)/;
-const LONE_LETTER = /^ ?\(?[a-eकखगघ]\)?\.?$/i;
 const SOLUTION_LABEL = new RegExp(SOLUTION_WORD, 'i');
 
 function convertMatch({ 0: label, index }: RegExpExecArray): AnswerLabel {
@@ -85,7 +84,7 @@ function convertMatch({ 0: label, index }: RegExpExecArray): AnswerLabel {
 /** True for the second line of "Justify your⏎answer." and "Choose the⏎correct answer:". */
 function finishesSentence({ 0: label, input }: RegExpExecArray, previousText: string): boolean {
   const isLowerCaseWord = /^(?:answer|solution|explanation|correct|the)/.test(label);
-  if (!isLowerCaseWord || LONE_LETTER.test(input.slice(label.length))) return false;
+  if (!isLowerCaseWord || isOptionLetter(input.slice(label.length))) return false;
   const endsLikeSentence = /[a-z]\.?$/.test(label);
   const lastWord = /[a-z]{3} (\w+)$/.exec(previousText)?.[1] ?? '';
   return endsLikeSentence ? lastWord !== '' : ['the', 'your', 'correct'].includes(lastWord);
@@ -100,7 +99,7 @@ export function parseAnswerLabel(text: string, previousText = ''): AnswerLabel |
 function isInlineLabel({ 0: label, index, input }: RegExpExecArray): boolean {
   const precedingText = input.slice(Math.max(0, index - CONTEXT_LENGTH), index);
   if (UNAMBIGUOUS_LABEL.test(label) || SENTENCE_BREAK.test(precedingText)) return true;
-  if (LONE_LETTER.test(input.slice(index + label.length))) return true;
+  if (isOptionLetter(input.slice(index + label.length))) return true;
   return !DETERMINER.test(precedingText) && !ORDINARY_WORD.test(label);
 }
 

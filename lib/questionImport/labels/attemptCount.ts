@@ -1,6 +1,7 @@
 import { compilePatterns, getFirstCapture } from '@/lib/questionImport/text/patterns';
 
 import { COUNT, parseCount } from './counts';
+import { isCommand } from './wording';
 
 const ATTEMPT_COUNT = compilePatterns(
   [
@@ -11,8 +12,20 @@ const ATTEMPT_COUNT = compilePatterns(
   ],
   'i',
 );
+/** Above a list, any wording offers a choice among its items: "Make sentences with any two words:". */
+const LEAD_IN_COUNT = compilePatterns(
+  [String.raw`\bany (${COUNT})(?: \w+)? ?[:.–-]*$`, `(?:किन्हीं|किन्ही) (${COUNT}) `],
+  'i',
+);
 /** With these, the count covers only some of the questions. */
 const PARTIAL_CHOICE = /remaining|the rest|other questions|is compulsory|from each|शेष/i;
+
+/** Reads how many of the parts under `leadIn` are attempted. */
+export function parsePartAttemptCount(leadIn: string): number | null {
+  const lastSentence = leadIn.split(/[.।] /).at(-1) ?? '';
+  const count = isCommand(lastSentence) ? getFirstCapture(LEAD_IN_COUNT.exec(lastSentence)) : '';
+  return parseAttemptCount(leadIn) ?? parseCount(count);
+}
 
 /** Reads the N of "Attempt any N". */
 export function parseAttemptCount(text: string): number | null {

@@ -34,6 +34,9 @@ const LEADING_ONLY_LABEL = joinPatterns([
 ]);
 const LEADING_LABEL = new RegExp(`^(?:[Oo]ption )?(?:${LABEL}|${LEADING_ONLY_LABEL})`);
 const ANY_LABEL = new RegExp(LABEL, 'g');
+const OPTION_LETTER = /^\(?[a-eकखगघ]\)?\.?$/i;
+const OPEN_BRACKET = /\([^()\]]*$/;
+const MAX_BRACKET_LENGTH = 40;
 const MAX_LIST_LENGTH = 20;
 
 function listSymbols(style: NumberStyle): [string, ItemNumber][] {
@@ -78,9 +81,24 @@ export function parseItemLabel(text: string): ItemLabel | null {
   return match && convertMatch(match);
 }
 
+/** True for the "1)" of "(5, 1)". */
+function closesBracket(text: string, { pattern, start }: ItemLabel): boolean {
+  return (
+    pattern === '%)' &&
+    OPEN_BRACKET.test(text.slice(Math.max(0, start - MAX_BRACKET_LENGTH), start))
+  );
+}
+
 /** Finds everything in `text` that has the form of a label. */
 export function findItemLabels(text: string): ItemLabel[] {
-  return [...text.matchAll(ANY_LABEL)].flatMap((match) => convertMatch(match) ?? []);
+  return [...text.matchAll(ANY_LABEL)]
+    .flatMap((match) => convertMatch(match) ?? [])
+    .filter((label) => !closesBracket(text, label));
+}
+
+/** True for "b", "(B)" or "ख" and nothing else. */
+export function isOptionLetter(text: string): boolean {
+  return OPTION_LETTER.test(text.trim());
 }
 
 export function removeItemLabel(line: Line): Line {

@@ -25,7 +25,7 @@ const DIGITS = String.raw`(?:\((\d{1,4})\)|(\d{1,4})(?!\d))`;
 const PUNCTUATION = String.raw`(?: ?[.):।]+-?| ?[–—-](?!\d))`;
 const WORD_LABEL = compilePatterns(
   [
-    `^${DECORATION}${QUESTION_WORD}[ .:#–-]{0,3}(?:${NUMBER_WORD}[ .:-]{0,3})?${DIGITS}${PUNCTUATION}?`,
+    `^${DECORATION}${QUESTION_WORD}[ .,:#–-]{0,3}(?:${NUMBER_WORD}[ .:-]{0,3})?${DIGITS}${PUNCTUATION}?`,
     String.raw`^${QUESTION_WORD} ?(?:[.:)]-?|[–-] )(?! ?(?:nos?\b|E\.D))`, // "Q." but not "Q.E.D."
   ],
   'i',

@@ -26,7 +26,7 @@ const TASK = joinPatterns([
   /multiple[ -]choice|mcqs?\b|objective|subjective|बहुविकल्प|वस्तुनिष्ठ/,
   /(?:choose|tick|select|circle) the (?:correct|right|best)|सही विकल्प/,
   /fill (?:in|up)|रिक्त स्थान/,
-  /(?:state |write )?(?:whether )?true ?(?:or|\/|and)|सत्य ?(?:\/|या)/,
+  /(?:state |write )?(?:whether |\S+ for )?true ?(?:or|\/|and)|सत्य ?(?:\/|या)/,
   /match the/,
   /(?:answer|attempt|solve|do) (?:the following|these|any|all|in |briefly|as )/,
   /किन्हीं|निम्नलिखित (?:में से किन्हीं|प्रश्नों)/,

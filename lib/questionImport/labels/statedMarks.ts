@@ -49,9 +49,11 @@ const MARKS_AT_END = new RegExp(
     String.raw`(?<![\w\]=])\[ ?(?:${SUM}(?: ?[Mm])?|${PRODUCT}|${FACTORS}) ?\]\.?`, // "[2]" but not "a[2]"
     String.raw`\( ?(?:${PRODUCT}|${NUMBER} ?M) ?\)`, // (2M)
     String.raw`(?<=^|[.?!।|_]) *\( ?(?:${SUM}|${NUMBER} ?m|${FACTORS}) ?\)`, // Why? (1+2)
-    String.raw`${NOT_REFERENCE}\s\(${NUMBER}\)`, // Define mass (2)
+    String.raw`${NOT_REFERENCE}\s\(${NUMBER}m?\)`, // Define mass (2)
+    String.raw`(?<=(?:[a-z]{2}|[\u0900-\u097F]) ?:?[–—-]) ?\(${NUMBER}\)`, // Define mass - (2)
     String.raw`(?:${AFTER_SENTENCE} *| [–—-]+ ?)(?:${NUMBER} ?(?:${UNIT}|M)|${UNIT} ?[:=-] ?${NUMBER})\.?`, // Why? 2 marks
-    `${NOT_QUANTITY} ${NUMBER}M`, // Define mass 2M
+    `${NOT_QUANTITY} ${NUMBER}M`, // Define work 2M
+    ` ${NUMBER}marks?`, // Define mass 2marks
     `(?<=[a-z]{3}[.?]|।) ${NUMBER}m`, // Define mass. 2m
     String.raw`(?<=[.?।|])(?: *\t\s*| {2,})${NUMBER}`, // Why?⇥2
     String.raw`(?<=[?।]) \d`, // Why? 2
@@ -66,6 +68,7 @@ const AMOUNT = `(${NUMBER}|${COUNT})`;
 const MARKS_EACH = compilePatterns(
   [
     `${AMOUNT}[ -]?marks? (?:each|questions|per question)`,
+    `${AMOUNT}-(?:${NUMBER}|${COUNT}) अंक`, // 2-2 अंक
     String.raw`\beach\b[^.\d]{0,40}? ${AMOUNT} ?marks?`, // Each question carries 2 marks
     String.raw`प्रत्येक[^।\d]{0,40}? ${AMOUNT} ?अंक`,
   ],

@@ -1,15 +1,17 @@
 /** The English and Hindi phrases that tell what a line is. */
 import type { QuestionType } from '@/lib/paper/question';
-import { hasBlank, type Line } from '@/lib/questionImport/text/line';
+import { hasBlank, replaceMatches, sliceLine, type Line } from '@/lib/questionImport/text/line';
 import { compilePatterns, joinPatterns } from '@/lib/questionImport/text/patterns';
 
 /** Bullets, arrows and emoji. */
 export const DECORATION = '(?:[•\\u2190-\\u2BFF\\uD83C-\\uD83E\\uDC00-\\uDFFF] ?){0,4}';
 
+const EMOJI = String.raw`(?:[\u2600-\u27BF\u2B50]|[\uD83C-\uD83E][\uDC00-\uDFFF]){1,9}`;
+const OUTER_EMOJI = new RegExp(`^${EMOJI}|${EMOJI}$`, 'g');
 const COMMAND = compilePatterns(
   [
     /^(?:answer|attempt|arrange|balance|calculate|change|classify|compare|complete|compute)\b/,
-    /^(?:construct|convert|define|derive|describe|determine|differentiate|discuss|distinguish)\b/,
+    /^(?:construct|convert|deduce|define|derive|describe|determine|differentiate|discuss|distinguish)\b/,
     /^(?:draw|evaluate|expand|explain|express|factori[sz]e|fill|find|give|hence|identify)\b/,
     /^(?:integrate|justify|label|list|mention|name|plot|prove|read|rewrite|show|simplify)\b/,
     /^(?:sketch|solve|state|translate|verify|write)\b/,
@@ -57,7 +59,7 @@ const SEPARATOR = /^[-–—([ ]*(?:or|अथवा|या)(?: ?\/ ?(?:or|अथ
 const TYPE_PHRASES: [QuestionType, RegExp][] = [
   [
     'trueFalse',
-    /true['"’”]? ?(?:or|\/|and) ?['"‘“]?false|\bT ?\/ ?F\b|(?:सत्य|सही) ?(?:\/|या|अथवा) ?(?:असत्य|गलत)/i,
+    /true['"’”]? ?(?:or|\/|and)(?: \S+ for)? ?['"‘“]?false|\bT ?\/ ?F\b|(?:सत्य|सही) ?(?:\/|या|अथवा) ?(?:असत्य|गलत)/i,
   ],
   [
     'mcq',
@@ -68,6 +70,14 @@ const TYPE_PHRASES: [QuestionType, RegExp][] = [
   ['long', /\blong[ -](?:answer|question)|दीर्घ/i],
   ['short', /\bshort[ -](?:answer|question)|लघु ?उत्तर/i],
 ];
+
+/** Chat messages and assistants put emoji around titles, which a paper does not print. */
+export function removeEmoji(line: Line): Line {
+  return sliceLine(
+    replaceMatches(line, OUTER_EMOJI, () => []),
+    0,
+  );
+}
 
 export function isCommand(text: string): boolean {
   return COMMAND.test(text);

@@ -3,8 +3,8 @@ import { parseItemLabel } from '@/lib/questionImport/labels/itemLabel';
 import { parseQuestionNumber } from '@/lib/questionImport/labels/questionNumber';
 import { prependLabel, sliceLine, type Line } from '@/lib/questionImport/text/line';
 
-/** A dash or a star before a digit is arithmetic. */
-const BULLET = /^(?:[•◦▪●○] ?|[-*] (?=\D))/;
+/** U+F0B7 is Word's bullet. A dash or a star before a digit is arithmetic. */
+const BULLET = /^(?:[•◦▪●○\uF0B7] ?|[-*] (?=\D))/;
 
 function startsWithLabel({ text }: Line): boolean {
   const hasQuestionLabel = /^\D/.test(text) && parseQuestionNumber(text) !== null;

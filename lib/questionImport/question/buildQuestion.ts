@@ -2,6 +2,7 @@
 import type { GenerateId } from '@/lib/common/ids';
 import { createEmptyQuestion, type Question, type QuestionOption } from '@/lib/paper/question';
 import type { Draft, DraftMatch, ParseContext } from '@/lib/questionImport/draft/draft';
+import { isOptionLetter } from '@/lib/questionImport/labels/itemLabel';
 import { findNamedType } from '@/lib/questionImport/labels/wording';
 import { hasBlank, joinTexts, type Line } from '@/lib/questionImport/text/line';
 import { writeRichText } from '@/lib/questionImport/text/writeLines';
@@ -58,8 +59,10 @@ function buildMatchFields(
 function buildWrittenFields(
   draft: Draft,
   marks: number,
-  { namedType }: BuildContext,
+  { namedType, warnings }: BuildContext,
 ): Partial<Question> {
+  if (draft.answers.some(({ lines }) => isOptionLetter(joinTexts(lines))))
+    warnings.add('noOptions');
   const answerKey = writeAnswerKey(draft.answers);
   if (draft.stem.some(hasBlank)) return { type: 'fillBlank', answerKey };
   const isLong = namedType === 'long' || (namedType !== 'short' && marks >= MIN_LONG_ANSWER_MARKS);

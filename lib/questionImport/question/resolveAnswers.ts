@@ -1,5 +1,6 @@
 /** Separates the option or truth value that answers name from the text that stays in the key. */
 import type { Answer } from '@/lib/questionImport/labels/answerLabel';
+import { isOptionLetter } from '@/lib/questionImport/labels/itemLabel';
 import type { Line } from '@/lib/questionImport/text/line';
 import { writeRichText } from '@/lib/questionImport/text/writeLines';
 import { isRichTextEmpty } from '@/lib/richText/traversal';
@@ -10,8 +11,6 @@ export interface ResolvedAnswer<Value> {
   /** What the answer says besides. */
   remainder: Line[];
 }
-
-const LONE_LETTER = /^(?!\d$)\(?\S\)?\.?$/;
 
 /** Writes each of `answers` from a new paragraph. Returns `null` when they have no text. */
 export function writeAnswerKey(answers: Pick<Answer, 'lines'>[]): RichText | null {
@@ -30,7 +29,7 @@ export function resolveAnswers<Value>(
 ): { value: Value | null; answerKey: RichText | null } {
   const results = answers.map(({ lines, isSolution }) => {
     // Working names nothing, except for a sole "Solution: (b)".
-    const isSoleLetter = answers.length === 1 && LONE_LETTER.test(lines[0]?.text ?? '');
+    const isSoleLetter = answers.length === 1 && isOptionLetter(lines[0]?.text ?? '');
     return isSolution && !isSoleLetter ? null : resolveLines(lines);
   });
   const [value = null, ...otherValues] = new Set(

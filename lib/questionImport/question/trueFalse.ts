@@ -34,6 +34,7 @@ const TRUE_FALSE_LABEL = compilePatterns(
     String.raw`^${TRUE_OR_FALSE} ?[:?.–—-](?= *\S)`,
     String.raw`[[(] ?${TRUE_OR_FALSE}\?? ?[\])]\.?`,
     `(?<=^|[.।] )${TRUE_OR_FALSE}[?.]?$`,
+    /(?<=[.।])\s*_$|[[(]\s*_?\s*[\])]$/, // The space for the pupil's T or F
   ],
   'i',
 );

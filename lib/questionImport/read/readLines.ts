@@ -26,7 +26,7 @@ import { parseMarkdownTables } from './markdownTables';
 
 const TAB_INDENT = 4;
 const LINE_END = /\r\n|[\r\n\v\f\u0085\u2028\u2029]/;
-const UNUSUAL_SPACE = /[\u00A0\u2000-\u200A\u202F\u3000]/g;
+const UNUSUAL_SPACE = /[\u00A0\u2000-\u200A\u202F\u3000]|&(?:nb|en|em)sp;/g;
 const INVISIBLE_CHARACTER = /[\u00AD\u200B\u200E\u200F\u2060\uFE0F\uFEFF]/g;
 /** The time and sender that WhatsApp puts before each of several messages. */
 const MESSAGE_PREFIX = compilePatterns(

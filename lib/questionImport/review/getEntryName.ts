@@ -1,6 +1,13 @@
 import { i18n } from '@/lib/i18n';
 import { formatItemName } from '@/lib/paper/screenLabels';
-import type { SplitEntry } from '@/lib/questionImport/entries/entry';
+import type { SectionEntry, SplitEntry } from '@/lib/questionImport/entries/entry';
+
+/** Returns "Attempt any 4", or an empty string for a section with no choice. */
+export function formatChoice({ fields: { attemptCount } }: SectionEntry): string {
+  return attemptCount === null
+    ? ''
+    : i18n.t('questionImport:review.attemptAny', { count: attemptCount });
+}
 
 /** Names `entry` for a screen. `questionNumbers` maps a question's id to its number. */
 export function getEntryName(entry: SplitEntry, questionNumbers: Map<string, number>): string {
@@ -8,7 +15,7 @@ export function getEntryName(entry: SplitEntry, questionNumbers: Map<string, num
     case 'heading':
       return i18n.t('questionImport:review.heading');
     case 'section':
-      return entry.fields.title || i18n.t('questionImport:review.section');
+      return entry.fields.title || formatChoice(entry) || i18n.t('questionImport:review.section');
     case 'directions':
       return formatItemName(null);
     case 'question':

@@ -22,7 +22,7 @@ import {
   parsePunctuatedNumber,
   type QuestionNumber,
 } from '@/lib/questionImport/labels/questionNumber';
-import type { Line } from '@/lib/questionImport/text/line';
+import { hasText, type Line } from '@/lib/questionImport/text/line';
 
 function replaceEntry(
   entries: SplitEntry[],
@@ -70,7 +70,7 @@ export function mergeEntries(
   const addedLines = (
     joinsDirections && source ? removeQuestionLabel(source) : getEntryLines(second)
   )
-    .filter(({ text }) => text !== '')
+    .filter(hasText)
     // The role ends an answer above, which would otherwise take these lines.
     .map((line, index): Line => (index === 0 ? { ...line, role: 'merged' } : line));
   const lines = [...getEntryLines(first), ...addedLines];
@@ -171,6 +171,16 @@ export function applyOverrides(
       id,
     ),
   );
+}
+
+/** Makes a question's options its parts, or its parts its options. */
+export function switchListKind(
+  entries: SplitEntry[],
+  entry: QuestionEntry,
+  generateId: GenerateId,
+): SplitEntry[] {
+  const listKind = entry.question.options.length > 0 ? 'parts' : 'options';
+  return applyOverrides(entries, new Set([entry.id]), { listKind, type: undefined }, generateId);
 }
 
 export function setTopic(

@@ -1,12 +1,12 @@
 import { calculateSectionMarks, sumMarks } from '@/lib/paper/marks';
-import { createEmptySection, type Section } from '@/lib/paper/paper';
+import { assembleSections } from '@/lib/questionImport/entries/assembleSections';
 import {
+  getPaperDetails,
   isEntryFlagged,
   listQuestionEntries,
-  type PaperDetails,
   type SplitEntry,
 } from '@/lib/questionImport/entries/entry';
-import { mentionsChoice } from '@/lib/questionImport/labels/choice';
+import { mentionsChoice } from '@/lib/questionImport/instructions/sectionChoices';
 import { joinTexts } from '@/lib/questionImport/text/line';
 
 export interface EntrySummary {
@@ -19,24 +19,6 @@ export interface EntrySummary {
   marksBySectionId: Map<string, number>;
   flaggedIds: Set<string>;
   unmarkedIds: Set<string>;
-}
-
-/** The id of the section that holds the entries before the first section heading. */
-export const LEADING_SECTION_ID = 'leading';
-
-export function assembleSections(entries: SplitEntry[]): Section[] {
-  const sections = [createEmptySection(() => LEADING_SECTION_ID)];
-  for (const entry of entries) {
-    const { kind, id } = entry;
-    if (kind === 'section') sections.push(createEmptySection(() => id, entry.fields));
-    if (kind === 'question') sections.at(-1)?.items.push(entry.question);
-    if (kind === 'directions') sections.at(-1)?.items.push({ kind, id, content: entry.content });
-  }
-  return sections.filter(({ id, items }) => id !== LEADING_SECTION_ID || items.length > 0);
-}
-
-export function getPaperDetails(entries: SplitEntry[]): PaperDetails {
-  return entries.find((entry) => entry.kind === 'heading')?.details ?? {};
 }
 
 function hasUnappliedChoice(entries: SplitEntry[]): boolean {

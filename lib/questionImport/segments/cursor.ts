@@ -1,3 +1,4 @@
+import type { ItemLabel } from '@/lib/questionImport/labels/itemLabel';
 import { WORD_PATTERN } from '@/lib/questionImport/labels/questionNumber';
 import { extractMarks, removeMarks } from '@/lib/questionImport/labels/statedMarks';
 import { endsSentence } from '@/lib/questionImport/text/sentences';
@@ -16,6 +17,9 @@ interface InnerNumber {
 /** What has been read of the question that is still open. */
 export interface OpenQuestion {
   segment: Segment;
+  /** The B of a section that is headed "B. Write the plurals". */
+  sectionItem: ItemLabel | null;
+  lastItem: ItemLabel | null;
   hasItems: boolean;
   hasAnswer: boolean;
   innerNumber: InnerNumber | null;
@@ -40,8 +44,15 @@ export function createCursor(
   return { rows, index, row, previous: rows[index - 1], next: rows[index + 1], question };
 }
 
-export function openQuestion(segment: Segment): OpenQuestion {
-  return { segment, hasItems: false, hasAnswer: false, innerNumber: null };
+export function openQuestion(segment: Segment, sectionItem: ItemLabel | null): OpenQuestion {
+  return {
+    segment,
+    sectionItem,
+    lastItem: null,
+    hasItems: false,
+    hasAnswer: false,
+    innerNumber: null,
+  };
 }
 
 /** A row may hold several numbers of the list: "1) 4  2) 8". */
@@ -62,6 +73,7 @@ export function recordRow(question: OpenQuestion, row: Row): void {
   if (innerNumber) question.innerNumber = innerNumber;
   else if (question.innerNumber && (row.item || row.hasAnswer))
     question.innerNumber.isInterrupted = true;
+  question.lastItem = row.item ?? question.lastItem;
   question.hasItems ||= row.hasInlineItems || (!isFirstRow && row.item !== null);
   question.hasAnswer ||= row.hasAnswer;
 }

@@ -1,22 +1,27 @@
 /** A section with no question would not print, so its text must become something else. */
+import { parseItemLabel, removeItemLabel } from '@/lib/questionImport/labels/itemLabel';
 import { isPrompt } from '@/lib/questionImport/labels/wording';
 import { sliceLine, type Line } from '@/lib/questionImport/text/line';
 
-import { createRow } from './row';
 import { createSegment, MAX_SECTION_LINE_COUNT, type Segment } from './segment';
 
-/** Returns `null` unless the section's own text asks something, as in "IV. Write an essay". */
-function splitOffQuestion(
-  [title, ...otherLines]: Line[],
-  hasDirections: boolean,
-): Segment[] | null {
+/** Makes "IV. Write an essay" a section "IV." that holds the question "Write an essay". */
+export function splitOffLetter(lines: Line[]): [Segment, Segment] {
+  const titleLines = lines.slice(0, 1);
+  const letterLines = titleLines.map((title) =>
+    sliceLine(title, 0, parseItemLabel(title.text)?.end ?? 0),
+  );
+  return [
+    createSegment('section', letterLines),
+    createSegment('question', [...titleLines.map(removeItemLabel), ...lines.slice(1)]),
+  ];
+}
+
+/** Returns `null` unless the section's own text asks something. */
+function splitOffQuestion(lines: Line[], hasDirections: boolean): Segment[] | null {
+  const [title, ...otherLines] = lines;
   if (!title) return null;
-  const { item } = createRow(title);
-  if (item)
-    return [
-      createSegment('section', [sliceLine(title, 0, item.end)]),
-      createSegment('question', [sliceLine(title, item.end), ...otherLines]),
-    ];
+  if (parseItemLabel(title.text)) return splitOffLetter(lines);
   if (!hasDirections && !otherLines.some(isPrompt)) return null;
   return [createSegment('section', [title]), createSegment('question', otherLines)];
 }

@@ -1,15 +1,24 @@
 /** Finds where a section starts. */
+import { isNextItem, type ItemLabel } from '@/lib/questionImport/labels/itemLabel';
 import { isTaskHeading } from '@/lib/questionImport/labels/sectionLabel';
-import { extractHeadingMarks } from '@/lib/questionImport/labels/statedMarks';
-import { measureInstructionsHeading } from '@/lib/questionImport/labels/wording';
+import { extractHeadingMarks, removeMarks } from '@/lib/questionImport/labels/statedMarks';
+import { isCommand, measureInstructionsHeading } from '@/lib/questionImport/labels/wording';
 import { isEmphasized } from '@/lib/questionImport/text/emphasis';
 import { hasText, type Line } from '@/lib/questionImport/text/line';
 import { endsSentence } from '@/lib/questionImport/text/sentences';
+import type { NumberStyle } from '@/lib/richText/types';
 
 import { expectsStem, type Cursor, type OpenQuestion } from './cursor';
 import { couldBeNextQuestion } from './numbering';
-import { getRowContent, isUnlabeled, listUnlabeledRows, type Row } from './row';
+import {
+  getRowContent,
+  isFirstLetteredItem,
+  isUnlabeled,
+  listUnlabeledRows,
+  type Row,
+} from './row';
 
+const HEADING_STYLES: NumberStyle[] = ['upperAlpha', 'upperRoman', 'devanagariAlpha'];
 const MAX_TITLE_LENGTH = 60;
 /** How many lines may come between an unlabelled heading and its first question. */
 const MAX_NOTE_COUNT = 2;
@@ -18,13 +27,29 @@ const QUESTION_CONTENT = /[_?]|: ?\S/;
 const CONTINUATION_START = /^[a-z(•]/;
 const TRUE_FALSE_START = /^(?:true|सत्य)/i;
 
+/** True for the first lettered heading, and for the letter after the open section's. */
+function hasNextHeadingLetter(item: ItemLabel, question: OpenQuestion | null): boolean {
+  if (!question) return item.value === 1;
+  const { sectionItem, lastItem } = question;
+  if (!sectionItem || (lastItem && isNextItem(lastItem, item))) return false;
+  return isNextItem(sectionItem, item) && item.pattern === sectionItem.pattern;
+}
+
 /** A heading with a letter or a Roman numeral: "II. Fill in the blanks". */
-function isLetteredHeading({ row, next }: Cursor): boolean {
+function isLetteredHeading({ row, next, question }: Cursor): boolean {
   const { item, line } = row;
-  const isTask = isTaskHeading(getRowContent(row).text);
-  if (item?.style === 'upperAlpha') return isTask && Boolean(next?.number);
-  if (item?.style !== 'upperRoman') return false;
-  return isTask || (item.pattern === '%.' && line.followsGap && extractHeadingMarks(line) !== null);
+  if (!item || !HEADING_STYLES.includes(item.style)) return false;
+  const { text } = removeMarks(getRowContent(row));
+  const hasMarks = extractHeadingMarks(line) !== null;
+  // "B. Write the answer" may also be an option.
+  const hasContent =
+    couldBeNextQuestion(next, question) ||
+    (question !== null && (hasMarks || item.style === 'upperRoman' || isFirstLetteredItem(next)));
+  if (hasNextHeadingLetter(item, question) && hasContent && (isCommand(text) || hasMarks))
+    return true;
+  if (item.style === 'upperRoman')
+    return isTaskHeading(text) || (item.pattern === '%.' && line.followsGap && hasMarks);
+  return item.style === 'upperAlpha' && isTaskHeading(text) && Boolean(next?.number);
 }
 
 function namesTask({ text }: Line): boolean {

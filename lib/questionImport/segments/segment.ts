@@ -16,6 +16,22 @@ export interface Segment {
   warnings: EntryWarning[];
 }
 
+/** A section's heading with the segments under it. */
+export interface SectionGroup {
+  /** Empty for what comes before the first section. */
+  titleLines: Line[];
+  segments: Segment[];
+}
+
+export function groupBySection(segments: Segment[]): SectionGroup[] {
+  const groups: SectionGroup[] = [{ titleLines: [], segments: [] }];
+  for (const segment of segments) {
+    if (segment.kind === 'section') groups.push({ titleLines: segment.lines, segments: [] });
+    else groups.at(-1)?.segments.push(segment);
+  }
+  return groups.filter((group) => group.titleLines.length + group.segments.length > 0);
+}
+
 export function createSegment(
   kind: Segment['kind'],
   lines: Line[] = [],

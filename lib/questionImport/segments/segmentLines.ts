@@ -1,7 +1,8 @@
 /** Stage 3: groups lines into a heading, sections, directions and questions. */
 import { assignKeyEntries } from '@/lib/questionImport/answerKey/assignKeyEntries';
 import { readAnswerKey } from '@/lib/questionImport/answerKey/readAnswerKey';
-import { extractMarks } from '@/lib/questionImport/labels/statedMarks';
+import type { ItemLabel } from '@/lib/questionImport/labels/itemLabel';
+import { extractMarks, parseMarksEach } from '@/lib/questionImport/labels/statedMarks';
 import { isInstruction, isPrompt } from '@/lib/questionImport/labels/wording';
 import { assertQuestionCount } from '@/lib/questionImport/limits';
 import { isPlainText, type Line } from '@/lib/questionImport/text/line';
@@ -9,6 +10,7 @@ import { isPlainText, type Line } from '@/lib/questionImport/text/line';
 import { createCursor, openQuestion, recordRow, type Cursor, type OpenQuestion } from './cursor';
 import { startsDirections } from './directionsStart';
 import { resolveEmptySections } from './emptySections';
+import { joinMatchRows } from './matchSections';
 import { startsNumberedQuestion } from './numbering';
 import { findBodyStart } from './preamble';
 import { createRows, type Row } from './row';
@@ -37,11 +39,13 @@ function startSegment(cursor: Cursor, current: Segment | null): Segment | null {
     const isSubtitle = current && !question && !row.section && !row.item;
     return isSubtitle ? null : createSegment('section');
   }
+  const isNote = current?.kind === 'section' && isSectionNote(row, current);
+  if (isNote && parseMarksEach(row.line.text) && !row.hasAnswer) return null;
   if (startsDirections(cursor)) return directions ? null : createSegment('directions');
   if (startsUnnumberedQuestion(cursor)) return createSegment('question');
   // Directions print in full, so text that turns out to have an answer is a question.
   if (row.hasAnswer && !question) return createSegment('question', directions?.lines.splice(0));
-  const needsDirections = !current || (current.kind === 'section' && !isSectionNote(row, current));
+  const needsDirections = !current || (current.kind === 'section' && !isNote);
   return needsDirections ? createSegment('directions') : null;
 }
 
@@ -49,6 +53,7 @@ function segmentBody(rows: Row[], startIndex: number): Segment[] {
   const segments: Segment[] = [];
   let current: Segment | null = null;
   let question: OpenQuestion | null = null;
+  let sectionItem: ItemLabel | null = null;
   let questionCount = 0;
   let resumeIndex = startIndex;
 
@@ -66,7 +71,8 @@ function segmentBody(rows: Row[], startIndex: number): Segment[] {
     if (segment) {
       segments.push(segment);
       current = segment;
-      question = isQuestionSegment(segment) ? openQuestion(segment) : null;
+      if (segment.kind === 'section') sectionItem = row.item;
+      question = isQuestionSegment(segment) ? openQuestion(segment, sectionItem) : null;
       if (question) assertQuestionCount(++questionCount);
     }
     if (question) recordRow(question, row);
@@ -96,5 +102,5 @@ export function segmentLines(lines: Line[]): Segment[] {
     ...segmentBody(rows, bodyStart),
   ].filter((segment) => segment.lines.length > 0);
   flagNumbers(segments.filter(isQuestionSegment));
-  return resolveEmptySections(segments);
+  return resolveEmptySections(joinMatchRows(segments));
 }

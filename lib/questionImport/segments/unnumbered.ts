@@ -6,7 +6,11 @@ import {
   isPrompt,
   measureInstructionsHeading,
 } from '@/lib/questionImport/labels/wording';
-import { continuesSentence, startsInUpperCase } from '@/lib/questionImport/text/sentences';
+import {
+  continuesSentence,
+  startsInLowerCase,
+  startsInUpperCase,
+} from '@/lib/questionImport/text/sentences';
 
 import { followsCompleteRow, type Cursor, type OpenQuestion } from './cursor';
 import { hasPrompt, hasPunctuatedNumber, isUnlabeled, listUnlabeledRows, type Row } from './row';
@@ -52,8 +56,12 @@ function fillsNumberGap({ rows, index, row }: Cursor): boolean {
 }
 
 function startsFirstQuestion(cursor: Cursor): boolean {
-  const { line, nextNumbered } = cursor.row;
+  const { row, previous } = cursor;
+  const { line, nextNumbered } = row;
   const { text } = line;
+  const endsInstruction =
+    previous?.item && startsInLowerCase(line) && continuesSentence(previous.line, line);
+  if (endsInstruction) return false;
   if (isInstruction(text) || measureInstructionsHeading(text) > 0) return false;
   if (NAME_FIELD.test(text) || isClosingRemark(text)) return false;
   if (fillsNumberGap(cursor)) return true;

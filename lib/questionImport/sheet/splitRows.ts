@@ -13,7 +13,7 @@ import {
   createQuestionSource,
 } from '@/lib/questionImport/entries/questionEntry';
 import { buildSectionEntry } from '@/lib/questionImport/entries/sectionEntry';
-import { parseChoice } from '@/lib/questionImport/labels/choice';
+import { parseChoice } from '@/lib/questionImport/instructions/questionChoice';
 import { parseQuestionNumber } from '@/lib/questionImport/labels/questionNumber';
 import { parseSectionLabel } from '@/lib/questionImport/labels/sectionLabel';
 import { assertQuestionCount, assertTextSize } from '@/lib/questionImport/limits';
@@ -105,7 +105,7 @@ export function splitRows(
       const context = {
         questionCount: 0,
         restartsNumbering: false,
-        headingLines: [],
+        instructions: '',
         choice: parseChoice(joinTexts(lines)),
       };
       entries.push(buildSectionEntry(lines, context, generateId));

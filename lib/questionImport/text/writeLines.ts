@@ -4,10 +4,17 @@ import { createParagraph, createRichText, createText } from '@/lib/richText/buil
 import { getPlainText } from '@/lib/richText/traversal';
 import type { BlockNode, InlineNode, RichText } from '@/lib/richText/types';
 
-import { hasText, type Line } from './line';
+import { hasText, sliceNodes, type Line } from './line';
 import { continuesSentence, isDisplayed } from './sentences';
 
 type Paragraph = [Line, ...Line[]];
+
+const CLOSING_HYPHEN = /[a-z]{2}-$/;
+/** "two- and three-digit" is not one word. */
+const WORD_CONTINUATION = /^(?!and |or )[a-z]{2}/;
+/** Only before these is a hyphen surely the page's: "settle-ment", but "well-known". */
+const SUFFIX =
+  /^(?:[ts]ion|ment|ture|[a-z]?ity|[a-z]?ous|[ae]nce|tive|cal|ing|ness|ly|[gnstvz]?ed)s?\b/;
 
 function haveSameEmphasis(left: InlineNode, right: InlineNode): boolean {
   return left.marks === right.marks || JSON.stringify(left.marks) === JSON.stringify(right.marks);
@@ -32,21 +39,19 @@ function normalizeSpaces(node: InlineNode): InlineNode[] {
     .map((text) => (text === '\t' ? { type: 'tab' } : { ...node, text }));
 }
 
-/** The hyphen stays, as "well-known" and "den-sity" cannot be told apart. */
-function breaksWord(previous: Line, line: Line): boolean {
-  return /[a-z]{2}-$/.test(previous.text.slice(-3)) && /^(?!and |or )[a-z]{2}/.test(line.text);
+/** Returns the nodes of `line` with what joins it to `nextLine`. */
+function joinToNextLine(line: Line, nextLine: Line | undefined): InlineNode[] {
+  if (!nextLine) return line.nodes;
+  const breaksWord =
+    CLOSING_HYPHEN.test(line.text.slice(-3)) && WORD_CONTINUATION.test(nextLine.text);
+  if (!breaksWord) return [...line.nodes, createText(' ')];
+  return SUFFIX.test(nextLine.text) ? sliceNodes(line, 0, line.text.length - 1) : line.nodes;
 }
 
-function buildBlock([firstLine, ...otherLines]: Paragraph): BlockNode {
+function buildBlock(lines: Paragraph): BlockNode {
+  const [firstLine] = lines;
   if (firstLine.block) return firstLine.block;
-  const nodes = [
-    ...firstLine.nodes,
-    ...otherLines.flatMap((line, index) =>
-      breaksWord(otherLines[index - 1] ?? firstLine, line)
-        ? line.nodes
-        : [createText(' '), ...line.nodes],
-    ),
-  ];
+  const nodes = lines.flatMap((line, index) => joinToNextLine(line, lines[index + 1]));
   const align = (isDisplayed(firstLine) && firstLine.align) || 'start';
   return createParagraph(mergeTextNodes(nodes).flatMap(normalizeSpaces), { align });
 }

@@ -4,7 +4,12 @@ import {
   parseAnswerLabel,
   type AnswerLabel,
 } from '@/lib/questionImport/labels/answerLabel';
-import { isNextItem, parseItemLabel, removeItemLabel } from '@/lib/questionImport/labels/itemLabel';
+import {
+  isNextItem,
+  isOptionLetter,
+  parseItemLabel,
+  removeItemLabel,
+} from '@/lib/questionImport/labels/itemLabel';
 import { isOnlyMarks } from '@/lib/questionImport/labels/statedMarks';
 import { isPrompt, isSeparator } from '@/lib/questionImport/labels/wording';
 import { hasText, sliceLine, type Line } from '@/lib/questionImport/text/line';
@@ -24,7 +29,6 @@ const SHORT_ANSWER_LABEL = /^A(?:\d+ ?[.:)]|[:.)](?= (?![A-Z]\.)))/;
 const SIBLING_LABEL = /(?:^|[\s(*])[BbCR][.:)]/;
 /** Without the word, "[2]" under an answer may be part of it. */
 const WORDED_MARKS = /^\W?(?:marks|\S+ marks?\W?$)/i;
-const OPTION_LETTER = /^\(?[a-e]\)?$/i;
 
 function createLabel(length: number): AnswerLabel {
   return { start: 0, end: length, isSolution: false, isBracketed: false };
@@ -74,7 +78,7 @@ export function endsAnswer(tokenizer: Tokenizer, line: Line, index: number): boo
   if (lastLabel) return isNextItem(lastLabel, label);
   // The answer's letter may come before the options.
   const startsOptions = lastLabels.size === 0 && label.value === 1;
-  return startsOptions && OPTION_LETTER.test(openAnswer?.lines.at(-1)?.text ?? '');
+  return startsOptions && isOptionLetter(openAnswer?.lines.at(-1)?.text ?? '');
 }
 
 export function findAnswerLabels(tokenizer: Tokenizer, line: Line, index: number): AnswerLabel[] {

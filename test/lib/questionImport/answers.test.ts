@@ -17,6 +17,7 @@ test.each([
   '\nThe correct answer is b.',
   '\nAns: venus',
   '\n[उत्तर :- B]',
+  '\nउत्तर 👉 Venus',
   ' Ans: b',
   '\n(b) Venus',
 ])('takes %j as the correct option', (answer) => {
@@ -166,6 +167,12 @@ test.each([
     { options: OPTIONS, answerIndex: 1, key: null },
     { stem: 'Which is hottest?', options: OPTIONS, answerIndex: 3, key: null },
   ]);
+});
+
+test('applies a key whose answers are in a row under their numbers', () => {
+  const questions = readQuestions(...[1, 2, 3].map(createMcq), 'Que. 1 2 3', 'Ans. b d a');
+
+  expect(questions.map(({ answerIndex }) => answerIndex)).toEqual([1, 3, 0]);
 });
 
 const RESTARTING_PAPER = ['Section A', createMcq(1), 'Section B', createMcq(1), 'Answer key'];

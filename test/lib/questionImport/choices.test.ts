@@ -1,4 +1,6 @@
-import { assembleSections, summarizeEntries } from '@/lib/questionImport/review/summarizeEntries';
+import { assembleSections } from '@/lib/questionImport/entries/assembleSections';
+import { summarizeEntries } from '@/lib/questionImport/review/summarizeEntries';
+import { getPlainText } from '@/lib/richText/traversal';
 import { splitLines } from '@/test/support/questionImport';
 
 const FIRST_QUESTION = '1. Define mass. [4]';
@@ -45,6 +47,7 @@ test("gives the questions after a section's compulsory one a section of their ow
 
 test.each([
   'Attempt all questions from Section A and any two questions from Section B.',
+  'Note: Answer all questions in Section A and any two in Section B.',
   'Note: Answer any two questions from each section.',
   'Instructions:\n1. Section B has 4 questions. Attempt any 2 questions.',
 ])('applies the general instruction %j to its section', (instructions) => {
@@ -76,8 +79,73 @@ test.each([
   });
 });
 
-test('reports a choice that spans sections as not applied', () => {
-  expect(summarizeEntries(splitTwoSections('Attempt any two questions.')).hasUnappliedChoice).toBe(
-    true,
-  );
+describe('a choice that spans sections', () => {
+  const SECTION_A = `Section A\n${FIRST_QUESTION}`;
+  const SECTION_B = 'Section B\n2. Why? [10]\n3. How? [10]';
+  const SECTION_C = 'Section C\nDraw diagrams.\n4. When? [10]\n5. Where? [10]';
+
+  test.each([
+    'Section A is compulsory. Attempt any three questions from Sections B and C.',
+    'Attempt all questions from Section A and any three from Section B and Section C.',
+    'attempt any three from sections b & c',
+    'Section A is compulsory. Answer any three questions from the remaining sections.',
+    'Section A is compulsory. Attempt three questions more, with at least one from each section.',
+    'Attempt any two questions from Section B and one from Section C.',
+  ])('counts three of the optional questions under %j', (instructions) => {
+    const entries = splitLines(`Note: ${instructions}`, SECTION_A, SECTION_B, SECTION_C);
+
+    expect(summarizeEntries(entries)).toMatchObject({ totalMarks: 34, hasUnappliedChoice: false });
+  });
+
+  test('is read from the heading of its first section', () => {
+    const sectionB = SECTION_B.replace(
+      '\n',
+      '\nAnswer any three questions from Sections B and C.\n',
+    );
+
+    expect(summarizeEntries(splitLines(SECTION_A, sectionB, SECTION_C)).totalMarks).toBe(34);
+  });
+
+  test('is read in Hindi', () => {
+    const entries = splitLines(
+      'निर्देश: खंड क और ख में से किन्हीं दो प्रश्नों के उत्तर दीजिए।',
+      'खंड क\n1. क्यों? [5]\n2. कब? [5]\nखंड ख\n3. कैसे? [5]',
+    );
+
+    expect(summarizeEntries(entries).totalMarks).toBe(10);
+  });
+
+  test('makes one section that keeps each heading as directions', () => {
+    const [{ attemptCount, items }] = assembleSections(
+      splitLines('Note: Attempt any three questions.', SECTION_B, SECTION_C),
+    );
+
+    expect(attemptCount).toBe(3);
+    expect(items.map(({ content, stem }) => getPlainText(content ?? stem))).toEqual([
+      'SECTION B',
+      'Why?',
+      'How?',
+      'SECTION C\nDraw diagrams.',
+      'When?',
+      'Where?',
+    ]);
+  });
+
+  test('gives the sections back when the teacher leaves the choice out', () => {
+    const entries = splitLines('Note: Attempt any three questions.', SECTION_B, SECTION_C);
+
+    const sections = assembleSections(entries.filter(({ fields }) => !fields?.attemptCount));
+
+    expect(sections.map(({ title }) => title)).toEqual(['Section B', 'Section C']);
+  });
+
+  test('is not read from a choice within one question', () => {
+    const entries = splitLines(
+      'Note: In question 3, attempt any two of the topics.',
+      SECTION_B,
+      SECTION_C,
+    );
+
+    expect(summarizeEntries(entries).totalMarks).toBe(40);
+  });
 });

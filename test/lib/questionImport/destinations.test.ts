@@ -30,6 +30,19 @@ test('appends questions without a heading to the target section', () => {
   expect(countItems(addText(paper, '1. Why?\n2. How?'))).toEqual([['Section A', 3]]);
 });
 
+test("gives written questions the answer lines of a worksheet's section", () => {
+  const questionDefaults = {
+    type: 'short',
+    marks: 1,
+    answerSpace: { style: 'lines', heightPt: 60 },
+  };
+  const paper = createPaper({ sections: [createSection({ questionDefaults })] });
+
+  const [{ items }] = addText(paper, '1. Why?\n2. Which? (a) x (b) y').sections;
+
+  expect(items.map(({ answerSpace }) => answerSpace.style)).toEqual(['lines', 'none']);
+});
+
 test('fills an empty section of the same letter and appends the others', () => {
   expect(countItems(addText(createPaper({ sections: [createSection()] }), TWO_SECTIONS))).toEqual([
     ['Section A', 1],

@@ -19,8 +19,17 @@ test.each([
   ]);
 });
 
+test.each(['- (2)', '(2m)', '2marks'])(
+  'reads %j as marks after a stem with no full stop',
+  (label) => {
+    expect(readQuestions(`1. Define mass ${label}`)[0].marks).toBe(2);
+  },
+);
+
 test.each([
   'Find f(2)',
+  'Simplify 5x - (2)',
+  'Round off the number. 7',
   'Solve for x in [0, 2]',
   'Name the winner. [2019]',
   'Ravi scored 20 marks',
@@ -43,6 +52,8 @@ test.each([
   ['Define these. [1+2+3]', [1, 2, 3]],
   ['Define these. (2 × 3 = 6)', [2, 2, 2]],
   ['Define any two: [6]', [3, 3, 3]],
+  ['Give the units of any two quantities: [6]', [3, 3, 3]],
+  ['किन्हीं दो शब्दों का अर्थ लिखिए। [6]', [3, 3, 3]],
 ])('shares the marks of %j among its parts', (leadIn, partMarks) => {
   const [{ question }] = readQuestions(`1. ${leadIn}`, '(a) mass', '(b) work', '(c) power');
 
@@ -71,6 +82,33 @@ test.each([
   expect(
     summarizeEntries(splitLines(heading, '1. Define mass.', '2. Define work.', '3. Define power.')),
   ).toMatchObject({ questionCount: 3, totalMarks });
+});
+
+test.each([
+  'Section A\nQuestion numbers 1 to 2 carry 2 marks each. Questions 3 to 4 carry 5 marks each.',
+  'Instructions: Questions 1 to 2 carry two marks each, and questions 3-4 carry five marks each.',
+  'Instructions:\n1. Q.1 and Q.2 are of 2 marks each.\n2. Q.3 is of 5 marks.',
+  'निर्देश: प्रश्न 1 से 2 तक प्रत्येक 2 अंक का है। प्रश्न 3 से 4 तक 5-5 अंक के हैं।',
+])('gives questions the marks of their range under %j', (instructions) => {
+  const questions = readQuestions(instructions, 'Q1. Why?', 'Q2. How?', 'Q3. When?');
+
+  expect(questions.map(({ marks }) => marks)).toEqual([2, 2, 5]);
+});
+
+test('gives each section its marks from a sentence about several', () => {
+  const questions = readQuestions(
+    'Note: Section A has questions of 2 marks each and Section B has questions of 5 marks each.',
+    'Section A\n1. Why?\nSection B\n2. How?',
+  );
+
+  expect(questions.map(({ marks }) => marks)).toEqual([2, 5]);
+});
+
+test.each([
+  'There is an internal choice in two questions of 3 marks each.',
+  'Questions 1 to 2 have four parts of 3 marks each.',
+])('takes no marks from the instruction %j', (instruction) => {
+  expect(readQuestions(`Note: ${instruction}`, '1. Why?')[0].marks).toBeNull();
 });
 
 test('reports a total that differs from the maximum marks', () => {

@@ -1,5 +1,6 @@
 import { TYPED_PAPER } from '@/dev/files/sampleQuestions';
-import { assembleSections, getPaperDetails } from '@/lib/questionImport/review/summarizeEntries';
+import { assembleSections } from '@/lib/questionImport/entries/assembleSections';
+import { getPaperDetails } from '@/lib/questionImport/entries/entry';
 import { getPlainText } from '@/lib/richText/traversal';
 import { listStems, splitLines } from '@/test/support/questionImport';
 
@@ -11,6 +12,20 @@ test('reads the details of a heading', () => {
     subject: 'Mathematics',
     durationMin: 40,
     targetMarks: 14,
+  });
+});
+
+test('reads an unlabelled subject and the academic year', () => {
+  const entries = splitLines(
+    'Sample Paper',
+    'Session 2026-27',
+    'Mathematics Standard (041)',
+    '1. Why?',
+  );
+
+  expect(getPaperDetails(entries)).toEqual({
+    examTitle: 'Sample Paper, Session 2026-27',
+    subject: 'Mathematics Standard (041)',
   });
 });
 
@@ -28,6 +43,7 @@ test.each([
   'सामान्य निर्देश\n1. साफ़ लिखिए।\n2. सभी प्रश्न अनिवार्य हैं।',
   'Instructions:\n(i) Use a blue pen.\n(ii) Show your working.',
   'Instructions: Use a blue pen.',
+  'Instructions:\n(i) Write the code on the\nanswer-book at once.',
   'N.B.: (1) Use a blue pen.\n(2) Draw diagrams.',
 ])('finds no question in %j', (instructions) => {
   expect(listStems(splitLines(instructions, '1. Define mass.', '2. Define work.'))).toEqual([
@@ -41,6 +57,7 @@ test.each([
   ['Part I', 'Part II'],
   ['खंड क', 'खंड ख'],
   ['I. Answer briefly', 'II. Answer in detail'],
+  ['A. Write the plurals', 'B. Give the opposites'],
   ['Short answer questions', 'Long answer questions'],
 ])('starts sections at %s and %s, where numbers restart', (first, second) => {
   expect(

@@ -40,6 +40,15 @@ const STARTS = [
   '- ',
   '## ',
   '2.5 ',
+  '2.6 ',
+  '1 ',
+  '2 ',
+  '3 ',
+  'A/ ',
+  'B/ ',
+  'l. ',
+  'C. Match the following ',
+  'Note: Answer any two from Sections A and B. ',
 ];
 const MIDDLES = [
   '@',

@@ -52,7 +52,7 @@ describe('in a paper', () => {
     await pasteText(await openInPaper(), `Annual exam\nSubject: Physics\n${TWO_QUESTIONS}`);
 
     expect(
-      await screen.findByText('Not added, as your paper has its own: Annual exam'),
+      await screen.findByText('Your paper keeps its own details. Not added: Annual exam'),
     ).toBeOnTheScreen();
   });
 
@@ -89,6 +89,66 @@ describe('in a paper', () => {
       getPaperQuestions(await app.readSavedPaper()),
       await searchBankStems(app.database),
     ]).toEqual([[], []]);
+  });
+});
+
+describe('in the review', () => {
+  const UNCLEAR_MCQ = '3. Which is odd? (a) 2 (b) 3\nAns: a or b';
+
+  test('shows only the flagged questions while "to check" is on', async () => {
+    await pasteText(await openInBank(), `${TWO_QUESTIONS}\n${UNCLEAR_MCQ}`);
+
+    await pressControl('1 to check', 'switch');
+
+    expect(screen.getByText('Which is odd?')).toBeOnTheScreen();
+    expect(screen.queryByText('Define mass.')).toBeNull();
+  });
+
+  test('chooses an unclear answer from its warning', async () => {
+    const app = await openInPaper();
+    await pasteText(app, UNCLEAR_MCQ);
+
+    await pressControl('Choose');
+    await pressControl(/3$/, 'radio');
+    await pressControl('Add 1 question');
+
+    const [{ options, correctOptionId }] = getPaperQuestions(await app.readSavedPaper());
+    expect(correctOptionId).toBe(options[1].id);
+  });
+
+  test('makes doubtful options parts from their warning', async () => {
+    await pasteText(await openInBank(), '1. Simplify: (a) 2x+x (b) 3y-y (c) 4z+z (d) 5w-w');
+
+    await pressControl('Make parts');
+
+    expect(screen.getByText(/^4 parts/)).toBeOnTheScreen();
+  });
+
+  test("leaves out a chat assistant's remark from its warning", async () => {
+    await pasteText(await openInBank(), `Sure! Here you are:\n${TWO_QUESTIONS}`);
+
+    await pressControl('Leave out');
+
+    expect(screen.queryByText('Sure! Here you are:')).toBeNull();
+  });
+
+  test('sets the marks of only the questions that have none', async () => {
+    await pasteText(await openInBank(), `${TWO_QUESTIONS} [5]`);
+
+    await pressControl('Set marks');
+    await enterText('Marks for each question', '2');
+    await pressControl('Apply');
+
+    expect(await screen.findByLabelText('7 marks')).toBeOnTheScreen();
+  });
+
+  test('offers the last question back once everything is left out', async () => {
+    await pasteText(await openInBank(), '1. Define mass.');
+    await chooseMenuItem('Question 1', 'Leave out');
+
+    await pressControl('Bring it back');
+
+    expect(await screen.findByText('Define mass.')).toBeOnTheScreen();
   });
 });
 
