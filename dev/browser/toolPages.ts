@@ -2,6 +2,19 @@ import type { Page } from '@playwright/test';
 
 import { openApp, tapButton } from './appPage';
 
+const READ_DELAY_MS = 1500;
+
+/** The browser's file store reads through `fetch`. */
+export function delayFileReads(page: Page): Promise<void> {
+  return page.evaluate((delayMs) => {
+    const fetchOriginal = globalThis.fetch;
+    globalThis.fetch = async (input) => {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      return fetchOriginal(input);
+    };
+  }, READ_DELAY_MS);
+}
+
 /** Opens a file from the reader's list, with the generic MIME type that chat apps give. */
 export async function pickReaderFile(
   page: Page,

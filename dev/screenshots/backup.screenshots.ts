@@ -2,24 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { openApp, tapButton } from '@/dev/browser/appPage';
 import { downloadBackup, openBackupFromTabs, pickBackup } from '@/dev/browser/backupPage';
+import { delayFileReads } from '@/dev/browser/toolPages';
 
 import type { ScreenshotScenarios } from './scenario';
 
-const READ_DELAY_MS = 700;
-
 function waitForHeading(page: Page, name: string): Promise<void> {
   return page.getByRole('heading', { name, exact: true }).waitFor();
-}
-
-/** The browser's file store reads through `fetch`. */
-function delayFileReads(page: Page): Promise<void> {
-  return page.evaluate((delayMs) => {
-    const fetchOriginal = globalThis.fetch;
-    globalThis.fetch = async (input) => {
-      await new Promise((resolve) => setTimeout(resolve, delayMs));
-      return fetchOriginal(input);
-    };
-  }, READ_DELAY_MS);
 }
 
 export const scenarios: ScreenshotScenarios = {

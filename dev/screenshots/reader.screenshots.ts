@@ -13,7 +13,7 @@ import {
 } from 'docx';
 
 import { openApp, tapButton } from '@/dev/browser/appPage';
-import { pickReaderFile, searchPdf } from '@/dev/browser/toolPages';
+import { delayFileReads, pickReaderFile, searchPdf } from '@/dev/browser/toolPages';
 import {
   createFilteredWorkbook,
   createPresentation,
@@ -90,6 +90,15 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('reader-pdf-password-wrong');
   },
 
+  loading: async (page, captureScreenshot) => {
+    await openApp(page, { path: '/files' });
+    await delayFileReads(page);
+    await pickReaderFile(page, 'Light.pdf', createSamplePdf(NOTES_PAGES));
+    await captureScreenshot('reader-opening');
+    await searchPdf(page, 'mirror');
+    await captureScreenshot('reader-pdf-extracting');
+  },
+
   office: async (page, captureScreenshot) => {
     async function captureFile(
       screenshotName: string,
@@ -112,7 +121,7 @@ export const scenarios: ScreenshotScenarios = {
     await pickReaderFile(page, 'Half-yearly marks.XLSX', workbook);
     await tapButton(page, 'B4: Diya Iyer');
     await captureScreenshot('reader-sheet');
-    await tapButton(page, /^G18:/);
+    await tapButton(page, /^E14:/);
     await captureScreenshot('reader-sheet-scrolled');
     await page.getByRole('radio', { name: 'Notes' }).tap();
     await captureScreenshot('reader-sheet-empty');

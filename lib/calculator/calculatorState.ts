@@ -167,3 +167,13 @@ export function getResultText(state: CalculatorState, angleMode: AngleMode): str
 export function formatCalculation({ terms, result }: Calculation): string {
   return `${terms.join('')} = ${formatResult(result)}`;
 }
+
+/** Splits the indexes of `terms` before each spaced operator. */
+export function groupTermIndexes(terms: string[]): number[][] {
+  const groups: number[][] = [];
+  terms.forEach((term, index) => {
+    if (index === 0 || term.startsWith(' ')) groups.push([]);
+    groups.at(-1)?.push(index);
+  });
+  return groups;
+}

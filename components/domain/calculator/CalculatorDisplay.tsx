@@ -1,9 +1,8 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { useTone } from '@/components/ui/theme';
 import { palette, space, tones } from '@/constants/tokens';
 import {
   formatCalculation,
@@ -12,11 +11,14 @@ import {
 } from '@/lib/calculator/calculatorState';
 import type { AngleMode } from '@/lib/calculator/functions';
 
+import { ExpressionView } from './ExpressionView';
+
 const RESULT_FONT_SIZE = 48;
 /** The most characters that fit a small phone at the full font size. */
 const FULL_SIZE_RESULT_LENGTH = 11;
-const FULL_SIZE_EXPRESSION_LENGTH = 22;
-const CURSOR_WIDTH = 2;
+/** A taller window shows one more calculation for each `HEIGHT_PER_CALCULATION`. */
+const SMALL_WINDOW_HEIGHT = 640;
+const HEIGHT_PER_CALCULATION = 100;
 
 export interface CalculatorDisplayProps {
   state: CalculatorState;
@@ -24,37 +26,30 @@ export interface CalculatorDisplayProps {
   onMoveCursor: (cursorIndex: number) => void;
 }
 
-/** The previous calculation, the expression with its cursor, and the live result. */
+/** The previous calculations, the expression and the live result. */
 export function CalculatorDisplay({
   state,
   angleMode,
   onMoveCursor,
 }: CalculatorDisplayProps): ReactNode {
   const { t } = useTranslation('tools');
-  const { accent } = useTone();
+  const { height } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const { terms, cursorIndex, status, history } = state;
-  const expression = terms.join('');
   const result = getResultText(state, angleMode);
-  const previous = history[status === 'evaluated' ? 1 : 0];
+  const extraCount = Math.max(
+    0,
+    Math.floor((height - SMALL_WINDOW_HEIGHT) / HEIGHT_PER_CALCULATION),
+  );
+  const previousCalculations = history
+    .slice(status === 'evaluated' ? 1 : 0)
+    .slice(0, 1 + extraCount)
+    .reverse();
   const resultColor = {
     editing: palette.muted,
     evaluated: palette.text,
     failed: tones.danger.accent,
   }[status];
-
-  const termViews = terms.map((term, index) => (
-    <AppText
-      key={index}
-      size={expression.length > FULL_SIZE_EXPRESSION_LENGTH ? 'title' : 'display'}
-      color={status === 'evaluated' ? palette.muted : palette.text}
-      suppressHighlighting
-      onPress={() => onMoveCursor(index + 1)}
-      style={term.startsWith(' ') && styles.operator}
-    >
-      {term.trim()}
-    </AppText>
-  ));
 
   return (
     <View style={styles.display}>
@@ -65,21 +60,18 @@ export function CalculatorDisplay({
         }
         contentContainerStyle={styles.lines}
       >
-        {previous && (
-          <AppText color={palette.muted} align="right" numberOfLines={1} ellipsizeMode="head">
-            {formatCalculation(previous)}
+        {previousCalculations.map((calculation, index) => (
+          <AppText
+            key={index}
+            color={palette.muted}
+            align="right"
+            numberOfLines={1}
+            ellipsizeMode="head"
+          >
+            {formatCalculation(calculation)}
           </AppText>
-        )}
-        <View
-          accessible
-          role="math"
-          aria-label={t('calculator.expression', { expression })}
-          style={styles.expression}
-        >
-          {termViews.slice(0, cursorIndex)}
-          {status !== 'evaluated' && <View style={[styles.cursor, { backgroundColor: accent }]} />}
-          {termViews.slice(cursorIndex)}
-        </View>
+        ))}
+        <ExpressionView state={state} onMoveCursor={onMoveCursor} />
       </ScrollView>
       <AppText
         role="status"
@@ -104,8 +96,5 @@ export function CalculatorDisplay({
 const styles = StyleSheet.create({
   display: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.sm },
   lines: { flexGrow: 1, justifyContent: 'flex-end', gap: space.md, paddingRight: space.xxs },
-  expression: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-  operator: { paddingHorizontal: space.sm },
-  cursor: { width: CURSOR_WIDTH, minHeight: space.xl, marginHorizontal: -CURSOR_WIDTH / 2 },
   result: { height: 64, lineHeight: 64 },
 });

@@ -2,7 +2,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { palette, sizes, space } from '@/constants/tokens';
+import { palette, radii, sizes, space } from '@/constants/tokens';
 import { useCalculatorStore } from '@/hooks/calculator/calculatorStore';
 import {
   commitCalculation,
@@ -29,7 +29,7 @@ export const CalculatorKeypad = memo(function CalculatorKeypad({
   isHyperbolic,
 }: CalculatorKeypadProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const [isSecondary, setIsSecondary] = useState(false);
   const rowHeight = Math.max(sizes.touchTarget, Math.round(height * ROW_SHARE_OF_WINDOW));
 
@@ -53,7 +53,13 @@ export const CalculatorKeypad = memo(function CalculatorKeypad({
 
   // The negative margin extends the background under the home bar.
   return (
-    <View style={[styles.keypad, { marginBottom: -bottom, paddingBottom: bottom + space.sm }]}>
+    <View
+      style={[
+        styles.keypad,
+        width > sizes.contentMaxWidth && styles.inset,
+        { marginBottom: -bottom, paddingBottom: bottom + space.sm },
+      ]}
+    >
       {buildKeypadRows({ isSecondary, isHyperbolic }).map((keys, rowIndex) => (
         <View key={rowIndex} style={[styles.row, { height: rowHeight }]}>
           {keys.map((key, columnIndex) => (
@@ -78,5 +84,6 @@ const styles = StyleSheet.create({
     borderTopColor: palette.border,
     backgroundColor: palette.inset,
   },
+  inset: { borderTopWidth: 0, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
   row: { flexDirection: 'row', gap: KEY_GAP },
 });

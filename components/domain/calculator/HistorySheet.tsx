@@ -13,6 +13,9 @@ import { palette, space } from '@/constants/tokens';
 import { formatResult } from '@/lib/calculator/calculation';
 import type { Calculation } from '@/lib/calculator/calculatorState';
 
+/** Tall enough for `MessageView` to show its illustration. */
+const EMPTY_STATE_HEIGHT = 368;
+
 export interface HistorySheetProps {
   history: Calculation[];
   onSelect: (calculation: Calculation) => void;
@@ -35,11 +38,13 @@ export function HistorySheet({
   return (
     <BottomSheet title={t('calculator.history')} onClose={onClose} footer={footer}>
       {history.length === 0 && (
-        <MessageView
-          illustration={<Illustration icon="time-outline" />}
-          title={t('calculator.historyEmptyTitle')}
-          message={t('calculator.historyEmptyMessage')}
-        />
+        <View style={styles.empty}>
+          <MessageView
+            illustration={<Illustration icon="time-outline" />}
+            title={t('calculator.historyEmptyTitle')}
+            message={t('calculator.historyEmptyMessage')}
+          />
+        </View>
       )}
       <View>
         {history.map((calculation, index) => (
@@ -61,6 +66,7 @@ export function HistorySheet({
 }
 
 const styles = StyleSheet.create({
+  empty: { minHeight: EMPTY_STATE_HEIGHT },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

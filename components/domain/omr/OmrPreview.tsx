@@ -22,13 +22,15 @@ export interface OmrPreviewProps {
 /** The first page, redrawn as the form changes. It gives way to the keyboard; a tap enlarges it. */
 export function OmrPreview({ template }: OmrPreviewProps): ReactNode {
   const { t } = useTranslation('tools');
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [isEnlarged, setIsEnlarged] = useState(false);
   const drawnTemplate = useDeferredValue(template);
   const pageSvgs = useMemo(() => drawOmrPages(drawnTemplate), [drawnTemplate]);
   const { pageSize } = drawnTemplate;
   const { widthPt, heightPt } = PAGE_DIMENSIONS[pageSize];
+  // Larger text needs more of the window for the form.
+  const pageHeight = (height * SHARE_OF_WINDOW_HEIGHT) / Math.max(1, fontScale);
 
   if (isKeyboardVisible) return null;
   return (
@@ -38,7 +40,7 @@ export function OmrPreview({ template }: OmrPreviewProps): ReactNode {
           svg={pageSvgs[0] ?? ''}
           pageSize={pageSize}
           pageNumber={1}
-          width={(height * SHARE_OF_WINDOW_HEIGHT * widthPt) / heightPt}
+          width={(pageHeight * widthPt) / heightPt}
         />
         <Touchable
           aria-label={t('omr.enlarge')}

@@ -3,6 +3,7 @@ import {
   deleteTerm,
   formatCalculation,
   getResultText,
+  groupTermIndexes,
   INITIAL_CALCULATOR_STATE,
   insertTerm,
   moveCursor,
@@ -99,4 +100,11 @@ test('parses the term of every key', () => {
     .flatMap((key) => (key.command ? [] : key.term));
 
   expect(terms.filter((term) => calculateResult(['(', '2', term, '1']) === '')).toEqual([]);
+});
+
+test('groups terms so that a line never breaks inside a number', () => {
+  expect(groupTermIndexes(['1', '2', ' + ', 'log(', '6', '0'])).toEqual([
+    [0, 1],
+    [2, 3, 4, 5],
+  ]);
 });
