@@ -52,6 +52,7 @@ export const FORM_CSS = `
 .form-chips { margin: 0 -${space.lg}px ${space.xs}px; padding: 0 ${space.lg}px; }
 .form-chips::-webkit-scrollbar { display: none; }
 .form-chip { flex: none; padding: 0 ${space.md}px; scroll-margin-inline: ${sizes.touchTarget}px; }
+.form-chip { font-size: min(1em, ${textSizes.large.fontSize}px); }
 .form-chip { ${CARD}; border-radius: ${radii.full}px; box-shadow: none; }
 .form-chip[aria-checked='true'] { border-color: var(--accent); background: var(--accent); color: ${palette.onAccent}; }
 
@@ -69,7 +70,7 @@ export const FORM_CSS = `
 .form-field-editor:not(:first-child) .rich-text { padding-inline-start: ${space.xs}px; }
 .form-field-editor:not(:last-child) .rich-text { padding-inline-end: ${space.xs}px; }
 
-.form-marker { flex: none; min-width: ${sizes.field}px; text-align: center; font-weight: ${fontWeights.medium}; }
+.form-marker { flex: none; min-width: ${scaleFont(sizes.field)}; text-align: center; font-weight: ${fontWeights.medium}; }
 span.form-marker { min-width: ${space.xxl + space.xs}px; color: ${palette.muted}; }
 .form-marker > span { min-width: 2.1em; line-height: 2.1em; border-radius: ${radii.full}px; background: ${palette.inset}; }
 .form-marker[aria-checked='true'] > span { background: ${tones.success.accent}; color: ${palette.onAccent}; }

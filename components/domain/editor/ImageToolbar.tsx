@@ -9,7 +9,7 @@ import { clamp } from '@/lib/common/numbers';
 import type { EditorSession } from '@/lib/editor/editorSession';
 import type { ImageNode } from '@/lib/richText/types';
 
-import { ToolbarButton } from './ToolbarButton';
+import { MAX_LABEL_FONT_SCALE, ToolbarButton } from './ToolbarButton';
 import { ToolbarRow } from './ToolbarRow';
 
 const WIDTH_STEP_PERCENT = 10;
@@ -56,10 +56,20 @@ export function ImageToolbar({ session, image, maxWidthPt }: ImageToolbarProps):
             onPress={() => stepWidth(-1)}
           />
           <View accessible aria-live="polite">
-            <AppText size="large" weight="medium" align="center">
+            <AppText
+              size="large"
+              weight="medium"
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
               {t('image.percent', { percent })}
             </AppText>
-            <AppText size="caption" color={palette.muted} align="center">
+            <AppText
+              size="caption"
+              color={palette.muted}
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
               {t('image.width')}
             </AppText>
           </View>

@@ -9,7 +9,7 @@ import { palette, radii, sizes, space } from '@/constants/tokens';
 import { ToolbarIcon, type ToolbarIconProps } from './ToolbarIcon';
 
 /** The question form's six buttons fit a 360 pt screen only up to this scale. */
-const MAX_LABEL_FONT_SCALE = 1.15;
+export const MAX_LABEL_FONT_SCALE = 1.15;
 
 export interface ToolbarButtonProps {
   icon: ToolbarIconProps['icon'];

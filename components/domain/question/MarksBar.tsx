@@ -39,9 +39,20 @@ export const MarksBar = memo(function MarksBar({
   return (
     <View style={styles.bar}>
       {path !== '' && (
-        <AppText size="caption" color={palette.muted} numberOfLines={1}>
-          {t('marks.forPart', { name: path, total: formatMarks(totalMarks) })}
-        </AppText>
+        <View style={styles.row}>
+          <AppText
+            size="caption"
+            weight="medium"
+            color={tones.papers.accent}
+            numberOfLines={1}
+            style={styles.path}
+          >
+            {path}
+          </AppText>
+          <AppText size="caption" color={palette.muted}>
+            {t('marks.questionTotal', { total: formatMarks(totalMarks) })}
+          </AppText>
+        </View>
       )}
       {path === '' && isInvalid && (
         <AppText role="alert" size="caption" color={tones.danger.accent}>
@@ -69,5 +80,6 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   row: { flexDirection: 'row', gap: space.sm },
+  path: { flex: 1 },
   submit: { flex: 1, minHeight: sizes.field },
 });

@@ -34,25 +34,15 @@ function buildTypeRow({ id: questionId, type: currentType }: Question): Question
   return { type: 'chips', id: 'type', label: t('questionType'), controls };
 }
 
-function getStemPlaceholder({ type, parts, alternatives }: Question): string {
-  if (alternatives.length > 0) return t('stem.placeholders.alternatives');
-  return t(`stem.placeholders.${parts.length > 0 ? 'parts' : type}`);
-}
-
-function getStemHint(question: Question): string | undefined {
-  const { type } = question;
-  const hasItems = !isQuestionGroup(question) && (type === 'mcq' || type === 'match');
-  return hasItems ? t(`stem.enterHints.${type}`) : undefined;
-}
-
 function buildStemRow(node: OutlineNode, context: RowContext): QuestionRow {
+  const kind = isQuestionGroup(node.question) ? 'group' : node.question.type;
   return {
     type: 'field',
     id: getTextFieldId(node.question.id, 'stem'),
     label: qualifyLabel(node, t('stem.label')),
-    placeholder: getStemPlaceholder(node.question),
-    lastLineHint: getStemHint(node.question),
-    size: node.path || isQuestionGroup(node.question) ? 'line' : 'paragraph',
+    placeholder: t(`stem.placeholders.${kind}`),
+    lastLineHint: kind === 'mcq' || kind === 'match' ? t(`stem.enterHints.${kind}`) : undefined,
+    size: node.path || kind === 'group' ? 'line' : 'paragraph',
     error: hasError(node, 'emptyStem', context) ? t('errors.emptyStem') : undefined,
   };
 }
