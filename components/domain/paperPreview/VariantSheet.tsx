@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
 import { SegmentedField } from '@/components/ui/SegmentedField';
 import { palette } from '@/constants/tokens';
@@ -54,7 +53,7 @@ export function VariantSheet({
         value={variantCount}
         onChange={onChangeCount}
       />
-      <ChipGroup
+      <SegmentedField
         label={t('shown')}
         choices={variantChoices}
         value={variantIndex}

@@ -13,7 +13,7 @@ import {
 } from './blockFormatting';
 import { calculateLabelWidthPt, formatLetterLabel, formatRomanLabel } from './itemLabels';
 import type { PrintContext } from './printContext';
-import { fitTableColumns } from './tableColumns';
+import { centerTallCells, fitTableColumns } from './tableLayout';
 
 const MAX_SHUFFLE_ATTEMPT_COUNT = 32;
 
@@ -67,10 +67,6 @@ function buildTitleCell(title: string, indentPt: number): TableCellNode {
   return createTableCell([createParagraph([createText(title, 'bold')], { indentPt })]);
 }
 
-function hasImage({ content }: QuestionOption): boolean {
-  return findNodes(content, 'picture').length + findNodes(content, 'figure').length > 0;
-}
-
 export function buildMatchBlocks(
   question: Question,
   { startPt, listIndentPt }: TextPosition,
@@ -94,9 +90,6 @@ export function buildMatchBlocks(
     }),
     buildItemCell(formatRomanLabel(index), rightItems[index], { startPt: 0, widthPt }),
   ]);
-  const table = createTable([titleRow, ...itemRows], {
-    hasBorders: false,
-    centersCells: [...leftItems, ...rightItems].some(hasImage) || undefined,
-  });
+  const table = centerTallCells(createTable([titleRow, ...itemRows], { hasBorders: false }));
   return [fitTableColumns(table, columnWidthPt - listIndentPt, layout.pageSetup)];
 }

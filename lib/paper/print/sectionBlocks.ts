@@ -32,16 +32,17 @@ import { estimateTextWidthPt } from './textWidths';
 const SECTION_SPACING_PT = 14;
 const SECTION_LABEL_PATTERN = /^(section|part)[\s-]+([a-z]|[ivx]+|\d+)\b/i;
 
-/** "5 × 2 = 10" when the questions carry equal marks, and otherwise "10 marks". */
-function formatMarksSummary(section: Section, { t }: PrintContext): string {
+/** "5 × 2 = 10" for equal marks, otherwise "10 marks", or nothing if that is the paper's total. */
+function formatMarksSummary(section: Section, { t, questionNumbers }: PrintContext): string {
   const questionMarks = getSectionQuestions(section).map(calculateQuestionMarks);
   const [firstMarks = 0] = questionMarks;
   const attemptCount = Math.min(section.attemptCount ?? Infinity, questionMarks.length);
   const totalMarks = calculateSectionMarks(section);
 
-  return attemptCount > 1 && questionMarks.every((marks) => marks === firstMarks)
-    ? `${attemptCount} × ${formatMarks(firstMarks)} = ${formatMarks(totalMarks)}`
-    : t('marks', { count: Math.ceil(totalMarks), marks: formatMarks(totalMarks) });
+  if (attemptCount > 1 && questionMarks.every((marks) => marks === firstMarks))
+    return `${attemptCount} × ${formatMarks(firstMarks)} = ${formatMarks(totalMarks)}`;
+  if (questionMarks.length === questionNumbers.size) return '';
+  return t('marks', { count: Math.ceil(totalMarks), marks: formatMarks(totalMarks) });
 }
 
 /** A paper's only section prints no title until the teacher gives it one. */
@@ -76,9 +77,11 @@ function buildSectionInstructions(section: Section, context: PrintContext): Bloc
     lines.push(t('attemptQuestions', { count: attemptCount, questionCount }));
 
   const paragraphs = lines.map((line) => createParagraph([createText(line, 'italic')]));
-  const isAnnounced = section.title.trim() !== '' || lines.length > 0;
-  if (layout.showsMarks && questionCount > 0 && isAnnounced) {
-    const summary = formatMarksSummary(section, context);
+  const hasTitle = section.title.trim() !== '';
+  const isAnnounced = hasTitle || lines.length > 0;
+  const showsSummary = layout.showsMarks && questionCount > 0 && isAnnounced;
+  const summary = showsSummary ? formatMarksSummary(section, context) : '';
+  if (summary) {
     const lastLine = paragraphs.pop()?.content ?? [];
     paragraphs.push(
       createParagraph([...lastLine, TAB, createText(summary, 'bold')], {
@@ -87,6 +90,8 @@ function buildSectionInstructions(section: Section, context: PrintContext): Bloc
       }),
     );
   }
+  const [firstParagraph] = paragraphs;
+  if (firstParagraph && !hasTitle) firstParagraph.attrs.spaceBeforePt = SECTION_SPACING_PT;
   return keepBlocksTogether(paragraphs, true);
 }
 

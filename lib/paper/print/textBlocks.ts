@@ -1,3 +1,4 @@
+import type { PageSetup } from '@/lib/page/pageSetup';
 import { MAX_INLINE_IMAGE_HEIGHT_PT } from '@/lib/richText/attributes';
 import { createParagraph } from '@/lib/richText/builders';
 import { isImageNode, isRichTextEmpty } from '@/lib/richText/traversal';
@@ -11,7 +12,7 @@ import type {
 
 import { getPrintedBlocks } from './blockFormatting';
 import type { PrintContext } from './printContext';
-import { fitTableColumns, transposeWideTable } from './tableColumns';
+import { centerTallCells, fitTableColumns, transposeWideTable } from './tableLayout';
 
 /** True for a display equation or a tall image, which prints on a line of its own. */
 function isDisplayNode(node: InlineNode | undefined): boolean {
@@ -54,6 +55,11 @@ function hasCellsToFill({ content }: TableNode): boolean {
   return content.slice(1).some((row) => row.content?.some(isRichTextEmpty));
 }
 
+function fitTable(table: TableNode, widthPt: number, pageSetup: PageSetup): TableNode {
+  if (hasCellsToFill(table)) return table;
+  return fitTableColumns(transposeWideTable(table, widthPt, pageSetup), widthPt, pageSetup);
+}
+
 /** Sets a stem or a passage inside lists that indent it by `listIndentPt`. */
 export function buildTextBlocks(
   richText: RichText,
@@ -62,9 +68,7 @@ export function buildTextBlocks(
 ): BlockNode[] {
   return getPrintedBlocks(richText).flatMap((block): BlockNode[] => {
     if (block.type === 'paragraph') return separateDisplayNodes(block);
-    if (block.type !== 'table' || hasCellsToFill(block)) return [block];
-    const widthPt = columnWidthPt - listIndentPt;
-    const table = transposeWideTable(block, widthPt, layout.pageSetup);
-    return [fitTableColumns(table, widthPt, layout.pageSetup)];
+    if (block.type !== 'table') return [block];
+    return [centerTallCells(fitTable(block, columnWidthPt - listIndentPt, layout.pageSetup))];
   });
 }

@@ -136,6 +136,23 @@ describe('sections', () => {
     expect(getPrintedText(createPaper({ sections }))).not.toContain('Maps');
   });
 
+  test('leaves space above the instructions of a section without a title', () => {
+    const sections = [
+      createSection({ title: '', instructions: 'Solve.', items: [createQuestion()] }),
+    ];
+
+    const { content } = buildPaperDocument(createPaper({ sections })).body;
+
+    expect(content.at(-2).attrs.spaceBeforePt).toBe(14);
+  });
+
+  test('does not repeat the maximum marks as the total of an only section', () => {
+    const items = [createQuestion({ marks: 2 }), createQuestion({ marks: 3 })];
+    const sections = [createSection({ instructions: 'Solve.', items })];
+
+    expect(getPrintedText(createPaper({ sections }))).not.toContain('5 marks');
+  });
+
   test('omits the default title of an only section', () => {
     expect(getPrintedText(createPaperWith([createQuestion()]))).not.toContain('SECTION A');
   });

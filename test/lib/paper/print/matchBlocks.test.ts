@@ -1,5 +1,5 @@
 import { arrangeMatchColumns } from '@/lib/paper/print/matchBlocks';
-import { createRichText } from '@/lib/richText/builders';
+import { createEquation, createRichText } from '@/lib/richText/builders';
 import { createOptions, createQuestion } from '@/test/support/factories';
 import { createSquarePicture, findPrintedNodes } from '@/test/support/printedPaper';
 
@@ -42,11 +42,14 @@ test.each([2, 3])('%d pairs typed out of order never print in answer order', (pa
   }
 });
 
-test('words are centred beside the pictures that they match', () => {
-  const [table] = findPrintedNodes(createPair([createSquarePicture(60)], 'Cow'), 'table');
+test.each([createSquarePicture(60), createEquation('\\frac{1}{2}')])(
+  'a word is centred beside the $type that it matches',
+  (node) => {
+    const [table] = findPrintedNodes(createPair([node], 'Half'), 'table');
 
-  expect(table.attrs.centersCells).toBe(true);
-});
+    expect(table.attrs.centersCells).toBe(true);
+  },
+);
 
 test("the left column of a part starts under the part's text", () => {
   const question = createQuestion({ stem: createRichText(), parts: [createPair('Cow', 'Calf')] });

@@ -3,7 +3,7 @@ import type { PageSetup } from '@/lib/page/pageSetup';
 import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
 import { createTable } from '@/lib/richText/builders';
 import { locateCells } from '@/lib/richText/tableGeometry';
-import { findNodes } from '@/lib/richText/traversal';
+import { findNodes, isImageNode } from '@/lib/richText/traversal';
 import type { ParagraphNode, TableNode } from '@/lib/richText/types';
 
 import { estimateWordWidthsPt } from './textWidths';
@@ -36,6 +36,14 @@ function estimateColumnRanges(table: TableNode, pageSetup: PageSetup): WidthRang
     const paragraphs = columnCells.flatMap(({ cell }) => findNodes(cell, 'paragraph'));
     return estimateWidthRange(paragraphs, pageSetup);
   });
+}
+
+/** Lines the cells of a row up with the fraction or picture in one of them. */
+export function centerTallCells(table: TableNode): TableNode {
+  const hasTallContent = findNodes(table, 'paragraph').some(({ content }) =>
+    content?.some((node) => node.type === 'equation' || isImageNode(node)),
+  );
+  return hasTallContent ? { ...table, attrs: { ...table.attrs, centersCells: true } } : table;
 }
 
 /** Swaps the rows and columns of a table whose numbers would otherwise break across lines. */
