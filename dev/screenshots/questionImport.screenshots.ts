@@ -120,6 +120,17 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('add-many-shared-choice-added');
   },
 
+  loading: async (page, captureScreenshot) => {
+    await openNewPaperImporter(page);
+    await page.evaluate(() => {
+      Blob.prototype.arrayBuffer = () => new Promise(() => undefined);
+      Response.prototype.arrayBuffer = () => new Promise(() => undefined);
+    });
+    await openFile(page, LONG_FILE_NAME, HINDI_PAPER);
+    await page.getByText(/^Reading/).waitFor();
+    await captureScreenshot('add-many-reading');
+  },
+
   paper: async (page, captureScreenshot) => {
     await openApp(page, { path: '/papers/four-items', seed: 'outline' });
     await captureScreenshot('add-many-entry');

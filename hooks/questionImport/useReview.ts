@@ -13,6 +13,7 @@ import {
 import { deriveLabelLayout } from '@/lib/questionImport/destinations/addToPaper';
 import { assembleSections } from '@/lib/questionImport/entries/assembleSections';
 import type { QuestionEntry, SplitEntry } from '@/lib/questionImport/entries/entry';
+import { relabelReferences } from '@/lib/questionImport/review/relabelReferences';
 import { removeEntries, switchListKind } from '@/lib/questionImport/review/reviewEdits';
 import { summarizeEntries, type EntrySummary } from '@/lib/questionImport/review/summarizeEntries';
 
@@ -57,7 +58,12 @@ export interface Review {
 /** The state of the review screen: the corrected entries, the filter, the selection and the sheet. */
 export function useReview(initialEntries: SplitEntry[], destination: ImportDestination): Review {
   const { generateId } = useServices();
-  const { value: entries, setValue: setEntries, canUndo, undo } = useUndoableValue(initialEntries);
+  const {
+    value: typedEntries,
+    setValue: setEntries,
+    canUndo,
+    undo,
+  } = useUndoableValue(initialEntries);
   const [isFilterOn, setShowsOnlyFlagged] = useState(false);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const [sheet, setSheet] = useState<ReviewSheet | null>(null);
@@ -65,6 +71,10 @@ export function useReview(initialEntries: SplitEntry[], destination: ImportDesti
     destination.name === 'paper'
       ? destination.paper.layout
       : { ...DEFAULT_PAPER_LAYOUT, ...deriveLabelLayout(initialEntries) },
+  );
+  const entries = useMemo(
+    () => relabelReferences(typedEntries, layout.optionLabelStyle),
+    [typedEntries, layout],
   );
   const summary = useMemo(() => summarizeEntries(entries), [entries]);
   const questionNumbers = useMemo(

@@ -1,6 +1,9 @@
 /** Stage 5: a question's tokens become a tree of alternatives, parts and options. */
 import { MAX_PART_DEPTH } from '@/lib/paper/questionEdits';
-import { parsePartAttemptCount } from '@/lib/questionImport/labels/attemptCount';
+import {
+  parsePartAttemptCount,
+  removeAttemptSentence,
+} from '@/lib/questionImport/labels/attemptCount';
 import { findNamedType } from '@/lib/questionImport/labels/wording';
 import { joinTexts } from '@/lib/questionImport/text/line';
 import { listTokenLines, type Token } from '@/lib/questionImport/tokens/token';
@@ -22,11 +25,10 @@ function groupAlternatives(alternatives: Draft[]): Draft {
 /** Marks that follow only the last part are those of the whole group. */
 function groupParts(leadIn: Draft, parts: Draft[]): Draft {
   const attemptCount = parsePartAttemptCount(joinTexts(leadIn.stem));
-  const group = {
-    ...leadIn,
-    parts,
-    attemptCount: attemptCount && attemptCount < parts.length ? attemptCount : null,
-  };
+  const hasChoice = attemptCount !== null && attemptCount < parts.length;
+  const group = hasChoice
+    ? { ...leadIn, stem: leadIn.stem.map(removeAttemptSentence), parts, attemptCount }
+    : { ...leadIn, parts };
   const lastPart = parts.at(-1);
   const otherParts = parts.slice(0, -1);
   if (leadIn.marks || !lastPart?.marks || otherParts.some(hasStatedMarks)) return group;

@@ -72,14 +72,16 @@ function buildBodyEntries(
   instructions: string,
   generateId: GenerateId,
 ): SplitEntry[] {
+  const hasRestarts = groups.some(restartsNumbering);
   // Where numbers restart, "Questions 1 to 5" could be those of any section.
-  const generalRanges = groups.some(restartsNumbering) ? [] : listRangeMarks(instructions);
+  const generalRanges = hasRestarts ? [] : listRangeMarks(instructions);
   const entries: SplitEntry[] = [];
   let parent: SectionEntry | undefined;
 
   groups.forEach((group, index) => {
     const { titleLines, segments, choice, sharedChoice } = group;
-    const restarts = restartsNumbering(group, index);
+    const hasNumbers = segments.some(({ number }) => number);
+    const restarts = hasNumbers ? restartsNumbering(group, index) : hasRestarts && index > 0;
     if (sharedChoice !== groups[index - 1]?.sharedChoice) {
       parent = sharedChoice && buildChoiceSection(sharedChoice.attemptCount, generateId, restarts);
       if (parent) entries.push(parent);

@@ -4,7 +4,7 @@ import type { Section } from '@/lib/paper/paper';
 import { areMarksValid } from '@/lib/paper/questionValidation';
 import { findSectionMarks } from '@/lib/questionImport/instructions/marksRules';
 import type { Choice } from '@/lib/questionImport/instructions/questionChoice';
-import { COUNT } from '@/lib/questionImport/labels/counts';
+import { removeAttemptSentence } from '@/lib/questionImport/labels/attemptCount';
 import { parseItemLabel } from '@/lib/questionImport/labels/itemLabel';
 import { parseSectionLabel } from '@/lib/questionImport/labels/sectionLabel';
 import {
@@ -15,7 +15,6 @@ import {
 } from '@/lib/questionImport/labels/statedMarks';
 import { findNamedType, isCommand, removeEmoji } from '@/lib/questionImport/labels/wording';
 import { hasText, joinTexts, removeMatch, type Line } from '@/lib/questionImport/text/line';
-import { compilePatterns, joinPatterns } from '@/lib/questionImport/text/patterns';
 import { writePlainText } from '@/lib/questionImport/text/writeLines';
 
 import { NO_DEFAULTS, type SectionEntry } from './entry';
@@ -28,18 +27,6 @@ export interface SectionContext {
   choice: Choice | null;
 }
 
-const ATTEMPT_SCOPE = joinPatterns([
-  ` (?:out )?of(?: the following)?(?: (?:${COUNT}))?(?: questions)?`,
-  ' from this section',
-]);
-/** Printing writes this sentence from `attemptCount`. */
-const ATTEMPT_SENTENCE = compilePatterns(
-  [
-    String.raw`[[(]?(?:attempt|answer) any (?:${COUNT})(?: questions?)?${ATTEMPT_SCOPE}?(?:[.:]?[\])]|[.:]|$)`,
-    `^किन्हीं (?:${COUNT}) प्रश्नों के उत्तर (?:दीजिए|दें)।?$`,
-  ],
-  'i',
-);
 const TRAILING_SEPARATOR = /[,|–—-]$/;
 
 function deriveMarksEach(marks: StatedMarks | null, count: number): number | null {
@@ -58,10 +45,9 @@ function isTitle({ text, isHeading }: Line): boolean {
 
 /** Leaves out the marks and the choice, which printing writes from the section's fields. */
 function readTexts(lines: Line[], hasChoice: boolean): Pick<Section, 'title' | 'instructions'> {
-  const labelPatterns = hasChoice ? [ATTEMPT_SENTENCE, TRAILING_SEPARATOR] : [TRAILING_SEPARATOR];
   const textLines = lines
     .map((line) => removeEmoji(extractHeadingMarks(line)?.line ?? line))
-    .map((line) => labelPatterns.reduce(removeMatch, line))
+    .map((line) => removeMatch(hasChoice ? removeAttemptSentence(line) : line, TRAILING_SEPARATOR))
     .filter(hasText);
   const titleLines = textLines.slice(0, 1).filter(isTitle);
   return {

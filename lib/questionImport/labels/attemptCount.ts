@@ -1,4 +1,5 @@
-import { compilePatterns, getFirstCapture } from '@/lib/questionImport/text/patterns';
+import { removeMatch, type Line } from '@/lib/questionImport/text/line';
+import { compilePatterns, getFirstCapture, joinPatterns } from '@/lib/questionImport/text/patterns';
 
 import { COUNT, parseCount } from './counts';
 import { isCommand } from './wording';
@@ -19,6 +20,22 @@ const LEAD_IN_COUNT = compilePatterns(
 );
 /** With these, the count covers only some of the questions. */
 const PARTIAL_CHOICE = /remaining|the rest|other questions|is compulsory|from each|शेष/i;
+const ATTEMPT_SCOPE = joinPatterns([
+  ` (?:out )?of(?: the following)?(?: (?:${COUNT}))?(?: questions)?`,
+  ' from this section',
+]);
+const ATTEMPT_SENTENCE = compilePatterns(
+  [
+    String.raw`[[(]?(?<!and |then |, )(?:attempt|answer) any (?:${COUNT})(?: questions?)?${ATTEMPT_SCOPE}?(?:[.:]?[\])]| ?[.:]-?|$)`,
+    `^किन्हीं (?:${COUNT}) प्रश्नों के उत्तर (?:दीजिए|दें)।?$`,
+  ],
+  'i',
+);
+
+/** Removes a sentence that says no more than the one that printing writes from `attemptCount`. */
+export function removeAttemptSentence(line: Line): Line {
+  return removeMatch(line, ATTEMPT_SENTENCE);
+}
 
 /** Reads how many of the parts under `leadIn` are attempted. */
 export function parsePartAttemptCount(leadIn: string): number | null {

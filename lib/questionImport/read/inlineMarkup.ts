@@ -27,11 +27,13 @@ const EMPHASIS_PATTERNS: [RegExp, MarkType][] = [
   [/(?<![^\s(])(\*)[^\s*](?:[^*]*[^\s*])?\*(?![^\s.,:;?!)।])/g, 'bold'], // *text*
   [/(?<![^\s(])(__?)[^\s_](?:[^_]*[^\s_\\])?\1(?![^\s.,:;?!)।])/g, 'italic'], // _text_
 ];
-const HTML_EMPHASIS = /<(sub|sup|u)>([^<]+)<\/\1>/g;
+const HTML_EMPHASIS = /<(sub|sup|u|b|i)>([^<]+)<\/\1>/g;
 const EMPHASES_BY_TAG: Record<string, MarkType> = {
   sub: 'subscript',
   sup: 'superscript',
   u: 'underline',
+  b: 'bold',
+  i: 'italic',
 };
 /** `x**2 + y**2` is a pair of powers. */
 const POWER_OPERATORS = /[\w)]\*\*\d.*[\w)]\*\*\d/;
@@ -45,7 +47,7 @@ function parseEmphasis(line: Line, [pattern, emphasis]: [RegExp, MarkType]): Lin
   );
 }
 
-/** Markdown has no syntax for these, so chat assistants write HTML: `H<sub>2</sub>O`. */
+/** Chat assistants and quiz sites write some emphasis as HTML: `H<sub>2</sub>O`. */
 function parseHtmlEmphasis(line: Line): Line {
   return replaceMatches(line, HTML_EMPHASIS, ({ 1: tag = '', 2: content = '', index }) => {
     const start = index + `<${tag}>`.length;

@@ -4,7 +4,8 @@ import type { GenerateId } from '@/lib/common/ids';
 import type { QuestionType } from '@/lib/paper/question';
 import {
   buildDirectionsEntry,
-  type QuestionEntry,
+  type QuestionDefaults,
+  type QuestionSource,
   type SplitEntry,
 } from '@/lib/questionImport/entries/entry';
 import { buildHeadingEntries } from '@/lib/questionImport/entries/headingEntry';
@@ -33,6 +34,7 @@ const TYPE_NAMES: [QuestionType, RegExp][] = [
   ['fillBlank', /^(?:fill|fib$)|रिक्त/i],
 ];
 const QUESTION_ROLES: ColumnRole[] = ['question', 'option', 'optionList', 'answer', 'solution'];
+const SECTION_SYMBOL = /^\S{1,3}$/;
 const TOTAL_ROW = /^(?:grand )?total(?: marks)?:?[\s\d.,]*$/i;
 
 function readCell(text: string): Line[] {
@@ -53,27 +55,77 @@ function getCellText(row: string[], columns: Column[], role: ColumnRole): string
   );
 }
 
-function buildRowQuestion(row: string[], columns: Column[], generateId: GenerateId): QuestionEntry {
+function createRowSource(
+  row: string[],
+  columns: Column[],
+  defaults: QuestionDefaults,
+): QuestionSource {
   const lines = buildRowLines(row.map(readCell), columns);
   const typeName = getCellText(row, columns, 'type');
-  const type = TYPE_NAMES.find(([, pattern]) => pattern.test(typeName))?.[0] ?? null;
-  const source = createQuestionSource(lines, {
+  const type = TYPE_NAMES.find(([, pattern]) => pattern.test(typeName))?.[0] ?? defaults.type;
+  return createQuestionSource(lines, {
     number: parseQuestionNumber(lines[0]?.text ?? ''),
     warnings: getCellText(row, columns, 'marks') && !lines[0]?.rowMarks ? ['unreadableMarks'] : [],
-    defaults: { type, marks: null },
+    defaults: { ...defaults, type },
     labels: { syllabusNodeId: null, tags: parseTags(getCellText(row, columns, 'tag')) },
   });
-  return buildQuestionEntry(source, generateId);
 }
 
 /** A row with no part of a question, such as a footnote, becomes directions. */
-function buildRowEntries(row: string[], columns: Column[], generateId: GenerateId): SplitEntry[] {
+function buildRowEntries(
+  row: string[],
+  columns: Column[],
+  defaults: QuestionDefaults,
+  generateId: GenerateId,
+): SplitEntry[] {
   if (QUESTION_ROLES.some((role) => getCellText(row, columns, role)))
-    return [buildRowQuestion(row, columns, generateId)];
-  const lines = readCell(
-    joinCells(row.filter((cell, index) => columns[index]?.role !== 'number' || /\D/.test(cell))),
+    return [buildQuestionEntry(createRowSource(row, columns, defaults), generateId)];
+  const textCells = row.filter(
+    (cell, index) => columns[index]?.role !== 'number' || /\D/.test(cell),
   );
+  const lines = readCell(joinCells(textCells));
   return lines.length > 0 ? [buildDirectionsEntry(lines, generateId)] : [];
+}
+
+function isSectionRow(row: string[]): boolean {
+  return (
+    row.filter((cell) => cell.trim()).length === 1 && parseSectionLabel(joinCells(row)) !== null
+  );
+}
+
+/** A section has a row of its own or a column, in which "A" stands for "Section A". */
+function readSectionTitle(row: string[], columns: Column[]): string {
+  if (isSectionRow(row)) return joinCells(row);
+  const title = getCellText(row, columns, 'section');
+  const columnTitle = columns.find(({ role }) => role === 'section')?.title;
+  return SECTION_SYMBOL.test(title) ? `${columnTitle} ${title}` : title;
+}
+
+function buildBodyEntries(
+  rows: string[][],
+  columns: Column[],
+  generateId: GenerateId,
+): SplitEntry[] {
+  const sections = [{ title: '', rows: [] as string[][] }];
+  for (const row of rows) {
+    const title = readSectionTitle(row, columns);
+    if (title && title !== sections.at(-1)?.title) sections.push({ title, rows: [] });
+    if (!isSectionRow(row)) sections.at(-1)?.rows.push(row);
+  }
+  return sections.flatMap(({ title, rows: sectionRows }) => {
+    const lines = readCell(title);
+    const context = {
+      questionCount: sectionRows.length,
+      restartsNumbering: false,
+      instructions: '',
+      choice: parseChoice(joinTexts(lines)),
+    };
+    const section = buildSectionEntry(lines, context, generateId);
+    const entries = sectionRows.flatMap((row) =>
+      buildRowEntries(row, columns, section.defaults, generateId),
+    );
+    return title ? [section, ...entries] : entries;
+  });
 }
 
 export function splitRows(
@@ -89,29 +141,10 @@ export function splitRows(
   assertQuestionCount(bodyRows.length);
   assertTextSize(rows.map((row) => joinCells(row)).join('\n'));
 
-  const titleText = rows
-    .slice(0, Math.max(0, rowIndex))
-    .map((row) => joinCells(row, '\t'))
-    .join('\n');
-  const entries = buildHeadingEntries(readCell(titleText), generateId);
-  let sectionTitle = '';
-  for (const row of clarifyAnswers(bodyRows, columns)) {
-    const isSectionRow =
-      row.filter((cell) => cell.trim()).length === 1 && parseSectionLabel(joinCells(row));
-    const title = isSectionRow ? joinCells(row) : getCellText(row, columns, 'section');
-    if (title && title !== sectionTitle) {
-      const columnTitle = columns.find(({ role }) => role === 'section')?.title ?? '';
-      const lines = readCell(/^\S{1,3}$/.test(title) ? `${columnTitle} ${title}` : title);
-      const context = {
-        questionCount: 0,
-        restartsNumbering: false,
-        instructions: '',
-        choice: parseChoice(joinTexts(lines)),
-      };
-      entries.push(buildSectionEntry(lines, context, generateId));
-      sectionTitle = title;
-    }
-    if (!isSectionRow) entries.push(...buildRowEntries(row, columns, generateId));
-  }
-  return entries;
+  const titleRows = rows.slice(0, Math.max(0, rowIndex));
+  const titleText = titleRows.map((row) => joinCells(row, '\t')).join('\n');
+  return [
+    ...buildHeadingEntries(readCell(titleText), generateId),
+    ...buildBodyEntries(clarifyAnswers(bodyRows, columns), columns, generateId),
+  ];
 }

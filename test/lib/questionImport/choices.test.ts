@@ -63,6 +63,15 @@ test.each(['Attempt any two questions from this Section.', 'किन्ही�
   },
 );
 
+test.each([
+  ['Read the poem. Answer any one of the following:', 'Read the poem.'],
+  ['Read the poem and answer any one:', 'Read the poem and answer any one:'],
+])('keeps of the lead-in %j only what the attempt count does not print', (leadIn, expected) => {
+  const [{ question }] = splitLines(`1. ${leadIn}`, '(a) Who sang?', '(b) Why?');
+
+  expect([getPlainText(question.stem), question.attemptCount]).toEqual([expected, 1]);
+});
+
 test('does not apply a choice among sub-parts to the section', () => {
   const entries = splitTwoSections('Note: In Section B, attempt any 2 out of 3 sub-parts.');
 

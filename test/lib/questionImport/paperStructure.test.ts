@@ -68,6 +68,19 @@ test.each([
   ]);
 });
 
+test('restarts the numbers at an unnumbered task when other sections restart them', () => {
+  const entries = splitLines(
+    'I. Answer briefly\n1. Why?',
+    'II. Answer in detail\n1. How?',
+    'III. Write an essay.',
+  );
+
+  expect(assembleSections(entries)[2]).toMatchObject({
+    restartsNumbering: true,
+    items: [{ kind: 'question' }],
+  });
+});
+
 test('keeps a passage between questions as directions', () => {
   const entries = splitLines(
     '1. Define a fable.',

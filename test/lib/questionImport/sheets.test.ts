@@ -94,6 +94,18 @@ test('makes no question of a row that has only a number or a note', async () => 
   expect(entries.map(({ kind }) => kind)).toEqual(['question', 'directions']);
 });
 
+test("gives each row the marks that its section's title states", async () => {
+  expect(
+    await readCsvQuestions('Question,Answer', 'Section A (2 marks each),', 'Why?,Heat'),
+  ).toMatchObject([{ marks: 2 }]);
+});
+
+test('starts a section where the section column changes', async () => {
+  const { entries } = await splitCsv('Section,Question', 'A,Why?', 'A,How?', 'B,When?');
+
+  expect(entries.flatMap(({ fields }) => fields?.title ?? [])).toEqual(['Section A', 'Section B']);
+});
+
 test('reads chapter and difficulty as tags', async () => {
   const [{ source }] = await readCsvQuestions('Question,Chapter,Difficulty', 'Why?,Light,Easy');
 

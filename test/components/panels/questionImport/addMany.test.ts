@@ -56,6 +56,12 @@ describe('in a paper', () => {
     ).toBeOnTheScreen();
   });
 
+  test("follows the paper's option labels in an option that names others", async () => {
+    await pasteText(await openInPaper(), 'Q1. Which?\n(1) x\n(2) y\n(3) Both (1) and (2)');
+
+    expect(await screen.findByText('Both (A) and (B)')).toBeOnTheScreen();
+  });
+
   test('sets the type and marks of many questions at once', async () => {
     const app = await openInPaper();
     await pasteText(app, TWO_QUESTIONS);
