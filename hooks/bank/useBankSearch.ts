@@ -4,9 +4,9 @@ import type { AsyncValue } from '@/hooks/app/useAsyncValue';
 import { useRecordListQuery } from '@/hooks/storage/useRecordListQuery';
 import { BANK_RECORD } from '@/lib/storage/bankRepository';
 import {
-  countBankEntries,
   EMPTY_BANK_FILTER,
   FIRST_PAGE_ROW_COUNT,
+  hasBankEntries,
   searchBank,
   type BankFilter,
   type BankSearchRow,
@@ -16,8 +16,8 @@ export interface BankSearch {
   filter: BankFilter;
   setFilter: (filter: BankFilter) => void;
   rows: AsyncValue<BankSearchRow[]>;
-  /** The size of the whole bank, whatever the filter. */
-  entryCount: AsyncValue<number>;
+  /** Whether the bank has any entry, whatever the filter. */
+  hasEntries: AsyncValue<boolean>;
   loadMoreRows: () => void;
 }
 
@@ -33,7 +33,7 @@ export function useBankSearch(): BankSearch {
       [filter, limit],
     ),
   );
-  const entryCount = useRecordListQuery(BANK_RECORD, countBankEntries);
+  const hasEntries = useRecordListQuery(BANK_RECORD, hasBankEntries);
 
   function loadMoreRows(): void {
     // Doubling keeps the total number of rows read linear in the distance scrolled.
@@ -45,7 +45,7 @@ export function useBankSearch(): BankSearch {
     filter,
     setFilter: (nextFilter) => setRequest({ filter: nextFilter, limit: FIRST_PAGE_ROW_COUNT }),
     rows,
-    entryCount,
+    hasEntries,
     loadMoreRows,
   };
 }

@@ -13,6 +13,7 @@ import { deleteAtomBackward, insertNode } from './commands/contentCommands';
 import { exitOnEmptyLastLine, moveToUnfilledLabel } from './commands/enterCommands';
 import { EDITOR_ACTIONS } from './editorActions';
 import { createFieldKindPlugin } from './fieldKind';
+import { LIST_INPUT_RULES } from './listInputRules';
 
 const { blank, listItem } = proseMirrorSchema.nodes;
 
@@ -60,7 +61,13 @@ export function createEditorState(
     plugins: [
       createFieldKindPlugin(kind),
       history(),
-      inputRules({ rules: [blankInputRule, blankTailInputRule] }),
+      inputRules({
+        rules: [
+          blankInputRule,
+          blankTailInputRule,
+          ...(kind === 'document' ? LIST_INPUT_RULES : []),
+        ],
+      }),
       keymap({
         Enter: createEnterCommand(kind, onSubmit, isBeforeLineField),
         'Shift-Enter': insertNode({ type: 'hardBreak' }),

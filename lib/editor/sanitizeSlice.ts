@@ -72,6 +72,8 @@ const DOCUMENT_ATTRIBUTE_GUARDS: Record<string, Guard> = {
   hasBottomBorder: isBoolean,
   keepWithNext: isBoolean,
   keepTogether: isBoolean,
+  isBoxed: isOneOf([true]),
+  centersCells: isOneOf([true]),
   isLabelBold: isBoolean,
   hasBorders: isBoolean,
   columnWeights: isListOf((weight) => Number.isFinite(weight) && Number(weight) > 0),

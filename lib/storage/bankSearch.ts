@@ -88,6 +88,14 @@ export async function searchBank(
   });
 }
 
+/** Reads one row, where `countBankEntries` scans the whole search index. */
+export async function hasBankEntries(
+  reader: DatabaseReader,
+  unsavedEntries: BankEntry[],
+): Promise<boolean> {
+  return (await searchBank(reader, EMPTY_BANK_FILTER, 1, unsavedEntries)).length > 0;
+}
+
 export async function countBankEntries(
   reader: DatabaseReader,
   unsavedEntries: BankEntry[] = [],

@@ -30,7 +30,7 @@ export function BankPicker({ editor, initialSectionId }: BankPickerProps): React
   const search = useBankSearch();
   const selection = useBankSelection();
   const paperQuestions = useMemo(() => getPaperQuestions(paper), [paper]);
-  const hasEntries = search.entryCount.status === 'ready' && search.entryCount.value > 0;
+  const hasEntries = search.hasEntries.status === 'ready' && search.hasEntries.value;
 
   const footer = hasEntries && (
     <BankPickerFooter editor={editor} selection={selection} initialSectionId={initialSectionId} />
@@ -58,7 +58,7 @@ export function BankPicker({ editor, initialSectionId }: BankPickerProps): React
             )}
           />
         ) : (
-          <AsyncContent source={search.entryCount}>
+          <AsyncContent source={search.hasEntries}>
             {() => (
               <MessageView
                 illustration={<Illustration icon="albums-outline" />}

@@ -17,7 +17,9 @@ import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useBankSearch } from '@/hooks/bank/useBankSearch';
 import { useRecordDeletion } from '@/hooks/storage/useRecordDeletion';
+import { useRecordListQuery } from '@/hooks/storage/useRecordListQuery';
 import { BANK_RECORD, setBankEntryDeletedAt } from '@/lib/storage/bankRepository';
+import { countBankEntries } from '@/lib/storage/bankSearch';
 
 function openEntry(entryId: string): void {
   router.navigate({ pathname: '/bank/[entryId]', params: { entryId } });
@@ -33,7 +35,9 @@ export function BankPanel(): ReactNode {
   const search = useBankSearch();
   const [menuEntryId, setMenuEntryId] = useState<string | null>(null);
   const [isImporting, setIsImporting] = useState(false);
-  const entryCount = search.entryCount.status === 'ready' ? search.entryCount.value : 0;
+  const hasEntries = search.hasEntries.status === 'ready' && search.hasEntries.value;
+  const countQuery = useRecordListQuery(BANK_RECORD, countBankEntries);
+  const entryCount = countQuery.status === 'ready' ? countQuery.value : 0;
   const deleteEntry = useRecordDeletion(BANK_RECORD, setBankEntryDeletedAt, t('deleted'));
 
   const buildMenuItems = (entryId: string): MenuItem[] => [
@@ -53,7 +57,7 @@ export function BankPanel(): ReactNode {
         title={t('title')}
         subtitle={entryCount > 0 ? t('common:questionCount', { count: entryCount }) : undefined}
       >
-        {entryCount > 0 && (
+        {hasEntries && (
           <ChoiceChip
             label={t('questionImport:shortTitle')}
             accessibilityLabel={t('questionImport:title')}
@@ -61,7 +65,7 @@ export function BankPanel(): ReactNode {
           />
         )}
       </TopBar>
-      {entryCount > 0 ? (
+      {hasEntries ? (
         <BankBrowser
           search={search}
           renderRow={(row) => (
@@ -75,7 +79,7 @@ export function BankPanel(): ReactNode {
           <FloatingButton label={t('addQuestion')} onPress={openNewEntry} />
         </BankBrowser>
       ) : (
-        <AsyncContent source={search.entryCount}>
+        <AsyncContent source={search.hasEntries}>
           {() => (
             <MessageView
               illustration={<Illustration icon="albums-outline" />}
