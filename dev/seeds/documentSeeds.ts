@@ -12,10 +12,12 @@ import {
 import { buildDocumentRow } from '@/lib/storage/documentRepository';
 import { insertRows } from '@/lib/storage/insertRows';
 
+import { createLongDocument } from './documents/generatedDocuments';
 import { drawHandoutPicture, HANDOUT, HANDOUT_PICTURE } from './documents/handout';
 import type { SeedWriters } from './seed';
 
-const LARGE_DOCUMENT_COUNT = 200;
+export const LARGE_DOCUMENT_COUNT = 500;
+export const LONG_DOCUMENT_PAGE_COUNTS = [2, 20, 200];
 
 const SAMPLE_DOCUMENTS: Partial<DocumentRecord>[] = [
   HANDOUT,
@@ -76,4 +78,12 @@ export const documentSeeds: SeedWriters = {
       body: convertPlainText(`Practice for lesson ${index + 1}. Show all your working.`),
     })),
   ),
+  longDocuments(transaction, services) {
+    const documents = LONG_DOCUMENT_PAGE_COUNTS.map((pageCount) => ({
+      id: `notes-${pageCount}`,
+      title: `Notes of ${pageCount} pages`,
+      body: createLongDocument(pageCount).body,
+    }));
+    return createDocumentWriter(documents)(transaction, services);
+  },
 };

@@ -23,7 +23,7 @@ export interface DocumentListActions {
 }
 
 export function useDocumentListActions(): DocumentListActions {
-  const { t } = useTranslation(['docx', 'common']);
+  const { t } = useTranslation(['documents', 'common']);
   const { generateId, getCurrentTime } = useServices();
   const { database, recordStore, autosave } = useWorkspace();
   const deleteDocument = useRecordDeletion(

@@ -4,6 +4,7 @@ import type { GenerateId } from '@/lib/common/ids';
 import { DEFAULT_PAGE_SETUP } from '@/lib/page/pageSetup';
 import { pageSetupSchema } from '@/lib/page/pageSetupSchema';
 import { createRichText } from '@/lib/richText/builders';
+import { isRichTextEmpty } from '@/lib/richText/traversal';
 import { columnCountSchema, richTextSchema } from '@/lib/richText/validation';
 
 export const documentRecordSchema = z.object({
@@ -37,4 +38,11 @@ export function createDocumentRecord(
     updatedAt: createdAt,
     ...fields,
   };
+}
+
+/** True while a document has no title, no footer and only an empty line. */
+export function isBlankDocument({ title, footer, body: { content } }: DocumentRecord): boolean {
+  const isEmptyLine =
+    content.length === 1 && content[0]?.type === 'paragraph' && isRichTextEmpty(content[0]);
+  return isEmptyLine && !title && !footer.text;
 }

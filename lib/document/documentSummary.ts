@@ -28,11 +28,15 @@ function getBlockText(block: TopLevelNode): string {
   return getExcerptText(block).replace(/\s+/g, ' ').trim();
 }
 
+function shortenToTitle(line: string): string {
+  return DEFAULT_TITLE_PATTERN.exec(line)?.[0] ?? '';
+}
+
 /** A document without a title takes its first words as one. Returns '' when it has neither. */
 export function getDocumentTitle({ title, body }: DocumentRecord): string {
   if (title) return title;
   const firstBlock = body.content.find(getBlockText);
-  return (firstBlock && DEFAULT_TITLE_PATTERN.exec(getBlockText(firstBlock))?.[0]) ?? '';
+  return firstBlock ? shortenToTitle(getBlockText(firstBlock)) : '';
 }
 
 /** Leaves out a first line that only repeats `title`, unless nothing follows it. */
@@ -42,7 +46,7 @@ function buildExcerpt(blocks: TopLevelNode[], title: string): string {
   for (const block of blocks) {
     if (text.length >= EXCERPT_LENGTH) break;
     const line = getBlockText(block);
-    if (!text && line === title) titleLine = line;
+    if (!text && line && shortenToTitle(line) === shortenToTitle(title)) titleLine = line;
     else text = [text, line].filter(Boolean).join(/[.,:;?!।]$/.test(text) ? ' ' : ' · ');
   }
   return [...(text || titleLine)].slice(0, EXCERPT_LENGTH).join('');

@@ -109,6 +109,24 @@ for (const isZoomed of [false, true]) {
   });
 }
 
+test('zooms out to the whole page when typing stops', async ({ page }) => {
+  await openPageEditor(page, createThreeColumnDocument());
+  const fittedFontSize = await readScreenFontSize(page);
+  await tapWord(page, 'word1');
+
+  await page.evaluate(() => window.pageEditor.session.stopTyping());
+
+  await expect.poll(() => readScreenFontSize(page)).toBeCloseTo(fittedFontSize);
+});
+
+test('zooms to a readable size when a tool opens the keyboard', async ({ page }) => {
+  await openPageEditor(page, createThreeColumnDocument());
+
+  await page.evaluate(() => window.pageEditor.session.editor.runAction('bold'));
+
+  await expect.poll(() => readScreenFontSize(page)).toBeGreaterThanOrEqual(14);
+});
+
 test('a tap in an empty table cell puts the caret in that cell', async ({ page }) => {
   const table = createTable([[createTableCell([createParagraph('Left')]), createTableCell([])]]);
   await openPageEditor(page, createPrintableDocument([table, createParagraph('Below')]));

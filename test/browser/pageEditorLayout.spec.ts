@@ -6,6 +6,7 @@ import {
 } from '@/dev/seeds/documents/generatedDocuments';
 import { createRandomDocument } from '@/dev/seeds/pagination/randomDocuments';
 import {
+  createBlank,
   createEquation,
   createOrderedList,
   createParagraph,
@@ -37,7 +38,14 @@ for (const seed of [0, 1, 2]) {
   });
 }
 
-const OVERSIZED_CONTENT = {
+const AWKWARD_CONTENT = {
+  'a blank as wide as its line': createParagraph([createBlank(900), 'word '.repeat(40)]),
+  'an equation directly after a blank': createParagraph([
+    'word '.repeat(9),
+    createBlank(),
+    createEquation('x+'.repeat(20)),
+    ' word'.repeat(40),
+  ]),
   'a paragraph taller than a page': createLongParagraph(2000),
   'a table row taller than a page': createTable([
     [createTableCell([createLongParagraph(900)]), createTableCell([createLongParagraph(500)])],
@@ -52,7 +60,7 @@ const OVERSIZED_CONTENT = {
   ]),
 };
 
-for (const [name, block] of Object.entries(OVERSIZED_CONTENT)) {
+for (const [name, block] of Object.entries(AWKWARD_CONTENT)) {
   test(`shows ${name} as it prints`, async ({ page }) => {
     await openPageEditor(page, createPrintableDocument([block, createParagraph('End')]));
 

@@ -24,8 +24,8 @@ export class FakePageView extends FakeFieldView implements DocumentView {
     this.updateState(this.state);
   }
 
-  startTyping() {
-    this.focus();
+  stopTyping() {
+    this.blur();
   }
 
   override updateState(state: EditorState) {

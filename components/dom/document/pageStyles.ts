@@ -11,6 +11,7 @@ export const BLOCK_PADDING = 12;
 /**
  * Every shown block starts at the canvas's origin, because its margin cancels its height, and is
  * then moved into position. Blocks on distant pages are not shown, which keeps typing fast.
+ * ProseMirror's separator before an atom leaves the flow, where it would let the line break.
  */
 const EDITOR_CSS = `
 .page-canvas{position:relative;-webkit-tap-highlight-color:transparent}
@@ -25,8 +26,9 @@ const EDITOR_CSS = `
 .page-text .print-block{padding:0 ${BLOCK_PADDING}px}
 .page-continuation{display:inline-block;position:relative;width:100%;vertical-align:top;text-indent:0}
 .page-continuation:not(:last-of-type)::after{content:"";display:inline-block;width:100%}
-.page-float-anchor::before{content:"\u200b"}
+.page-float-anchor:has(+ img + br)::before{content:"\u200b"}
 .page-text img.ProseMirror-separator{display:inline;width:0;height:0;margin:0;border:none}
+.page-text img.ProseMirror-separator:has(+ [data-node]){position:absolute}
 .page-text [data-placeholder]::after{content:attr(data-placeholder);position:absolute;inset:0 ${BLOCK_PADDING}px;color:${palette.muted};pointer-events:none}
 .page-text:not(:focus) [data-placeholder]::after{font:32px/1 ${SYSTEM_FONT_STACK}}
 

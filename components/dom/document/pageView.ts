@@ -111,14 +111,15 @@ export class PageView implements DocumentView {
   }
 
   focus(): void {
+    const wasTyping = this.editorView.hasFocus();
     this.editorView.focus();
     this.revealSelection();
+    if (this.pages && !wasTyping) zoomToCaret(this.pages, () => this.revealSelection());
   }
 
-  startTyping(): void {
-    const wasTyping = this.editorView.hasFocus();
-    this.focus();
-    if (this.pages && !wasTyping) zoomToCaret(this.pages, () => this.revealSelection());
+  stopTyping(): void {
+    this.blur();
+    this.viewport.zoomToPageWidth();
   }
 
   blur(): void {

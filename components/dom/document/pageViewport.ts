@@ -117,6 +117,11 @@ export class PageViewport {
     animateZoom(this.zoomView, (this.zoomView.getZoom() * readableScale) / scale, anchor, onEnd);
   }
 
+  zoomToPageWidth(): void {
+    const { left, top, width, height } = this.element.getBoundingClientRect();
+    animateZoom(this.zoomView, 1, { clientX: left + width / 2, clientY: top + height / 2 });
+  }
+
   private getPageIndexAt(heightShare: number): number {
     const { top, height } = this.element.getBoundingClientRect();
     const { y } = this.convertToCanvas({ clientX: 0, clientY: top + height * heightShare });

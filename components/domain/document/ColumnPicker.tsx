@@ -14,12 +14,13 @@ const COLUMN_COUNTS = [1, 2, 3] as const;
 const SKETCH_LINE_COUNT = 5;
 
 export interface ColumnPickerProps {
-  value: ColumnCount;
+  label: string;
+  value: ColumnCount | null;
   onChange: (columnCount: ColumnCount) => void;
 }
 
 /** One, two or three columns, each shown as a sketch of its lines. */
-export function ColumnPicker({ value, onChange }: ColumnPickerProps): ReactNode {
+export function ColumnPicker({ label, value, onChange }: ColumnPickerProps): ReactNode {
   const { t } = useTranslation('documents');
   const { accent, tint } = useTone();
 
@@ -51,8 +52,8 @@ export function ColumnPicker({ value, onChange }: ColumnPickerProps): ReactNode 
   }
 
   return (
-    <FieldFrame label={t('layout.columns')}>
-      <View role="radiogroup" aria-label={t('layout.columns')} style={styles.choices}>
+    <FieldFrame label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.choices}>
         {COLUMN_COUNTS.map(renderChoice)}
       </View>
     </FieldFrame>

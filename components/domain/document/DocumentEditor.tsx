@@ -9,6 +9,7 @@ import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useBackButton } from '@/hooks/app/useBackButton';
 import { useIsScreenActive } from '@/hooks/app/useIsScreenActive';
 import { useStableCallback } from '@/hooks/app/useStableCallback';
+import { useBlankDocumentDiscard } from '@/hooks/document/useBlankDocumentDiscard';
 import { useDocumentSession } from '@/hooks/document/useDocumentSession';
 import { openDocumentPreview } from '@/hooks/documentList/documentNavigation';
 import type { DocumentRecord } from '@/lib/document/document';
@@ -31,20 +32,20 @@ export interface DocumentEditorProps {
 
 /** The screen on which a document is typed. It renders on every key, so its parts are memoised. */
 export function DocumentEditor({ record, saveStatus, onChange }: DocumentEditorProps): ReactNode {
-  const { t } = useTranslation(['docx', 'common']);
+  const { t } = useTranslation(['documents', 'common']);
   const session = useDocumentSession(record, onChange);
   const shownTitle = getDocumentTitle(record);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheetName(null);
 
-  const leaveAction = useAsyncAction(async (navigate: () => void) => {
+  const discardIfBlank = useBlankDocumentDiscard();
+  const leaveAction = useAsyncAction(async (destination: 'back' | 'preview') => {
     await session.editor.finishEditing();
-    navigate();
+    if (destination === 'preview') return openDocumentPreview(record.id);
+    await discardIfBlank(record.id).finally(navigateBack);
   });
-  const goBack = useStableCallback(() => leaveAction.run(navigateBack));
-  const openPreview = useStableCallback(() =>
-    leaveAction.run(() => openDocumentPreview(record.id)),
-  );
+  const goBack = useStableCallback(() => leaveAction.run('back'));
+  const openPreview = useStableCallback(() => leaveAction.run('preview'));
   useBackButton(goBack, useIsScreenActive());
 
   function openSheet(name: SheetName): void {

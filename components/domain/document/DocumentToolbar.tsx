@@ -26,7 +26,9 @@ export const DocumentToolbar = memo(function DocumentToolbar({
     session.editor.stateStore,
     (state) => state.toolbar,
   );
+  const isToolOpen = useStore(session.editor.stateStore, (state) => state.tool !== null);
   const [openGroup, setOpenGroup] = useState<ToolGroup | null>(null);
+  if (isToolOpen && openGroup === 'insert') setOpenGroup(null);
   const isInTable = enabledActions.includes('deleteTable');
   const [wasInTable, setWasInTable] = useState(isInTable);
   if (isInTable !== wasInTable) {

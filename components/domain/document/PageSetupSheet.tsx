@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { BottomSheet } from '@/components/ui/BottomSheet';
+import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 import { SegmentedField } from '@/components/ui/SegmentedField';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -31,6 +32,9 @@ export function PageSetupSheet({ settings, onSubmit, onClose }: PageSetupSheetPr
   const [pageSetup, setPageSetup] = useState(settings.pageSetup);
   const [footer, setFooter] = useState(settings.footer);
   const [validityByField, setValidityByField] = useState<Record<string, boolean>>({});
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const hasChanges =
+    JSON.stringify([pageSetup, footer]) !== JSON.stringify([settings.pageSetup, settings.footer]);
   const isValid =
     Object.values(validityByField).every(Boolean) &&
     OPPOSITE_MARGIN_SIDES.every(([side]) => findExceededMarginLimitMm(pageSetup, side) === null);
@@ -52,7 +56,7 @@ export function PageSetupSheet({ settings, onSubmit, onClose }: PageSetupSheetPr
   return (
     <BottomSheet
       title={t('pageSetup.title')}
-      onClose={onClose}
+      onClose={hasChanges ? () => setIsDiscarding(true) : onClose}
       footer={
         <ActionButton label={t('pageSetup.apply')} isDisabled={!isValid} onPress={submitSettings} />
       }
@@ -106,6 +110,14 @@ export function PageSetupSheet({ settings, onSubmit, onClose }: PageSetupSheetPr
         value={footer.pageNumberPattern !== ''}
         onChange={setPageNumbers}
       />
+      {isDiscarding && (
+        <DiscardPrompt
+          title={t('pageSetup.discardTitle')}
+          message={t('pageSetup.discardMessage')}
+          onConfirm={onClose}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -22,7 +22,7 @@ export const DocumentCard = memo(function DocumentCard({
   summary,
   onOpenMenu,
 }: DocumentCardProps): ReactNode {
-  const { t } = useTranslation(['docx', 'common']);
+  const { t } = useTranslation(['documents', 'common']);
   const { getCurrentTime } = useServices();
 
   return (

@@ -20,7 +20,7 @@ export interface DocumentListProps {
 
 /** The documents, under a search box. */
 export function DocumentList({ summaries, onCreate, onOpenMenu }: DocumentListProps): ReactNode {
-  const { t } = useTranslation('docx');
+  const { t } = useTranslation('documents');
   const [query, setQuery] = useState('');
   const matches = useMemo(() => filterDocuments(summaries, query), [summaries, query]);
   const listRef = useScrollReset<DocumentSummary>(query);

@@ -28,7 +28,7 @@ interface ListSheet {
 
 /** The Documents tab. */
 export function DocumentsPanel(): ReactNode {
-  const { t } = useTranslation(['docx', 'common']);
+  const { t } = useTranslation(['documents', 'common']);
   const summariesQuery = useRecordListQuery(DOCUMENT_RECORD, listDocumentSummaries);
   const { createDocument, renameDocument, duplicateDocument, deleteDocument } =
     useDocumentListActions();
@@ -42,7 +42,7 @@ export function DocumentsPanel(): ReactNode {
 
   const buildMenuItems = (summary: DocumentSummary): MenuItem[] => [
     {
-      label: t('list.export'),
+      label: t('export'),
       icon: 'share-outline',
       onPress: () => openDocumentPreview(summary.id),
     },

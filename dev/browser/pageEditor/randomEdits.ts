@@ -4,7 +4,11 @@ import type { EditorView } from 'prosemirror-view';
 import type { PageView } from '@/components/dom/document/pageView';
 import { RandomSource } from '@/dev/seeds/pagination/randomSource';
 import { yieldToEventLoop } from '@/lib/common/scheduling';
-import type { DocumentCommand, DocumentEdit } from '@/lib/document/editing/documentBridge';
+import type {
+  BreakNode,
+  DocumentCommand,
+  DocumentEdit,
+} from '@/lib/document/editing/documentBridge';
 import type { DocumentHost } from '@/lib/document/editing/documentHost';
 import type { EditorAction } from '@/lib/editor/editorActions';
 
@@ -27,7 +31,11 @@ function createRandomCommand(random: RandomSource): DocumentCommand {
     { name: 'toggleHeading', level: 2 },
     {
       name: 'insertBreak',
-      breakType: random.pickItem(['sectionBreak', 'columnBreak', 'pageBreak'] as const),
+      node: random.pickItem<BreakNode>([
+        { type: 'sectionBreak', attrs: { columns: 2 } },
+        { type: 'columnBreak' },
+        { type: 'pageBreak' },
+      ]),
     },
     { name: 'setColumnCount', columnCount: random.pickItem([1, 2, 3] as const) },
   ]);

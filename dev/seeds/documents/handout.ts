@@ -5,6 +5,7 @@ import {
 } from '@/dev/seeds/papers/samplePaperBuilder';
 import { SAMPLE_FIGURES } from '@/dev/seeds/sampleFigures';
 import type { DocumentRecord } from '@/lib/document/document';
+import { formatTextBlock } from '@/lib/paper/print/blockFormatting';
 import {
   createBulletList,
   createEquation,
@@ -15,7 +16,7 @@ import {
   createTableCell,
   createText,
 } from '@/lib/richText/builders';
-import type { BlockNode, PictureNode } from '@/lib/richText/types';
+import type { BlockNode, PictureNode, TableCellNode } from '@/lib/richText/types';
 
 export const HANDOUT_PICTURE: PictureNode = {
   type: 'picture',
@@ -47,6 +48,12 @@ export function drawHandoutPicture(): string {
 
 function parseBlocks(text: string): BlockNode[] {
   return parseSampleText(text).content as BlockNode[];
+}
+
+function createCenteredCell(text: string): TableCellNode {
+  return createTableCell(
+    parseBlocks(text).map((block) => formatTextBlock(block, { align: 'center' })),
+  );
 }
 
 const RATIO_ROWS = [
@@ -102,7 +109,10 @@ export const HANDOUT: Partial<DocumentRecord> = {
       ),
     ),
     createHeading(3, 'Values to learn'),
-    createTable(RATIO_ROWS.map((row) => row.map((text) => createTableCell(parseBlocks(text))))),
+    createTable(
+      RATIO_ROWS.map((row) => row.map(createCenteredCell)),
+      { centersCells: true },
+    ),
     { type: 'sectionBreak', attrs: { columns: 1 } },
     createHeading(2, 'Practice'),
     { type: 'sectionBreak', attrs: { columns: 3 } },

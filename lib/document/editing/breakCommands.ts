@@ -4,7 +4,7 @@ import { Selection, type Command, type EditorState, type Transaction } from 'pro
 import { proseMirrorSchema } from '@/lib/richText/schema';
 import type { ColumnCount } from '@/lib/richText/types';
 
-import type { BreakType } from './documentBridge';
+import type { BreakNode } from './documentBridge';
 
 const { nodes } = proseMirrorSchema;
 
@@ -47,14 +47,14 @@ function splitBlock(transaction: Transaction, $point: ResolvedPos): number {
   return position;
 }
 
-/** Inserts a break and moves the caret after it. A section break starts `columnCount` columns. */
-export function insertBreak(breakType: BreakType, columnCount: ColumnCount): Command {
+/** Inserts a break and moves the caret after it. */
+export function insertBreak(node: BreakNode): Command {
   return (state, dispatch) => {
     const transaction = state.tr;
     const position = splitBlock(transaction, findBreakPoint(state));
     const nextBlock = transaction.doc.nodeAt(position);
     if (!nextBlock || nextBlock.isAtom) transaction.insert(position, nodes.paragraph.create());
-    const breakNode = nodes[breakType].create({ columns: columnCount });
+    const breakNode = proseMirrorSchema.nodeFromJSON(node);
     transaction.insert(position, breakNode);
     transaction.setSelection(
       Selection.near(transaction.doc.resolve(position + breakNode.nodeSize)),

@@ -16,22 +16,25 @@ export const BODY_FIELD_ID = 'body';
 /** Everything besides the body that decides a document's layout. */
 export type PageSettings = Pick<PrintableDocument, 'pageSetup' | 'columnCount' | 'footer'>;
 
-export type BreakType = (ForcedBreakNode | SectionBreakNode)['type'];
+export type BreakNode = ForcedBreakNode | SectionBreakNode;
+
+/** `center` is an inline image alone in a centred paragraph. */
+export type ImagePlacement = ImageWrap | 'center';
 
 /** An edit at the selection. Each is one undo step, and leaves the keyboard as it is. */
 export type DocumentEdit =
   | { name: 'undo' | 'redo' | 'deleteSelection' | 'addLineBesideBlock' | 'removeSectionBreak' }
   | { name: 'toggleHeading'; level: HeadingAttrs['level'] }
-  | { name: 'insertBreak'; breakType: BreakType }
+  | { name: 'insertBreak'; node: BreakNode }
   | { name: 'setColumnCount'; columnCount: ColumnCount }
-  | { name: 'setImageWrap'; wrap: ImageWrap; textWidthPt: number }
+  | { name: 'setImagePlacement'; placement: ImagePlacement; textWidthPt: number }
   | { name: 'changeSettings'; changes: Partial<PageSettings> };
 
 export type DocumentCommand =
   | EditorCommand
   | { type: 'loadSettings'; settings: PageSettings }
   | { type: 'editDocument'; edit: DocumentEdit }
-  | { type: 'startTyping' };
+  | { type: 'startTyping' | 'stopTyping' };
 
 /** What the toolbar shows about the selection, besides its `ToolbarState`. */
 export interface SelectionContext {
@@ -39,7 +42,8 @@ export interface SelectionContext {
   allowsHeading: boolean;
   columnCount: ColumnCount;
   isFirstSection: boolean;
-  selectedBlockType: BreakType | 'answerSpace' | null;
+  imagePlacement: ImagePlacement | null;
+  selectedBlockType: BreakNode['type'] | 'answerSpace' | null;
 }
 
 /** The selected image in the WebView's viewport, with its printed width. */

@@ -21,14 +21,15 @@ import {
   type PageSettings,
   type SelectionContext,
 } from './documentBridge';
-import { canToggleHeading, getHeadingLevel, setImageWrap, toggleHeading } from './formatCommands';
+import { canToggleHeading, getHeadingLevel, toggleHeading } from './headingCommands';
+import { getImagePlacement, setImagePlacement } from './imagePlacement';
 import { isPageSettingsStep, PageSettingsStep } from './pageSettingsStep';
 import { skipRepeats } from './skipRepeats';
 
 export interface DocumentView extends FieldView {
   setSettings(settings: PageSettings): void;
-  /** Takes the focus and shows the caret at a readable size. */
-  startTyping(): void;
+  /** Gives up the focus and zooms out to the page's width. */
+  stopTyping(): void;
 }
 
 /** The WebView's end of the page editor: an `EditorHost` of one field, plus the page settings. */
@@ -68,11 +69,11 @@ export class DocumentHost<View extends DocumentView> {
         this.applySettings(command.settings);
         return this.updateContext();
       case 'editDocument':
-        return this.editorHost.editActiveField((state, dispatch) =>
-          this.createEditCommand(command.edit, state)(state, dispatch),
-        );
+        return this.editorHost.editActiveField(this.createEditCommand(command.edit));
       case 'startTyping':
-        return this.getView()?.startTyping();
+        return this.getView()?.focus();
+      case 'stopTyping':
+        return this.getView()?.stopTyping();
       default:
         return this.editorHost.runCommand(command);
     }
@@ -82,7 +83,7 @@ export class DocumentHost<View extends DocumentView> {
     this.editorHost.destroyFields();
   }
 
-  private createEditCommand(edit: DocumentEdit, state: EditorState): Command {
+  private createEditCommand(edit: DocumentEdit): Command {
     switch (edit.name) {
       case 'undo':
       case 'redo':
@@ -95,14 +96,14 @@ export class DocumentHost<View extends DocumentView> {
       case 'toggleHeading':
         return toggleHeading(edit.level);
       case 'insertBreak':
-        return insertBreak(edit.breakType, this.getContext(state).columnCount);
+        return insertBreak(edit.node);
       case 'setColumnCount':
         return chainCommands(
           setSectionColumnCount(edit.columnCount),
           this.createSettingsCommand({ columnCount: edit.columnCount }),
         );
-      case 'setImageWrap':
-        return setImageWrap(edit.wrap, edit.textWidthPt);
+      case 'setImagePlacement':
+        return setImagePlacement(edit.placement, edit.textWidthPt);
       case 'changeSettings':
         return this.createSettingsCommand(edit.changes);
     }
@@ -146,6 +147,7 @@ export class DocumentHost<View extends DocumentView> {
       allowsHeading: canToggleHeading(state),
       columnCount: sectionBreak?.node.attrs.columns ?? this.settings.columnCount,
       isFirstSection: !sectionBreak,
+      imagePlacement: getImagePlacement(state),
       selectedBlockType: blockType as SelectionContext['selectedBlockType'],
     };
   }

@@ -31,6 +31,7 @@ export class DocumentSession {
       allowsHeading: false,
       columnCount: 1,
       isFirstSection: true,
+      imagePlacement: null,
       selectedBlockType: null,
     },
     view: { pageIndex: 0, pageCount: 1, isTyping: false, textWidthPt: 0, imageFrame: null },
@@ -51,7 +52,7 @@ export class DocumentSession {
   }
 
   stopTyping(): void {
-    this.sendCommand({ type: 'blur' });
+    this.sendCommand({ type: 'stopTyping' });
   }
 
   handleEvent(event: DocumentEvent): void {

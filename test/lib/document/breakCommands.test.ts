@@ -16,7 +16,7 @@ import {
 import type { TopLevelNode } from '@/lib/richText/types';
 
 const PAGE_BREAK = { type: 'pageBreak' } as const;
-const insertPageBreak = insertBreak('pageBreak', 1);
+const insertPageBreak = insertBreak(PAGE_BREAK);
 
 /** `|` in the text marks the caret, before and after the command. */
 function runCommand(command: Command, content: TopLevelNode[]) {

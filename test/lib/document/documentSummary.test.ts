@@ -35,3 +35,7 @@ test('starts the excerpt after a first line that is the title', () => {
 test('keeps an only line as the excerpt', () => {
   expect(summarizeText('Light').excerpt).toBe('Light');
 });
+
+test('starts the excerpt after a first line that was shortened to the title', () => {
+  expect(summarizeText(`${'reflection '.repeat(7)}\nRead this.`).excerpt).toBe('Read this.');
+});
