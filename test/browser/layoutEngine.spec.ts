@@ -116,6 +116,14 @@ test('a label is centred beside a picture', async ({ page }) => {
   expect((label.top + label.bottom) / 2).toBeCloseTo((picture.y + picture.height / 2) * 0.75, -1);
 });
 
+test('text starts below a wrapped picture that leaves no room for words', async ({ page }) => {
+  const { attrs } = createSquarePicture(COLUMN_WIDTH_PT - 40);
+  const picture = { type: 'picture', attrs: { ...attrs, wrap: 'left' } };
+  await showPages(page, createPrintable([createParagraph([picture, 'It is a cow.'])]));
+
+  await expect(page.locator('.print-line')).toHaveText(['It is a cow.']);
+});
+
 test('a full stop stays on the line of the blank before it', async ({ page }) => {
   const paragraphs = Array.from({ length: 20 }, (_, index) =>
     createParagraph(['It is ', createBlank(COLUMN_WIDTH_PT - 35 + index), '.']),

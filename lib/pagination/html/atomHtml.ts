@@ -18,6 +18,7 @@ export interface InlineContext extends RenderContext {
 
 /** Leaves space on the page for a heading and a few lines beside the tallest image. */
 const MAX_PAGE_HEIGHT_SHARE = 0.85;
+const MIN_WRAPPED_TEXT_WIDTH_EM = 5;
 const EQUATION_PADDING = 0.5;
 /** Keeps the fractions of adjacent lines apart. */
 const STACKED_EQUATION = { minHeightEm: 1.6, padding: 2 };
@@ -91,6 +92,17 @@ function buildImageArtwork(node: ImageNode, { assets }: InlineContext): string {
     : MISSING_IMAGE_SVG;
 }
 
+/** Extends a float over a strip so narrow that words would break in it. */
+function formatFloatStyle(
+  side: 'left' | 'right',
+  imageWidth: number,
+  { format }: InlineContext,
+): string {
+  const remainingWidth = format.width - imageWidth;
+  if (remainingWidth >= MIN_WRAPPED_TEXT_WIDTH_EM * format.fontSize) return '';
+  return `padding-${side === 'left' ? 'right' : 'left'}:${formatPixels(remainingWidth)}`;
+}
+
 function buildImageHtml(node: ImageNode, context: InlineContext): string {
   const width = convertToPixels(node.attrs.widthPt);
   const height = convertToPixels(node.attrs.heightPt);
@@ -99,9 +111,10 @@ function buildImageHtml(node: ImageNode, context: InlineContext): string {
     formatSizeStyle(width * scale, height * scale),
     context.drawsArtwork ? buildImageArtwork(node, context) : '',
   );
-  return node.attrs.wrap === 'inline'
-    ? wrapAtom('image', box)
-    : `<span class="print-float" data-side="${node.attrs.wrap}">${box}</span>`;
+  const { wrap } = node.attrs;
+  if (wrap === 'inline') return wrapAtom('image', box);
+  const style = formatFloatStyle(wrap, width * scale, context);
+  return `<span class="print-float" data-side="${wrap}" style="${style}">${box}</span>`;
 }
 
 /** Builds one element for an inline node other than text, at `offset` in its block. */

@@ -10,6 +10,7 @@ import { estimateWordWidthsPt } from './textWidths';
 
 /** The share of an equal column's width that every column keeps. */
 const MIN_COLUMN_SHARE = 0.6;
+const ROUNDING_ALLOWANCE_PT = 1;
 
 /** The widths at which no word breaks, and at which no line wraps. */
 interface WidthRange {
@@ -21,7 +22,7 @@ function estimateWidthRange(paragraphs: ParagraphNode[], pageSetup: PageSetup): 
   const range = { minPt: 0, maxPt: 0 };
   for (const { attrs, content = [] } of paragraphs) {
     const wordWidthsPt = estimateWordWidthsPt(content, pageSetup);
-    const insetPt = attrs.indentPt + 2 * TABLE_CELL_PADDING_PT.horizontal;
+    const insetPt = attrs.indentPt + 2 * TABLE_CELL_PADDING_PT.horizontal + ROUNDING_ALLOWANCE_PT;
     range.minPt = Math.max(range.minPt, insetPt + Math.max(0, ...wordWidthsPt));
     range.maxPt = Math.max(range.maxPt, insetPt + sumValues(wordWidthsPt));
   }

@@ -17,9 +17,7 @@ export function estimateTextWidthPt(text: string, { font, fontSizePt }: PageSetu
 export function estimateWordWidthsPt(content: InlineNode[], pageSetup: PageSetup): number[] {
   return content.flatMap((node) => {
     if (node.type === 'text')
-      return (node.text.match(/[^\s–]*[\s–]*/g) ?? []).map((word) =>
-        estimateTextWidthPt(word, pageSetup),
-      );
+      return (node.text.match(/\S+\s*/g) ?? []).map((word) => estimateTextWidthPt(word, pageSetup));
     if (node.type !== 'equation') return 'attrs' in node ? [node.attrs.widthPt] : [];
     const symbols = node.attrs.latex.replace(/\\[a-z]+|[-+=]/gi, 'xx').replace(/[{}^_\s]/g, '');
     return [estimateTextWidthPt(symbols, pageSetup)];

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { createOrderedList } from '@/lib/richText/builders';
 import {
   createFloatedPicture,
@@ -157,6 +159,31 @@ describe('when a column of 10 lines may shrink to 80%', () => {
 
   test('a question taller than it still splits', () => {
     expect(describeShrunkPages([createQuestion('0123456789X')])).toEqual(['012345678', '9X']);
+  });
+
+  test('every column of any paper ends with a whole question', () => {
+    const lineCounts = fc.array(fc.integer({ min: 1, max: 10 }), { minLength: 1, maxLength: 4 });
+    const createSection = (counts) => [
+      createTitle('H'),
+      createLines('I', KEPT),
+      ...counts.map((count) => createQuestion('.'.padStart(count, 'q'))),
+    ];
+    const property = fc.property(
+      fc.array(lineCounts, { minLength: 1 }),
+      fc.constantFrom(1, 2),
+      (sections, columnCount) => {
+        const pages = describePages(sections.flatMap(createSection), 10, columnCount, 0.8);
+
+        expect(
+          pages
+            .join('|')
+            .split('|')
+            .filter((column) => !column.endsWith('.')),
+        ).toEqual([]);
+      },
+    );
+
+    fc.assert(property, { seed: 1, numRuns: 200 });
   });
 
   test('a page break after the shrunk column adds no blank page', () => {

@@ -77,6 +77,15 @@ describe('a table in a stem', () => {
     expect(headerWeight).toBeGreaterThan(1.5 * numberWeight);
   });
 
+  test('wraps a long heading rather than a class interval', () => {
+    const heading = 'Monthly use of electricity in each of the homes, in units';
+    const intervalWidthPt = 52;
+
+    const { columnWeights } = printTable([[heading, ...Array(7).fill('105–125')]]).attrs;
+
+    expect(columnWeights[1]).toBeGreaterThanOrEqual(intervalWidthPt);
+  });
+
   test('keeps the width of cells that pupils fill in', () => {
     const rows = [
       ['Clue', 'Word'],
