@@ -62,6 +62,10 @@ const hermesRules = {
       selector: `MemberExpression[property.name=${ITERATOR_HELPERS}][object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object']`,
       message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
     },
+    {
+      selector: 'Literal[regex.pattern=/[(][?]<[a-zA-Z]/]',
+      message: 'Hermes omits named groups from the results of matchAll. Use numbered groups.',
+    },
   ],
 };
 

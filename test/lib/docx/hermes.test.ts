@@ -1,8 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { createContext, runInContext } from 'node:vm';
 
-import { build, type Plugin } from 'esbuild';
-
+import { bundleForHermes } from '@/dev/hermes/bundleForHermes';
 import { createEquation, createParagraph } from '@/lib/richText/builders';
 import { createAssets, createPrintable } from '@/test/support/docxExport';
 
@@ -35,35 +33,11 @@ const ENTRY_SOURCE = `
   };
 `;
 
-/** Metro prefers the file map in this package's `react-native` field, which esbuild ignores. */
-const nativeFilesPlugin: Plugin = {
-  name: 'native-files',
-  setup({ onLoad }) {
-    onLoad({ filter: /@exodus.bytes.*\.browser\.js$/ }, ({ path }) => ({
-      contents: readFileSync(path.replace('.browser.js', '.native.js')),
-    }));
-  },
-};
-
-/** Resolves packages as Metro does for Android and iOS. An import of a Node module fails. */
-async function bundleForPhone() {
-  const { outputFiles } = await build({
-    stdin: { contents: ENTRY_SOURCE, resolveDir: process.cwd() },
-    bundle: true,
-    write: false,
-    platform: 'browser',
-    mainFields: ['react-native', 'browser', 'main'],
-    plugins: [nativeFilesPlugin],
-    conditions: ['react-native'],
-  });
-  return outputFiles[0].text;
-}
-
 test('exports and imports with only the globals that Hermes and Expo provide', async () => {
   const encodeUtf8 = (text: string) => Buffer.from(text);
   const context = createContext({ setTimeout, clearTimeout, setImmediate, encodeUtf8 });
   runInContext(REMOVE_BUILT_INS, context);
-  runInContext(await bundleForPhone(), context);
+  runInContext(await bundleForHermes(ENTRY_SOURCE), context);
   const picture = {
     type: 'picture',
     attrs: { filePath: 'a.png', widthPt: 9, heightPt: 9, wrap: 'inline' },
