@@ -17,7 +17,8 @@ function transformPathData(pathData: string, matrix: string): string {
 }
 
 function renderKeyArtwork(latex: string): KeyArtwork {
-  const rendering = renderEquation(latex, false);
+  // The strut gives short faces, such as "cos" beside "tan", a common baseline.
+  const rendering = renderEquation(`{${latex}}\\vphantom{lg}`, false);
   if (rendering.status !== 'rendered') throw new Error(`Key face "${latex}" is unsupported`);
   const { svg, widthEm, heightEm } = rendering;
   const pathData = [...svg.matchAll(PATH_ELEMENT)]

@@ -116,12 +116,13 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('picture-unreadable');
     await tapButton(page, 'Choose another');
     await chooseGalleryFile(page, await createJpegPhoto(page, 1200, 900));
-    await tapButton(page, 'Trim');
+    await page.getByRole('checkbox', { name: 'Trim' }).tap();
     for (const [edge, percent] of Object.entries({ Top: 28, Bottom: 20, Left: 10, Right: 10 })) {
-      await getField(page, `${edge} (%)`).fill(String(percent));
+      await tapRadio(page, edge);
+      await getField(page, 'Cut off (%)').fill(String(percent));
     }
     await captureScreenshot('picture-trim');
-    await tapButton(page, 'Done');
+    await page.getByRole('checkbox', { name: 'Trim' }).tap();
     await captureScreenshot('picture-crop');
     await tapButton(page, 'Rotate');
     await captureScreenshot('picture-rotated');

@@ -105,10 +105,11 @@ const styles = StyleSheet.create({
   page: {
     ...cardSurfaceStyle,
     alignSelf: 'center',
+    alignItems: 'center',
     gap: space.sm,
     padding: space.lg,
     borderRadius: radii.sm,
   },
   textLine: { height: space.xs, borderRadius: radii.full, backgroundColor: palette.insetStrong },
-  lastTextLine: { width: '60%' },
+  lastTextLine: { width: '60%', alignSelf: 'flex-start' },
 });

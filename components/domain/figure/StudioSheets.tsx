@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
-import { MenuSheet } from '@/components/ui/MenuSheet';
 import type { StudioStore } from '@/hooks/figure/studioStore';
 import { findObject, type Figure } from '@/lib/figure/figure';
-import { listParts } from '@/lib/figure/studio/descriptions';
 import {
   addText,
   applyAxes,
@@ -22,6 +20,7 @@ import { AxesSheet } from './AxesSheet';
 import { FigureSizeSheet } from './FigureSizeSheet';
 import { GraphSheet } from './GraphSheet';
 import { LabelSheet } from './LabelSheet';
+import { PartsSheet } from './PartsSheet';
 import { PlotPointSheet } from './PlotPointSheet';
 import { TemplateSheet } from './TemplateSheet';
 
@@ -110,13 +109,14 @@ export function StudioSheets({
         )
       );
     }
-    case 'parts': {
-      const items = listParts(figure).map(({ id, name }) => ({
-        label: name,
-        onPress: () => store.dispatch(selectObject, id),
-      }));
-      return <MenuSheet title={t('studio.parts')} items={items} onClose={closeSheet} />;
-    }
+    case 'parts':
+      return (
+        <PartsSheet
+          figure={figure}
+          onSelect={(objectId) => submitSheet(selectObject, objectId)}
+          onClose={closeSheet}
+        />
+      );
     case 'size':
       return (
         <FigureSizeSheet

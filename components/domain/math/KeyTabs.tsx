@@ -57,6 +57,7 @@ export function KeyTabs({ selectedTab, onSelect }: KeyTabsProps): ReactNode {
           viewportRef.current.x = contentOffset.x;
           setIsAtEnd(contentOffset.x + layoutMeasurement.width >= contentSize.width - space.xl);
         }}
+        style={styles.scroller}
       >
         {scrollingTabs.map(renderTab)}
       </ScrollView>
@@ -73,4 +74,5 @@ export function KeyTabs({ selectedTab, onSelect }: KeyTabsProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingLeft: space.xs },
+  scroller: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: palette.insetStrong },
 });

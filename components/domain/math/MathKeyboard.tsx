@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TextPrompt } from '@/components/ui/TextPrompt';
-import { palette, sizes, space } from '@/constants/tokens';
+import { palette, radii, sizes, space } from '@/constants/tokens';
 import { clamp } from '@/lib/common/numbers';
 import type { KeyTab } from '@/lib/math/keyboard/keyLayout';
 import type { MatrixEnvironment } from '@/lib/math/keyboard/templates';
@@ -28,7 +28,8 @@ export const MathKeyboard = memo(function MathKeyboard({
 }: MathKeyboardProps): ReactNode {
   const { t } = useTranslation(['math', 'common']);
   const insets = useSafeAreaInsets();
-  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const { width, height } = useWindowDimensions();
+  const safeHeight = height - insets.top - insets.bottom;
   const rowHeight = Math.round(
     clamp(safeHeight * ROW_SHARE_OF_SAFE_HEIGHT, sizes.touchTarget, MAX_ROW_HEIGHT),
   );
@@ -54,7 +55,7 @@ export const MathKeyboard = memo(function MathKeyboard({
   // The background continues through the safe area that the screen leaves below its content.
   const insetStyle = { marginBottom: -insets.bottom, paddingBottom: insets.bottom };
   return (
-    <View style={[styles.keyboard, insetStyle]}>
+    <View style={[styles.keyboard, insetStyle, width > sizes.contentMaxWidth && styles.centered]}>
       <KeyTabs selectedTab={tab} onSelect={setTab} />
       <View style={styles.keys}>
         <KeyGrid tab={tab} rowHeight={rowHeight} isDisabled={isDisabled} onAction={handleAction} />
@@ -93,5 +94,6 @@ const styles = StyleSheet.create({
     borderTopColor: palette.border,
     backgroundColor: palette.inset,
   },
+  centered: { borderTopWidth: 0, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
   keys: { padding: space.xs, paddingTop: space.xxs },
 });

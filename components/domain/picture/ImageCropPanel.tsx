@@ -21,7 +21,7 @@ import type { SourceImage, TransformedImage } from '@/lib/services/pictureServic
 import { isStorageFullError } from '@/lib/storage/errors';
 
 import { CropArea } from './CropArea';
-import { TrimSheet } from './TrimSheet';
+import { TrimControls } from './TrimControls';
 
 const PREVIEW_LONG_EDGE_PX = 1400;
 
@@ -47,7 +47,7 @@ export function ImageCropPanel({
   const { transformImage } = useServices();
   const [region, setRegion] = useState(FULL_REGION);
   const [quarterTurnCount, setQuarterTurnCount] = useState(0);
-  const [isTrimSheetOpen, setIsTrimSheetOpen] = useState(false);
+  const [isTrimming, setIsTrimming] = useState(false);
   const format = choosePictureFormat(mimeType);
   const preview = useAsyncValue(
     useCallback(
@@ -108,23 +108,26 @@ export function ImageCropPanel({
               region={region}
               onChange={setRegion}
             />
-            <AppText size="caption" color={palette.muted} align="center">
-              {hint ?? t('crop.hint')}
-            </AppText>
+            {isTrimming ? (
+              <TrimControls region={region} onChange={setRegion} />
+            ) : (
+              <AppText size="caption" color={palette.muted} align="center">
+                {hint ?? t('crop.hint')}
+              </AppText>
+            )}
             <View style={styles.actions}>
               <ChoiceChip icon="refresh" label={t('crop.rotate')} onPress={rotateImage} />
               <ChoiceChip
                 icon="crop"
                 label={t('crop.trim')}
-                onPress={() => setIsTrimSheetOpen(true)}
+                role="checkbox"
+                isSelected={isTrimming}
+                onPress={() => setIsTrimming(!isTrimming)}
               />
             </View>
           </View>
         )}
       </Screen>
-      {isTrimSheetOpen && (
-        <TrimSheet region={region} onChange={setRegion} onClose={() => setIsTrimSheetOpen(false)} />
-      )}
     </Overlay>
   );
 }

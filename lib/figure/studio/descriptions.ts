@@ -11,15 +11,24 @@ import { normalizeLabel } from '@/lib/figure/labelText';
 import { convertToDegrees } from '@/lib/figure/vector';
 import { i18n } from '@/lib/i18n';
 
+import type { Tool } from './drawingTools';
 import type { StudioState } from './studioState';
 
 const t = i18n.getFixedT(null, 'figure');
 
-function getKindName(object: FigureObject): string {
-  if (object.kind === 'line') return t(`tools.${object.style.extent}`);
-  if (object.kind === 'polygon' && object.pointIds.length === 3) return t('tools.triangle');
-  if (object.kind === 'arc' && object.style.closure === 'sector') return t('tools.sector');
-  return t(`tools.${object.kind === 'text' ? 'label' : object.kind}`);
+/** An entry in the list of a figure's parts. */
+export interface Part {
+  id: number;
+  name: string;
+  tool: Tool | 'axes' | 'graph';
+}
+
+/** Returns the tool that draws objects like `object`. */
+function getTool(object: FigureObject): Part['tool'] {
+  if (object.kind === 'line') return object.style.extent;
+  if (object.kind === 'polygon' && object.pointIds.length === 3) return 'triangle';
+  if (object.kind === 'arc' && object.style.closure === 'sector') return 'sector';
+  return object.kind === 'text' ? 'label' : object.kind;
 }
 
 /** Returns "ABC" for that angle, or its own label if one of its points has no letter. */
@@ -38,21 +47,25 @@ export function getOwnName(figure: Figure, object: FigureObject): string {
 
 /** Names an object as a teacher would, such as "Angle ABC". */
 export function describeObject(figure: Figure, object: FigureObject): string {
-  return `${getKindName(object)} ${getOwnName(figure, object)}`.trim();
+  const kindName = t(`tools.${getTool(object)}`);
+  return `${kindName} ${getOwnName(figure, object)}`.trim();
 }
 
 /** Lists the objects and the axes by name. Objects of the same name are numbered. */
-export function listParts(figure: Figure): { id: number; name: string }[] {
-  const idsByName = new Map<string, number[]>(figure.axes ? [[t('tools.axes'), [AXES_ID]]] : []);
-  for (const object of figure.objects) {
-    const name = describeObject(figure, object);
-    idsByName.set(name, [...(idsByName.get(name) ?? []), object.id]);
-  }
-  return [...idsByName]
-    .sort(([firstName], [secondName]) => firstName.localeCompare(secondName))
-    .flatMap(([name, ids]) =>
-      ids.map((id, index) => ({ id, name: ids.length > 1 ? `${name} ${index + 1}` : name })),
-    );
+export function listParts(figure: Figure): Part[] {
+  const parts = figure.objects.map((object): Part => ({
+    id: object.id,
+    name: describeObject(figure, object),
+    tool: getTool(object),
+  }));
+  if (figure.axes) parts.push({ id: AXES_ID, name: t('tools.axes'), tool: 'axes' });
+  parts.sort((first, second) => first.name.localeCompare(second.name));
+  const names = parts.map(({ name }) => name);
+  return parts.map((part, index) => {
+    const firstIndex = names.indexOf(part.name);
+    const isUnique = firstIndex === names.lastIndexOf(part.name);
+    return isUnique ? part : { ...part, name: `${part.name} ${index - firstIndex + 1}` };
+  });
 }
 
 /** Typesets a typed expression: `x^2-3` becomes `y = x² − 3`. */

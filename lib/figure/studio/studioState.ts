@@ -150,7 +150,7 @@ export function chooseTool(state: StudioState, tool: Tool): StudioState {
 }
 
 export function selectObject(state: StudioState, selectedId: number | null): StudioState {
-  return { ...chooseTool(state, 'select'), selectedId };
+  return { ...chooseTool(state, 'select'), selectedId, sheet: null };
 }
 
 export function showSheet(state: StudioState, sheet: StudioSheet | null): StudioState {

@@ -52,7 +52,7 @@ export function zoomViewport(viewport: Viewport, factor: number, focus: Vector):
 }
 
 /** 1 on a phone, and about 1.7 on a tablet. */
-function getCanvasScale({ width, height }: Size): number {
+export function getCanvasScale({ width, height }: Size): number {
   return Math.max(1, Math.min(width, height) / PHONE_CANVAS_SIZE_DP);
 }
 

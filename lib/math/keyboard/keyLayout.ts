@@ -114,7 +114,7 @@ const TAB_ROWS = {
   science: [
     '"mm" "cm" "m" "km" "g" "kg" "L"',
     '"s" "h" "N" "J" "W" "V" "A"',
-    'powerOfTen isotope \\Delta \\mu \\Omega celsius text',
+    'powerOfTen isotope times \\Delta \\Omega celsius text',
     'fraction square cube inverse power subscript slash',
     ...DIGIT_ROWS,
   ],

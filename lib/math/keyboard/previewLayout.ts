@@ -9,6 +9,8 @@ const EMPTY_SLOT_PRIORITY_EM = 0.25;
 /** The equation shrinks to fit between these sizes. Past the smaller one it scrolls. */
 const MAX_FONT_SIZE = 32;
 const MIN_FONT_SIZE = 21;
+/** A tablet's larger viewport raises the maximum, to this share of its width. */
+const FONT_SHARE_OF_VIEWPORT = 0.08;
 /** Android draws an SVG into one bitmap and crashes on a very large one. In square points. */
 const MAX_ARTWORK_AREA = 600_000;
 const PADDING = { horizontal: space.lg, vertical: space.sm };
@@ -45,8 +47,9 @@ export function fitPreview(
     (viewport.width - 2 * PADDING.horizontal) / widthEm,
     (viewport.height - 2 * PADDING.vertical) / heightEm,
   );
+  const maxFontSize = Math.max(MAX_FONT_SIZE, Math.round(FONT_SHARE_OF_VIEWPORT * viewport.width));
   const fontSize = Math.min(
-    clamp(Math.floor(fittingFontSize), MIN_FONT_SIZE, MAX_FONT_SIZE),
+    clamp(Math.floor(fittingFontSize), MIN_FONT_SIZE, maxFontSize),
     Math.sqrt(MAX_ARTWORK_AREA / (widthEm * heightEm)),
   );
   const width = Math.max(viewport.width, widthEm * fontSize + 2 * PADDING.horizontal);

@@ -45,9 +45,9 @@ test('clamps the width to the column and keeps the proportions', async () => {
 test('stores the trimmed part, rotated', async () => {
   const { submitPicture } = await renderPicker();
   await pressControl('Choose from gallery');
-  await pressControl('Trim');
-  await enterText('Right (%)', '75');
-  await pressControl('Done');
+  await pressControl('Trim', 'checkbox');
+  await pressControl('Right', 'radio');
+  await enterText('Cut off (%)', '75');
 
   await pressControl('Rotate');
 
