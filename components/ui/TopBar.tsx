@@ -13,7 +13,7 @@ export interface TopBarProps {
   subtitle?: string;
   leaveIcon?: 'back' | 'close';
   onLeave?: () => void;
-  /** Up to two `IconAction`s, or one chip. */
+  /** Up to two `IconAction`s, or one `TopBarChip`. */
   children?: ReactNode;
 }
 
