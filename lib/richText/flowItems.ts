@@ -13,6 +13,12 @@ export interface FlowText {
 
 export type FlowItem = FlowText | EquationNode | { type: 'lineBreak' };
 
+export interface FlowWord {
+  item: FlowItem;
+  /** A space follows that is not part of `item`. */
+  hasTrailingSpace: boolean;
+}
+
 function createFlowText(text: string, marks: MarkType[] = []): FlowText {
   return { type: 'text', text, marks };
 }
@@ -63,13 +69,18 @@ export function collectFlowItems(node: RichTextNode): FlowItem[] {
   }
 }
 
-/** Splits each text item after its spaces, where a line may wrap. */
-export function splitIntoWords(items: FlowItem[]): FlowItem[] {
-  return items.flatMap((item): FlowItem[] =>
+/** Splits each text item after its spaces, where a line may wrap. No word is a lone space. */
+export function splitIntoWords(items: FlowItem[]): FlowWord[] {
+  const isSpace = (item: FlowItem | undefined): boolean =>
+    item?.type === 'text' && item.text === ' ';
+  const words = items.flatMap((item): FlowItem[] =>
     item.type === 'text'
       ? (item.text.match(/\S+\s*|\s+/g) ?? []).map((word) => createFlowText(word, item.marks))
       : [item],
   );
+  return words
+    .map((item, index) => ({ item, hasTrailingSpace: isSpace(words[index + 1]) }))
+    .filter(({ item }) => !isSpace(item));
 }
 
 /** Counts the items on the first `lineCount` lines. An item that does not advance starts a line. */

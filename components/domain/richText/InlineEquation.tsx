@@ -17,6 +17,7 @@ export interface InlineEquationProps {
   rendering: EquationRendering | undefined;
   isOnOwnLine: boolean;
   maxWidth: number;
+  marginRight: number;
   appearance: TextAppearance;
 }
 
@@ -26,13 +27,18 @@ export function InlineEquation({
   rendering,
   isOnOwnLine,
   maxWidth,
+  marginRight,
   appearance,
 }: InlineEquationProps): ReactNode {
   const { t } = useTranslation('math');
   const { fontSize, color } = appearance;
 
   if (!rendering) {
-    const size = { width: clamp(latex.length / 4, 1, 8) * fontSize, height: 0.7 * fontSize };
+    const size = {
+      width: clamp(latex.length / 4, 1, 8) * fontSize,
+      height: 0.7 * fontSize,
+      marginRight,
+    };
     return <View accessible role="img" aria-label={latex} style={[styles.placeholder, size]} />;
   }
   if (rendering.status === 'unsupported') {
@@ -41,7 +47,7 @@ export function InlineEquation({
         aria-label={t('unsupportedEquation', { latex })}
         appearance={{ fontSize, color: tones.warning.accent }}
         numberOfLines={1}
-        style={styles.unsupported}
+        style={[styles.unsupported, { marginRight }]}
       >
         <Icon name="warning" size="sm" color={tones.warning.accent} /> {latex}
       </SerifText>
@@ -56,6 +62,7 @@ export function InlineEquation({
     width: isOnOwnLine ? '100%' : rendering.widthEm * emSize,
     height: Math.max(rendering.heightEm - rendering.depthEm, 0) * emSize,
     marginTop: gap,
+    marginRight,
     marginBottom: rendering.depthEm * emSize + gap,
   };
   return (

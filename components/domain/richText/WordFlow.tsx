@@ -11,6 +11,9 @@ import { SerifText } from './SerifText';
 import type { TextAppearance } from './textStyles';
 import { useLineClamp } from './useLineClamp';
 
+/** The advance of a space in Tinos. */
+const SPACE_WIDTH_EM = 0.25;
+
 export interface WordFlowProps {
   items: FlowItem[];
   appearance: TextAppearance;
@@ -30,8 +33,9 @@ export function WordFlow({ items, appearance, numberOfLines }: WordFlowProps): R
   );
   const entries = useMemo(
     () =>
-      splitIntoWords(items).map((item) => ({
+      splitIntoWords(items).map(({ item, hasTrailingSpace }) => ({
         item,
+        hasTrailingSpace,
         rendering: item.type === 'equation' ? renderings[getEquationKey(item.attrs)] : undefined,
       })),
     [items, renderings],
@@ -53,10 +57,16 @@ export function WordFlow({ items, appearance, numberOfLines }: WordFlowProps): R
       onLayout={handleLayout}
       style={[styles.row, { paddingRight: ellipsisWidth }]}
     >
-      {visibleEntries.map(({ item, rendering }, index) => {
+      {visibleEntries.map(({ item, hasTrailingSpace, rendering }, index) => {
         if (item.type === 'lineBreak') return <View key={index} style={styles.lineBreak} />;
+        const marginRight = hasTrailingSpace ? SPACE_WIDTH_EM * appearance.fontSize : 0;
         return item.type === 'text' ? (
-          <SerifText key={index} appearance={appearance} marks={item.marks} style={styles.word}>
+          <SerifText
+            key={index}
+            appearance={appearance}
+            marks={item.marks}
+            style={[styles.word, { marginRight }]}
+          >
             {/* Text measurement may leave out a trailing space, but never a no-break space. */}
             {item.text.replaceAll(' ', '\u00a0')}
           </SerifText>
@@ -67,6 +77,7 @@ export function WordFlow({ items, appearance, numberOfLines }: WordFlowProps): R
             rendering={rendering}
             isOnOwnLine={item.attrs.isDisplay && numberOfLines === undefined}
             maxWidth={rowSize.width - ellipsisWidth}
+            marginRight={marginRight}
             appearance={appearance}
           />
         );
