@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { TopBarChip } from '@/components/ui/TopBarChip';
 import { space } from '@/constants/tokens';
 import type { StudioStore } from '@/hooks/figure/studioStore';
 import { isFigureEmpty } from '@/lib/figure/figure';
@@ -30,7 +30,7 @@ export function StudioScreen({ store, onLeave }: StudioScreenProps): ReactNode {
   return (
     <Screen footer={<ToolPalette store={store} />}>
       <TopBar title={t('studio.title')} leaveIcon="close" onLeave={onLeave}>
-        <ChoiceChip
+        <TopBarChip
           label={t('common:save')}
           isSelected
           isDisabled={isEmpty}

@@ -2,11 +2,11 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { TopBarChip } from '@/components/ui/TopBarChip';
 import { space } from '@/constants/tokens';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
@@ -80,7 +80,7 @@ export function EquationEditor({
     <Overlay label={t('title')} onClose={requestClose}>
       <Screen>
         <TopBar title={t('title')} leaveIcon="close" onLeave={requestClose}>
-          <ChoiceChip
+          <TopBarChip
             label={t('insert')}
             isSelected
             isDisabled={isLatexBlank(draft.latex)}

@@ -110,7 +110,8 @@ export function layoutExpression(root: Row): PreviewLayout {
   const layoutsByLatex = new Map<string, ChunkLayout>();
   const chunks = splitIntoChunks(root).map((chunk) => {
     const latex = serializeLatex(chunk.row);
-    const layout = previousLayoutsByLatex.get(latex) ?? layoutChunk(chunk.row);
+    const layout =
+      layoutsByLatex.get(latex) ?? previousLayoutsByLatex.get(latex) ?? layoutChunk(chunk.row);
     layoutsByLatex.set(latex, layout);
     return { ...chunk, ...layout };
   });
