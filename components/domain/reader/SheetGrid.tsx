@@ -10,12 +10,12 @@ import {
 } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { palette, sizes, space } from '@/constants/tokens';
+import { palette, sizes, space, textSizes } from '@/constants/tokens';
 import { layOutCells, layOutColumns, listRowIndexes, selectVisible } from '@/lib/reader/gridLayout';
 import { formatColumnName, type CellPosition, type HiddenIndexes } from '@/lib/reader/sheet';
 
 import { CellContentBar } from './CellContentBar';
-import { ROW_HEADER_WIDTH, ROW_HEIGHT, SheetRow } from './SheetRow';
+import { ROW_HEADER_WIDTH, SheetRow } from './SheetRow';
 
 /** Columns are mounted in steps of this width, one step beyond each edge of the viewport. */
 const WINDOW_STEP = 240;
@@ -34,9 +34,11 @@ export function SheetGrid({ rows, hidden, onEndReached }: SheetGridProps): React
     () => layOutColumns(rows, viewportWidth, fontScale, hidden),
     [rows, viewportWidth, fontScale, hidden],
   );
+  const rowHeight =
+    sizes.touchTarget + Math.ceil(textSizes.body.lineHeight * Math.max(0, fontScale - 1));
   const rowIndexes = useMemo(
-    () => listRowIndexes(rows.length, height / ROW_HEIGHT, hidden),
-    [rows, height, hidden],
+    () => listRowIndexes(rows.length, height / rowHeight, hidden),
+    [rows, height, rowHeight, hidden],
   );
   const [selection, setSelection] = useState<CellPosition | null>(null);
   const [scrollX] = useState(() => new Animated.Value(0));
@@ -93,6 +95,7 @@ export function SheetGrid({ rows, hidden, onEndReached }: SheetGridProps): React
             renderItem={({ item: rowIndex }) => (
               <SheetRow
                 rowIndex={rowIndex}
+                minHeight={rowHeight}
                 cells={selectVisible(
                   layOutCells(rows[rowIndex] ?? [], columns, fontScale),
                   left,

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { palette, sizes, space, tones } from '@/constants/tokens';
+import { palette, space, tones } from '@/constants/tokens';
 import { isNumericText, type GridCell } from '@/lib/reader/gridLayout';
 import { formatCellAddress, type CellPosition } from '@/lib/reader/sheet';
 
 export const ROW_HEADER_WIDTH = 48;
-export const ROW_HEIGHT = sizes.touchTarget;
 
 export interface SheetRowProps {
   rowIndex: number;
+  minHeight: number;
   /** Only the cells near the viewport. */
   cells: GridCell[];
   selectedColumnIndex?: number;
@@ -23,6 +23,7 @@ export interface SheetRowProps {
 /** One row of the grid. */
 export function SheetRow({
   rowIndex,
+  minHeight,
   cells,
   selectedColumnIndex,
   scrollX,
@@ -31,7 +32,7 @@ export function SheetRow({
   const { t } = useTranslation('reader');
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { minHeight }]}>
       <Animated.View aria-hidden style={[styles.header, { transform: [{ translateX: scrollX }] }]}>
         <AppText size="caption" color={palette.muted} allowFontScaling={false}>
           {rowIndex + 1}
@@ -62,7 +63,7 @@ export function SheetRow({
 const gridLines = { borderRightWidth: 1, borderBottomWidth: 1, borderColor: palette.border };
 
 const styles = StyleSheet.create({
-  row: { minHeight: ROW_HEIGHT, flexDirection: 'row', backgroundColor: palette.surface },
+  row: { flexDirection: 'row', backgroundColor: palette.surface },
   header: {
     ...gridLines,
     zIndex: 1,

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { OmrForm } from '@/components/domain/omr/OmrForm';
 import { OmrPreview } from '@/components/domain/omr/OmrPreview';
 import { ExportActions } from '@/components/domain/preview/ExportActions';
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { TopBarChip } from '@/components/ui/TopBarChip';
 import { useServices } from '@/hooks/app/useServices';
 import { useEditableRecord } from '@/hooks/storage/useEditableRecord';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
@@ -34,7 +34,7 @@ export function OmrEditor({ initialTemplate }: OmrEditorProps): ReactNode {
   const template = storedTemplate ?? initialTemplate;
   const pageSummary = t('omr.pageSummary', {
     pageSize: template.pageSize,
-    count: chooseOmrGrid(template).pageCount,
+    pageCount: chooseOmrGrid(template).pageCount,
   });
 
   function saveFields(fields: Partial<OmrTemplate>): void {
@@ -64,7 +64,7 @@ export function OmrEditor({ initialTemplate }: OmrEditorProps): ReactNode {
         ])}
       >
         {storedTemplate === null && (
-          <ChoiceChip label={t('common:save')} onPress={() => saveFields({})} />
+          <TopBarChip label={t('common:save')} onPress={() => saveFields({})} />
         )}
       </TopBar>
       <OmrPreview template={template} />
