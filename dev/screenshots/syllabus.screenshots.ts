@@ -27,7 +27,7 @@ export const scenarios: ScreenshotScenarios = {
     await page.getByText('No lesson plans yet.').waitFor();
     await captureScreenshot('syllabus-node-empty');
     await tapButton(page, 'Link');
-    await page.getByText('No papers or documents yet').waitFor();
+    await page.getByText('Nothing to link yet').waitFor();
     await captureScreenshot('syllabus-link-items-empty');
     await tapButton(page, 'Done');
     await tapButton(page, 'Schedule this class');

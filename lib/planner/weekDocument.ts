@@ -23,6 +23,9 @@ import { findHoliday } from './plannerSetup';
 import type { PlannerWeek } from './plannerWeek';
 
 const FONT_SIZE_PT = 9;
+/** With more columns, a word such as "Photosynthesis" fits only in the compact size. */
+const MAX_FULL_SIZE_DAY_COUNT = 5;
+const COMPACT_FONT_SIZE_PT = 8;
 
 /** A bold line with a plain line for each of `details` under it. */
 function buildEntry(title: string, details: (string | null | undefined)[]): ParagraphNode {
@@ -68,6 +71,6 @@ export function buildWeekDocument(week: PlannerWeek, now: LocalDateTime): Printa
   return createReportDocument(
     title,
     [createHeading(1, title, { spaceAfterPt: FONT_SIZE_PT }), createTable(buildRows(week, now))],
-    FONT_SIZE_PT,
+    week.dates.length > MAX_FULL_SIZE_DAY_COUNT ? COMPACT_FONT_SIZE_PT : FONT_SIZE_PT,
   );
 }

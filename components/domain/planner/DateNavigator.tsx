@@ -16,6 +16,9 @@ import { addDays, DAYS_PER_WEEK, findWorkingDate } from '@/lib/planner/calendar'
 import { formatDateRange } from '@/lib/planner/labels';
 import type { PlannerWeek } from '@/lib/planner/plannerWeek';
 
+/** The title shares a 360 pt row with three buttons only up to this scale. */
+const MAX_TITLE_FONT_SCALE = 1.15;
+
 export interface DateNavigatorProps {
   unit: 'week' | 'day';
   week: PlannerWeek;
@@ -45,7 +48,13 @@ export function DateNavigator({ unit, week, selection }: DateNavigatorProps): Re
         onPress={() => setIsPickerOpen(true)}
         style={styles.title}
       >
-        <AppText size="large" weight="medium" aria-live="polite" style={styles.titleText}>
+        <AppText
+          size="large"
+          weight="medium"
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.titleText}
+        >
           {title}
         </AppText>
         <Icon name="chevron-down" size="sm" color={palette.muted} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
 import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
+import { hideToast } from '@/hooks/app/toastStore';
 import type { FormDraft } from '@/hooks/storage/useFormDraft';
 
 export interface DiscardGuardProps {
@@ -16,6 +17,12 @@ export interface DiscardGuardProps {
 export function DiscardGuard({ draft, onClose, children }: DiscardGuardProps): ReactNode {
   const { t } = useTranslation(['planner', 'common']);
   const [isPromptOpen, setIsPromptOpen] = useState(false);
+
+  function openPrompt(): void {
+    // The toast of a failed save would cover the prompt's message.
+    hideToast();
+    setIsPromptOpen(true);
+  }
 
   const prompt = draft.isRetained ? (
     <ConfirmPrompt
@@ -38,7 +45,7 @@ export function DiscardGuard({ draft, onClose, children }: DiscardGuardProps): R
 
   return (
     <>
-      {children(draft.hasChanges || draft.isRetained ? () => setIsPromptOpen(true) : onClose)}
+      {children(draft.hasChanges || draft.isRetained ? openPrompt : onClose)}
       {isPromptOpen && prompt}
     </>
   );

@@ -115,11 +115,13 @@ export function LessonDetail({
 
 const styles = StyleSheet.create({
   card: { paddingBottom: space.sm },
-  row: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
-  actions: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+  actions: { flexDirection: 'row', marginHorizontal: -space.sm },
   action: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.field,
     alignItems: 'center',
     justifyContent: 'center',

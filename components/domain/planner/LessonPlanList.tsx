@@ -1,21 +1,17 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { AsyncContent } from '@/components/ui/AsyncContent';
-import { CardList } from '@/components/ui/CardList';
 import { CardRow } from '@/components/ui/CardRow';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Illustration } from '@/components/ui/Illustration';
 import { MessageView } from '@/components/ui/MessageView';
-import { NoResultsView } from '@/components/ui/NoResultsView';
-import { SearchField } from '@/components/ui/SearchField';
-import { useScrollReset } from '@/components/ui/useScrollReset';
-import { palette, space } from '@/constants/tokens';
+import { SearchableList } from '@/components/ui/SearchableList';
+import { palette } from '@/constants/tokens';
 import { useRecordListQuery } from '@/hooks/storage/useRecordListQuery';
 import { formatPlanCounts, formatPlanTopic } from '@/lib/planner/labels';
 import { searchLessonPlans, type LessonPlanSummary } from '@/lib/planner/lessonPlan';
@@ -31,8 +27,6 @@ function openNewPlan(): void {
 export function LessonPlanList(): ReactNode {
   const { t } = useTranslation('planner');
   const plansQuery = useRecordListQuery(LESSON_PLAN_RECORD, listCurrentLessonPlans);
-  const [query, setQuery] = useState('');
-  const listRef = useScrollReset<LessonPlanSummary>(query);
   const [menuPlan, setMenuPlan] = useState<LessonPlanSummary | null>(null);
 
   function renderPlan({ item: plan }: { item: LessonPlanSummary }): ReactElement {
@@ -63,29 +57,14 @@ export function LessonPlanList(): ReactNode {
         </MessageView>
       );
     }
-    const matches = searchLessonPlans(plans, query);
     return (
-      <>
-        <SearchField
-          label={t('plans.search')}
-          value={query}
-          onChangeText={setQuery}
-          style={styles.search}
-        />
-        {matches.length > 0 ? (
-          <>
-            <CardList
-              ref={listRef}
-              data={matches}
-              keyExtractor={(plan) => plan.id}
-              renderItem={renderPlan}
-            />
-            <FloatingButton label={t('plans.create')} onPress={openNewPlan} />
-          </>
-        ) : (
-          <NoResultsView onClear={() => setQuery('')} />
-        )}
-      </>
+      <SearchableList
+        searchLabel={t('plans.search')}
+        searchItems={(query) => searchLessonPlans(plans, query)}
+        keyExtractor={(plan) => plan.id}
+        renderItem={renderPlan}
+        floatingButton={<FloatingButton label={t('plans.create')} onPress={openNewPlan} />}
+      />
     );
   }
 
@@ -96,7 +75,3 @@ export function LessonPlanList(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: space.lg, marginTop: space.xs, marginBottom: space.sm },
-});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -9,6 +9,9 @@ import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
 import { countUnplacedLessons } from '@/lib/storage/lessonCountRepository';
 
 const PLANNER_VIEWS = ['week', 'day', 'plans', 'unplaced'] as const;
+/** The width, at the default font size, below which the full labels do not fit. */
+const MIN_FULL_LABEL_WIDTH = 355;
+
 export type PlannerView = (typeof PLANNER_VIEWS)[number];
 
 export interface PlannerViewChipsProps {
@@ -19,6 +22,8 @@ export interface PlannerViewChipsProps {
 /** The planner's views. Unlike a `ChipGroup`, they share the width, so all four fit in 360 pt. */
 export function PlannerViewChips({ value, onChange }: PlannerViewChipsProps): ReactNode {
   const { t } = useTranslation('planner');
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH;
   const unplacedQuery = useDatabaseQuery(countUnplacedLessons);
   const unplacedCount = unplacedQuery.status === 'ready' ? unplacedQuery.value : 0;
 
@@ -50,7 +55,7 @@ export function PlannerViewChips({ value, onChange }: PlannerViewChipsProps): Re
               align="center"
               color={isSelected ? palette.onAccent : palette.text}
             >
-              {label}
+              {view === 'plans' && isNarrow ? t('views.plansShort') : label}
             </AppText>
           </Touchable>
         );

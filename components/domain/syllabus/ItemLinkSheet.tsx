@@ -1,15 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AsyncContent } from '@/components/ui/AsyncContent';
-import { CardList } from '@/components/ui/CardList';
 import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/Illustration';
 import { MessageView } from '@/components/ui/MessageView';
-import { NoResultsView } from '@/components/ui/NoResultsView';
-import { SearchField } from '@/components/ui/SearchField';
-import { useScrollReset } from '@/components/ui/useScrollReset';
+import { SearchableList } from '@/components/ui/SearchableList';
 import { space, tones } from '@/constants/tokens';
 import { useServices } from '@/hooks/app/useServices';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
@@ -26,6 +23,11 @@ import { ChoiceRow } from './ChoiceRow';
 import { describeItem, getItemName, getTargetKey, ITEM_ICONS } from './linkedItemLabels';
 import { LinkOverlay } from './LinkOverlay';
 
+function searchItems(items: LinkedItem[], query: string): LinkedItem[] {
+  const isMatch = createTextMatcher(query);
+  return items.filter((item) => isMatch(getItemName(item)));
+}
+
 export interface ItemLinkSheetProps {
   nodeId: string;
   linkedItems: LinkedItem[];
@@ -37,8 +39,6 @@ export function ItemLinkSheet({ nodeId, linkedItems, onClose }: ItemLinkSheetPro
   const { t } = useTranslation('syllabus');
   const { getCurrentTime } = useServices();
   const itemsQuery = useDatabaseQuery(listLinkableItems);
-  const [query, setQuery] = useState('');
-  const listRef = useScrollReset<LinkedItem>(query);
   const linkedKeys = linkedItems.map(getTargetKey);
   const isLinked = (item: LinkedItem): boolean => linkedKeys.includes(getTargetKey(item));
   const toggleLink = useTransactionAction((transaction, item: LinkedItem) =>
@@ -55,45 +55,27 @@ export function ItemLinkSheet({ nodeId, linkedItems, onClose }: ItemLinkSheetPro
         />
       );
     }
-    const isMatch = createTextMatcher(query);
-    const matches = items.filter((item) => isMatch(getItemName(item)));
     return (
-      <>
-        <SearchField
-          label={t('detail.searchItems')}
-          value={query}
-          onChangeText={setQuery}
-          style={styles.search}
-        />
-        {matches.length > 0 ? (
-          <CardList
-            ref={listRef}
-            data={matches}
-            keyExtractor={getTargetKey}
-            ItemSeparatorComponent={null}
-            renderItem={({ item }) => (
-              <ChoiceRow
-                leading={
-                  <View style={styles.icon}>
-                    <Icon
-                      name={ITEM_ICONS[item.targetKind]}
-                      size="lg"
-                      color={tones.syllabus.accent}
-                    />
-                  </View>
-                }
-                text={getItemName(item)}
-                caption={describeItem(item, getCurrentTime())}
-                role="checkbox"
-                isSelected={isLinked(item)}
-                onPress={() => toggleLink.run(item)}
-              />
-            )}
+      <SearchableList
+        searchLabel={t('detail.searchItems')}
+        searchItems={(query) => searchItems(items, query)}
+        keyExtractor={getTargetKey}
+        ItemSeparatorComponent={null}
+        renderItem={({ item }) => (
+          <ChoiceRow
+            leading={
+              <View style={styles.icon}>
+                <Icon name={ITEM_ICONS[item.targetKind]} size="lg" color={tones.syllabus.accent} />
+              </View>
+            }
+            text={getItemName(item)}
+            caption={describeItem(item, getCurrentTime())}
+            role="checkbox"
+            isSelected={isLinked(item)}
+            onPress={() => toggleLink.run(item)}
           />
-        ) : (
-          <NoResultsView onClear={() => setQuery('')} />
         )}
-      </>
+      />
     );
   }
 
@@ -106,5 +88,4 @@ export function ItemLinkSheet({ nodeId, linkedItems, onClose }: ItemLinkSheetPro
 
 const styles = StyleSheet.create({
   icon: { justifyContent: 'center', paddingHorizontal: space.md },
-  search: { marginHorizontal: space.lg, marginBottom: space.sm },
 });

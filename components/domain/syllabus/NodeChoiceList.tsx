@@ -1,21 +1,11 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { CardList } from '@/components/ui/CardList';
 import { Illustration } from '@/components/ui/Illustration';
 import { MessageView } from '@/components/ui/MessageView';
-import { NoResultsView } from '@/components/ui/NoResultsView';
-import { SearchField } from '@/components/ui/SearchField';
-import { useScrollReset } from '@/components/ui/useScrollReset';
-import { space } from '@/constants/tokens';
+import { SearchableList } from '@/components/ui/SearchableList';
 import { toggleItem } from '@/lib/common/toggleItem';
-import {
-  getNodePath,
-  listVisibleRows,
-  type SyllabusTree,
-  type TreeRow,
-} from '@/lib/syllabus/syllabusTree';
+import { getNodePath, listVisibleRows, type SyllabusTree } from '@/lib/syllabus/syllabusTree';
 
 import { ChoiceRow, type ChoiceRowProps } from './ChoiceRow';
 import { ExpandToggle } from './ExpandToggle';
@@ -42,10 +32,7 @@ export function NodeChoiceList({
   onSelect,
 }: NodeChoiceListProps): ReactNode {
   const { t } = useTranslation('syllabus');
-  const [query, setQuery] = useState('');
-  const listRef = useScrollReset<TreeRow>(query);
   const [expandedIds, setExpandedIds] = useState(() => getInitialExpandedIds(tree, selectedIds));
-  const rows = useMemo(() => listVisibleRows(tree, expandedIds, query), [tree, expandedIds, query]);
 
   if (tree.nodesById.size === 0) {
     return (
@@ -57,43 +44,27 @@ export function NodeChoiceList({
     );
   }
   return (
-    <>
-      <SearchField
-        label={t('search')}
-        value={query}
-        onChangeText={setQuery}
-        style={styles.search}
-      />
-      {rows.length === 0 ? (
-        <NoResultsView onClear={() => setQuery('')} />
-      ) : (
-        <CardList
-          ref={listRef}
-          data={rows}
-          keyExtractor={(row) => row.node.id}
-          ItemSeparatorComponent={null}
-          renderItem={({ item: row }) => (
-            <ChoiceRow
-              leading={
-                <ExpandToggle
-                  row={row}
-                  onToggle={(nodeId) => setExpandedIds((ids) => toggleItem(ids, nodeId))}
-                />
-              }
-              text={row.node.name}
-              weight={row.node.level === 'topic' ? 'regular' : 'medium'}
-              caption={t(`levels.${row.node.level}`)}
-              role={role}
-              isSelected={selectedIds.includes(row.node.id)}
-              onPress={() => onSelect(row.node.id)}
+    <SearchableList
+      searchLabel={t('search')}
+      searchItems={(query) => listVisibleRows(tree, expandedIds, query)}
+      keyExtractor={(row) => row.node.id}
+      ItemSeparatorComponent={null}
+      renderItem={({ item: row }) => (
+        <ChoiceRow
+          leading={
+            <ExpandToggle
+              row={row}
+              onToggle={(nodeId) => setExpandedIds((ids) => toggleItem(ids, nodeId))}
             />
-          )}
+          }
+          text={row.node.name}
+          weight={row.node.level === 'topic' ? 'regular' : 'medium'}
+          caption={t(`levels.${row.node.level}`)}
+          role={role}
+          isSelected={selectedIds.includes(row.node.id)}
+          onPress={() => onSelect(row.node.id)}
         />
       )}
-    </>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: space.lg, marginBottom: space.sm },
-});

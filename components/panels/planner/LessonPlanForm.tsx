@@ -156,7 +156,7 @@ export function LessonPlanForm({
             />
           ))}
         </SurfaceCard>
-        {context && <PlanLessonsCard context={context} />}
+        {context && !lessonTarget && <PlanLessonsCard context={context} />}
       </FormScrollView>
       {overlay === 'schedule' && (
         <SchedulePlanPicker plan={summary} onClose={() => setOverlay(null)} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DiscardGuard } from '@/components/domain/planner/DiscardGuard';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -16,6 +16,9 @@ import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import type { Holiday } from '@/lib/planner/plannerSetup';
 import { deleteHoliday, writeHoliday } from '@/lib/storage/plannerSetupRepository';
 
+/** Fits a date at the default font size. */
+const DATE_FIELD_WIDTH = 155;
+
 export interface HolidaySheetProps {
   initialHoliday: Holiday;
   isStored: boolean;
@@ -28,6 +31,8 @@ export function HolidaySheet({ initialHoliday, isStored, onClose }: HolidaySheet
   const { database } = useWorkspace();
   const draft = useFormDraft(`holiday:${isStored ? initialHoliday.id : 'new'}`, initialHoliday);
   const { value: holiday, setValue: setHoliday } = draft;
+  const { fontScale } = useWindowDimensions();
+  const dateStyle = [styles.date, { flexBasis: DATE_FIELD_WIDTH * fontScale }];
   const isEndBeforeStart = holiday.endDate < holiday.startDate;
   const saveHoliday = useAsyncAction(async () => {
     const name = holiday.name.trim() || t('holiday');
@@ -89,7 +94,7 @@ export function HolidaySheet({ initialHoliday, isStored, onClose }: HolidaySheet
               label={t('holidays.startDate')}
               value={holiday.startDate}
               onChange={changeStartDate}
-              style={styles.date}
+              style={dateStyle}
             />
             <DateTimeField
               mode="date"
@@ -97,7 +102,7 @@ export function HolidaySheet({ initialHoliday, isStored, onClose }: HolidaySheet
               value={holiday.endDate}
               error={isEndBeforeStart ? t('holidays.endBeforeStart') : undefined}
               onChange={(endDate) => setHoliday({ ...holiday, endDate })}
-              style={styles.date}
+              style={dateStyle}
             />
           </View>
         </BottomSheet>
@@ -107,6 +112,6 @@ export function HolidaySheet({ initialHoliday, isStored, onClose }: HolidaySheet
 }
 
 const styles = StyleSheet.create({
-  dates: { flexDirection: 'row', gap: space.sm },
-  date: { flex: 1 },
+  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  date: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { IconAction } from '@/components/ui/IconAction';
-import { palette, space } from '@/constants/tokens';
+import { palette, space, textSizes } from '@/constants/tokens';
 import { validatePeriod, type PeriodEdit } from '@/lib/planner/periods';
 import { getPeriodNumber, type Period } from '@/lib/planner/plannerSetup';
 
@@ -19,6 +19,8 @@ export interface PeriodFieldsProps {
 /** The start and end of one period, each with its error. */
 export function PeriodFields({ period, periods, onEdit, onRemove }: PeriodFieldsProps): ReactNode {
   const { t } = useTranslation('planner');
+  const { fontScale } = useWindowDimensions();
+  const labelHeight = textSizes.caption.lineHeight * fontScale;
   const number = getPeriodNumber(periods, period.id);
   const errors = validatePeriod(period, periods);
 
@@ -35,7 +37,7 @@ export function PeriodFields({ period, periods, onEdit, onRemove }: PeriodFields
           style={styles.field}
         />
       ))}
-      <View style={styles.remove}>
+      <View style={[styles.remove, { marginTop: labelHeight }]}>
         <IconAction
           icon="trash-outline"
           size="md"
@@ -52,5 +54,5 @@ export function PeriodFields({ period, periods, onEdit, onRemove }: PeriodFields
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
   field: { flex: 1 },
-  remove: { marginTop: space.xl, marginLeft: -space.xs, marginRight: -space.md },
+  remove: { paddingTop: space.xs + space.xxs, marginLeft: -space.xs, marginRight: -space.md },
 });

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { Tag } from '@/components/ui/Tag';
 import { space } from '@/constants/tokens';
@@ -11,6 +11,9 @@ import type { Period } from '@/lib/planner/plannerSetup';
 
 import { PeriodEditor } from './PeriodEditor';
 
+/** Fits a period's number and times at the default font size. */
+const COLUMN_WIDTH = 136;
+
 export interface PeriodsCardProps {
   periods: Period[];
 }
@@ -18,6 +21,7 @@ export interface PeriodsCardProps {
 /** Shows the periods of a day and opens their editor. */
 export function PeriodsCard({ periods }: PeriodsCardProps): ReactNode {
   const { t } = useTranslation(['planner', 'common']);
+  const { fontScale } = useWindowDimensions();
   const [isEditorOpen, setIsEditorOpen] = useState(false);
 
   return (
@@ -32,7 +36,13 @@ export function PeriodsCard({ periods }: PeriodsCardProps): ReactNode {
     >
       <View style={styles.periods}>
         {periods.map((period, index) => (
-          <View key={period.id} style={styles.period}>
+          <View
+            key={period.id}
+            style={[
+              styles.period,
+              { minWidth: COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
+            ]}
+          >
             <Tag label={String(index + 1)} />
             <AppText style={styles.times}>{formatPeriodTimes(period)}</AppText>
           </View>

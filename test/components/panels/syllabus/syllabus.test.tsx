@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { listLessonPlans } from '@/lib/storage/lessonPlanRepository';
-import { listLessonsFromDate } from '@/lib/storage/lessonRepository';
 import { listRootNodes } from '@/lib/storage/syllabusRepository';
 import {
   createNode,
   createPlan,
   createTestLesson,
   createWeeklyGroup,
+  listStoredLessons,
   NODE_CHAIN,
 } from '@/test/support/planning';
 import { enterText, pressControl } from '@/test/support/renderApp';
@@ -180,7 +180,7 @@ describe('Schedule this chapter', () => {
 
     await pressControl('Undo');
 
-    expect(await listLessonsFromDate(database, '2027-01-01')).toEqual([]);
+    expect(await listStoredLessons(database)).toEqual([]);
     expect(await listLessonPlans(database)).toEqual([]);
   });
 
