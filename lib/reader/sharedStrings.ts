@@ -1,13 +1,22 @@
 import { FileFormatError } from '@/lib/office/fileFormatError';
 
-const STRING_ITEM = /<((?:\w+:)?(?:si|sstItem))\s*(?:\/>|>([^]*?)<\/\1>)/g;
+const ITEM_START_TAG = /<(?:\w+:)?(?:si|sstItem)\s*\/?>/;
+const ITEM_END_TAG = /<\/(?:\w+:)?(?:si|sstItem)>/;
 /** Captures a shared-string cell up to its value, past any formula, and the value: an index into the table. */
 const STRING_CELL =
   /(\st\s*=\s*["']s["'][^<>/]*>(?:[^<]|<\/?(?:\w+:)?f\b)*<(?:\w+:)?v\b[^<>]*>\s*)(\d+)/g;
 
-/** Returns the unparsed content of each item in a shared strings part. */
+/**
+ * Returns the text from each item's start tag to the next one. A lazy match up to the end tag would
+ * take quadratic time in Hermes, which first scans to the end of the input.
+ */
 export function splitSharedStrings(xml: string): string[] {
-  return Array.from(xml.matchAll(STRING_ITEM), (match) => match[2] ?? '');
+  return xml.split(ITEM_START_TAG).slice(1);
+}
+
+/** An empty element has no end tag. */
+function getItemContent(item: string): string {
+  return item.slice(0, Math.max(0, item.search(ITEM_END_TAG)));
 }
 
 /**
@@ -24,7 +33,7 @@ export function selectSharedStrings(
     if (item === undefined) {
       throw new FileFormatError('corrupt', `Shared string ${index} of ${items.length} is missing`);
     }
-    return `${cellStart}${usedItems.push(`<si>${item}</si>`) - 1}`;
+    return `${cellStart}${usedItems.push(`<si>${getItemContent(item)}</si>`) - 1}`;
   });
   return { worksheetXml: renumberedXml, stringsXml: `<sst>${usedItems.join('')}</sst>` };
 }
