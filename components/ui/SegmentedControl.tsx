@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { elevations, palette, radii, sizes, space } from '@/constants/tokens';
 
@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 
 export type SegmentedControlProps<Value> = Omit<ChipGroupProps<Value>, 'layout'>;
 
-/** A single choice among two to four equal segments. */
+/** A single choice among two to four segments. */
 export function SegmentedControl<Value>({
   label,
   choices,
@@ -18,6 +18,8 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { accent } = useTone();
+  // An enlarged word may not fit an equal share of the width.
+  const flexBasis = useWindowDimensions().fontScale > 1 ? 'auto' : 0;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -29,7 +31,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { flexBasis }, isSelected && styles.selected]}
           >
             <AppText weight="medium" align="center" color={isSelected ? accent : palette.muted}>
               {choice.label}
@@ -49,7 +51,9 @@ const styles = StyleSheet.create({
     backgroundColor: palette.inset,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
