@@ -1,6 +1,12 @@
+import type { Page } from '@playwright/test';
+
 import { openApp, tapButton } from '@/dev/browser/appPage';
 
 import type { ScreenshotScenarios } from './scenario';
+
+function waitForFigure(page: Page): Promise<void> {
+  return page.locator('img').first().waitFor({ state: 'attached' });
+}
 
 export const scenarios: ScreenshotScenarios = {
   empty: async (page, captureScreenshot) => {
@@ -12,6 +18,7 @@ export const scenarios: ScreenshotScenarios = {
   entries: async (page, captureScreenshot) => {
     await openApp(page, { path: '/bank', seed: 'sample' });
     await page.locator('[role=img] svg').first().waitFor();
+    await waitForFigure(page);
     await captureScreenshot('bank-list');
     await page.getByRole('searchbox').fill('chemistry');
     await page.getByText('Nothing found').waitFor();
@@ -41,6 +48,7 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'From bank to Section B');
     await page.getByRole('checkbox', { name: /discriminant/ }).tap();
     await page.getByRole('checkbox', { name: /tower/ }).tap();
+    await waitForFigure(page);
     await captureScreenshot('bank-picker');
     await tapButton(page, 'Add to section, Section B');
     await captureScreenshot('bank-picker-section');

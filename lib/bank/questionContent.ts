@@ -14,24 +14,24 @@ import type { RichText } from '@/lib/richText/types';
 
 import { detachQuestion, type BankEntry } from './bankEntry';
 
-/** The options or match items of a single question that its type prints. */
-function listPrintedOptions(question: Question): RichText[] {
-  const options = [
-    ...(question.type === 'mcq' ? question.options : []),
-    ...(question.type === 'match' ? [...question.matchLeftItems, ...question.matchRightItems] : []),
+/** The options, or the two match columns, that the type of a single question prints. */
+function listPrintedColumns(question: Question): RichText[][] {
+  if (isQuestionGroup(question)) return [];
+  const columns = [
+    ...(question.type === 'mcq' ? [question.options] : []),
+    ...(question.type === 'match' ? [question.matchLeftItems, question.matchRightItems] : []),
   ];
-  return isQuestionGroup(question) ? [] : getFilledOptions(options).map((option) => option.content);
+  return columns.map((items) => getFilledOptions(items).map(({ content }) => content));
 }
 
-/** Joins the options or match items into one lettered paragraph; `null` when there are none. */
+/** Joins the options or match items into one labelled paragraph; `null` when there are none. */
 export function joinOptions(question: Question): RichText | null {
-  const inlineNodes = listPrintedOptions(question).flatMap((content, index) => [
-    `${formatBracketedLabel(index, 'upperAlpha')}\u00a0`,
-    ...findNodes(content, 'paragraph').flatMap((paragraph) => [
-      ...(paragraph.content ?? []),
-      '\u2003',
+  const inlineNodes = listPrintedColumns(question).flatMap((items, columnIndex) =>
+    items.flatMap((content, index) => [
+      `${formatBracketedLabel(index, columnIndex === 0 ? 'upperAlpha' : 'lowerRoman')}\u00a0`,
+      ...findNodes(content, 'paragraph').flatMap(({ content: nodes = [] }) => [...nodes, '\u2003']),
     ]),
-  ]);
+  );
   return inlineNodes.length > 0 ? createInlineRichText(inlineNodes) : null;
 }
 
@@ -39,7 +39,7 @@ export function joinOptions(question: Question): RichText | null {
 function listPrintedTexts(question: Question): RichText[] {
   return [
     question.stem,
-    ...listPrintedOptions(question),
+    ...listPrintedColumns(question).flat(),
     ...getChildQuestions(question).flatMap(listPrintedTexts),
   ];
 }

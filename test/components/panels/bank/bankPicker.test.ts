@@ -34,6 +34,13 @@ test('shows the options of an MCQ', async () => {
   expect(await screen.findByText('(A) Iron (B) Neon')).toBeOnTheScreen();
 });
 
+test('labels the two columns of a match question separately', async () => {
+  const columns = { matchLeftItems: createOptions('Cow'), matchRightItems: createOptions('calf') };
+  await openPicker([createTextQuestion('Match', { type: 'match', ...columns })]);
+
+  expect(await screen.findByText('(A) Cow (i) calf')).toBeOnTheScreen();
+});
+
 test('sums the selection and shows the total that the paper would have', async () => {
   await openPicker();
 
