@@ -11,6 +11,9 @@ import { SerifText } from '@/components/domain/richText/SerifText';
 import { MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { palette, space, textSizes } from '@/constants/tokens';
 
+/** Fits "(b)" and "(ii)", so that the texts after them line up. */
+const LABEL_WIDTH_EM = 1.4;
+
 export interface LabeledContentProps {
   label: string;
   /** For content of one line, which a fraction may make tall. */
@@ -31,7 +34,10 @@ export function LabeledContent({
 
   return (
     <View style={[styles.row, isCentered && styles.centered, style]}>
-      <SerifText appearance={{ fontSize, color: palette.muted }} style={styles.label}>
+      <SerifText
+        appearance={{ fontSize, color: palette.muted }}
+        style={{ minWidth: LABEL_WIDTH_EM * fontSize }}
+      >
         {label}
       </SerifText>
       <View style={styles.content}>{children}</View>
@@ -42,6 +48,5 @@ export function LabeledContent({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs },
   centered: { alignItems: 'center' },
-  label: { minWidth: space.xl },
   content: { flex: 1 },
 });

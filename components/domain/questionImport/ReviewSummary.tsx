@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.sm,
     paddingHorizontal: space.lg,
+    paddingTop: space.xs,
     paddingBottom: space.sm,
   },
 });

@@ -42,7 +42,13 @@ export function SectionHeading({
     <>
       <View style={styles.heading}>
         <EntryHeader name={name} onOpenMenu={onOpenMenu}>
-          <CaptionedText text={name} caption={caption} size="large" weight="medium" />
+          <CaptionedText
+            text={name}
+            caption={caption}
+            isClamped={false}
+            size="large"
+            weight="medium"
+          />
           {isForBank && <Tag label={t('review.sectionInBank')} tone="neutral" />}
           {!isForBank && total !== null && <Tag label={total} />}
         </EntryHeader>

@@ -4,12 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { showToast, showUndoToast } from '@/hooks/app/toastStore';
 import { useServices } from '@/hooks/app/useServices';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
-import {
-  addEntriesToBank,
-  attachDirections,
-  purgeBankEntries,
-} from '@/lib/questionImport/destinations/addToBank';
+import { addEntriesToBank, attachDirections } from '@/lib/questionImport/destinations/addToBank';
 import type { SplitEntry } from '@/lib/questionImport/entries/entry';
+import { purgeBankEntries } from '@/lib/storage/bankImportRepository';
 
 import { QuestionImporter } from './QuestionImporter';
 

@@ -10,10 +10,10 @@ import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import {
   addEntriesToBank,
   listEntriesWithTopic,
-  purgeBankEntries,
 } from '@/lib/questionImport/destinations/addToBank';
 import { createPaperFromEntries } from '@/lib/questionImport/destinations/addToPaper';
 import { listQuestionEntries, type SplitEntry } from '@/lib/questionImport/entries/entry';
+import { purgeBankEntries } from '@/lib/storage/bankImportRepository';
 import { PAPER_RECORD, setPaperDeletedAt } from '@/lib/storage/paperRepository';
 
 import { QuestionImporter } from './QuestionImporter';

@@ -8,10 +8,10 @@ import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import {
   addEntriesToBank,
   listEntriesWithTopic,
-  purgeBankEntries,
 } from '@/lib/questionImport/destinations/addToBank';
 import { addEntriesToPaper, removeAddition } from '@/lib/questionImport/destinations/addToPaper';
 import { listQuestionEntries, type SplitEntry } from '@/lib/questionImport/entries/entry';
+import { purgeBankEntries } from '@/lib/storage/bankImportRepository';
 
 import { QuestionImporter } from './QuestionImporter';
 

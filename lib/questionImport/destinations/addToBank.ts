@@ -5,7 +5,7 @@ import {
   type SplitEntry,
 } from '@/lib/questionImport/entries/entry';
 import type { RichText } from '@/lib/richText/types';
-import { findBankEntry, purgeBankEntry, writeBankEntry } from '@/lib/storage/bankRepository';
+import { insertNewBankEntries } from '@/lib/storage/bankImportRepository';
 import type { Transaction } from '@/lib/storage/database';
 
 import { concatenateRichTexts } from './addToPaper';
@@ -33,27 +33,14 @@ export function listEntriesWithTopic(entries: SplitEntry[]): QuestionEntry[] {
 }
 
 /** Adds the questions that the bank does not have yet, and returns the ids of their entries. */
-export async function addEntriesToBank(
+export function addEntriesToBank(
   transaction: Transaction,
   entries: QuestionEntry[],
   createdAt: number,
 ): Promise<string[]> {
-  const entryIds: string[] = [];
-  for (const { question, source } of entries) {
-    if (await findBankEntry(transaction, question)) continue;
-    // The bank lists the newest first, so descending times keep the order of `entries`.
-    await writeBankEntry(
-      transaction,
-      createBankEntry(question, createdAt - entryIds.length, source.labels),
-    );
-    entryIds.push(question.id);
-  }
-  return entryIds;
-}
-
-export async function purgeBankEntries(
-  transaction: Transaction,
-  entryIds: string[],
-): Promise<void> {
-  for (const entryId of entryIds) await purgeBankEntry(transaction, entryId);
+  // The bank lists the newest first, so descending times keep the order of `entries`.
+  const bankEntries = entries.map(({ question, source }, index) =>
+    createBankEntry(question, createdAt - index, source.labels),
+  );
+  return insertNewBankEntries(transaction, bankEntries);
 }

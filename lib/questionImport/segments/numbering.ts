@@ -44,11 +44,11 @@ export function followNumberRun({ number, nextNumbered }: Row): NumberRun {
 }
 
 /** The number that the next question should have. After an unnumbered question, `NaN`. */
-export function getExpectedValue({ segment }: OpenQuestion): number {
+function getExpectedValue({ segment }: OpenQuestion): number {
   return (segment.number?.value ?? NaN) + 1;
 }
 
-export function hasSamePattern({ number }: Row, { segment }: OpenQuestion): boolean {
+function hasSamePattern({ number }: Row, { segment }: OpenQuestion): boolean {
   return number?.pattern === segment.number?.pattern;
 }
 

@@ -26,7 +26,7 @@ export interface Row {
 
 const SECOND_INLINE_ITEM = /\s\(?[bBख]\) ?\S/;
 
-export function createRow(line: Line, previousLine?: Line): Row {
+function createRow(line: Line, previousLine?: Line): Row {
   // In a table's cell, only the label that `buildRowLines` wrote counts.
   const text = line.role && !line.text.startsWith(ROW_LABEL) ? '' : line.text;
   const startsWithAnswer = parseAnswerLabel(text, previousLine?.text) !== null;

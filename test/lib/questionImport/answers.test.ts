@@ -155,44 +155,27 @@ test('gives each part its share of a labelled answer', () => {
   expect(question.parts.map(({ answerKey }) => getPlainText(answerKey))).toEqual(['5x', '3y']);
 });
 
-test.each([
-  'Answer key\n1. b\n2. (d)',
-  'Answers: 1. B 2. D',
-  '1-b, 2-d',
-  'उत्तरमाला\n१. ख\n२. घ',
-  '### Answer Key\n| Q | Answer |\n|---|---|\n| 1 | b |\n| 2 | d |',
-  'Answers\n| Q | 1 | 2 |\n|---|---|---|\n| Ans | b | d |',
-])('applies the closing key %j', (key) => {
-  expect(readQuestions(createMcq(1), createMcq(2), key)).toMatchObject([
-    { options: OPTIONS, answerIndex: 1, key: null },
-    { stem: 'Which is hottest?', options: OPTIONS, answerIndex: 3, key: null },
+test('marks no option when two answers disagree', () => {
+  expect(readQuestions(createMcq(1), 'Ans: a', 'Answer: b')).toMatchObject([
+    { answerIndex: null, key: 'a\nb' },
   ]);
 });
 
-test('applies a key whose answers are in a row under their numbers', () => {
-  const questions = readQuestions(...[1, 2, 3].map(createMcq), 'Que. 1 2 3', 'Ans. b d a');
+test("reads an initial as part of an option's text", () => {
+  const [{ answerIndex }] = readQuestions(
+    '1. Who?',
+    '(a) C. V. Raman (b) Bose (c) Saha',
+    'Ans: C. V. Raman',
+  );
 
-  expect(questions.map(({ answerIndex }) => answerIndex)).toEqual([1, 3, 0]);
+  expect(answerIndex).toBe(0);
 });
 
-const RESTARTING_PAPER = ['Section A', createMcq(1), 'Section B', createMcq(1), 'Answer key'];
-
-test('follows the section headings of a key where numbers restart', () => {
-  expect(readQuestions(...RESTARTING_PAPER, 'Section B', '1. c')).toMatchObject([
-    { answerIndex: null },
-    { answerIndex: 2 },
-  ]);
-});
-
-test('marks no option for a key entry that fits two questions', () => {
-  expect(readQuestions(...RESTARTING_PAPER, '1. c')).toMatchObject([
-    { answerIndex: null },
-    { answerIndex: null, key: '1. c', warnings: ['unmatchedKey'] },
-  ]);
-});
-
-test('reads on after a key that closes one section', () => {
-  expect(
-    readQuestions('Section A', createMcq(1), 'Answers', '1. a', 'Section B', createMcq(1)),
-  ).toMatchObject([{ answerIndex: 0 }, { answerIndex: null, options: OPTIONS }]);
-});
+test.each(['Ans: Nine [2]', 'Ans: Nine\nMarks: 2'])(
+  'gives the marks in %j to the question',
+  (answer) => {
+    expect(readQuestions('1. What is 3 squared?', answer)).toMatchObject([
+      { key: 'Nine', marks: 2 },
+    ]);
+  },
+);

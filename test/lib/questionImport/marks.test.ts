@@ -106,6 +106,7 @@ test('gives each section its marks from a sentence about several', () => {
 
 test.each([
   'There is an internal choice in two questions of 3 marks each.',
+  'Each wrong answer loses 2 marks.',
   'Questions 1 to 2 have four parts of 3 marks each.',
 ])('takes no marks from the instruction %j', (instruction) => {
   expect(readQuestions(`Note: ${instruction}`, '1. Why?')[0].marks).toBeNull();

@@ -116,3 +116,16 @@ test.each([
 ])('refuses input past a limit with %s', (code, text) => {
   expect(() => splitLines(text)).toThrow(expect.objectContaining({ code }));
 });
+
+test.each([
+  ['What is mass?\nDefine work.', ['What is mass?', 'Define work.']],
+  ['Define mass\nDefine work', ['Define mass', 'Define work']],
+  ['- What is mass?\n- What is work?', ['What is mass?', 'What is work?']],
+  [
+    'A ball falls.\nFind its speed.\nDefine work.',
+    ['A ball falls.\nFind its speed.', 'Define work.'],
+  ],
+  ['What is mass?\nAns: Matter.\nWhat is work?', ['What is mass?', 'What is work?']],
+])('splits the unnumbered questions %j', (text, stems) => {
+  expect(listStems(splitLines(text))).toEqual(stems);
+});

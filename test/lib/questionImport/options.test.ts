@@ -106,29 +106,20 @@ test('reads parts that have their own options and answers', () => {
   ).toEqual([0, 1]);
 });
 
-test.each([
-  '1. Define heat. [3]\nOR\nDefine light.',
-  '1. ऊष्मा क्या है?\nअथवा\nप्रकाश क्या है? [3]',
-  '1. (a) Define heat.\nOR\n(b) Define light. [3]',
-  '1. Define heat. OR Define light. [3]',
-  'Q1. Define heat. [3]\nOR\nQ1. Define light. [3]',
-  '1. (a) Define heat. [1]\n(b) Define work. [2]\nOR\nDefine light. [3]',
-])('counts the alternatives of %j once', (text) => {
-  expect(readQuestions(text)).toMatchObject([{ alternativeCount: 2, partCount: 0, marks: 3 }]);
+test('reads options that have bullets before their labels', () => {
+  expect(readQuestions('1. Which?', '- A) x', '* B) y', '• C) z')[0].options).toEqual([
+    'x',
+    'y',
+    'z',
+  ]);
 });
 
-test('gives an OR after the last part to that part', () => {
-  const [{ question }] = readQuestions(
-    '1. A tank leaks.',
-    '(a) Find its volume. [1]',
-    '(b) Find the rate. [2]',
-    'OR',
-    'Find the time.',
-  );
-
-  expect(question.parts.map(({ alternatives }) => alternatives.length)).toEqual([0, 2]);
+test('moves text under the last option into the stem, and flags it', () => {
+  expect(readQuestions('1. Which?', '(a) 4', '(b) 5', 'Take g as 10.')).toMatchObject([
+    { stem: 'Which?\nTake g as 10.', options: ['4', '5'], warnings: ['trailingText'] },
+  ]);
 });
 
-test('leaves the word OR inside a sentence', () => {
-  expect(readQuestions('1. Draw the AND, OR and NOT gates.')[0].alternativeCount).toBe(0);
+test('flags labels that do not start from the first', () => {
+  expect(readQuestions('1. Which?', '(c) x', '(d) y')[0].warnings).toEqual(['unorderedLabels']);
 });

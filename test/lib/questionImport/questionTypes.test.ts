@@ -57,3 +57,9 @@ test('keeps the typed columns when shuffling them would falsify the answer', () 
     { type: 'short', stem: expect.stringContaining('(a) Cow (i) Foal') },
   ]);
 });
+
+test('reads a match question whose options are codes as an MCQ', () => {
+  expect(readQuestions(...MATCH_LINES, '(1) a-i, b-ii', '(2) a-ii, b-i')).toMatchObject([
+    { type: 'mcq', options: ['a-i, b-ii', 'a-ii, b-i'] },
+  ]);
+});

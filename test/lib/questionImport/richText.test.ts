@@ -139,6 +139,23 @@ test('reads a paper that is laid out in a table', () => {
   ]);
 });
 
+test('reads a paper in a table that has no header', () => {
+  const table = createTextTable(['1', 'What is inertia?', '2'], ['2', 'Define momentum.', '3']);
+
+  expect(splitBlocks(table).map(({ marks }) => marks)).toEqual([2, 3]);
+});
+
+test('takes a picture above the heading as the logo', () => {
+  const attrs = { filePath: 'crest.png', widthPt: 80, heightPt: 40, wrap: 'inline' };
+  const paragraphs = [[{ type: 'picture', attrs }], 'Weekly test', '1. Why?'].map((content) =>
+    createParagraph(content),
+  );
+
+  const [{ details }] = splitQuestions(createRichText(paragraphs), generateTestId);
+
+  expect(details.logo).toEqual({ filePath: 'crest.png', aspectRatio: 2 });
+});
+
 test('reads options that are laid out in a table', () => {
   const questions = splitBlocks(
     createParagraph('1. Which is odd?'),

@@ -187,7 +187,7 @@ describe('in the bank', () => {
   test('marks a section heading as not added', async () => {
     await pasteText(await openInBank(), `Section A\n${TWO_QUESTIONS}`);
 
-    expect(await screen.findByText('Heading not added')).toBeOnTheScreen();
+    expect(await screen.findByText('Title not added')).toBeOnTheScreen();
   });
 
   test('keeps a heading that the teacher makes directions', async () => {
@@ -208,6 +208,18 @@ describe('in the bank', () => {
     expect(
       await screen.findByText('1 question added. 1 was already in the bank.'),
     ).toBeOnTheScreen();
+  });
+
+  test('skips a question that an earlier import added', async () => {
+    const app = await openInBank();
+    await pasteText(app, '1. Define work.');
+    await pressControl('Add 1 question');
+    await pressControl('Add many questions');
+    await pasteText(app, TWO_QUESTIONS);
+
+    await pressControl('Add 2 questions');
+
+    expect((await searchBankStems(app.database)).sort()).toEqual(['Define mass.', 'Define work.']);
   });
 
   test('asks before dropping corrections, and keeps the text', async () => {
