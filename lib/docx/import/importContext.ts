@@ -13,6 +13,8 @@ export interface ListEntry {
   isLabelBold: boolean;
   /** Where the item's text starts, from the edge of the column or cell. */
   textIndentPt: number;
+  /** The distance from the label to the text. */
+  hangingIndentPt: number;
 }
 
 /** A block as Word has it: outside any list, with indents measured from the column or cell. */

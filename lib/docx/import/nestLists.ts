@@ -12,8 +12,6 @@ const MAX_LIST_DEPTH = 9;
 interface OpenList {
   node: ListNode;
   lastEntry: ListEntry;
-  /** The sum of this list's indent and those of the lists around it. */
-  totalIndentPt: number;
 }
 
 /** People nest lists by level, or by indenting a separate list. */
@@ -41,17 +39,20 @@ function continuesList(entry: ListEntry, list: OpenList): boolean {
   return entry.level === list.lastEntry.level && (areBullets || continuesNumbers(entry, list));
 }
 
+/** A label here starts at its container's edge, so the space before Word's label is dropped. */
 function startList(entry: ListEntry, outerIndentPt: number): OpenList {
-  const { label, isLabelBold, textIndentPt } = entry;
-  const widthPt = roundToTwips(textIndentPt - outerIndentPt);
+  const { label, isLabelBold, textIndentPt, hangingIndentPt } = entry;
+  const widthPt = Math.min(
+    roundToTwips(textIndentPt - outerIndentPt),
+    Math.max(hangingIndentPt, DEFAULT_LIST_INDENT_PT),
+  );
   const indentPt = widthPt < MIN_LABEL_WIDTH_PT ? DEFAULT_LIST_INDENT_PT : widthPt;
-  const list = { lastEntry: entry, totalIndentPt: outerIndentPt + indentPt };
   if (label.kind === 'bullet') {
-    return { ...list, node: { type: 'bulletList', attrs: { indentPt }, content: [] } };
+    return { lastEntry: entry, node: { type: 'bulletList', attrs: { indentPt }, content: [] } };
   }
   const { value: start, numberStyle, labelPattern } = label;
   const attrs = { start, numberStyle, labelPattern, isLabelBold, indentPt };
-  return { ...list, node: { type: 'orderedList', attrs, content: [] } };
+  return { lastEntry: entry, node: { type: 'orderedList', attrs, content: [] } };
 }
 
 function removeListIndent<Node extends BlockNode>(node: Node, listIndentPt: number): Node {
@@ -85,7 +86,7 @@ export function nestLists(blocks: FlatBlock[]): TopLevelNode[] {
     const [closedList] = openLists.splice(findDepth(block, openLists));
     const parentList = openLists.at(-1);
     const siblings: TopLevelNode[] = parentList?.node.content.at(-1)?.content ?? topLevelNodes;
-    const outerIndentPt = parentList?.totalIndentPt ?? 0;
+    const outerIndentPt = parentList?.lastEntry.textIndentPt ?? 0;
 
     if (!isBlockNode(node)) {
       siblings.push(node);

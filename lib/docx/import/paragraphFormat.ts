@@ -191,6 +191,12 @@ export function readParagraphFormat(
   return {
     node: createParagraph([], itemAttrs),
     indentPt,
-    listEntry: { label: item.label, level: item.level, isLabelBold, textIndentPt },
+    listEntry: {
+      label: item.label,
+      level: item.level,
+      isLabelBold,
+      textIndentPt,
+      hangingIndentPt: -indents.firstLineIndentPt,
+    },
   };
 }

@@ -50,7 +50,10 @@ function rewriteParagraph(paragraph: XmlElement, context: PartContext): string {
   );
   const isHidden = isEnabled(findChild(direct, 'w:rPr', 'w:vanish') ?? style.run['w:vanish']);
   const isLayoutOnly =
-    !block.listEntry && (hasStyleName(style, STYLE_NAMES.spacer) || scope.textBoxes.length > 0);
+    !block.listEntry &&
+    (hasStyleName(style, STYLE_NAMES.spacer) ||
+      scope.textBoxes.length > 0 ||
+      findChild(direct, 'w:sectPr') !== undefined);
   const isOmitted = runs === '' && (isHidden || isLayoutOnly);
   return [
     startsPage ? writeBlock({ type: 'pageBreak' }, context) : '',

@@ -212,6 +212,14 @@ describe('layout', () => {
     expect(columnCounts).toEqual([3, 2]);
   });
 
+  test('adds no blank line for a paragraph that only ends a section', async () => {
+    const { nodes } = await importBodyXml(
+      `${writeParagraph('A')}<w:p><w:pPr><w:sectPr/></w:pPr></w:p>${writeParagraph('B')}`,
+    );
+
+    expect(nodes.map(({ type }) => type)).toEqual(['paragraph', 'sectionBreak', 'paragraph']);
+  });
+
   test('reads the page size and margins in twips or with units', async () => {
     const { content } = await importBodyXml(
       '<w:sectPr><w:pgSz w:w="12240" w:h="792pt"/><w:pgMar w:top="1in" w:right="720" w:bottom="-600" w:left="40pt"/></w:sectPr>',

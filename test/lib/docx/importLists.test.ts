@@ -1,3 +1,4 @@
+import { DEFAULT_LIST_INDENT_PT } from '@/lib/richText/attributes';
 import { importBodyXml, writeParagraph } from '@/test/support/docxFiles';
 
 function writeLevel(level: number, format: string, text: string, start = 1) {
@@ -41,6 +42,12 @@ test('puts a paragraph that is indented under an item inside that item', async (
   expect(nodes).toMatchObject([
     { content: [{ content: [{}, { attrs: { indentPt: 0 } }] }, { content: [{}] }] },
   ]);
+});
+
+test("keeps a label close to its text in Word's indented lists", async () => {
+  const { nodes } = await importList([DECIMAL], [writeItem('First')]);
+
+  expect(nodes).toMatchObject([{ attrs: { indentPt: DEFAULT_LIST_INDENT_PT } }]);
 });
 
 test('restarts an inner level under each outer item', async () => {
