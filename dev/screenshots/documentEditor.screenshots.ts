@@ -33,11 +33,16 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Back to typing');
     await tapButton(page, 'Layout');
     await captureScreenshot('document-editor-layout');
+    await tapButton(page, /^Section break Change/);
+    await captureScreenshot('document-editor-section-break');
+    await tapButton(page, 'Close');
     await tapButton(page, /^Page setup/);
     await captureScreenshot('document-editor-page-setup');
     await page.getByLabel('Left margin (mm)').fill('150');
     await captureScreenshot('document-editor-margin-error');
     await tapButton(page, 'Close');
+    await captureScreenshot('document-editor-discard');
+    await tapButton(page, 'Discard');
     await tapButton(page, /^Rename/);
     await captureScreenshot('document-editor-rename');
     await tapButton(page, 'Close');
@@ -75,6 +80,11 @@ export const scenarios: ScreenshotScenarios = {
     await tapRadio(page, 'Three');
     await tapButton(page, 'Close');
     await captureScreenshot('document-editor-empty-columns');
+  },
+
+  async longTitle(page, captureScreenshot) {
+    await openSampleDocument(page, 'parents-letter');
+    await captureScreenshot('document-editor-long-title');
   },
 
   async paper(page, captureScreenshot) {

@@ -1,10 +1,11 @@
 import { getChildNodes, getPlainText } from '@/lib/richText/traversal';
-import type { RichTextNode, TopLevelNode } from '@/lib/richText/types';
+import type { RichText, RichTextNode, TextBlockNode } from '@/lib/richText/types';
 import { normalizeSearchText } from '@/lib/storage/textSearch';
 
 import type { DocumentRecord } from './document';
 
 const EXCERPT_LENGTH = 160;
+const MAX_LINE_LENGTH = 1000;
 /** Up to 60 characters, ending at a word's end when there is one. */
 const DEFAULT_TITLE_PATTERN = /^.{1,60}(?= |$)|^.{60}/u;
 
@@ -18,14 +19,21 @@ export interface DocumentSummary extends Pick<
 }
 
 /** A list row cannot draw an equation, so an ellipsis stands for it. */
-function getExcerptText(node: RichTextNode): string {
-  if (node.type === 'equation') return '…';
-  if (!('content' in node)) return getPlainText(node);
-  return `${getChildNodes(node).map(getExcerptText).join('')} `;
+function getLineText({ content = [] }: TextBlockNode): string {
+  const text = content
+    .map((node) => (node.type === 'equation' ? '…' : getPlainText(node)))
+    .join('');
+  return text.slice(0, MAX_LINE_LENGTH).replace(/\s+/g, ' ').trim();
 }
 
-function getBlockText(block: TopLevelNode): string {
-  return getExcerptText(block).replace(/\s+/g, ' ').trim();
+/** Yields the paragraphs that have text, lazily, because a title is derived on every keystroke. */
+function* generateLines(node: RichTextNode): Generator<string> {
+  if (node.type === 'paragraph' || node.type === 'heading') {
+    const line = getLineText(node);
+    if (line) yield line;
+  } else {
+    for (const child of getChildNodes(node)) yield* generateLines(child);
+  }
 }
 
 function shortenToTitle(line: string): string {
@@ -35,18 +43,17 @@ function shortenToTitle(line: string): string {
 /** A document without a title takes its first words as one. Returns '' when it has neither. */
 export function getDocumentTitle({ title, body }: DocumentRecord): string {
   if (title) return title;
-  const firstBlock = body.content.find(getBlockText);
-  return firstBlock ? shortenToTitle(getBlockText(firstBlock)) : '';
+  const [firstLine = ''] = generateLines(body);
+  return shortenToTitle(firstLine);
 }
 
 /** Leaves out a first line that only repeats `title`, unless nothing follows it. */
-function buildExcerpt(blocks: TopLevelNode[], title: string): string {
+function buildExcerpt(body: RichText, title: string): string {
   let text = '';
   let titleLine = '';
-  for (const block of blocks) {
+  for (const line of generateLines(body)) {
     if (text.length >= EXCERPT_LENGTH) break;
-    const line = getBlockText(block);
-    if (!text && line && shortenToTitle(line) === shortenToTitle(title)) titleLine = line;
+    if (!text && shortenToTitle(line) === shortenToTitle(title)) titleLine = line;
     else text = [text, line].filter(Boolean).join(/[.,:;?!।]$/.test(text) ? ' ' : ' · ');
   }
   return [...(text || titleLine)].slice(0, EXCERPT_LENGTH).join('');
@@ -55,7 +62,7 @@ function buildExcerpt(blocks: TopLevelNode[], title: string): string {
 export function summarizeDocument(record: DocumentRecord): DocumentSummary {
   const { id, body, importedFrom, updatedAt } = record;
   const title = getDocumentTitle(record);
-  const excerpt = buildExcerpt(body.content, title);
+  const excerpt = buildExcerpt(body, title);
   const searchText = normalizeSearchText(`${title} ${excerpt}`);
   return { id, title, excerpt, importedFrom, updatedAt, searchText };
 }

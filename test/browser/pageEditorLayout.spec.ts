@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import {
+  createLongDocument,
   createLongParagraph,
   createPrintableDocument,
 } from '@/dev/seeds/documents/generatedDocuments';
@@ -67,6 +68,12 @@ for (const [name, block] of Object.entries(AWKWARD_CONTENT)) {
     expect(await findMisplacedWords(page)).toEqual([]);
   });
 }
+
+test('opens a long document with the pages of its export', async ({ page }) => {
+  await openPageEditor(page, createLongDocument(6));
+
+  expect(await findMisplacedWords(page)).toEqual([]);
+});
 
 async function measurePicture(page: Page) {
   const [picture, sheet] = await Promise.all([

@@ -1,5 +1,5 @@
 import type { Node } from 'prosemirror-model';
-import { Selection, type EditorState } from 'prosemirror-state';
+import { Selection } from 'prosemirror-state';
 
 import { registerPrintFonts } from '@/components/dom/fonts/printFonts';
 import { createTextMeasurer } from '@/components/dom/pagination/textMeasurer';
@@ -65,7 +65,7 @@ export class PageLayoutEngine {
     this.cachedLayout = null;
   }
 
-  createScene({ doc, selection }: EditorState, visiblePageIndexes: number[]): PageScene {
+  createScene(doc: Node, selection: Selection, visiblePageIndexes: number[]): PageScene {
     const layout = this.getLayout(doc);
     const selectionPageIndexes = [...new Set([selection.$from, selection.$to])].map(($end) =>
       findPageIndex(layout, Selection.near($end).$from),

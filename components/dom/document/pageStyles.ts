@@ -31,6 +31,7 @@ const EDITOR_CSS = `
 .page-text img.ProseMirror-separator:has(+ [data-node]){position:absolute}
 .page-text [data-placeholder]::after{content:attr(data-placeholder);position:absolute;inset:0 ${BLOCK_PADDING}px;color:${palette.muted};pointer-events:none}
 .page-text:not(:focus) [data-placeholder]::after{font:32px/1 ${SYSTEM_FONT_STACK}}
+@media (min-width:600px){.page-text:not(:focus) [data-placeholder]::after{font-size:20px}}
 
 .page-break{z-index:1;pointer-events:none;text-align:right;color:${palette.muted};font:500 10px/9px ${SYSTEM_FONT_STACK}}
 .page-break::before{content:"";position:absolute;inset:5px 0 auto;border-top:1px dashed}

@@ -3,6 +3,7 @@ import { DecorationSet, EditorView } from 'prosemirror-view';
 
 import { CLIPBOARD_PROPS, waitForDomRead } from '@/components/dom/editor/domFieldView';
 import { richTextParser } from '@/components/dom/editor/domParsing';
+import { yieldToEventLoop } from '@/lib/common/scheduling';
 import type {
   DocumentEvent,
   PageSettings,
@@ -12,6 +13,7 @@ import type { DocumentView } from '@/lib/document/editing/documentHost';
 import { skipRepeats } from '@/lib/document/editing/skipRepeats';
 import { applyContinuationMarks } from '@/lib/document/layout/continuationMarks';
 import { PageAssets } from '@/lib/document/layout/pageAssets';
+import { ProgressiveLayout } from '@/lib/document/layout/progressiveLayout';
 import { getSelectedImage } from '@/lib/editor/commands/contentCommands';
 import type { FieldViewOptions } from '@/lib/editor/editorHost';
 import { i18n } from '@/lib/i18n';
@@ -34,10 +36,16 @@ import { readViewState } from './readViewState';
 
 const SCROLL_END_DELAY_MS = 120;
 
+async function waitForPaint(): Promise<void> {
+  await new Promise(requestAnimationFrame);
+  await yieldToEventLoop();
+}
+
 /** One ProseMirror view of the whole document, drawn as its printed pages. */
 export class PageView implements DocumentView {
   readonly editorView: EditorView;
   private readonly lifetime = new AbortController();
+  private readonly progressiveLayout = new ProgressiveLayout();
   private readonly viewport: PageViewport;
   private readonly assets: PageAssets;
   private readonly showSheets: (items: LayerItem[]) => void;
@@ -64,6 +72,7 @@ export class PageView implements DocumentView {
       this.engine?.refreshAssets();
       this.drawState(this.state);
     });
+    this.assets.requestEquations(options.state.doc);
     const { canvas } = this.viewport;
     this.showSheets = createLayer(canvas, 'page-preview');
     this.editorView = this.createEditorView(options);
@@ -93,15 +102,7 @@ export class PageView implements DocumentView {
 
   setSettings(settings: PageSettings): void {
     this.settings = settings;
-    loadFontFaces(settings.pageSetup.font)
-      .then(() => {
-        if (this.settings !== settings) return;
-        this.viewport.canvas.style.fontFamily = getFontStack(settings.pageSetup.font);
-        this.engine = new PageLayoutEngine(settings, this.assets);
-        this.drawState(this.state);
-        this.revealSelection();
-      })
-      .catch(() => this.emitEvent({ type: 'layoutFailed' }));
+    this.layOutPages(settings).catch(() => this.emitEvent({ type: 'layoutFailed' }));
   }
 
   updateState(state: EditorState): void {
@@ -151,7 +152,7 @@ export class PageView implements DocumentView {
         tabindex: '0',
         'aria-label': i18n.t('documents:bodyLabel'),
         'aria-multiline': 'true',
-        'aria-busy': String(!this.engine || this.assets.isLoading),
+        'aria-busy': String(!this.progressiveLayout.isComplete || this.assets.isLoading),
       }),
       handleScrollToSelection: () => true,
       handleKeyDown: (_view, event) => {
@@ -174,12 +175,30 @@ export class PageView implements DocumentView {
     return editorView;
   }
 
+  private async layOutPages(settings: PageSettings): Promise<void> {
+    await loadFontFaces(settings.pageSetup.font);
+    if (this.settings !== settings) return;
+    this.viewport.canvas.style.fontFamily = getFontStack(settings.pageSetup.font);
+    this.engine = new PageLayoutEngine(settings, this.assets);
+    this.drawState(this.state);
+    this.revealSelection();
+    while (!this.progressiveLayout.isComplete && this.settings === settings) {
+      await waitForPaint();
+      this.progressiveLayout.extendPart();
+      this.drawState(this.state);
+    }
+  }
+
   private drawState(state: EditorState): void {
     const { editorView, viewport, engine } = this;
     if (editorView.isDestroyed) return;
     if (!engine) return editorView.updateState(state);
 
-    const scene = engine.createScene(state, this.visiblePageIndexes);
+    const scene = engine.createScene(
+      this.progressiveLayout.getLeadingPart(state),
+      state.selection,
+      this.visiblePageIndexes,
+    );
     const previousSelection = state.doc === this.state.doc ? null : this.state.selection;
     const markedState = applyContinuationMarks(
       state,

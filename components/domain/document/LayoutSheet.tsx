@@ -63,8 +63,9 @@ export function LayoutSheet({ session, onOpenPageSetup, onClose }: LayoutSheetPr
         ))}
         {!isFirstSection && (
           <ListRow
-            icon="git-merge-outline"
+            icon="remove-circle-outline"
             label={t('layout.removeSectionBreak')}
+            description={t('layout.removeSectionBreakHint')}
             onPress={() => editAction.run({ name: 'removeSectionBreak' })}
           />
         )}

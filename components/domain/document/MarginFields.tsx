@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NumberField } from '@/components/ui/NumberField';
 import { space } from '@/constants/tokens';
@@ -12,6 +12,8 @@ import {
 import { POINTS_PER_MM, type PageSetup } from '@/lib/page/pageSetup';
 
 const MAX_MARGIN_MM = 200;
+/** Holds the longest label on one line. Fields that are too wide for one row stack. */
+const MIN_FIELD_WIDTH = 130;
 
 export interface MarginFieldsProps {
   /** Two opposite sides of the page. */
@@ -29,6 +31,7 @@ export function MarginFields({
   onValidityChange,
 }: MarginFieldsProps): ReactNode {
   const { t } = useTranslation('documents');
+  const { fontScale } = useWindowDimensions();
   const [editedSide, setEditedSide] = useState(sides[0]);
   const limit = findExceededMarginLimitMm(pageSetup, editedSide);
 
@@ -51,7 +54,7 @@ export function MarginFields({
           }
           onChange={(marginMm) => changeMargin(side, marginMm)}
           onValidityChange={(isValid) => onValidityChange(side, isValid)}
-          style={styles.field}
+          style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
         />
       ))}
     </View>
@@ -59,6 +62,6 @@ export function MarginFields({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.md },
-  field: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  field: { flexGrow: 1 },
 });

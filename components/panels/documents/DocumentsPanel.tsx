@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AdBanner } from '@/components/domain/ads/AdBanner';
 import { DocumentList } from '@/components/domain/documentList/DocumentList';
@@ -21,6 +22,9 @@ import { useRecordListQuery } from '@/hooks/storage/useRecordListQuery';
 import type { DocumentSummary } from '@/lib/document/documentSummary';
 import { DOCUMENT_RECORD, listDocumentSummaries } from '@/lib/storage/documentRepository';
 
+/** The narrowest screen, at the default font size, that fits the title beside the full label. */
+const MIN_FULL_LABEL_WIDTH = 340;
+
 interface ListSheet {
   kind: 'menu' | 'rename' | 'link';
   summary: DocumentSummary;
@@ -29,6 +33,7 @@ interface ListSheet {
 /** The Documents tab. */
 export function DocumentsPanel(): ReactNode {
   const { t } = useTranslation(['documents', 'common']);
+  const { width, fontScale } = useWindowDimensions();
   const summariesQuery = useRecordListQuery(DOCUMENT_RECORD, listDocumentSummaries);
   const { createDocument, renameDocument, duplicateDocument, deleteDocument } =
     useDocumentListActions();
@@ -74,7 +79,8 @@ export function DocumentsPanel(): ReactNode {
       <TabTitleBar title={t('common:tabs.documents')}>
         <ChoiceChip
           icon="download-outline"
-          label={t('list.import')}
+          label={t(width / fontScale < MIN_FULL_LABEL_WIDTH ? 'list.shortImport' : 'list.import')}
+          accessibilityLabel={t('list.import')}
           onPress={docxImport.startImport}
         />
       </TabTitleBar>

@@ -1,3 +1,5 @@
+import type { Node } from 'prosemirror-model';
+
 import type { AssetCache } from '@/lib/editor/assetCache';
 import { createBatcher } from '@/lib/editor/batching';
 import {
@@ -35,6 +37,13 @@ export class PageAssets {
       this.loaded.equations[key] = await this.cache.loadEquation(node);
     });
     return key in this.loaded.equations;
+  }
+
+  /** Lets the native side render the equations of `doc` while the fonts load. */
+  requestEquations(doc: Node): void {
+    doc.descendants((node) => {
+      if (node.type.name === 'equation') this.requestEquation(node.toJSON());
+    });
   }
 
   /** Returns true when the image is in `loaded`. After a resize, its previous size stands in. */

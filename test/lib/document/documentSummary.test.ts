@@ -1,6 +1,11 @@
 import { createDocumentRecord } from '@/lib/document/document';
 import { summarizeDocument } from '@/lib/document/documentSummary';
-import { convertPlainText } from '@/lib/richText/builders';
+import {
+  convertPlainText,
+  createBulletList,
+  createParagraph,
+  createRichText,
+} from '@/lib/richText/builders';
 
 function summarizeText(text: string, title = '') {
   return summarizeDocument(
@@ -38,4 +43,12 @@ test('keeps an only line as the excerpt', () => {
 
 test('starts the excerpt after a first line that was shortened to the title', () => {
   expect(summarizeText(`${'reflection '.repeat(7)}\nRead this.`).excerpt).toBe('Read this.');
+});
+
+test('takes only the first item of a leading list as the title', () => {
+  const body = createRichText([
+    createBulletList([[createParagraph('Light')], [createParagraph('Sound')]]),
+  ]);
+
+  expect(summarizeDocument(createDocumentRecord(() => 'notes', 0, { body })).title).toBe('Light');
 });
