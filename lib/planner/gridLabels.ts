@@ -8,15 +8,14 @@ const NONSPACING_MARKS = /\p{Mn}/gu;
 export function wrapWords(text: string, lineLength: number, lineCount: number): string[] {
   const lines: string[] = [];
   let line = '';
-  for (const word of text.trim().split(/\s+/)) {
-    const extendedLine = `${line} ${word}`.trimStart();
-    const isTooLong = extendedLine.replace(NONSPACING_MARKS, '').length > lineLength;
-    if (isTooLong && line !== '' && lines.length < lineCount - 1) {
+  const words = text.trim().split(/\s+/);
+  for (const [index, word] of words.entries()) {
+    if (line !== '' && `${line} ${word}`.replace(NONSPACING_MARKS, '').length > lineLength) {
       lines.push(line);
-      line = word;
-    } else {
-      line = extendedLine;
+      line = '';
     }
+    if (lines.length === lineCount - 1) return [...lines, words.slice(index).join(' ')];
+    line = `${line} ${word}`.trimStart();
   }
   return [...lines, line];
 }

@@ -47,18 +47,19 @@ export async function listLessonPlans(
   const countSql = 'SELECT count(*) FROM scheduled_lessons WHERE plan_id = lesson_plans.id';
   const nodeConditionSql = "AND (node.id = ? OR (node.parent_id = ? AND node.level = 'topic'))";
   const rows = await reader.getAllAsync<LessonPlanSummary>(
-    `WITH RECURSIVE node AS (
-       SELECT id, parent_id, level, name, id AS root_id, name AS root_name
-       FROM syllabus_nodes WHERE parent_id IS NULL
-       UNION ALL
-       SELECT child.id, child.parent_id, child.level, child.name, root_id, root_name
-       FROM syllabus_nodes child JOIN node ON child.parent_id = node.id
-     )
-     SELECT lesson_plans.id, title, lesson_plans.planned_periods AS plannedPeriods,
-       node.name AS topicName, root_id AS rootNodeId, root_name AS rootName,
+    // A tree has at most five levels, so four joins reach the root of any node.
+    `SELECT lesson_plans.id, title, lesson_plans.planned_periods AS plannedPeriods,
+       node.name AS topicName,
+       coalesce(parent4.id, parent3.id, parent2.id, parent1.id, node.id) AS rootNodeId,
+       coalesce(parent4.name, parent3.name, parent2.name, parent1.name, node.name) AS rootName,
        (${countSql} AND status = 'planned') AS plannedLessonCount,
        (${countSql} AND status = 'taught') AS taughtLessonCount
-     FROM lesson_plans LEFT JOIN node ON node.id = node_id
+     FROM lesson_plans
+       LEFT JOIN syllabus_nodes node ON node.id = node_id
+       LEFT JOIN syllabus_nodes parent1 ON parent1.id = node.parent_id
+       LEFT JOIN syllabus_nodes parent2 ON parent2.id = parent1.parent_id
+       LEFT JOIN syllabus_nodes parent3 ON parent3.id = parent2.parent_id
+       LEFT JOIN syllabus_nodes parent4 ON parent4.id = parent3.parent_id
      WHERE deleted_at IS NULL ${nodeId === undefined ? '' : nodeConditionSql}
      ORDER BY updated_at DESC, lesson_plans.rowid`,
     nodeId === undefined ? [] : [nodeId, nodeId],

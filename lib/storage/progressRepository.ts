@@ -8,6 +8,7 @@ import {
 } from '@/lib/syllabus/progress';
 import type { SyllabusTree } from '@/lib/syllabus/syllabusTree';
 
+import { cacheUntilCommit } from './cacheUntilCommit';
 import type { DatabaseReader, Transaction } from './database';
 import { listGroups } from './plannerSetupRepository';
 import { readJsonRows } from './readJsonRows';
@@ -44,14 +45,15 @@ export async function readProgressSource(reader: DatabaseReader): Promise<Progre
   };
 }
 
-export async function readSyllabusOverview(reader: DatabaseReader): Promise<SyllabusOverview> {
+/** The tree and every node's screen share one result. */
+export const readSyllabusOverview = cacheUntilCommit(async (reader): Promise<SyllabusOverview> => {
   const source = await readProgressSource(reader);
   return {
     tree: source.tree,
     progress: calculateProgress(source, await readSetting(reader, PROGRESS_GROUPS)),
     linkCountsByNodeId: await countLinksByNode(reader),
   };
-}
+});
 
 export async function selectProgressGroup(
   transaction: Transaction,

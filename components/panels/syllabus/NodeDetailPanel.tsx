@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import { space } from '@/constants/tokens';
 import { navigateBack } from '@/hooks/app/navigateBack';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
+import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import { readSyllabusOverview } from '@/lib/storage/progressRepository';
 import { findRootProgress, getNodeProgress } from '@/lib/syllabus/progress';
 import type { SyllabusNode } from '@/lib/syllabus/syllabusNode';
@@ -38,7 +39,10 @@ export interface NodeDetailPanelProps {
 /** One syllabus node: its progress, its children and everything linked to it. */
 export function NodeDetailPanel({ nodeId }: NodeDetailPanelProps): ReactNode {
   const { t } = useTranslation(['syllabus', 'common']);
-  const overviewQuery = useDatabaseQuery(readSyllabusOverview);
+  const { database } = useWorkspace();
+  const overviewQuery = useDatabaseQuery(
+    useCallback(() => readSyllabusOverview(database), [database]),
+  );
   const [isScheduleOpen, setIsScheduleOpen] = useState(false);
   const [parentOfNewNode, setParentOfNewNode] = useState<SyllabusNode | null>(null);
   const [menuNodeId, setMenuNodeId] = useState<string | null>(null);

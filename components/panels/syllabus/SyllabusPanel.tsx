@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,24 +20,24 @@ import { space } from '@/constants/tokens';
 import { useBackButton } from '@/hooks/app/useBackButton';
 import { useIsScreenActive } from '@/hooks/app/useIsScreenActive';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
-import type { DatabaseReader } from '@/lib/storage/database';
-import { readSyllabusOverview, type SyllabusOverview } from '@/lib/storage/progressRepository';
+import { useWorkspace } from '@/hooks/storage/useWorkspace';
+import { readSyllabusOverview } from '@/lib/storage/progressRepository';
 import { readSetting } from '@/lib/storage/settingRepository';
 import { EXPANDED_NODE_IDS } from '@/lib/storage/syllabusRepository';
-
-async function readTabContent(
-  reader: DatabaseReader,
-): Promise<{ overview: SyllabusOverview; storedExpandedIds: string[] }> {
-  return {
-    overview: await readSyllabusOverview(reader),
-    storedExpandedIds: await readSetting(reader, EXPANDED_NODE_IDS),
-  };
-}
 
 /** The Syllabus tab. */
 export function SyllabusPanel(): ReactNode {
   const { t } = useTranslation(['syllabus', 'common']);
-  const contentQuery = useDatabaseQuery(readTabContent);
+  const { database } = useWorkspace();
+  const contentQuery = useDatabaseQuery(
+    useCallback(
+      async () => ({
+        overview: await readSyllabusOverview(database),
+        storedExpandedIds: await readSetting(database, EXPANDED_NODE_IDS),
+      }),
+      [database],
+    ),
+  );
   const [overlay, setOverlay] = useState<'add' | 'outline' | 'menu' | null>(null);
   // `null` while the search box is hidden.
   const [query, setQuery] = useState<string | null>(null);
