@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useLessonActions } from '@/hooks/planner/useLessonActions';
+import { useSingleTapAction } from '@/hooks/planner/useSingleTapAction';
 import { joinDetails } from '@/lib/common/joinDetails';
 import { getWeekday } from '@/lib/planner/calendar';
 import { formatWeekday } from '@/lib/planner/labels';
@@ -14,8 +14,6 @@ import { isSlotPast } from '@/lib/planner/slot';
 import { PromptCard } from './PromptCard';
 import { STATUS_STYLES } from './statusStyles';
 import type { WeekGridProps } from './WeekGrid';
-
-const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 export interface WeekPromptProps extends Pick<WeekGridProps, 'week' | 'now'> {
   onReschedule: (lesson: PlacedLesson) => void;
@@ -29,11 +27,7 @@ export function WeekPrompt({ week, now, onReschedule }: WeekPromptProps): ReactN
   const { t } = useTranslation('planner');
   const { setStatus } = useLessonActions();
   const { periods, holidays, groups } = week.setup;
-  const markTaught = useAsyncAction(async (lesson: Lesson) => {
-    await setStatus(lesson, 'taught');
-    // The next unmarked lesson takes over the button, so a double tap would mark it too.
-    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS));
-  });
+  const markTaught = useSingleTapAction((lesson: Lesson) => setStatus(lesson, 'taught'));
 
   if (week.lessons.length === 0) {
     const setUpAction = {

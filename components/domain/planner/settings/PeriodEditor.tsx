@@ -13,6 +13,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
+import { useSingleTapAction } from '@/hooks/planner/useSingleTapAction';
 import { useFormDraft } from '@/hooks/storage/useFormDraft';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import {
@@ -45,6 +46,9 @@ export function PeriodEditor({ initialPeriods, onClose }: PeriodEditorProps): Re
   const applyEdit = shiftsLaterTimes ? shiftPeriodTimes : setPeriodTime;
   const lastPeriod = periods.at(-1);
   const hasErrors = periods.some((period) => validatePeriod(period, periods) !== null);
+  const removePeriod = useSingleTapAction((period: Period) =>
+    setPeriods(periods.filter((other) => other !== period)),
+  );
   const savePeriods = useAsyncAction(async () => {
     await draft.save((transaction) => replacePeriods(transaction, periods));
     onClose();
@@ -84,7 +88,7 @@ export function PeriodEditor({ initialPeriods, onClose }: PeriodEditorProps): Re
                     period={period}
                     periods={periods}
                     onEdit={(edit) => setPeriods(applyEdit(periods, edit))}
-                    onRemove={() => setPeriods(periods.filter((other) => other !== period))}
+                    onRemove={() => removePeriod.run(period)}
                   />
                 ))}
               </SurfaceCard>

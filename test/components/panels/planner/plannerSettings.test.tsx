@@ -56,6 +56,16 @@ test('unplaces the lessons of a removed period after stating their count', async
   expect(await listUnplacedLessons(database)).toMatchObject([{ title: 'Second' }]);
 });
 
+test('removes one period on a double tap', async () => {
+  await renderPlanning('/planner/settings');
+  await pressLabel('Edit periods');
+
+  await pressLabel('Remove period 2');
+  await pressLabel('Remove period 2');
+
+  expect(screen.getByLabelText('Period 2 starts, 9:30')).toBeOnTheScreen();
+});
+
 test('asks before discarding edited periods', async () => {
   await renderPlanning('/planner/settings');
   await pressLabel('Edit periods');
