@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { IconAction } from '@/components/ui/IconAction';
 import { TopBar } from '@/components/ui/TopBar';
+import { TopBarChip } from '@/components/ui/TopBarChip';
 import type { Review } from '@/hooks/questionImport/useReview';
 import { listQuestionEntries } from '@/lib/questionImport/entries/entry';
 
@@ -27,7 +27,7 @@ export function ReviewTopBar({ review, fileName, onLeave }: ReviewTopBarProps): 
         leaveIcon="close"
         onLeave={onLeave}
       >
-        <ChoiceChip
+        <TopBarChip
           label={t(areAllSelected ? 'review.selectNone' : 'review.selectAll')}
           onPress={() => setSelectedIds(new Set(areAllSelected ? [] : visibleIds))}
         />

@@ -26,6 +26,8 @@ const CHOICE = compilePatterns(
   ],
   'gi',
 );
+/** How much of the text before a choice is searched for its sections. */
+const CONTEXT_LENGTH = 300;
 const PER_SECTION = /(?:from|in) each|each (?:from|section|part)|प्रत्येक (?:खंड|खण्ड|भाग)/i;
 /** What follows this is not part of the choice: "…, with at least one from each section". */
 const CHOICE_END = /\band all\b|at least|कम से कम/i;
@@ -68,7 +70,7 @@ export function listSectionChoices(
     const attemptCount = parseCount(getFirstCapture(match));
     if (!attemptCount) return [];
     const scope = splitSentences(clause)[0]?.split(CHOICE_END)[0] ?? '';
-    const precedingText = match.input.slice(0, match.index);
+    const precedingText = match.input.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
     const namedSymbols = findNamedSymbols(scope, precedingText);
     const symbols = namedSymbols.length > 0 ? namedSymbols : optionalSymbols;
     if (PER_SECTION.test(`${splitSentences(precedingText).at(-1)}${scope}`))

@@ -1,7 +1,6 @@
 /** Rewrites as "(A)" the labels that show only by coming in sequence: "A/", "a.iron", "🅰". */
 import { isNextItem, parseItemSymbol } from '@/lib/questionImport/labels/itemLabel';
 import { replaceMatches, type Line } from '@/lib/questionImport/text/line';
-import { compilePatterns } from '@/lib/questionImport/text/patterns';
 import { createText } from '@/lib/richText/builders';
 
 import { applyReplacements, findLineMatches, type LineMatch } from './lineMatches';
@@ -31,7 +30,7 @@ const LETTERS_BY_ENCLOSED = new Map(
     [...'ABCDE'].map((letter, index) => [String.fromCodePoint(code + index), letter] as const),
   ),
 );
-const ENCLOSED_LETTER = compilePatterns([...LETTERS_BY_ENCLOSED.keys()], 'g');
+const ENCLOSED_LETTER = /[Ⓐ-Ⓔⓐ-ⓔ]|\uD83C[\uDD70-\uDD74\uDD50-\uDD54]/g;
 
 function continuesSequence(previous: LineMatch | undefined, match: LineMatch): boolean {
   const previousNumber = parseItemSymbol(previous?.captures[0] ?? '');
