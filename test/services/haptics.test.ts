@@ -17,6 +17,20 @@ test("plays a tap as Android's touch feedback", () => {
   expect(performAndroidHapticsAsync).toHaveBeenCalledWith('context-click');
 });
 
+test.each([
+  ['success', 29, 'virtual-key'],
+  ['error', 29, 'long-press'],
+  ['success', 30, 'confirm'],
+  ['error', 30, 'reject'],
+] as const)('plays %s on Android API level %i as %s', (kind, apiLevel, expectedEffect) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+
+  playHaptic(kind);
+
+  expect(performAndroidHapticsAsync).toHaveBeenLastCalledWith(expectedEffect);
+});
+
 test('plays a tap as a selection on iOS', () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
 
