@@ -1,20 +1,23 @@
 import {
   EMPTY_BASE,
+  findBase,
   getAtomLatex,
   getSlots,
   isBaseMissing,
   isLimitOperator,
   isScript,
 } from './nodes';
-import type { Caret, Expression, MathNode, PathStep, Row } from './types';
+import type { Caret, Expression, PathStep, Row } from './types';
 
 export function getRow(root: Row, path: PathStep[]): Row {
   return path.reduce((row, step) => getSlots(row[step.nodeIndex])[step.slotIndex] ?? [], root);
 }
 
-function getEnclosingNode(root: Row, path: PathStep[]): MathNode | undefined {
+/** True when `path` leads to a limit of an integral, sum or product. */
+function isLimitSlot(root: Row, path: PathStep[]): boolean {
   const step = path.at(-1);
-  return step && getRow(root, path.slice(0, -1))[step.nodeIndex];
+  const row = getRow(root, path.slice(0, -1));
+  return !!step && isScript(row[step.nodeIndex]) && isLimitOperator(findBase(row, step.nodeIndex));
 }
 
 /** Equal for equal carets. */
@@ -82,17 +85,17 @@ export function moveToNextSlot(expression: Expression): Expression {
   if (!step) return { root, caret: findFirstEmptySlot(root) ?? { path: [], index: root.length } };
 
   const parentPath = caret.path.slice(0, -1);
-  const structure = getEnclosingNode(root, caret.path);
+  const parentRow = getRow(root, parentPath);
+  const structure = parentRow[step.nodeIndex];
   const nextSlot = getSlots(structure)[step.slotIndex + 1];
   if (nextSlot) {
     const path = [...parentPath, { ...step, slotIndex: step.slotIndex + 1 }];
     return { root, caret: { path, index: nextSlot.length } };
   }
   const afterStructure = { root, caret: { path: parentPath, index: step.nodeIndex + 1 } };
-  // A fraction completes the power or limit that it ends, as π/2 does on an integral.
-  const endsScript =
-    isScript(getEnclosingNode(root, parentPath)) && structure === getRow(root, parentPath).at(-1);
-  if (structure?.type === 'fraction' && endsScript) return moveToNextSlot(afterStructure);
+  // A fraction completes the limit that it ends, as π/2 does on an integral.
+  const endsLimit = isLimitSlot(root, parentPath) && structure === parentRow.at(-1);
+  if (structure?.type === 'fraction' && endsLimit) return moveToNextSlot(afterStructure);
   return isCaretStop(root, afterStructure.caret)
     ? afterStructure
     : moveCaret(afterStructure, 'right');

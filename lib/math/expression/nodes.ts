@@ -19,7 +19,6 @@ const OPERATORS = new Set([
 const FUNCTION_NAME =
   /^\\((arc)?(sin|cos|tan|cot|sec|csc|cosec)h?|log|ln|exp|operatorname)(?![a-zA-Z])/;
 const LIMIT_OPERATOR = /^\\(i{1,3}nt|oint|sum|prod|lim|bigcup|bigcap)(?![a-zA-Z])/;
-const CHEMICAL_ELEMENT = /^\\mathrm\{[A-Z][a-z]?\}$/;
 
 export function createAtom(latex: string): Atom {
   return { type: 'atom', latex };
@@ -48,10 +47,6 @@ export function isFunctionName(node: MathNode | undefined): boolean {
 
 export function isLimitOperator(node: MathNode | undefined): boolean {
   return LIMIT_OPERATOR.test(getAtomLatex(node));
-}
-
-export function isElement(node: MathNode | undefined): boolean {
-  return CHEMICAL_ELEMENT.test(getAtomLatex(node));
 }
 
 export function isRoundBracket(node: MathNode | undefined): boolean {

@@ -4,16 +4,14 @@ import { insertNodes, insertScript } from '@/lib/math/expression/edits';
 import {
   createAtom,
   getAtomLatex,
-  getSlots,
-  isElement,
   isInteger,
   isOperator,
-  isRoundBracket,
   isScript,
 } from '@/lib/math/expression/nodes';
 import { parseLatex } from '@/lib/math/expression/parseLatex';
 import type { Expression, MathNode } from '@/lib/math/expression/types';
 
+import { acceptsAtomCount } from './chemicalFormula';
 import { exitEndedSlots } from './slotExits';
 import { buildTextLatex } from './templates';
 
@@ -28,9 +26,7 @@ function getPreviousNode({ root, caret }: Expression): MathNode | undefined {
 /** True after H or (OH) while it has no subscript. */
 function expectsAtomCount({ root, caret }: Expression): boolean {
   const row = getRow(root, caret.path);
-  const previousNode = row[caret.index - 1];
-  const isGroup = isRoundBracket(previousNode) && isElement(getSlots(previousNode)[0]?.[0]);
-  return (isGroup || isElement(previousNode)) && row[caret.index]?.type !== 'subscript';
+  return acceptsAtomCount(row, caret.index - 1) && row[caret.index]?.type !== 'subscript';
 }
 
 /** A script joins its base, a digit after an element counts it, and a value after a word is spaced. */

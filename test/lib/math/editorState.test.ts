@@ -79,6 +79,11 @@ describe('caret', () => {
       'Definite integral, 0, Next box, pi, Fraction, 2, Next box, x',
       '\\int_{0}^{\\frac{\\pi}{2}}x',
     ],
+    [
+      'stays in a power after its fraction',
+      'x, Power, n, Fraction, 2, Next box, Plus, 1',
+      'x^{\\frac{n}{2}+1}',
+    ],
     ['visits both slots of nCr', 'Combinations, 5, Next box, 2', '{}^{5}\\mathrm{C}_{2}'],
     ['re-enters an existing subscript', 'a, Subscript, 1, Next box, Subscript, 2', 'a_{12}'],
     ['returns to a skipped slot', 'Fraction, Next box, 2, Next box, Next box, 1', '\\frac{1}{2}'],
