@@ -11,22 +11,23 @@ interface NativeBlob {
 }
 
 /**
- * React Native's blob loader queries the provider's DISPLAY_NAME. expo-file-system reveals it only
- * in a copy into a directory, where it is used unchecked as a path, `../` included.
+ * React Native's `BlobModule` puts the provider's DISPLAY_NAME in `data.name`, which is not
+ * documented. expo-file-system reveals it only in a copy into a directory, where it is used
+ * unchecked as a path, `../` included.
  */
-function readDisplayName(uri: string): Promise<string | undefined> {
-  return new Promise((resolve) => {
-    const request = new XMLHttpRequest();
-    request.open('GET', uri);
-    request.responseType = 'blob';
-    request.onload = () => {
-      const blob: NativeBlob = request.response;
-      resolve(blob.data.name);
-      blob.close();
-    };
-    request.onerror = () => resolve(undefined);
+async function readDisplayName(uri: string): Promise<string | undefined> {
+  const request = new XMLHttpRequest();
+  request.open('GET', uri);
+  request.responseType = 'blob';
+  await new Promise((resolve, reject) => {
+    request.onload = resolve;
+    request.onerror = reject;
     request.send();
   });
+  const blob: NativeBlob = request.response;
+  const { name } = blob.data;
+  blob.close();
+  return name;
 }
 
 async function findFileName(uri: string, sizeBytes: number): Promise<string> {
@@ -34,7 +35,9 @@ async function findFileName(uri: string, sizeBytes: number): Promise<string> {
   const lastSegment = decodeURIComponent(uri.replace(/\?.*/, '')).replace(/.*[/:]/, '');
   const fitsInMemory = sizeBytes <= MAX_FILE_SIZE_MB * BYTES_PER_MB;
   if (findFormatByName(lastSegment) || !fitsInMemory) return lastSegment;
-  return (await readDisplayName(uri)) ?? lastSegment;
+  // Without its name, the file still opens by its MIME type.
+  const displayName = await readDisplayName(uri).catch(() => undefined);
+  return displayName ?? lastSegment;
 }
 
 export async function describeIncomingFile(uri: string): Promise<PickedFile> {

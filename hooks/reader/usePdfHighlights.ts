@@ -10,6 +10,8 @@ import type { PickedFile } from '@/lib/services/coreServices';
 import type { PdfSearch } from './usePdfSearch';
 
 export interface PdfHighlights {
+  /** False for a large file, because pdf.js holds it in memory twice to write annotations. */
+  isSupported: boolean;
   /** The highlighted copy for the current query, or else the original. */
   uri: string;
   /** The query that `writeCopy` is waiting for. */
@@ -28,8 +30,7 @@ export function usePdfHighlights(file: PickedFile, { query, hitIndex }: PdfSearc
   const { fileStore, generateId } = services;
   const [copy, setCopy] = useState<{ query: string; uri?: string }>({ query: '' });
   const isCopyCurrent = copy.query === query;
-  // pdf.js holds the whole file in memory twice while it writes annotations.
-  const fitsInMemory = file.sizeBytes <= MAX_FILE_SIZE_MB * BYTES_PER_MB;
+  const isSupported = file.sizeBytes <= MAX_FILE_SIZE_MB * BYTES_PER_MB;
 
   useEffect(
     () => () => {
@@ -48,8 +49,9 @@ export function usePdfHighlights(file: PickedFile, { query, hitIndex }: PdfSearc
   }
 
   return {
+    isSupported,
     uri: (isCopyCurrent && copy.uri) || file.uri,
-    pendingQuery: hitIndex !== null && fitsInMemory && !isCopyCurrent ? query : null,
+    pendingQuery: hitIndex !== null && isSupported && !isCopyCurrent ? query : null,
     writeCopy,
     discardCopy: () => setCopy({ query: copy.query }),
   };

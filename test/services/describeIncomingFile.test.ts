@@ -43,6 +43,20 @@ test('describes a file whose provider refuses the name', async () => {
   expect(await describeIncomingFile(CHAT_URI)).toMatchObject({ name: '41', sizeBytes: 12 });
 });
 
+test('describes a file when the request cannot be sent', async () => {
+  globalThis.XMLHttpRequest = jest.fn(() => {
+    throw new Error('Networking is unavailable');
+  });
+
+  expect(await describeIncomingFile(CHAT_URI)).toMatchObject({ name: '41', sizeBytes: 12 });
+});
+
+test('describes a file when the blob has no data property', async () => {
+  delete installBlobLoader().data;
+
+  expect(await describeIncomingFile(CHAT_URI)).toMatchObject({ name: '41', sizeBytes: 12 });
+});
+
 test('does not load a large file into memory for its name', async () => {
   installBlobLoader();
   mockFile.size = 90_000_000;

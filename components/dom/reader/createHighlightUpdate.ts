@@ -6,7 +6,11 @@ import { AnnotationEditorType } from './pdfJs';
 
 const MAX_HIGHLIGHT_COUNT = 5000;
 const HIGHLIGHT_RGB = [255, 214, 51];
-/** `saveDocument` creates an annotation for each stored value whose key has this prefix. */
+/**
+ * `saveDocument` creates an annotation for each stored value whose key has this prefix. pdf.js
+ * documents neither the prefix nor the value, so its version is pinned and
+ * test/browser/reader.spec.ts checks the output.
+ */
 const EDITOR_KEY_PREFIX = 'pdfjs_internal_editor_';
 
 function createTextMeasurer(): MeasureText {

@@ -18,6 +18,8 @@ const PdfTextDom = lazy(() => import('@/components/dom/reader/PdfTextDom'));
 export interface PdfTextLoaderProps {
   file: PickedFile;
   password?: string;
+  /** Once true, search works without the WebView, so its progress or failure is not shown. */
+  hasPageTexts: boolean;
   highlights: PdfHighlights;
   onLoad: (pageTexts: string[]) => void;
 }
@@ -26,6 +28,7 @@ export interface PdfTextLoaderProps {
 export function PdfTextLoader({
   file,
   password,
+  hasPageTexts,
   highlights: { pendingQuery, writeCopy },
   onLoad,
 }: PdfTextLoaderProps): ReactNode {
@@ -45,6 +48,7 @@ export function PdfTextLoader({
   }
 
   if (progress === 'failed') {
+    if (hasPageTexts) return null;
     return (
       <NoticeBanner
         message={t('pdf.searchFailed')}
@@ -54,7 +58,7 @@ export function PdfTextLoader({
   }
   return (
     <>
-      {progress !== 'done' && (
+      {progress !== 'done' && !hasPageTexts && (
         <View style={styles.row}>
           <AppText size="caption" color={palette.muted}>
             {t('pdf.extracting')}

@@ -67,12 +67,15 @@ export function PdfPagesPanel({ file, password, onError }: PdfPagesPanelProps): 
       {isSearchOpen && (
         <View style={styles.search}>
           <SearchField label={t('pdf.search')} value={query} onChangeText={changeQuery} autoFocus />
-          <PdfTextLoader
-            file={file}
-            password={password}
-            highlights={highlights}
-            onLoad={setPageTexts}
-          />
+          {(pageTexts === null || highlights.isSupported) && (
+            <PdfTextLoader
+              file={file}
+              password={password}
+              hasPageTexts={pageTexts !== null}
+              highlights={highlights}
+              onLoad={setPageTexts}
+            />
+          )}
           {pageTexts?.every((text) => text === '') && <NoticeBanner message={t('pdf.noText')} />}
           {hits?.length === 0 && hasDevanagari(query) && (
             <NoticeBanner message={t('pdf.hindiNote')} />
