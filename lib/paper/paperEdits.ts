@@ -65,8 +65,7 @@ export function insertItems(
   return updateSection(paper, sectionId, { items: insertAt(section.items, index, items) });
 }
 
-/** Replaces the item that has the id of `item`. */
-export function replaceItem(paper: Paper, item: SectionItem): Paper {
+function replaceItem(paper: Paper, item: SectionItem): Paper {
   const found = findItem(paper, item.id);
   if (!found || found.item === item) return paper;
   const items = found.section.items.map((other) => (other === found.item ? item : other));

@@ -23,7 +23,7 @@ export const RICH_TEXT_CSS = `
 .rich-text li::before { content: '•'; position: absolute; inset-inline-start: -1.2em; }
 .rich-text li[data-label]::before { content: attr(data-label); inset-inline-start: -1.9em; }
 
-.rich-text table { display: block; overflow-x: auto; }
+.rich-text table { display: block; overflow-x: auto; padding: 1px; }
 .rich-text tbody { display: table; min-width: 100%; border-collapse: collapse; }
 .rich-text td { min-width: 3em; overflow-wrap: normal; }
 .rich-text td { padding: 0.4em; border: 1px solid ${palette.control}; vertical-align: top; }

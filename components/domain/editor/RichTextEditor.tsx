@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { TopBarChip } from '@/components/ui/TopBarChip';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useStableCallback } from '@/hooks/app/useStableCallback';
 import { useEditorSession } from '@/hooks/editor/useEditorSession';
@@ -75,7 +75,7 @@ export function RichTextEditor({
     <Overlay label={t('editing', { title })} onClose={closeAction.run}>
       <Screen footer={footer}>
         <TopBar title={title} onLeave={closeAction.run}>
-          <ChoiceChip label={t('common:done')} isSelected onPress={closeAction.run} />
+          <TopBarChip label={t('common:done')} isSelected onPress={closeAction.run} />
         </TopBar>
         <FormEditor session={session} layout={layout} maxImageWidthPt={maxImageWidthPt} />
       </Screen>

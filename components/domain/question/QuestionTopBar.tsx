@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { TopBar } from '@/components/ui/TopBar';
+import { TopBarChip } from '@/components/ui/TopBarChip';
 import type { SubmitIntent } from '@/hooks/question/useQuestionSubmit';
 
 export interface QuestionTopBarProps {
@@ -21,7 +21,7 @@ export const QuestionTopBar = memo(function QuestionTopBar({
 
   return (
     <TopBar title={title} subtitle={subtitle} leaveIcon="close" onLeave={() => onSubmit('leave')}>
-      <ChoiceChip label={t('done')} isSelected onPress={() => onSubmit('done')} />
+      <TopBarChip label={t('done')} isSelected onPress={() => onSubmit('done')} />
     </TopBar>
   );
 });

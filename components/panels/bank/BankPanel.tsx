@@ -8,13 +8,13 @@ import { BankEntryCard } from '@/components/domain/bank/BankEntryCard';
 import { BankImporter } from '@/components/panels/questionImport/BankImporter';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AsyncContent } from '@/components/ui/AsyncContent';
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { Illustration } from '@/components/ui/Illustration';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { MessageView } from '@/components/ui/MessageView';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { TopBarChip } from '@/components/ui/TopBarChip';
 import { useBankSearch } from '@/hooks/bank/useBankSearch';
 import { useRecordDeletion } from '@/hooks/storage/useRecordDeletion';
 import { useRecordListQuery } from '@/hooks/storage/useRecordListQuery';
@@ -58,7 +58,7 @@ export function BankPanel(): ReactNode {
         subtitle={entryCount > 0 ? t('common:questionCount', { count: entryCount }) : undefined}
       >
         {hasEntries && (
-          <ChoiceChip
+          <TopBarChip
             label={t('questionImport:shortTitle')}
             accessibilityLabel={t('questionImport:title')}
             onPress={() => setIsImporting(true)}

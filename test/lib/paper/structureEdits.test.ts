@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { replaceItem, updateSection } from '@/lib/paper/paperEdits';
+import { updateSection, upsertItem } from '@/lib/paper/paperEdits';
 import {
   applyStructureEdit,
   invertStructureEdit,
@@ -17,8 +17,9 @@ test('undoing a move keeps later typing in the moved question', () => {
     location: { sectionId: 'B', index: 1 },
   };
   const inverse = invertStructureEdit(paper, edit)!;
-  const typed = replaceItem(
+  const typed = upsertItem(
     applyStructureEdit(paper, edit),
+    'B',
     createTextQuestion('typed', { id: 'one' }),
   );
 
