@@ -1,6 +1,6 @@
 import type { CoreServices, PickedFile } from '@/lib/services/coreServices';
 import type { FileStore } from '@/lib/services/fileStore';
-import type { Database } from '@/lib/storage/database';
+import type { Database, DatabaseReader } from '@/lib/storage/database';
 import {
   deleteRecentFile,
   listRecentFiles,
@@ -11,6 +11,16 @@ import {
 import { findFileFormat, findFormatByName } from './fileFormat';
 
 export const MAX_RECENT_FILE_COUNT = 15;
+
+/** Omits the entries that have no copy: Android's cloud backup restores only the list. */
+export async function listAvailableRecentFiles(
+  reader: DatabaseReader,
+  fileStore: FileStore,
+): Promise<RecentFile[]> {
+  const files = await listRecentFiles(reader);
+  const uris = await Promise.all(files.map(({ filePath }) => fileStore.resolveUri(filePath)));
+  return files.filter((_file, index) => uris[index] !== null);
+}
 
 export async function removeRecentFile(
   file: RecentFile,

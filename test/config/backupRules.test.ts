@@ -21,11 +21,19 @@ async function listRecentDirectories() {
   return [...fileStore.filesByUri.keys()].map((filePath) => path.posix.dirname(filePath));
 }
 
-test.each(['backup_rules', 'data_extraction_rules'])(
-  '%s excludes only the recent files of each slot',
-  async (name) => {
-    const xml = readFileSync(`${platformProjectRoot}/app/src/main/res/xml/${name}.xml`, 'utf8');
+describe.each(['backup_rules', 'data_extraction_rules'])('%s', (name) => {
+  const readXml = () =>
+    readFileSync(`${platformProjectRoot}/app/src/main/res/xml/${name}.xml`, 'utf8');
 
-    expect(xml.match(/(?<=path=")[^"]+/g)).toEqual(await listRecentDirectories());
-  },
-);
+  test('excludes only the recent files of each slot', async () => {
+    const directories = await listRecentDirectories();
+
+    expect(readXml().match(/<exclude.*?>/g)).toEqual(
+      directories.map((directory) => `<exclude domain="file" path="${directory}" />`),
+    );
+  });
+
+  test('has no include rule, which would leave out the database and pictures', () => {
+    expect(readXml()).not.toContain('<include');
+  });
+});

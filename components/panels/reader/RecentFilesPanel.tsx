@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,16 +14,21 @@ import { FloatingButton, type FloatingButtonProps } from '@/components/ui/Floati
 import { Illustration } from '@/components/ui/Illustration';
 import { MessageView } from '@/components/ui/MessageView';
 import { palette, space } from '@/constants/tokens';
+import { useServices } from '@/hooks/app/useServices';
 import { useFilePickerAction } from '@/hooks/reader/useFilePickerAction';
 import { useDatabaseQuery } from '@/hooks/storage/useDatabaseQuery';
-import { listRecentFiles, type RecentFile } from '@/lib/storage/recentFileRepository';
+import { listAvailableRecentFiles } from '@/lib/reader/recentFiles';
+import type { RecentFile } from '@/lib/storage/recentFileRepository';
 
 import { ReaderScreen } from './ReaderScreen';
 
 /** The reader's first screen: the file picker and the recent files. */
 export function RecentFilesPanel(): ReactNode {
   const { t } = useTranslation('reader');
-  const recentFiles = useDatabaseQuery(listRecentFiles);
+  const { fileStore } = useServices();
+  const recentFiles = useDatabaseQuery(
+    useCallback((reader) => listAvailableRecentFiles(reader, fileStore), [fileStore]),
+  );
   const pickAction = useFilePickerAction('navigate');
   const [menuFile, setMenuFile] = useState<RecentFile | null>(null);
   const openButtonProps: FloatingButtonProps = {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { redirectSystemPath } from '@/app/+native-intent';
+import { writeRecentFile } from '@/lib/storage/recentFileRepository';
 import { writeResource } from '@/lib/storage/resourceRepository';
 import { createFakeServices } from '@/test/fakes/services';
 import { renderReader } from '@/test/support/reader';
@@ -24,6 +25,23 @@ test('reopens a recent file after its original has gone', async () => {
   await pressControl(/^notes/);
 
   expect(await screen.findByText(TEXT)).toBeOnTheScreen();
+});
+
+test("does not list a recent file whose copy the phone's backup left out", async () => {
+  const recentFile = {
+    ...TEXT_FILE,
+    id: 'a',
+    name: 'a.txt',
+    filePath: 'recent/a.txt',
+    openedAt: 0,
+  };
+
+  await renderApp({
+    path: '/files',
+    seed: (transaction) => writeRecentFile(transaction, recentFile),
+  });
+
+  expect(await screen.findByText('No files opened yet')).toBeOnTheScreen();
 });
 
 test('keeps the extension of a renamed file', async () => {
@@ -78,20 +96,31 @@ test('opens a syllabus resource', async () => {
   expect(await screen.findByText(TEXT)).toBeOnTheScreen();
 });
 
-test('opens the exact content URI that a chat app hands over', async () => {
-  const uri = 'content://chat.example/item/media%2F41?token=a%26b';
-  const services = createFakeServices();
-  services.fileStore.filesByUri.set(uri, BYTES);
-  services.describeIncomingFile.mockImplementation(async (incomingUri) => ({
-    ...TEXT_FILE,
-    uri: incomingUri,
-    name: '41',
-  }));
+describe('a file that a chat app hands over', () => {
+  function renderIncomingFile() {
+    const uri = 'content://chat.example/item/media%2F41?token=a%26b';
+    const services = createFakeServices();
+    services.fileStore.filesByUri.set(uri, BYTES);
+    services.describeIncomingFile.mockImplementation(async (incomingUri) => ({
+      ...TEXT_FILE,
+      uri: incomingUri,
+      name: '41',
+    }));
 
-  await renderApp({ path: redirectSystemPath({ path: uri }), services });
+    return renderApp({ path: redirectSystemPath({ path: uri }), services });
+  }
 
-  expect(await screen.findByText(TEXT)).toBeOnTheScreen();
-  expect(screen.getByRole('heading', { name: 'Received file.txt' })).toBeOnTheScreen();
+  test('is read from its exact content URI', async () => {
+    await renderIncomingFile();
+
+    expect(await screen.findByText(TEXT)).toBeOnTheScreen();
+  });
+
+  test('gets a generic name in place of an id', async () => {
+    await renderIncomingFile();
+
+    expect(await screen.findByRole('heading', { name: 'Received file.txt' })).toBeOnTheScreen();
+  });
 });
 
 test('says that a file is no longer available', async () => {
