@@ -14,11 +14,16 @@ import {
   isOutlineTooLong,
   MAX_OUTLINE_LINE_COUNT,
   parseOutline,
-  type OutlineItem,
 } from '@/lib/syllabus/parseOutline';
 import type { SyllabusNode } from '@/lib/syllabus/syllabusNode';
 
-import { OutlineReview } from './OutlineReview';
+import { OutlineReview, type ReviewedOutline } from './OutlineReview';
+
+interface OutlineDraft {
+  text: string;
+  /** Absent in the text step. */
+  outline?: ReviewedOutline;
+}
 
 export interface OutlineImporterProps {
   /** `null` adds roots. */
@@ -31,21 +36,21 @@ export function OutlineImporter({ parent, onClose }: OutlineImporterProps): Reac
   const { t } = useTranslation('syllabus');
   const { generateId } = useServices();
   const { database } = useWorkspace();
-  const draft = useFormDraft(`outline:${parent?.id}`, '');
-  const [items, setItems] = useState<OutlineItem[]>([]);
+  const draft = useFormDraft<OutlineDraft>(`outline:${parent?.id}`, { text: '' });
+  const { text, outline } = draft.value;
   const [errorMessage, setErrorMessage] = useState<string>();
 
-  function validateLength(outline: string): string | null {
-    return isOutlineTooLong(outline)
+  function validateLength(source: string): string | null {
+    return isOutlineTooLong(source)
       ? t('outline.tooLong', { limit: MAX_OUTLINE_LINE_COUNT.toLocaleString() })
       : null;
   }
 
-  function submitText(outline: string): void {
-    const refusal = validateLength(outline);
-    const parsedItems = refusal ? [] : parseOutline(outline);
-    setErrorMessage(parsedItems.length === 0 ? (refusal ?? t('outline.empty')) : undefined);
-    setItems(parsedItems);
+  function submitText(source: string): void {
+    const refusal = validateLength(source);
+    const items = refusal ? [] : parseOutline(source);
+    setErrorMessage(items.length === 0 ? (refusal ?? t('outline.empty')) : undefined);
+    if (items.length > 0) draft.setValue({ text: source, outline: { items } });
   }
 
   async function addRows(rows: OutlineRow[]): Promise<void> {
@@ -74,13 +79,14 @@ export function OutlineImporter({ parent, onClose }: OutlineImporterProps): Reac
 
   function renderStep(requestClose: () => void): ReactNode {
     // The text step can only discard, so after a failed save Back offers to keep the outline.
-    const leaveReview = draft.isRetained ? requestClose : (): void => setItems([]);
+    const leaveReview = draft.isRetained ? requestClose : (): void => draft.setValue({ text });
     return (
       <Overlay label={t('outline.title')} onClose={leaveReview}>
-        {items.length > 0 ? (
+        {outline ? (
           <OutlineReview
-            initialItems={items}
+            outline={outline}
             parent={parent}
+            onChange={(editedOutline) => draft.setValue({ text, outline: editedOutline })}
             onSubmit={addRows}
             onBack={leaveReview}
           />
@@ -93,8 +99,8 @@ export function OutlineImporter({ parent, onClose }: OutlineImporterProps): Reac
               hint: t('outline.hint'),
               submit: t('outline.submit'),
             }}
-            value={draft.value}
-            onChangeText={draft.setValue}
+            value={text}
+            onChangeText={(editedText) => draft.setValue({ text: editedText })}
             validatePaste={validateLength}
             errorMessage={errorMessage}
             onSubmit={submitText}

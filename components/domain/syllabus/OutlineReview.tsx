@@ -12,7 +12,6 @@ import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { palette, space } from '@/constants/tokens';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
-import { useUndoableValue } from '@/hooks/app/useUndoableValue';
 import {
   assignLevels,
   canShiftItem,
@@ -26,9 +25,16 @@ import { getChildLevels, type SyllabusLevel, type SyllabusNode } from '@/lib/syl
 
 import { OutlineRowView } from './OutlineRowView';
 
+export interface ReviewedOutline {
+  items: OutlineItem[];
+  /** The level of the outermost items. Without it, one is suggested. */
+  topLevel?: SyllabusLevel;
+}
+
 export interface OutlineReviewProps {
-  initialItems: OutlineItem[];
+  outline: ReviewedOutline;
   parent: SyllabusNode | null;
+  onChange: (outline: ReviewedOutline) => void;
   /** If it rejects, the review stays open. */
   onSubmit: (rows: OutlineRow[]) => Promise<void>;
   onBack: () => void;
@@ -36,23 +42,34 @@ export interface OutlineReviewProps {
 
 /** A pasted outline as the tree that Add will create. */
 export function OutlineReview({
-  initialItems,
+  outline,
   parent,
+  onChange,
   onSubmit,
   onBack,
 }: OutlineReviewProps): ReactNode {
   const { t } = useTranslation(['syllabus', 'common']);
-  const { value: items, setValue: setItems, canUndo, undo } = useUndoableValue(initialItems);
-  const [chosenLevel, setChosenLevel] = useState<SyllabusLevel | null>(null);
+  const { items } = outline;
+  const [undoStack, setUndoStack] = useState<OutlineItem[][]>([]);
   const [menuIndex, setMenuIndex] = useState<number | null>(null);
   const parentLevel = parent?.level ?? null;
-  const topLevel = chosenLevel ?? suggestTopLevel(items, parentLevel);
+  const topLevel = outline.topLevel ?? suggestTopLevel(items, parentLevel);
   const rows = useMemo(() => assignLevels(items, topLevel), [items, topLevel]);
   const submitAction = useAsyncAction(() => onSubmit(rows));
   const levelChoices = getChildLevels(parentLevel).map((value) => ({
     value,
     label: t(`levels.${value}`),
   }));
+
+  function setItems(nextItems: OutlineItem[]): void {
+    setUndoStack([...undoStack, items]);
+    onChange({ ...outline, items: nextItems });
+  }
+
+  function undoEdit(): void {
+    setUndoStack(undoStack.slice(0, -1));
+    onChange({ ...outline, items: undoStack.at(-1) ?? items });
+  }
 
   const buildMenuItems = (index: number): MenuItem[] => [
     {
@@ -90,8 +107,8 @@ export function OutlineReview({
         <IconAction
           icon="arrow-undo-outline"
           label={t('common:undo')}
-          isDisabled={!canUndo}
-          onPress={undo}
+          isDisabled={undoStack.length === 0}
+          onPress={undoEdit}
         />
       </TopBar>
       {levelChoices.length > 1 && (
@@ -104,7 +121,7 @@ export function OutlineReview({
             label={t('outline.topLevel')}
             choices={levelChoices}
             value={topLevel}
-            onChange={setChosenLevel}
+            onChange={(level) => onChange({ items, topLevel: level })}
           />
         </View>
       )}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText } from '@/test/support/renderApp';
+import { enterText, pressControl } from '@/test/support/renderApp';
 import { pressLabel, renderPlanning } from '@/test/support/renderPlanning';
 import { failInserts } from '@/test/support/storageFaults';
 
@@ -11,30 +11,37 @@ const NODE_FORM = {
   path: '/syllabus',
   openLabel: 'Add class',
   fillForm: () => enterText('Name', TEXT),
-  submitLabels: ['Save'],
+  submitLabel: 'Save',
   closeLabel: 'Close',
   tableName: 'syllabus_nodes',
   expectedText: TEXT,
 };
 const SETTINGS_FORM = { ...NODE_FORM, path: '/planner/settings' };
+const OUTLINE_FORM = {
+  ...NODE_FORM,
+  name: 'an outline',
+  openLabel: 'Paste an outline',
+  async fillForm() {
+    await enterText('Outline', `${TEXT}\nRevision`);
+    await pressLabel('Show as a tree');
+    await pressLabel('More actions for Revision');
+    await pressControl('Leave out this line');
+    await pressControl('Unit', 'radio');
+  },
+  submitLabel: 'Add 1 item',
+  closeLabel: 'Back',
+};
 
 const FORMS = [
   NODE_FORM,
-  {
-    ...NODE_FORM,
-    name: 'an outline',
-    openLabel: 'Paste an outline',
-    fillForm: () => enterText('Outline', TEXT),
-    submitLabels: ['Show as a tree', 'Add 1 item'],
-    closeLabel: 'Back',
-  },
+  OUTLINE_FORM,
   {
     ...NODE_FORM,
     name: 'a quick entry',
     path: '/planner',
     openLabel: 'Thu 14 Jan, period 3, Free',
     fillForm: () => enterText('Title', TEXT),
-    submitLabels: ['Add entry'],
+    submitLabel: 'Add entry',
     tableName: 'scheduled_lessons',
   },
   {
@@ -61,16 +68,12 @@ const FORMS = [
   },
 ];
 
-async function submitForm({ submitLabels }: typeof NODE_FORM) {
-  for (const label of submitLabels) await pressLabel(label);
-}
-
 async function closeAfterFailedSave(form: typeof NODE_FORM) {
   const { database } = await renderPlanning(form.path);
   await pressLabel(form.openLabel);
   await form.fillForm();
   const allowInserts = await failInserts(database, form.tableName);
-  await submitForm(form);
+  await pressLabel(form.submitLabel);
   await screen.findByText(/storage is full/);
   await allowInserts();
   await pressLabel(form.closeLabel);
@@ -84,12 +87,22 @@ test.each(FORMS)(
     await pressLabel('Keep for later');
 
     await pressLabel(form.openLabel);
-    await submitForm(form);
+    await pressLabel(form.submitLabel);
 
     const rows = await database.getAllAsync(`SELECT * FROM ${form.tableName}`, []);
     expect(JSON.stringify(rows)).toContain(form.expectedText);
   },
 );
+
+test('keeps the review edits of an outline', async () => {
+  await closeAfterFailedSave(OUTLINE_FORM);
+  await pressLabel('Keep for later');
+
+  await pressLabel('Paste an outline');
+
+  expect(screen.getByRole('radio', { name: 'Unit' })).toBeChecked();
+  expect(screen.queryByText('Revision')).toBeNull();
+});
 
 test('opens an empty form after the refused text is discarded', async () => {
   await closeAfterFailedSave(NODE_FORM);
