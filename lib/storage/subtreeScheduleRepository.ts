@@ -53,12 +53,13 @@ export async function proposeSubtreeLessons(
   return assignFreeSlots(listMissingLessons(tree, root, plans), { ...options, lessons });
 }
 
-/** Finds, for each of `lessons`, at most one unplaced lesson with its plan, group and status. */
+/** Finds, for each of `lessons`, at most one unplaced, planned lesson with its plan and group. */
 async function findReplacedLessons(reader: DatabaseReader, lessons: Lesson[]): Promise<Lesson[]> {
-  const candidates = await listUnplacedLessons(reader);
-  return lessons.flatMap(({ planId, groupId, status }) => {
+  const unplacedLessons = await listUnplacedLessons(reader);
+  const candidates = unplacedLessons.filter(({ status }) => status === 'planned');
+  return lessons.flatMap(({ planId, groupId }) => {
     const index = candidates.findIndex(
-      (other) => other.planId === planId && other.groupId === groupId && other.status === status,
+      (other) => other.planId === planId && other.groupId === groupId,
     );
     return index < 0 ? [] : candidates.splice(index, 1);
   });

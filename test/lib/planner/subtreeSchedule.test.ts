@@ -1,3 +1,4 @@
+import type { LessonStatus } from '@/lib/planner/lesson';
 import { listLessonPlans, writeLessonPlan } from '@/lib/storage/lessonPlanRepository';
 import { listUnplacedLessons } from '@/lib/storage/lessonRepository';
 import { readPlannerSetup } from '@/lib/storage/plannerSetupRepository';
@@ -130,11 +131,11 @@ test('keeps a created plan that was edited before the undo', async () => {
 });
 
 describe('with an unplaced lesson of the chapter for each group', () => {
-  async function scheduleChapter() {
+  async function scheduleChapter(status: LessonStatus = 'planned') {
     const { database, lessons } = await proposeChapter({
       plans: [createPlan('Theorem', 'Chords')],
       lessons: [GROUP, OTHER_GROUP].map(({ id }) => ({
-        ...createTestLesson('2027-01-04', 1, { planId: 'Theorem', groupId: id }),
+        ...createTestLesson('2027-01-04', 1, { planId: 'Theorem', groupId: id, status }),
         periodId: null,
       })),
     });
@@ -150,7 +151,13 @@ describe('with an unplaced lesson of the chapter for each group', () => {
     expect(await listUnplacedLessons(database)).toMatchObject([{ groupId: OTHER_GROUP.id }]);
   });
 
-  test('restores it on undo', async () => {
+  test.each(['taught', 'cancelled'] as const)('keeps one that is %s', async (status) => {
+    const { database } = await scheduleChapter(status);
+
+    expect(await listUnplacedLessons(database)).toMatchObject([{ status }, { status }]);
+  });
+
+  test('restores the replaced lesson on undo', async () => {
     const { database, createdRecords } = await scheduleChapter();
 
     await database.runTransaction((transaction) =>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { LessonStatus } from '@/lib/planner/lesson';
+import { TEST_TIME } from '@/test/support/factories';
 import {
   createHoliday,
   createTestLesson,
@@ -120,5 +121,46 @@ describe('Push back', () => {
       { date: '2027-01-25' },
       { date: '2027-01-28' },
     ]);
+  });
+});
+
+describe('a taught lesson', () => {
+  const TAUGHT_FIELDS = { title: 'Proof', status: 'taught', taughtAt: TEST_TIME } as const;
+
+  function renderAfterCancelledLesson() {
+    return renderPlanning('/planner', {
+      groups: [createWeeklyGroup('10 A', [1, 2, 4])],
+      lessons: [
+        createTestLesson('2027-01-11', 1, { title: 'Quiz', groupId: '10 A', status: 'cancelled' }),
+        createTestLesson('2027-01-12', 1, { ...TAUGHT_FIELDS, groupId: '10 A' }),
+      ],
+    });
+  }
+
+  test('stays as it is when an earlier, cancelled lesson is pushed back', async () => {
+    const { database } = await renderAfterCancelledLesson();
+    await pressLabel(/^Mon 11 Jan, period 1, .*Quiz/);
+
+    await pressLabel('Push back');
+    await pressLabel('Push back 1 lesson');
+
+    expect(await listStoredLessons(database)).toMatchObject([
+      { ...TAUGHT_FIELDS, date: '2027-01-12' },
+      { title: 'Quiz', date: '2027-01-14' },
+    ]);
+  });
+
+  test('keeps its status and time when it is moved', async () => {
+    const { database } = await renderAfterCancelledLesson();
+    await pressLabel(/^Tue 12 Jan, period 1, .*Proof/);
+
+    await pressLabel('Move');
+    await pressLabel(/^Tue 12 Jan, period 4/);
+    await pressLabel('Move here');
+
+    expect((await listStoredLessons(database))[1]).toMatchObject({
+      ...TAUGHT_FIELDS,
+      periodId: 'period-4',
+    });
   });
 });
