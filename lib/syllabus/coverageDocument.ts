@@ -7,10 +7,16 @@ import type { GroupSummary } from '@/lib/planner/plannerSetup';
 import { createHeading, createParagraph, createTable } from '@/lib/richText/builders';
 import type { TableCellNode, TopLevelNode } from '@/lib/richText/types';
 
-import { calculateProgress, getNodeProgress, type Progress, type ProgressSource } from './progress';
+import {
+  calculatePercent,
+  calculateProgress,
+  getNodeProgress,
+  type ProgressSource,
+  type SyllabusProgress,
+} from './progress';
 import { formatPercent } from './progressLabels';
 import type { SyllabusNode } from './syllabusNode';
-import { flattenTree, type SyllabusTree, type TreeRow } from './syllabusTree';
+import { flattenTree, type SyllabusTree } from './syllabusTree';
 
 const FONT_SIZE_PT = 10;
 const INDENT_PER_LEVEL_PT = 12;
@@ -23,13 +29,17 @@ function buildRow(name: string, values: string[], isBold: boolean, depth = 0): T
   ];
 }
 
-function buildNodeRow({ node, depth, hasChildren }: TreeRow, progress: Progress): TableCellNode[] {
-  const values = [
-    String(progress.plannedPeriods),
-    String(progress.taughtPeriods),
-    formatPercent(progress),
-  ];
-  return buildRow(node.name, values, hasChildren, depth);
+function buildNodeRows(tree: SyllabusTree, syllabusProgress: SyllabusProgress): TableCellNode[][] {
+  // A translation takes longer than building the rest of its row.
+  const labelsByPercent = new Map<number | null, string>();
+  return flattenTree(tree, () => true).map(({ node, depth, hasChildren }) => {
+    const progress = getNodeProgress(syllabusProgress, node.id);
+    const percent = calculatePercent(progress);
+    const percentLabel = labelsByPercent.get(percent) ?? formatPercent(progress);
+    labelsByPercent.set(percent, percentLabel);
+    const values = [String(progress.plannedPeriods), String(progress.taughtPeriods), percentLabel];
+    return buildRow(node.name, values, hasChildren, depth);
+  });
 }
 
 function selectRoot(tree: SyllabusTree, root: SyllabusNode): SyllabusTree {
@@ -46,9 +56,7 @@ function buildGroupSection(
   const progress = calculateProgress({ ...source, tree }, group ? { [root.id]: group.id } : {});
   const rows = [
     buildRow(t('item'), [t('planned'), t('taught'), t('covered')], true),
-    ...flattenTree(tree, () => true).map((row) =>
-      buildNodeRow(row, getNodeProgress(progress, row.node.id)),
-    ),
+    ...buildNodeRows(tree, progress),
   ];
   return [
     createHeading(2, joinDetails([root.name, group?.name])),
