@@ -1,11 +1,8 @@
-import { POINTS_PER_MM } from '@/lib/page/pageSetup';
-import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
+import { ANSWER_LINE_HEIGHT_PT, GRID_SQUARE_PT } from '@/lib/richText/attributes';
 
 import type { AnswerSpaceBlock } from './blocks';
 import { KEEP_STRENGTH, type BlockFlow, type FlowBox } from './flow';
 import { convertToPixels } from './pageGeometry';
-
-const GRID_CELL_SIZE_PT = 5 * POINTS_PER_MM;
 
 /** Divides an answer space into rows, so that one taller than a column can continue in the next. */
 export function buildAnswerSpaceFlow(
@@ -14,7 +11,7 @@ export function buildAnswerSpaceFlow(
   endKeepStrength: number,
 ): BlockFlow {
   const { style, heightPt } = block.node.attrs;
-  const nominalRowHeightPt = style === 'grid' ? GRID_CELL_SIZE_PT : ANSWER_LINE_HEIGHT_PT;
+  const nominalRowHeightPt = style === 'grid' ? GRID_SQUARE_PT : ANSWER_LINE_HEIGHT_PT;
   const rowCount = Math.max(1, Math.round(heightPt / nominalRowHeightPt));
   const rowHeight = convertToPixels(style === 'blank' ? heightPt / rowCount : nominalRowHeightPt);
 

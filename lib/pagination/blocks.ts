@@ -1,5 +1,4 @@
 import type { PrintableDocument } from '@/lib/page/printableDocument';
-import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
 import { formatListLabel } from '@/lib/richText/listLabels';
 import type {
   AnswerSpaceNode,
@@ -38,7 +37,7 @@ export interface TextBlock extends BlockContainer {
 export interface TableBlock extends BlockContainer {
   kind: 'table';
   node: TableNode;
-  cells: (LocatedCell & { padding: number; blocks: Block[] })[];
+  cells: (LocatedCell & { blocks: Block[] })[];
 }
 
 export interface AnswerSpaceBlock extends BlockContainer {
@@ -90,7 +89,7 @@ function flattenList(list: ListNode, container: BlockContainer): Block[] {
 function createTableBlock(node: TableNode, container: BlockContainer): TableBlock {
   const tableWidth = container.containerWidth - container.listIndent;
   const cells = locateTableCells(node, tableWidth).map((cell) => {
-    const padding = Math.min(convertToPixels(TABLE_CELL_PADDING_PT.horizontal), cell.width / 4);
+    const padding = Math.min(cell.padding, cell.width / 4);
     const cellContainer = createContainer(cell.width - 2 * padding);
     const blocks = cell.node.content.flatMap((child) => flattenNode(child, cellContainer));
     return { ...cell, padding, blocks };

@@ -1,3 +1,5 @@
+import { isImageNode } from '@/lib/richText/traversal';
+
 import type { Block } from './blocks';
 import { KEEP_STRENGTH, type FlowBox } from './flow';
 import { getBottom } from './pageGeometry';
@@ -18,7 +20,8 @@ export interface ColumnRange extends BoxRange {
 
 /**
  * Returns the range that a column takes. It is empty when the content needs a taller column. A list
- * item that fits a full column, but not with its heading, shrinks with it as far as `minScale`.
+ * item that fits a full column, but not with its heading, shrinks with it as far as `minScale`, unless
+ * it holds something that pupils measure.
  */
 type FillColumn = (startIndex: number, availableHeight: number, minScale?: number) => ColumnRange;
 
@@ -53,6 +56,12 @@ function isForcedBreak(box: FlowBox | undefined): boolean {
 
 function isInList({ content: { block } }: FlowBox): boolean {
   return block.kind !== 'break' && block.listDepth > 0;
+}
+
+/** True for graph squares and images, which pupils may measure. */
+function needsFullScale({ content: { block } }: FlowBox): boolean {
+  if (block.kind === 'answerSpace') return block.node.attrs.style === 'grid';
+  return block.kind === 'text' && (block.node.content ?? []).some(isImageNode);
 }
 
 /** True from a paragraph, such as a section's instructions, to the list item that it introduces. */
@@ -112,13 +121,22 @@ export function createColumnBreaker(boxes: FlowBox[], fullHeight: number): FillC
     return itemOffset >= 0 && fitsHeight(startIndex + itemOffset, endIndex, fullHeight);
   }
 
+  function fitsWhenScaled(range: BoxRange, height: number, minScale: number): boolean {
+    const { startIndex, endIndex } = range;
+    return (
+      fitsHeight(startIndex, endIndex, height / minScale) &&
+      !boxes.slice(startIndex, endIndex).some(needsFullScale)
+    );
+  }
+
   /** Moves the break back to the start of the largest unit that a full column can hold. */
   function findBreakIndex({ startIndex, minScale }: ColumnSpace, overflowIndex: number): number {
     for (const rule of BREAK_RULES) {
       const unit = findUnit(overflowIndex, rule);
       if (unit.startIndex < startIndex) continue;
-      const scale = rule === UNJOINED_RULE && endsInFittingItem(unit) ? minScale : 1;
-      if (fitsHeight(unit.startIndex, unit.endIndex, fullHeight / scale)) return unit.startIndex;
+      if (fitsHeight(unit.startIndex, unit.endIndex, fullHeight)) return unit.startIndex;
+      const mayScale = rule === UNJOINED_RULE && endsInFittingItem(unit);
+      if (mayScale && fitsWhenScaled(unit, fullHeight, minScale)) return unit.startIndex;
     }
     return overflowIndex;
   }
@@ -131,7 +149,10 @@ export function createColumnBreaker(boxes: FlowBox[], fullHeight: number): FillC
     if (unusedShare >= (startIndex === 0 ? MAX_UNUSED_FIRST_COLUMN_SHARE : 1)) {
       const unit = findUnit(overflowIndex, UNJOINED_RULE);
       const { endIndex } = unit;
-      if (endsInFittingItem(unit) && fitsHeight(startIndex, endIndex, availableHeight / minScale))
+      if (
+        endsInFittingItem(unit) &&
+        fitsWhenScaled({ startIndex, endIndex }, availableHeight, minScale)
+      )
         return isForcedBreak(boxes[endIndex]) ? endIndex + 1 : endIndex;
     }
     const minBoxCount = availableHeight < fullHeight ? 0 : 1;
@@ -150,9 +171,10 @@ export function createColumnBreaker(boxes: FlowBox[], fullHeight: number): FillC
   return (startIndex, availableHeight, minScale = 1) => {
     const endIndex = findEndIndex({ startIndex, availableHeight, minScale });
     const height = measureHeight(startIndex, endIndex);
-    const scale = fitsHeight(startIndex, endIndex, availableHeight)
-      ? 1
-      : Math.max(minScale, availableHeight / height);
+    const isScaled =
+      !fitsHeight(startIndex, endIndex, availableHeight) &&
+      fitsWhenScaled({ startIndex, endIndex }, availableHeight, minScale);
+    const scale = isScaled ? availableHeight / height : 1;
     return { startIndex, endIndex, flowTop: remainingTops[startIndex] ?? 0, height, scale };
   };
 }

@@ -12,12 +12,13 @@ export interface LocatedCell {
   endRowIndex: number;
   left: number;
   width: number;
+  padding: number;
 }
 
 /** Gives each cell of `table` its rows and its horizontal extent within `tableWidth`. */
 export function locateTableCells(table: TableNode, tableWidth: number): LocatedCell[] {
   const { rows } = locateCells(table.content.map((row) => row.content ?? []));
-  const { columnWidthsPt } = measureTable(table, tableWidth / PIXELS_PER_POINT);
+  const { columnWidthsPt, cellPaddingPt } = measureTable(table, tableWidth / PIXELS_PER_POINT);
   const sumWidths = (startIndex: number, endIndex: number): number =>
     convertToPixels(sumValues(columnWidthsPt.slice(startIndex, endIndex)));
 
@@ -28,6 +29,7 @@ export function locateTableCells(table: TableNode, tableWidth: number): LocatedC
       endRowIndex: clamp(rowIndex + cell.attrs.rowspan, rowIndex + 1, rows.length),
       left: sumWidths(0, columnIndex) - convertToPixels(getTableOverhangPt(table)),
       width: sumWidths(columnIndex, columnIndex + cell.attrs.colspan),
+      padding: convertToPixels(cellPaddingPt),
     })),
   );
 }

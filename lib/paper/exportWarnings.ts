@@ -1,15 +1,9 @@
 import { i18n } from '@/lib/i18n';
-import { getPlainText } from '@/lib/richText/traversal';
 
 import { calculatePaperMarks, formatMarks } from './marks';
 import { formatMarksLabel } from './marksLabel';
-import {
-  calculateQuestionNumbers,
-  getSectionQuestions,
-  type Paper,
-  type SectionItem,
-} from './paper';
-import { flattenQuestion } from './question';
+import { calculateQuestionNumbers, getSectionQuestions, type Paper } from './paper';
+import { listPaperTexts } from './paperTexts';
 import { isQuestionComplete } from './questionValidation';
 import { getSectionName } from './screenLabels';
 import { describeStructureWarnings } from './structureWarnings';
@@ -55,21 +49,9 @@ function describeMissedTarget(paper: Paper): string[] {
   ];
 }
 
-function getItemTexts(item: SectionItem): string[] {
-  return item.kind === 'directions'
-    ? [getPlainText(item.content)]
-    : flattenQuestion(item).map(({ stem }) => getPlainText(stem));
-}
-
 function describeQuestionReferences(paper: Paper): string[] {
   if (paper.variantCount === 1) return [];
-  const texts = [
-    getPlainText(paper.instructions),
-    ...paper.sections.flatMap(({ instructions, items }) => [
-      instructions,
-      ...items.flatMap(getItemTexts),
-    ]),
-  ];
+  const texts = listPaperTexts(paper);
   const references = new Set(
     [QUESTION_NUMBER_PATTERN, ADJACENT_QUESTION_PATTERN].flatMap((pattern) =>
       texts.flatMap((text) => pattern.exec(text)?.[0] ?? []),

@@ -1,9 +1,12 @@
+import { POINTS_PER_MM } from '@/lib/page/pageSetup';
+
 import type { OrderedListAttrs, ParagraphAttrs, TableAttrs } from './types';
 
 export const DEFAULT_LIST_INDENT_PT = 22;
 export const DEFAULT_BLANK_WIDTH_PT = 72;
 export const DEFAULT_TAB_WIDTH_PT = 36;
 export const ANSWER_LINE_HEIGHT_PT = 24;
+export const GRID_SQUARE_PT = 5 * POINTS_PER_MM;
 /** About three lines of text. In a question, a taller image prints on a line of its own. */
 export const MAX_INLINE_IMAGE_HEIGHT_PT = 48;
 

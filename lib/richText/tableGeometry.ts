@@ -3,6 +3,9 @@ import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
 
 import type { TableCellNode, TableNode } from './types';
 
+/** Narrow columns, such as a calendar's, have less padding. */
+const NARROW_COLUMN_PT = { maxWidth: 54, padding: 2 };
+
 export interface TableGrid {
   columnCount: number;
   rows: { cell: TableCellNode; columnIndex: number }[][];
@@ -12,6 +15,8 @@ export interface TableGrid {
 
 export interface TableMeasurement {
   columnWidthsPt: number[];
+  /** On the left and right of every cell. */
+  cellPaddingPt: number;
   rows: { cell: TableCellNode; contentWidthPt: number }[][];
 }
 
@@ -40,6 +45,11 @@ export function getTableOverhangPt({ attrs }: TableNode): number {
   return attrs.hasBorders ? 0 : TABLE_CELL_PADDING_PT.horizontal;
 }
 
+function getCellPaddingPt({ attrs }: TableNode, meanColumnWidthPt: number): number {
+  const isNarrow = attrs.hasBorders && meanColumnWidthPt < NARROW_COLUMN_PT.maxWidth;
+  return isNarrow ? NARROW_COLUMN_PT.padding : TABLE_CELL_PADDING_PT.horizontal;
+}
+
 export function measureTable(table: TableNode, widthPt: number): TableMeasurement {
   const { columnCount, rows } = locateCells(table.content.map((row) => row.content ?? []));
   const { columnWeights } = table.attrs;
@@ -48,14 +58,16 @@ export function measureTable(table: TableNode, widthPt: number): TableMeasuremen
   const totalWeight = sumValues(weights);
   const tableWidthPt = widthPt + 2 * getTableOverhangPt(table);
   const columnWidthsPt = weights.map((weight) => (tableWidthPt * weight) / totalWeight);
+  const cellPaddingPt = getCellPaddingPt(table, widthPt / columnCount);
   return {
     columnWidthsPt,
+    cellPaddingPt,
     rows: rows.map((cells) =>
       cells.map(({ cell, columnIndex }) => ({
         cell,
         contentWidthPt:
           sumValues(columnWidthsPt.slice(columnIndex, columnIndex + cell.attrs.colspan)) -
-          2 * TABLE_CELL_PADDING_PT.horizontal,
+          2 * cellPaddingPt,
       })),
     ),
   };

@@ -6,8 +6,8 @@ import { buildAnswerKeyDocument } from './buildAnswerKeyDocument';
 import { buildPaperDocument } from './buildPaperDocument';
 import { measureOptionWidths } from './optionBlocks';
 
-/** Fits a question as tall as the page under a short header and a section's heading. */
-const MIN_COLUMN_SCALE = 0.8;
+/** Fits a question as tall as the page under its section's title and instructions. */
+const MIN_COLUMN_SCALE = 0.9;
 
 export interface PaperCopy {
   isAnswerKey: boolean;

@@ -8,7 +8,7 @@ import {
 } from '@/lib/paper/question';
 import { createParagraph } from '@/lib/richText/builders';
 import { isImageNode, isRichTextEmpty } from '@/lib/richText/traversal';
-import type { BlockNode, ImageNode, InlineNode, TabStop } from '@/lib/richText/types';
+import type { BlockNode, InlineNode, PictureNode, TabStop } from '@/lib/richText/types';
 
 import {
   addHangingLabel,
@@ -22,7 +22,7 @@ import type { OptionWidths, PrintContext } from './printContext';
 
 const OPTIONS_PER_ROW_CHOICES = [4, 2];
 const MIN_OPTION_GAP_PT = 8;
-const MIN_IMAGE_SCALE = 0.6;
+const MIN_PICTURE_SCALE = 0.6;
 
 function breaksLine(node: InlineNode): boolean {
   if (node.type === 'equation') return node.attrs.isDisplay;
@@ -55,23 +55,25 @@ interface OptionGrid {
   contents: InlineNode[][];
 }
 
-function scaleImage<Image extends ImageNode>(image: Image, scale: number): Image {
-  const { widthPt, heightPt } = image.attrs;
+function scalePicture({ type, attrs }: PictureNode, scale: number): PictureNode {
   return {
-    ...image,
-    attrs: { ...image.attrs, widthPt: widthPt * scale, heightPt: heightPt * scale },
+    type,
+    attrs: { ...attrs, widthPt: attrs.widthPt * scale, heightPt: attrs.heightPt * scale },
   };
 }
 
-/** Shrinks options that are all single images by one factor, which keeps their relative sizes. */
-function shrinkImages(contents: InlineNode[][], maxWidthPt: number): InlineNode[][] | null {
-  const images = contents.flatMap((content) => {
-    const printedNodes = content.filter((node) => !isRichTextEmpty(node));
-    return printedNodes.length === 1 ? printedNodes.filter(isImageNode) : [];
+/**
+ * Shrinks options that are all single pictures by one factor, which keeps their relative sizes.
+ * A figure keeps its size, because pupils may measure it.
+ */
+function shrinkPictures(contents: InlineNode[][], maxWidthPt: number): InlineNode[][] | null {
+  const pictures = contents.flatMap((content) => {
+    const [node, ...otherNodes] = content.filter((inline) => !isRichTextEmpty(inline));
+    return node?.type === 'picture' && otherNodes.length === 0 ? [node] : [];
   });
-  const scale = Math.min(1, maxWidthPt / Math.max(...images.map(({ attrs }) => attrs.widthPt)));
-  if (images.length < contents.length || scale < MIN_IMAGE_SCALE) return null;
-  return images.map((image) => [scaleImage(image, scale)]);
+  const scale = Math.min(1, maxWidthPt / Math.max(...pictures.map(({ attrs }) => attrs.widthPt)));
+  if (pictures.length < contents.length || scale < MIN_PICTURE_SCALE) return null;
+  return pictures.map((picture) => [scalePicture(picture, scale)]);
 }
 
 /** Returns `null` when each option needs a row of its own. */
@@ -84,7 +86,7 @@ function chooseGrid(
   const widestPt = Math.max(...options.map((option) => widthsPt.get(option) ?? Infinity));
   const optionsPerRow = OPTIONS_PER_ROW_CHOICES.find((count) => widestPt <= getCellWidthPt(count));
   if (optionsPerRow) return { optionsPerRow, contents };
-  const shrunkContents = shrinkImages(contents, getCellWidthPt(2) - MIN_OPTION_GAP_PT);
+  const shrunkContents = shrinkPictures(contents, getCellWidthPt(2) - MIN_OPTION_GAP_PT);
   return shrunkContents && { optionsPerRow: 2, contents: shrunkContents };
 }
 

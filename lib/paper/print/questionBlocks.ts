@@ -1,5 +1,6 @@
 import { calculateQuestionMarks, formatMarks } from '@/lib/paper/marks';
 import { isQuestionGroup, type Question } from '@/lib/paper/question';
+import { GRID_SQUARE_PT } from '@/lib/richText/attributes';
 import { createOrderedList, createParagraph, createText } from '@/lib/richText/builders';
 import type { BlockNode, InlineNode, ParagraphNode, TabStop } from '@/lib/richText/types';
 
@@ -15,7 +16,7 @@ import { calculateLabelWidthPt, formatBracketedLabel, getPartNumberStyle } from 
 import { buildMatchBlocks } from './matchBlocks';
 import { buildOptionBlocks } from './optionBlocks';
 import type { PrintContext } from './printContext';
-import { buildTextBlocks, isDisplayParagraph } from './textBlocks';
+import { buildTextBlocks, fitTables, isDisplayParagraph } from './textBlocks';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -63,31 +64,34 @@ function finishStem(
   return stemBlocks.map((block) => formatTextBlock(block, { endIndentPt: context.marksGutterPt }));
 }
 
+/** A grid is a whole number of squares high, because Word divides its height between the rows. */
+function buildAnswerSpace({ answerSpace }: Question): BlockNode[] {
+  const { style } = answerSpace;
+  if (style === 'none') return [];
+  const heightPt =
+    style === 'grid'
+      ? Math.round(answerSpace.heightPt / GRID_SQUARE_PT) * GRID_SQUARE_PT
+      : answerSpace.heightPt;
+  return [{ type: 'answerSpace', attrs: { style, heightPt, keepWithNext: false } }];
+}
+
 function buildSingleQuestionBlocks(
   question: Question,
   position: QuestionPosition,
   context: PrintContext,
 ): BlockNode[] {
-  const { type, answerSpace } = question;
+  const { type } = question;
   const note =
     type === 'trueFalse'
       ? `(${[context.t('true'), '/', context.t('false')].join(NO_BREAK_SPACE)})`
       : undefined;
-  const blocks = finishStem(
-    buildTextBlocks(question.stem, position.listIndentPt, context),
-    { note, marks: position.omitsMarks ? undefined : question.marks },
-    context,
-  );
+  const marks = position.omitsMarks ? undefined : question.marks;
+  const stemBlocks = finishStem(buildTextBlocks(question.stem), { note, marks }, context);
+  const blocks = fitTables(stemBlocks, position.listIndentPt, context);
 
   if (type === 'mcq') blocks.push(...buildOptionBlocks(question, position.startPt, context));
   if (type === 'match') blocks.push(...buildMatchBlocks(question, position, context));
-  if (answerSpace.style !== 'none') {
-    blocks.push({
-      type: 'answerSpace',
-      attrs: { style: answerSpace.style, heightPt: answerSpace.heightPt, keepWithNext: false },
-    });
-  }
-  return blocks;
+  return [...blocks, ...buildAnswerSpace(question)];
 }
 
 function buildAlternativeBlocks(
@@ -163,11 +167,8 @@ export function buildQuestionBlocks(
 ): BlockNode[] {
   if (!isQuestionGroup(question)) return buildSingleQuestionBlocks(question, position, context);
 
-  const leadIn = finishStem(
-    buildTextBlocks(question.stem, position.listIndentPt, context),
-    {},
-    context,
-  );
+  const stemBlocks = finishStem(buildTextBlocks(question.stem), {}, context);
+  const leadIn = fitTables(stemBlocks, position.listIndentPt, context);
   if (question.alternatives.length > 0)
     return [...leadIn, ...buildAlternativeBlocks(question.alternatives, position, context)];
   leadIn.push(...buildAttemptInstruction(question, context));

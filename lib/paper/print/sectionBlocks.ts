@@ -6,6 +6,7 @@ import {
   type Section,
   type SectionItem,
 } from '@/lib/paper/paper';
+import { listPaperTexts } from '@/lib/paper/paperTexts';
 import type { Question } from '@/lib/paper/question';
 import { hasOnlyDefaultSection } from '@/lib/paper/templates';
 import {
@@ -26,11 +27,17 @@ import {
 } from './blockFormatting';
 import type { PrintContext } from './printContext';
 import { buildQuestionBlocks } from './questionBlocks';
-import { buildTextBlocks, isDisplayParagraph } from './textBlocks';
+import { buildTextBlocks, fitTables, isDisplayParagraph } from './textBlocks';
 import { estimateTextWidthPt } from './textWidths';
 
 const SECTION_SPACING_PT = 14;
 const SECTION_LABEL_PATTERN = /^(section|part)[\s-]+([a-z]|[ivx]+|\d+)\b/i;
+/** "Section A" or "Part-A", "खंड 'क'", and "this section". */
+const SECTION_REFERENCE_PATTERNS = [
+  /\b(sections?|sec|part)[\s.:'"‘“–-]+a\b/i,
+  /(खंड|खण्ड|भाग)[\s:('"‘“–-]+[कअA](?![\p{L}\p{M}])/u,
+  /this section|इस (खंड|खण्ड)/i,
+];
 
 /** "5 × 2 = 10" for equal marks, otherwise "10 marks", or nothing if that is the paper's total. */
 function formatMarksSummary(section: Section, { t, questionNumbers }: PrintContext): string {
@@ -45,11 +52,14 @@ function formatMarksSummary(section: Section, { t, questionNumbers }: PrintConte
   return t('marks', { count: Math.ceil(totalMarks), marks: formatMarks(totalMarks) });
 }
 
-/** A paper's only section prints no title until the teacher gives it one. */
+function refersToSection(text: string): boolean {
+  return SECTION_REFERENCE_PATTERNS.some((pattern) => pattern.test(text));
+}
+
+/** A paper's only section prints no title until the teacher gives it one or refers to it. */
 export function getPrintedSections(paper: Paper): Section[] {
-  return hasOnlyDefaultSection(paper)
-    ? paper.sections.map((section) => ({ ...section, title: '' }))
-    : paper.sections;
+  const omitsTitle = hasOnlyDefaultSection(paper) && !listPaperTexts(paper).some(refersToSection);
+  return omitsTitle ? paper.sections.map((section) => ({ ...section, title: '' })) : paper.sections;
 }
 
 export function buildSectionTitle(section: Section): BlockNode[] {
@@ -96,9 +106,9 @@ function buildSectionInstructions(section: Section, context: PrintContext): Bloc
 }
 
 function buildDirectionsBlocks(directions: Directions, context: PrintContext): BlockNode[] {
-  const blocks = addSpaceAfterRules(buildTextBlocks(directions.content, 0, context)).map(
-    (block, index) =>
-      index === 0 ? formatTextBlock(block, { spaceBeforePt: ITEM_SPACING_PT }) : block,
+  const textBlocks = fitTables(buildTextBlocks(directions.content), 0, context);
+  const blocks = addSpaceAfterRules(textBlocks).map((block, index) =>
+    index === 0 ? formatTextBlock(block, { spaceBeforePt: ITEM_SPACING_PT }) : block,
   );
   // A long passage may break across pages, but its end stays with the first question.
   return [

@@ -1,6 +1,5 @@
-import type { PageSetup } from '@/lib/page/pageSetup';
 import { MAX_INLINE_IMAGE_HEIGHT_PT } from '@/lib/richText/attributes';
-import { createParagraph } from '@/lib/richText/builders';
+import { createParagraph, createText } from '@/lib/richText/builders';
 import { isImageNode, isRichTextEmpty } from '@/lib/richText/traversal';
 import type {
   BlockNode,
@@ -12,7 +11,8 @@ import type {
 
 import { getPrintedBlocks } from './blockFormatting';
 import type { PrintContext } from './printContext';
-import { centerTallCells, fitTableColumns, transposeWideTable } from './tableLayout';
+import { centerTallCells, fitTableColumns } from './tableLayout';
+import { splitWideTable } from './tableSplitting';
 
 /** True for a display equation or a tall image, which prints on a line of its own. */
 function isDisplayNode(node: InlineNode | undefined): boolean {
@@ -50,25 +50,35 @@ function separateDisplayNodes(paragraph: ParagraphNode): ParagraphNode[] {
   );
 }
 
-/** Pupils write in empty cells, so their text is no guide to their width. */
-function hasCellsToFill({ content }: TableNode): boolean {
-  return content.slice(1).some((row) => row.content?.some(isRichTextEmpty));
-}
-
-function fitTable(table: TableNode, widthPt: number, pageSetup: PageSetup): TableNode {
-  if (hasCellsToFill(table)) return table;
-  return fitTableColumns(transposeWideTable(table, widthPt, pageSetup), widthPt, pageSetup);
-}
-
-/** Sets a stem or a passage inside lists that indent it by `listIndentPt`. */
-export function buildTextBlocks(
-  richText: RichText,
-  listIndentPt: number,
-  { columnWidthPt, layout }: PrintContext,
+/** A table that is too wide for `widthPt` continues below. */
+function buildTableBlocks(
+  table: TableNode,
+  widthPt: number,
+  { t, layout: { pageSetup } }: PrintContext,
 ): BlockNode[] {
-  return getPrintedBlocks(richText).flatMap((block): BlockNode[] => {
-    if (block.type === 'paragraph') return separateDisplayNodes(block);
-    if (block.type !== 'table') return [block];
-    return [centerTallCells(fitTable(block, columnWidthPt - listIndentPt, layout.pageSetup))];
-  });
+  return splitWideTable(table, widthPt, pageSetup).flatMap((part, index) => [
+    ...(index > 0
+      ? [createParagraph([createText(t('tableContinued'), 'italic')], { keepWithNext: true })]
+      : []),
+    centerTallCells(fitTableColumns(part, widthPt, pageSetup)),
+  ]);
+}
+
+/** Fits the tables among `blocks` to the column, inside lists that indent them by `listIndentPt`. */
+export function fitTables(
+  blocks: BlockNode[],
+  listIndentPt: number,
+  context: PrintContext,
+): BlockNode[] {
+  const widthPt = context.columnWidthPt - listIndentPt;
+  return blocks.flatMap((block) =>
+    block.type === 'table' ? buildTableBlocks(block, widthPt, context) : [block],
+  );
+}
+
+/** Returns the blocks of a stem or a passage. */
+export function buildTextBlocks(richText: RichText): BlockNode[] {
+  return getPrintedBlocks(richText).flatMap((block): BlockNode[] =>
+    block.type === 'paragraph' ? separateDisplayNodes(block) : [block],
+  );
 }

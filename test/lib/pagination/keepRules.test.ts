@@ -129,6 +129,7 @@ describe('a question taller than a column', () => {
 describe('when a column of 10 lines may shrink to 80%', () => {
   const FULL_QUESTION = createQuestion('0123456789');
   const describeShrunkPages = (content) => describePages(content, 10, 1, 0.8);
+  const listScales = (content) => paginateContent(content, 10, 1, 0.8).map(({ scale }) => scale);
 
   test('a question that fills it stays whole under a bare heading', () => {
     expect(describeShrunkPages([createTitle('H'), FULL_QUESTION])).toEqual(['H0123456789']);
@@ -143,7 +144,25 @@ describe('when a column of 10 lines may shrink to 80%', () => {
   test('only that column shrinks, and no more than it must', () => {
     const content = [createLines('abcde'), createTitle('H'), FULL_QUESTION, createLines('z')];
 
-    expect(paginateContent(content, 10, 1, 0.8).map(({ scale }) => scale)).toEqual([1, 10 / 11, 1]);
+    expect(listScales(content)).toEqual([1, 10 / 11, 1]);
+  });
+
+  test('graph squares never shrink', () => {
+    const grid = {
+      type: 'answerSpace',
+      attrs: { style: 'grid', heightPt: 666, keepWithNext: false },
+    };
+    const content = [createTitle('H'), createOrderedList([[createLines('Q', KEPT), grid]])];
+
+    expect(listScales(content)).toEqual([1, 1]);
+  });
+
+  test('a figure never shrinks', () => {
+    const attrs = { figureId: 'segment', widthPt: 142, heightPt: 20, wrap: 'inline' };
+    const paragraph = createLines('0123456789', { keepTogether: true });
+    paragraph.content.push({ type: 'figure', attrs });
+
+    expect(listScales([createTitle('H'), createOrderedList([[paragraph]])])).toEqual([1, 1]);
   });
 
   test('a short header is not left alone on the first page', () => {

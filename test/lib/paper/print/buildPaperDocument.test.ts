@@ -1,3 +1,4 @@
+import { POINTS_PER_MM } from '@/lib/page/pageSetup';
 import { buildPaperDocument } from '@/lib/paper/print/buildPaperDocument';
 import { convertPlainText } from '@/lib/richText/builders';
 import { findNodes, getPlainText } from '@/lib/richText/traversal';
@@ -157,6 +158,27 @@ describe('sections', () => {
     expect(getPrintedText(createPaperWith([createQuestion()]))).not.toContain('SECTION A');
   });
 
+  test.each([
+    'All questions in Section-A are compulsory.',
+    'This section has no choice.',
+    "खण्ड 'क' अनिवार्य है।",
+  ])('keeps the default title of an only section under "%s"', (instruction) => {
+    const paper = createPaperWith([createQuestion()]);
+
+    expect(getPrintedText({ ...paper, instructions: convertPlainText(instruction) })).toContain(
+      'SECTION A',
+    );
+  });
+
+  test('keeps the instructions, choice and marks of an only section', () => {
+    const items = [createQuestion(), createQuestion(), createQuestion()];
+    const sections = [createSection({ instructions: 'Solve.', attemptCount: 2, items })];
+
+    expect(getPrintedText(createPaper({ sections }))).toContain(
+      'Solve.\nAttempt any 2 of the following 3 questions.\t2 × 1 = 2',
+    );
+  });
+
   test('closes two columns with a section break, which balances the last page', () => {
     const sectionBreaks = findPrintedNodes(createQuestion(), 'sectionBreak', { columnCount: 2 });
 
@@ -237,6 +259,14 @@ describe('questions', () => {
     const question = createQuestion({ parts: [createQuestion({ answerSpace }), createQuestion()] });
 
     expect(findPrintedNodes(question, 'paragraph').at(-1).attrs.spaceBeforePt).toBe(9);
+  });
+
+  test('makes a graph a whole number of 5 mm squares high', () => {
+    const question = createQuestion({ answerSpace: { style: 'grid', heightPt: 48 } });
+
+    const [{ attrs }] = findPrintedNodes(question, 'answerSpace');
+
+    expect(attrs.heightPt / POINTS_PER_MM).toBeCloseTo(15);
   });
 
   test('keeps every paragraph of a question with the next, except its last', () => {

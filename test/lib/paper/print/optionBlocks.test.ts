@@ -66,3 +66,12 @@ describe('picture options', () => {
     expect(getQuestionLines(createPictureQuestion(400, 400)).slice(1)).toEqual(['(A)\t', '(B)\t']);
   });
 });
+
+test('figure options keep the width that the teacher gave them', () => {
+  const attrs = { figureId: 'segment', widthPt: 260, heightPt: 40, wrap: 'inline' };
+  const options = createOptions([{ type: 'figure', attrs }], [{ type: 'figure', attrs }]);
+
+  const figures = findPrintedNodes(createQuestion({ type: 'mcq', options }), 'figure');
+
+  expect(figures.map((figure) => figure.attrs.widthPt)).toEqual([260, 260]);
+});
