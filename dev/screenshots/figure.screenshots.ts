@@ -87,7 +87,9 @@ export const scenarios: ScreenshotScenarios = {
   draft: async (page, captureScreenshot) => {
     await openApp(page, { path: '/papers/geometry/questions/geometry-1', seed: 'figure-draft' });
     await tapButton(page, 'Diagram');
-    await page.getByText('Your unsaved drawing is back.').waitFor();
+    await page.getByRole('button', { name: 'Restore' }).waitFor();
+    await captureScreenshot('studio-draft');
+    await tapButton(page, 'Restore');
     await captureScreenshot('studio-draft-restored');
     await tapButton(page, 'Parts of the diagram');
     await tapButton(page, 'Segment l');

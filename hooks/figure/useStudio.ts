@@ -5,7 +5,7 @@ import { useServices } from '@/hooks/app/useServices';
 import { useDraft } from '@/hooks/storage/useDraft';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
 import { EMPTY_FIGURE } from '@/lib/figure/figure';
-import { restoreDraft } from '@/lib/figure/studio/studioState';
+import { offerDraft } from '@/lib/figure/studio/studioState';
 import { defineDraftSetting, readFigure } from '@/lib/storage/figureRepository';
 
 import { createStudioStore, hasUnsavedChanges, type StudioStore } from './studioStore';
@@ -29,7 +29,7 @@ export function useStudio(figureId: string | null): Studio {
       if (!figure) return null;
       const [graphics, draft] = await Promise.all([loadGraphics(), readDraft()]);
       const newStore = createStudioStore(figure, graphics);
-      if (draft) newStore.dispatch(restoreDraft, draft);
+      if (draft) newStore.dispatch(offerDraft, draft);
       return newStore;
     }, [figureId, database, loadGraphics, readDraft]),
   );

@@ -11,7 +11,7 @@ import { useWorkspace } from './useWorkspace';
 
 export interface DraftAccess<Value> {
   readDraft: () => Promise<Value | null>;
-  /** `null` deletes the draft. */
+  /** `null` deletes the draft, without the autosave's delay. */
   writeDraft: (draft: Value | null) => void;
 }
 
@@ -31,6 +31,7 @@ export function useDraft<Value>(setting: SettingDefinition<Value | null>): Draft
             ? deleteSetting(transaction, setting.key)
             : writeSetting(transaction, setting, draft),
         );
+        if (draft === null) void autosave.flush();
       },
     }),
     [autosave, database, setting],

@@ -99,15 +99,3 @@ export function findMinimum<Item>(
   }
   return bestItem;
 }
-
-/** Returns the two consecutive `values` that are farthest apart. */
-export function findWidestInterval(values: number[]): [start: number, end: number] {
-  const intervals = [...values]
-    .sort((first, second) => first - second)
-    .map((start, index, sortedValues): [number, number] => [
-      start,
-      sortedValues[index + 1] ?? start,
-    ]);
-  // Rounding keeps the choice between two equal intervals stable during a drag.
-  return findMinimum(intervals, ([start, end]) => Math.round((start - end) / EPSILON)) ?? [0, 0];
-}

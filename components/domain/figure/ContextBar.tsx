@@ -5,11 +5,11 @@ import { useStore } from 'zustand';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import type { StudioStore } from '@/hooks/figure/studioStore';
 import { AXES_ID, findObject } from '@/lib/figure/figure';
-import { chooseTool, showSheet } from '@/lib/figure/studio/studioState';
+import { chooseTool, restoreDraft, showSheet } from '@/lib/figure/studio/studioState';
 import { canClosePolygon, finishShape } from '@/lib/figure/studio/touchHandling';
 
+import { DraftNotice } from './DraftNotice';
 import { ObjectActions } from './ObjectActions';
-import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { SecondaryToolChips } from './SecondaryToolChips';
 import { StudioChip } from './StudioChip';
 
@@ -21,7 +21,7 @@ export interface ContextBarProps {
 export function ContextBar({ store }: ContextBarProps): ReactNode {
   const { t } = useTranslation('figure');
   const activeTool = useStore(store, (state) => state.tool);
-  const isDraftRestored = useStore(store, (state) => state.isDraftRestored);
+  const hasDraft = useStore(store, (state) => state.offeredDraft !== null);
   const isPolygonClosable = useStore(store, canClosePolygon);
   const selectedObject = useStore(store, (state) => findObject(state.figure, state.selectedId));
   const selectedAxes = useStore(store, (state) =>
@@ -53,7 +53,7 @@ export function ContextBar({ store }: ContextBarProps): ReactNode {
       </ChipScroller>
     );
   }
-  if (isDraftRestored) return <RestoredDraftNotice store={store} />;
+  if (hasDraft) return <DraftNotice onRestore={() => store.dispatch(restoreDraft)} />;
   if (isPolygonClosable) {
     return (
       <ChipScroller key="polygon">

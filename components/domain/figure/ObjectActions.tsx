@@ -11,7 +11,7 @@ import { listWiderAngles } from '@/lib/figure/studio/corners';
 import { getOwnName } from '@/lib/figure/studio/descriptions';
 import { isShapeMovable } from '@/lib/figure/studio/dragging';
 import type { Hit } from '@/lib/figure/studio/hitTesting';
-import { nudgeSelection, updateObject } from '@/lib/figure/studio/studioCommands';
+import { nudgeSelection, updateAngle, updateObject } from '@/lib/figure/studio/studioCommands';
 import { showSheet } from '@/lib/figure/studio/studioState';
 import { createShadingCutout, listStyleToggles } from '@/lib/figure/studio/styleToggles';
 
@@ -63,7 +63,7 @@ export function ObjectActions({ store, object }: ObjectActionsProps): ReactNode 
         <StudioChip
           key={angle.pointIds.join()}
           label={t('selection.widenAngle', { name: getOwnName(figure, angle) }).trim()}
-          onPress={() => store.dispatch(updateObject, angle)}
+          onPress={() => store.dispatch(updateAngle, angle)}
         />
       ))}
       {listStyleToggles(object, figure.axes !== null).map(

@@ -36,11 +36,9 @@ export function PicturePicker({
   const { t } = useTranslation('figure');
   const { fileStore, generateId, openAppSettings, pickGalleryImage, readPendingImage, takePhoto } =
     useServices();
-  const pendingImage = useAsyncValue(readPendingImage);
-  const initialResult = pendingImage.status === 'ready' ? pendingImage.value : null;
-  const [pickResult = initialResult, setPickResult] = useState<
-    SourceImage | 'denied' | 'failed' | null
-  >();
+  const pendingQuery = useAsyncValue(readPendingImage);
+  const pendingImage = pendingQuery.status === 'ready' ? pendingQuery.value : null;
+  const [pickResult, setPickResult] = useState<SourceImage | 'denied' | 'failed' | null>(null);
   const pickAction = useAsyncAction(
     async (pickImage: PictureServices['takePhoto']) => setPickResult(await pickImage()),
     () => setPickResult('failed'),
@@ -66,6 +64,14 @@ export function PicturePicker({
     <BottomSheet title={title ?? t('picker.title')} onClose={onClose}>
       {pickResult && <NoticeBanner message={t(`picker.${pickResult}`)} />}
       <View>
+        {pendingImage && (
+          <ListRow
+            icon="time-outline"
+            label={t('picker.pending')}
+            description={t('picker.pendingDescription')}
+            onPress={() => setPickResult(pendingImage)}
+          />
+        )}
         <ListRow
           icon="camera-outline"
           label={t('picker.camera')}

@@ -11,6 +11,7 @@ const STROKE_WIDTHS_EM: Record<StrokeStyle, number> = {
   thick: 0.24,
   solid: 0.1,
   dashed: 0.085,
+  hidden: 0.085,
   thin: 0.075,
   grid: 0.02,
 };
@@ -22,14 +23,15 @@ const LABEL_PADDING_EM = 0.1;
 
 function drawStrokes(skia: SkiaApi, canvas: SkCanvas, scene: Scene, style: StrokeStyle): void {
   const paths = scene.strokes.filter((stroke) => stroke.style === style).map(({ path }) => path);
+  const isDashed = style === 'dashed' || style === 'hidden';
   drawPaths(skia, canvas, paths, {
     color: 'black',
     strokeWidth: STROKE_WIDTHS_EM[style] * scene.em,
-    dashIntervals: style === 'dashed' ? [DASH_EM * scene.em, DASH_GAP_EM * scene.em] : undefined,
+    dashIntervals: isDashed ? [DASH_EM * scene.em, DASH_GAP_EM * scene.em] : undefined,
   });
 }
 
-/** Clears the grid, the shading and dashed lines from behind each label. */
+/** Clears the grid, the shading and hidden edges from behind each label. */
 function drawLabelBackgrounds(skia: SkiaApi, canvas: SkCanvas, { labels, em }: Scene): void {
   const padding = LABEL_PADDING_EM * em;
   const rectangles = labels.map((label) => {
@@ -61,9 +63,10 @@ export function drawFigure(graphics: Graphics, canvas: SkCanvas, scene: Scene): 
   const { skia } = graphics;
   drawShading(skia, canvas, scene);
   drawStrokes(skia, canvas, scene, 'grid');
-  drawStrokes(skia, canvas, scene, 'dashed');
+  drawStrokes(skia, canvas, scene, 'hidden');
   drawLabelBackgrounds(skia, canvas, scene);
   drawStrokes(skia, canvas, scene, 'thin');
+  drawStrokes(skia, canvas, scene, 'dashed');
   drawStrokes(skia, canvas, scene, 'solid');
   drawStrokes(skia, canvas, scene, 'thick');
   drawPaths(skia, canvas, scene.arrowheads, { color: 'black' });

@@ -1,15 +1,7 @@
 import { clamp } from '@/lib/common/numbers';
-import { flattenArc, resolveAngle, type Arc } from '@/lib/figure/curves';
-import { listAdjacentPointIds, type ObjectOf } from '@/lib/figure/figure';
-import {
-  findWidestInterval,
-  getDirection,
-  getDistance,
-  normalizeAngle,
-  offsetPosition,
-  ORIGIN,
-  type Vector,
-} from '@/lib/figure/vector';
+import { flattenArc, resolveAngle } from '@/lib/figure/curves';
+import type { ObjectOf } from '@/lib/figure/figure';
+import { getDistance, offsetPosition, ORIGIN } from '@/lib/figure/vector';
 
 import { addLabel, getLabelReach } from './labelParts';
 import type { SceneContext, StrokePath } from './scene';
@@ -25,41 +17,6 @@ const MAX_ARM_SHARE = 0.45;
 /** A narrow angle gets a larger radius, so that its arc stays visible. */
 function getArcRadiusEm(sweep: number): number {
   return clamp(1.4 / Math.sqrt(Math.abs(sweep)), 0.85, 2.2);
-}
-
-/** Returns the widest part of `angle` that no line from its vertex divides. */
-function findUndividedPart(
-  { figure, getCoords }: SceneContext,
-  angle: ObjectOf<'angle'>,
-): Omit<Arc, 'radius'> {
-  const { center, startAngle, sweep } = resolveAngle(angle, getCoords);
-  const firstArm = Math.min(startAngle, startAngle + sweep);
-  const rotations = listAdjacentPointIds(figure, angle.pointIds[0])
-    .map((endId) => normalizeAngle(getDirection(center, getCoords(endId)) - firstArm))
-    .filter((rotation) => rotation < Math.abs(sweep))
-    .concat(0, Math.abs(sweep));
-  const [start, end] = findWidestInterval(rotations);
-  return { center, startAngle: firstArm + start, sweep: end - start };
-}
-
-/** Returns the offset along the bisector at which a label clears the mark and both arms. */
-function getLabelOffset(
-  { startAngle, sweep }: Omit<Arc, 'radius'>,
-  markReachEm: number,
-  widthEm: number,
-): Vector {
-  const bisector = startAngle + sweep / 2;
-  const distanceClearOfMark = markReachEm + LABEL_CLEARANCE_EM + getLabelReach(widthEm, bisector);
-  const reachTowardsArms = Math.max(
-    getLabelReach(widthEm, startAngle + Math.PI / 2),
-    getLabelReach(widthEm, startAngle + sweep + Math.PI / 2),
-  );
-  const distanceClearOfArms = reachTowardsArms / Math.sin(Math.min(sweep, Math.PI) / 2);
-  const distance = Math.max(
-    distanceClearOfMark,
-    Math.min(distanceClearOfArms, MAX_LABEL_DISTANCE_EM),
-  );
-  return offsetPosition(ORIGIN, bisector, distance);
 }
 
 export function addAngleParts(context: SceneContext, angle: ObjectOf<'angle'>): void {
@@ -94,9 +51,20 @@ export function addAngleParts(context: SceneContext, angle: ObjectOf<'angle'>): 
     addMark({ center, radius: size + index * ARC_SPACING_EM * scene.em, startAngle, sweep });
   }
 
-  const sizeEm = size / scene.em;
-  const markReachEm = isSquare ? sizeEm * Math.SQRT2 : sizeEm + (arcCount - 1) * ARC_SPACING_EM;
-  addLabel(context, angle, center, (widthEm) =>
-    getLabelOffset(findUndividedPart(context, angle), markReachEm, widthEm),
-  );
+  addLabel(context, angle, center, (widthEm) => {
+    const bisector = startAngle + sweep / 2;
+    const sizeEm = size / scene.em;
+    const markReach = isSquare ? sizeEm * Math.SQRT2 : sizeEm + (arcCount - 1) * ARC_SPACING_EM;
+    const distanceClearOfMark = markReach + LABEL_CLEARANCE_EM + getLabelReach(widthEm, bisector);
+    const reachTowardsArms = Math.max(
+      getLabelReach(widthEm, startAngle + Math.PI / 2),
+      getLabelReach(widthEm, endAngle + Math.PI / 2),
+    );
+    const distanceClearOfArms = reachTowardsArms / Math.sin(Math.min(Math.abs(sweep), Math.PI) / 2);
+    const distance = Math.max(
+      distanceClearOfMark,
+      Math.min(distanceClearOfArms, MAX_LABEL_DISTANCE_EM),
+    );
+    return offsetPosition(ORIGIN, bisector, distance);
+  });
 }

@@ -15,11 +15,18 @@ import {
   type ObjectOf,
   type PointObject,
 } from '@/lib/figure/figure';
-import { EPSILON, getCentroid, getDistance, offsetPosition, ORIGIN } from '@/lib/figure/vector';
+import { getGraphBranches } from '@/lib/figure/graphSampling';
+import {
+  EPSILON,
+  findMinimum,
+  getCentroid,
+  getDistance,
+  offsetPosition,
+  ORIGIN,
+} from '@/lib/figure/vector';
 
 import { addAngleParts } from './angleParts';
 import { addAxesParts } from './axesParts';
-import { addGraphParts } from './graphParts';
 import { createLabelDirectionLookup } from './labelDirections';
 import { addLabel, LABEL_GAP_EM, offsetFromPoint } from './labelParts';
 import { addLineParts } from './lineParts';
@@ -42,8 +49,19 @@ function addEllipseParts({ scene, getCoords }: SceneContext, ellipse: ObjectOf<'
   const { front, back } = flattenEllipse(ellipse, getCoords);
   scene.strokes.push(
     { objectId: ellipse.id, style: 'solid', path: front },
-    { objectId: ellipse.id, style: ellipse.style.isBackDashed ? 'dashed' : 'solid', path: back },
+    { objectId: ellipse.id, style: ellipse.style.isBackDashed ? 'hidden' : 'solid', path: back },
   );
+}
+
+function addGraphParts(context: SceneContext, graph: ObjectOf<'graph'>): void {
+  const branches = getGraphBranches(graph, context.figure.axes);
+  const style = graph.style.isDashed ? 'dashed' : 'solid';
+  for (const path of branches) context.scene.strokes.push({ objectId: graph.id, style, path });
+  // Of equally high samples, the rightmost carries the label.
+  const highestSample = findMinimum(branches.flat().reverse(), ({ y }) => y);
+  if (!highestSample) return;
+  const awayFromYAxis = highestSample.x < 0 ? (-3 * Math.PI) / 4 : -Math.PI / 4;
+  addLabel(context, graph, highestSample, offsetFromPoint(awayFromYAxis));
 }
 
 /** Produces a side, dashed, to the foot of a perpendicular that falls outside it. */

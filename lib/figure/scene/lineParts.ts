@@ -8,15 +8,15 @@ import {
   type Curve,
 } from '@/lib/figure/curves';
 import {
+  getCyclicPairs,
   getObjects,
   hasSide,
-  listAdjacentPointIds,
   type ObjectOf,
   type PointObject,
 } from '@/lib/figure/figure';
 import {
   EPSILON,
-  findWidestInterval,
+  findMinimum,
   getCentroid,
   getDirection,
   interpolatePosition,
@@ -76,8 +76,9 @@ function findClearPosition(points: PointObject[], curve: Curve, hasTicks: boolea
   const parameters = points
     .filter(({ constraint }) => constraint && isConstrainedTo(constraint, curve.reference))
     .map(({ coords }) => clamp(projectOntoCurve(curve, coords), 0, 1))
-    .concat(hasTicks ? [0, 0.5, 1] : [0, 1]);
-  const [start, end] = findWidestInterval(parameters);
+    .concat(hasTicks ? [0, 0.5, 1] : [0, 1])
+    .sort((first, second) => first - second);
+  const [start, end] = findMinimum(getCyclicPairs(parameters), ([from, to]) => from - to) ?? [0, 1];
   return evaluateCurve(curve, (start + end) / 2);
 }
 
@@ -96,21 +97,19 @@ function addMarks(
   for (const path of paths) scene.strokes.push({ objectId: line.id, style: 'thin', path });
 }
 
-/** Returns the centre of the line's polygon, or else of the points joined to it, or of the figure. */
-function findInterior(
+/** Returns the normal that points out of the line's polygon or solid, or else away from the figure. */
+function getOutwardNormal(
   { figure, getCoords, centroid }: SceneContext,
   line: ObjectOf<'line'>,
-): Vector {
-  const polygon = getObjects(figure, 'polygon').find((candidate) => hasSide(candidate, line));
-  const pointIds =
-    polygon?.pointIds ??
-    line.pointIds
-      .flatMap((pointId) => listAdjacentPointIds(figure, pointId))
-      .filter((pointId) => !line.pointIds.includes(pointId));
-  return pointIds.length > 0 ? getCentroid(pointIds.map(getCoords)) : centroid;
-}
-
-function getOutwardNormal(interior: Vector, middle: Vector, direction: number): number {
+  middle: Vector,
+  direction: number,
+): number {
+  const shape =
+    getObjects(figure, 'polygon').find((polygon) => hasSide(polygon, line)) ??
+    getObjects(figure, 'ellipse').find(({ pointIds }) =>
+      pointIds.some((pointId) => line.pointIds.includes(pointId)),
+    );
+  const interior = shape ? getCentroid(shape.pointIds.map(getCoords)) : centroid;
   const upwardNormal = direction + (Math.cos(direction) >= 0 ? -Math.PI / 2 : Math.PI / 2);
   const interiorOffset =
     (interior.x - middle.x) * Math.cos(upwardNormal) +
@@ -141,7 +140,7 @@ export function addLineParts(context: SceneContext, line: ObjectOf<'line'>): voi
   const hasMarks = tickCount + parallelCount > 0;
   if (hasMarks) addMarks(context, line, curve);
   if (line.label === '') return;
-  const normal = getOutwardNormal(findInterior(context, line), middle, direction);
+  const normal = getOutwardNormal(context, line, middle, direction);
   const gapEm = LABEL_GAP_EM + (hasMarks ? MARK_HALF_WIDTH_EM / 2 : 0);
   addLabel(context, line, middle, offsetFromLine(normal, gapEm));
 }

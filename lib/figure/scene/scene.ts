@@ -6,7 +6,8 @@ import { getBounds, type Bounds, type Vector } from '@/lib/figure/vector';
 export const LABEL_HEIGHT_EM = 0.9;
 const MARGIN_EM = 0.4;
 
-export type StrokeStyle = 'solid' | 'dashed' | 'thick' | 'thin' | 'grid';
+/** `hidden` is the dashed back of an ellipse, which a label may cover. */
+export type StrokeStyle = 'solid' | 'dashed' | 'hidden' | 'thick' | 'thin' | 'grid';
 export type StrokePath = Vector[] | Arc;
 
 export interface Stroke {

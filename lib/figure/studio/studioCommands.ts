@@ -8,11 +8,13 @@ import {
   replaceObject,
   type Axes,
   type FigureObject,
+  type ObjectOf,
 } from '@/lib/figure/figure';
 import { FigureBuilder } from '@/lib/figure/FigureBuilder';
 import { isAxesTemplate, type TemplateName } from '@/lib/figure/templates';
 import { scaleVector, type Vector } from '@/lib/figure/vector';
 
+import { offsetLabelFromDivider } from './angleLabel';
 import { deleteObject } from './deleteObject';
 import { createDragStep } from './dragging';
 import { STANDALONE_POINT } from './drawingTools';
@@ -34,6 +36,10 @@ const FINE_NUDGE_DP = 4;
 
 export function updateObject(state: StudioState, object: FigureObject): StudioState {
   return commitFigure(state, replaceObject(state.figure, object), object.id);
+}
+
+export function updateAngle(state: StudioState, angle: ObjectOf<'angle'>): StudioState {
+  return updateObject(state, offsetLabelFromDivider(state, angle));
 }
 
 export function deleteSelection(state: StudioState): StudioState {
@@ -69,7 +75,11 @@ export function setLabel(
   if (!object || !('label' in object)) return state;
   if (object.kind === 'text' && label === '')
     return commitFigure(state, deleteObject(figure, objectId));
-  return commitFigure(state, replaceObject(figure, { ...object, label }), objectId);
+  const labelledObject =
+    object.kind === 'angle'
+      ? offsetLabelFromDivider({ ...state, figure }, { ...object, label })
+      : { ...object, label };
+  return commitFigure(state, replaceObject(figure, labelledObject), objectId);
 }
 
 export function selectSubsegment(state: StudioState, endpointIds: EndpointIds): StudioState {

@@ -41,8 +41,8 @@ export interface StudioState {
   /** The inputs of the unfinished shape. */
   inputs: ToolInput[];
   toolError: ToolError | null;
-  /** True from opening with a recovered draft until the next touch, edit or change of tool. */
-  isDraftRestored: boolean;
+  /** A recovered drawing, on offer until the first edit or change of tool. */
+  offeredDraft: Figure | null;
   /** Where the finger came down on the canvas. A drag is recognised only after it has moved. */
   touchDownPosition: Vector;
   /** A second finger has joined this touch, so neither finger can tap or draw until the next. */
@@ -54,7 +54,7 @@ export interface StudioState {
 }
 
 export const NO_DRAG = { drag: null, previewFigure: null, snapTarget: null };
-const NO_PENDING_INPUT = { ...NO_DRAG, inputs: [], toolError: null, isDraftRestored: false };
+const NO_PENDING_INPUT = { ...NO_DRAG, inputs: [], toolError: null, offeredDraft: null };
 
 export function createStudioState(figure: Figure, measureLabel: MeasureLabel): StudioState {
   return {
@@ -116,9 +116,13 @@ export function commitFigure(
   };
 }
 
-/** Undo returns to the stored figure. */
-export function restoreDraft(state: StudioState, draft: Figure): StudioState {
-  return { ...commitFigure(state, draft), isDraftRestored: true };
+/** A draft may come from another question, so only `restoreDraft` puts it on the canvas. */
+export function offerDraft(state: StudioState, offeredDraft: Figure): StudioState {
+  return { ...state, offeredDraft };
+}
+
+export function restoreDraft(state: StudioState): StudioState {
+  return state.offeredDraft ? fitFigure(commitFigure(state, state.offeredDraft)) : state;
 }
 
 /** Takes back the last input of an unfinished shape, or else the last edit. */

@@ -32,7 +32,7 @@ const MIN_POLYGON_VERTEX_COUNT = 3;
 const MIN_INPUT_DISTANCE_DP = 6;
 
 function beginTouch(state: StudioState): StudioState {
-  return { ...state, toolError: null, isDraftRestored: false, isViewportFitted: false };
+  return { ...state, toolError: null, isViewportFitted: false };
 }
 
 function readInput(

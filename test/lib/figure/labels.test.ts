@@ -1,5 +1,6 @@
 import { findUnusedLabel, normalizeLabel, splitLabelRuns } from '@/lib/figure/labelText';
 import { containsPosition } from '@/lib/figure/polygons';
+import { selectObject } from '@/lib/figure/studio/studioState';
 import { finishShape } from '@/lib/figure/studio/touchHandling';
 import { drawCircle, drawTriangle, StudioDriver, type Position } from '@/test/support/studioDriver';
 
@@ -101,9 +102,10 @@ test('marks a corner only once its label is entered', () => {
 test('sets the label of an angle beside the line that bisects it', () => {
   const studio = new StudioDriver()
     .tapWith('segment', [0, 0], [200, -100], [0, 0], [200, 100])
-    .tapWith('angle', [30, 0])
-    .enterLabel('50°')
-    .tapWith('segment', [0, 0], [200, 0]);
+    .tapWith('angle', [30, 0]);
+  const angleId = studio.state.selectedId;
+
+  studio.tapWith('segment', [0, 0], [200, 0]).dispatch(selectObject, angleId).enterLabel('50°');
 
   expect(Math.abs(studio.getLabelCenter('50°').y)).toBeGreaterThan(9);
 });

@@ -5,7 +5,7 @@ import { addTemplate } from '@/lib/figure/templates';
 import { getBounds } from '@/lib/figure/vector';
 import { StudioDriver, type Position } from '@/test/support/studioDriver';
 
-function measureStrokes(studio: StudioDriver, style: 'solid' | 'dashed') {
+function measureStrokes(studio: StudioDriver, style: 'solid' | 'hidden') {
   const strokes = getScene(studio.state).strokes.filter((stroke) => stroke.style === style);
   const { x, y, width, height } = getBounds(strokes.flatMap(({ path }) => path));
   return [x, y, width, height].map((value) => Math.round(value) + 0);
@@ -29,7 +29,7 @@ test.each<[Position, Position]>([
 ])('dashes the upper half of an ellipse drawn from %j to %j', (from, to) => {
   const studio = new StudioDriver().dragWith('ellipse', from, to).toggleStyle('isBackDashed');
 
-  expect(measureStrokes(studio, 'dashed')).toEqual([0, -32, 200, 32]);
+  expect(measureStrokes(studio, 'hidden')).toEqual([0, -32, 200, 32]);
 });
 
 test('makes a cylinder taller when its base is dragged down', () => {

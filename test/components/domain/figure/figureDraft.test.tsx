@@ -6,11 +6,9 @@ import { advanceTime, pressControl } from '@/test/support/renderApp';
 import { renderStudio, selectPart } from '@/test/support/renderStudio';
 
 const RIGHT_TRIANGLE = SAMPLE_FIGURES.rightTriangle.attrs;
-const NOTICE = 'Your unsaved drawing is back.';
 
 /** Opens a studio in a new app that has only the settings which `database` has committed. */
 async function restartStudio({ database }, initialFigure = null) {
-  await advanceTime(AUTOSAVE_DELAY_MS);
   const rows = await database.getAllAsync('SELECT key, value FROM settings', []);
   screen.unmount();
   return renderStudio(initialFigure, {
@@ -34,14 +32,26 @@ async function drawRectangle() {
   return studio;
 }
 
-async function expectEmptyStudio() {
+async function expectEmptyCanvas() {
   expect(await screen.findByRole('button', { name: 'Start from a template' })).toBeOnTheScreen();
 }
+
+async function expectNoDraft() {
+  await expectEmptyCanvas();
+  expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
+}
+
+test('keeps a draft off the canvas until it is restored', async () => {
+  await restartStudio(await drawRectangle());
+
+  await expectEmptyCanvas();
+});
 
 test('restores a new drawing after the process is killed', async () => {
   await restartStudio(await drawRectangle());
 
-  expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
+  await pressControl('Restore');
+
   expect(screen.getByLabelText('Point D')).toBeOnTheScreen();
 });
 
@@ -49,10 +59,12 @@ test('restores the edits of a stored figure after the process is killed', async 
   const studio = await renderStudio(RIGHT_TRIANGLE);
   await selectPart('Point A');
   await pressControl('Delete');
-
+  await advanceTime(AUTOSAVE_DELAY_MS);
   await restartStudio(studio, RIGHT_TRIANGLE);
 
-  expect(await screen.findByLabelText('Point B')).toBeOnTheScreen();
+  await pressControl('Restore');
+
+  expect(screen.getByLabelText('Point B')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Point A')).toBeNull();
 });
 
@@ -62,7 +74,16 @@ test('keeps the draft of a new drawing while another figure is saved', async () 
 
   await restartStudio(otherStudio);
 
-  expect(await screen.findByLabelText('Point D')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Restore' })).toBeOnTheScreen();
+});
+
+test('keeps a draft when the studio closes without an edit', async () => {
+  const studio = await restartStudio(await drawRectangle());
+  await pressControl('Close');
+
+  await restartStudio(studio);
+
+  expect(await screen.findByRole('button', { name: 'Restore' })).toBeOnTheScreen();
 });
 
 test('leaves no draft of a saved drawing', async () => {
@@ -71,7 +92,7 @@ test('leaves no draft of a saved drawing', async () => {
 
   await restartStudio(studio);
 
-  await expectEmptyStudio();
+  await expectNoDraft();
 });
 
 test('leaves no draft of a discarded drawing', async () => {
@@ -81,14 +102,5 @@ test('leaves no draft of a discarded drawing', async () => {
 
   await restartStudio(studio);
 
-  await expectEmptyStudio();
-});
-
-test('discards a restored draft from its notice', async () => {
-  const studio = await restartStudio(await drawRectangle());
-  await pressControl('Discard');
-
-  await restartStudio(studio);
-
-  await expectEmptyStudio();
+  await expectNoDraft();
 });

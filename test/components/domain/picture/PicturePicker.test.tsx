@@ -96,13 +96,14 @@ test('does not blame the picture when full storage stops it from opening', async
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
 });
 
-test('continues with the photo that was taken while the system ended the app', async () => {
+test('offers the photo that was taken while the system ended the app', async () => {
   const services = createFakeServices();
   services.readPendingImage.mockResolvedValue(await addSourceImage(services.fileStore));
 
   await renderInApp(<PicturePicker maxWidthPt={450} onSubmit={jest.fn()} onClose={jest.fn()} />, {
     services,
   });
+  await pressControl(/^Use your last picture/);
 
   expect(await screen.findByRole('button', { name: 'Use picture' })).toBeOnTheScreen();
 });
