@@ -11,9 +11,8 @@ import {
 } from 'docx';
 
 import { sumValues } from '@/lib/common/numbers';
-import { POINTS_PER_MM } from '@/lib/page/pageSetup';
 import { TABLE_CELL_PADDING_PT } from '@/lib/page/typography';
-import { ANSWER_LINE_HEIGHT_PT } from '@/lib/richText/attributes';
+import { ANSWER_LINE_HEIGHT_PT, GRID_SQUARE_PT } from '@/lib/richText/attributes';
 import { getTableOverhangPt, measureTable } from '@/lib/richText/tableGeometry';
 import type { AnswerSpaceNode, AnswerSpaceStyle, BlockNode, TableNode } from '@/lib/richText/types';
 
@@ -23,7 +22,6 @@ import { createContainer, type BlockContainer } from './exportContext';
 import { createSpacer } from './spacers';
 import { getStyleId, SOLID_BORDER } from './styles';
 
-const GRID_SQUARE_PT = 5 * POINTS_PER_MM;
 const DOTTED_BORDER: IBorderOptions = { ...SOLID_BORDER, style: 'dotted' };
 const GRID_BORDER: IBorderOptions = { style: 'single', size: 4, color: '808080' };
 
@@ -69,12 +67,12 @@ export function convertTable(
   convertBlock: ConvertBlock,
 ): Table {
   const { hasBorders, centersCells, keepTogether, keepWithNext } = table.attrs;
-  const { columnWidthsPt, rows } = measureTable(table, widthPt - listIndentPt);
-  const horizontal = convertToTwips(TABLE_CELL_PADDING_PT.horizontal);
+  const { columnWidthsPt, cellPaddingPt, rows } = measureTable(table, widthPt - listIndentPt);
+  const horizontal = convertToTwips(cellPaddingPt);
   const vertical = convertToTwips(TABLE_CELL_PADDING_PT.vertical);
 
   // Word 2010 layout measures the indent to the first cell's text, not to its border.
-  const indentPt = listIndentPt + TABLE_CELL_PADDING_PT.horizontal - getTableOverhangPt(table);
+  const indentPt = listIndentPt + cellPaddingPt - getTableOverhangPt(table);
   return createFixedTable(columnWidthsPt, indentPt, {
     borders: hasBorders ? buildAllBorders(SOLID_BORDER) : TableBorders.NONE,
     margins: { left: horizontal, right: horizontal, top: vertical, bottom: vertical },
