@@ -98,6 +98,20 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Done');
     await captureScreenshot('studio-long-label');
   },
+  loading: async (page, captureScreenshot) => {
+    await openQuestionForm(page);
+    // The studio waits for its label fonts, and the crop panel for an encoded preview.
+    await page.route(/\.ttf/, () => undefined);
+    await page.evaluate('HTMLCanvasElement.prototype.toBlob = () => undefined');
+    await tapButton(page, 'Diagram');
+    await page.getByRole('dialog').getByRole('progressbar').waitFor();
+    await captureScreenshot('studio-loading');
+    await tapButton(page, 'Close');
+    await tapButton(page, 'Picture');
+    await chooseGalleryFile(page, await createJpegPhoto(page, 400, 300));
+    await page.getByRole('dialog').getByRole('progressbar').waitFor();
+    await captureScreenshot('picture-loading');
+  },
   'missing figure': async (page, captureScreenshot) => {
     await openApp(page, { path: '/papers/geometry/questions/geometry-1', seed: 'missing-figures' });
     await tapButton(page, 'Edit diagram');

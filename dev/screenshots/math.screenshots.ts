@@ -21,6 +21,9 @@ const TAB_LABELS = [
   'Chemistry',
 ];
 
+/** The bundles that load MathJax. */
+const ENGINE_URL = /previewEngine|renderEquation/;
+
 export const scenarios: ScreenshotScenarios = {
   keyboard: async (page, captureScreenshot) => {
     await openMathKeyboard(page);
@@ -61,6 +64,16 @@ export const scenarios: ScreenshotScenarios = {
     await openSeededEquation(page, 'unsupported');
     await page.getByRole('dialog').getByRole('alert').waitFor();
     await captureScreenshot('maths-unsupported');
+  },
+  loading: async (page, captureScreenshot) => {
+    await page.route(ENGINE_URL, () => undefined);
+    await openApp(page, { path: '/papers/equations', seed: 'equations' });
+    await page.getByRole('img', { name: /sin/ }).waitFor();
+    await captureScreenshot('maths-list-rows-loading');
+    await page.getByRole('img', { name: /sin/ }).tap();
+    await tapButton(page, 'Maths');
+    await page.getByRole('dialog', { name: 'Maths' }).getByRole('progressbar').waitFor();
+    await captureScreenshot('maths-loading');
   },
   rows: async (page, captureScreenshot) => {
     await openApp(page, { path: '/papers/equations', seed: 'equations' });

@@ -1,3 +1,4 @@
+import { createRange } from '@/lib/common/createRange';
 import { addRecentEquation } from '@/lib/math/keyboard/recentEquations';
 import { createEmptyPaper, createEmptySection } from '@/lib/paper/paper';
 import { createEmptyQuestion } from '@/lib/paper/question';
@@ -11,6 +12,7 @@ import {
 import type { Transaction } from '@/lib/storage/database';
 import { writePaper } from '@/lib/storage/paperRepository';
 
+import { SamplePaperBuilder } from './papers/samplePaperBuilder';
 import type { SeedWriters } from './seed';
 
 const STEMS: Record<string, InlineInput> = {
@@ -46,6 +48,21 @@ async function writeRecentEquations(transaction: Transaction): Promise<void> {
 
 export const mathSeeds: SeedWriters = {
   sample: writeRecentEquations,
+  /** Papers of 20 and 200 questions, each question with three equations of its own. */
+  async 'equation-rows'(transaction, { getCurrentTime }) {
+    for (const questionCount of [20, 200]) {
+      const builder = new SamplePaperBuilder(`equation-rows-${questionCount}`);
+      const questions = createRange(questionCount).map((index) => {
+        const value = questionCount + index;
+        const stem = `If $x=\\frac{${value}}{7}$ and $y=\\sqrt{${value}}$, find $x^{2}-${value}y$.`;
+        return builder.createWritten(1, stem, 'Substitute.');
+      });
+      const sections = [builder.createSection('Section A', '', questions)];
+      const examTitle = `Algebra in ${questionCount} steps`;
+      const paper = builder.createPaper({ examTitle, sections, updatedAt: getCurrentTime() });
+      await writePaper(transaction, paper);
+    }
+  },
   async equations(transaction, { generateId, getCurrentTime }) {
     const items = Object.entries(STEMS).map(([id, stem]) =>
       createEmptyQuestion(generateId, { id, stem: createInlineRichText(stem) }),

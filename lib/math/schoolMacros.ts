@@ -125,5 +125,9 @@ function expandSource(latex: string, startsInTextMode: boolean): string {
 
 /** Rewrites school notation as standard LaTeX. Throws `SyntaxError` when an argument is missing. */
 export function expandSchoolMacros(latex: string): string {
-  return expandSource(latex, false);
+  const tokens = latex.match(/\\[a-zA-Z]+|%/g) ?? [];
+  const hasSchoolNotation = tokens.some(
+    (token) => token === '%' || TEXT_COMMAND.test(token) || findDefinition(token) !== undefined,
+  );
+  return hasSchoolNotation ? expandSource(latex, false) : latex;
 }

@@ -44,6 +44,8 @@ function markNode(root: Row, { path, index }: Caret, node: MathNode): string {
   const latex = node.type === 'atom' ? node.latex : fillStructure(node, node.slots.map(markSlot));
   // Inside a marker, these would lose their effect on the neighbouring nodes.
   if (isScript(node) || STYLE_SWITCHES.has(getAtomLatex(node))) return latex;
+  // Each marker costs a parser, and the row's own marker already locates the end of its last node.
+  if (index === getRow(root, path).length - 1) return latex;
   return `\\class{${getMarkerName('node', path, index)}}{${latex}}`;
 }
 
@@ -66,7 +68,9 @@ function measurePrecedingEdge(root: Row, caret: Caret, boxes: Map<string, Marked
   const row = getRow(root, path);
   const gap = CARET_GAPS_EM[row[index - 1]?.type === 'atom' ? 'afterAtom' : 'afterStructure'];
   const baseIndex = findScriptsStart(row, index) - 1;
-  let edge = boxes.get(getMarkerName('row', path))?.left ?? 0;
+  const { left = 0, right = 0 } = boxes.get(getMarkerName('row', path)) ?? {};
+  if (index === row.length) return right + gap;
+  let edge = left;
   for (let nodeIndex = Math.max(baseIndex, 0); nodeIndex < index; nodeIndex++) {
     const box =
       boxes.get(getMarkerName('node', path, nodeIndex)) ??
