@@ -21,4 +21,6 @@ export interface PrintableDocument {
   footer: PageFooter;
   /** How far a column may shrink to hold a question with its heading. The page editor never does. */
   minColumnScale?: number;
+  /** Balances the last columns without a closing section break, for which Word may add a page. */
+  balancesLastPage?: boolean;
 }

@@ -36,11 +36,7 @@ export function layOutDocument(
   }));
 
   const pages: Fragment[][] = [[]];
-  for (const fragment of paginateSections(
-    flows,
-    geometry.content.height,
-    printable.minColumnScale,
-  )) {
+  for (const fragment of paginateSections(flows, geometry.content.height, printable)) {
     (pages[fragment.pageIndex] ??= []).push(fragment);
   }
   return { geometry, sections, pages };

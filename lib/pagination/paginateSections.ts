@@ -1,3 +1,5 @@
+import type { PrintableDocument } from '@/lib/page/printableDocument';
+
 import { createColumnBreaker, LAYOUT_TOLERANCE, type ColumnRange } from './columnBreaker';
 import type { Flow } from './flow';
 import { COLUMN_GAP, convertToPixels, getBottom, type Rectangle } from './pageGeometry';
@@ -19,6 +21,8 @@ export interface Fragment extends Rectangle, Flow {
   /** The column is drawn at this scale, about the middle of its top edge. */
   scale: number;
 }
+
+type PaginationOptions = Pick<PrintableDocument, 'minColumnScale' | 'balancesLastPage'>;
 
 interface PageFill {
   columns: ColumnRange[];
@@ -72,7 +76,7 @@ function sliceFlow({ boxes, cellFrames }: Flow, column: ColumnRange): Flow {
 export function paginateSections(
   sections: SectionFlow[],
   pageHeight: number,
-  minColumnScale = 1,
+  { minColumnScale = 1, balancesLastPage = false }: PaginationOptions = {},
 ): Fragment[] {
   const fragments: Fragment[] = [];
   let pageIndex = 0;
@@ -94,15 +98,15 @@ export function paginateSections(
 
   sections.forEach((section, sectionIndex) => {
     const fillColumn = createColumnBreaker(section.boxes, pageHeight);
+    const isBalanced = balancesLastPage || sectionIndex < sections.length - 1;
     let startIndex = 0;
     const fillToHeight = (height: number, minScale = 1): PageFill =>
       fillPage(section, (index) => fillColumn(index, height, minScale), startIndex);
 
     while (startIndex < section.boxes.length) {
       let fill = fillToHeight(pageHeight - top, minColumnScale);
-      const endsAtSectionBreak =
-        fill.endIndex === section.boxes.length && sectionIndex < sections.length - 1;
-      if (endsAtSectionBreak && fill.columns.every(({ scale }) => scale === 1)) {
+      const endsSection = fill.endIndex === section.boxes.length;
+      if (isBalanced && endsSection && fill.columns.every(({ scale }) => scale === 1)) {
         fill = balanceColumns(fillToHeight, pageHeight - top);
         if (isHeadingStranded(sectionIndex, getNextTop(fill))) {
           const shorterFill = fillToHeight(

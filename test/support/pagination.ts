@@ -78,13 +78,13 @@ export function paginateContent(
   content: TopLevelNode[],
   lineCount: number,
   columnCount: ColumnCount = 1,
-  minColumnScale = 1,
+  options: Partial<PrintableDocument> = {},
 ) {
   const flows = splitSections(createPrintable(content, { columnCount })).map((section) => ({
     ...section,
     ...buildFlow(section.blocks, characterMeasurer),
   }));
-  return paginateSections(flows, lineCount * LINE_HEIGHT, minColumnScale);
+  return paginateSections(flows, lineCount * LINE_HEIGHT, options);
 }
 
 export function getFragmentText({ boxes }: Fragment) {

@@ -1,7 +1,7 @@
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import type { Paper } from '@/lib/paper/paper';
 import { buildPaperVariant } from '@/lib/paper/variants';
-import { createParagraph, createRichText } from '@/lib/richText/builders';
+import { createRichText } from '@/lib/richText/builders';
 import type { ColumnCount, TopLevelNode } from '@/lib/richText/types';
 
 import { buildCandidateLine } from './candidateLine';
@@ -16,15 +16,10 @@ interface PaperDocumentOptions {
   optionWidthsPt?: OptionWidths;
 }
 
-/** The first section break lets the header span the page; the second balances the last page. */
+/** The section break lets the header span the page. */
 function arrangeInColumns(nodes: TopLevelNode[], columnCount: ColumnCount): TopLevelNode[] {
   if (columnCount === 1 || nodes.length === 0) return nodes;
-  return [
-    { type: 'sectionBreak', attrs: { columns: columnCount } },
-    ...nodes,
-    { type: 'sectionBreak', attrs: { columns: 1 } },
-    createParagraph(),
-  ];
+  return [{ type: 'sectionBreak', attrs: { columns: columnCount } }, ...nodes];
 }
 
 /** Builds the pupil's copy of one set. It holds nothing from the answer key. */
@@ -49,6 +44,7 @@ export function buildPaperDocument(
     ]),
     pageSetup,
     columnCount: 1,
+    balancesLastPage: columnCount > 1,
     footer: buildFooter(paper, context.variantLabel, context),
   };
 }

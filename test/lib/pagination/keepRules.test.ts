@@ -127,9 +127,11 @@ describe('a question taller than a column', () => {
 });
 
 describe('when a column of 10 lines may shrink to 80%', () => {
+  const OPTIONS = { minColumnScale: 0.8 };
   const FULL_QUESTION = createQuestion('0123456789');
-  const describeShrunkPages = (content) => describePages(content, 10, 1, 0.8);
-  const listScales = (content) => paginateContent(content, 10, 1, 0.8).map(({ scale }) => scale);
+  const describeShrunkPages = (content) => describePages(content, 10, 1, OPTIONS);
+  const listScales = (content) =>
+    paginateContent(content, 10, 1, OPTIONS).map(({ scale }) => scale);
 
   test('a question that fills it stays whole under a bare heading', () => {
     expect(describeShrunkPages([createTitle('H'), FULL_QUESTION])).toEqual(['H0123456789']);
@@ -191,7 +193,7 @@ describe('when a column of 10 lines may shrink to 80%', () => {
       fc.array(lineCounts, { minLength: 1 }),
       fc.constantFrom(1, 2),
       (sections, columnCount) => {
-        const pages = describePages(sections.flatMap(createSection), 10, columnCount, 0.8);
+        const pages = describePages(sections.flatMap(createSection), 10, columnCount, OPTIONS);
 
         expect(
           pages

@@ -64,6 +64,12 @@ describe('lines', () => {
   });
 });
 
+test('the last page is balanced on request', () => {
+  const content = [...'abcd'].map((text) => createLines(text));
+
+  expect(describePages(content, 5, 2, { balancesLastPage: true })).toEqual(['ab|cd']);
+});
+
 describe('breaks', () => {
   test('a column break starts the next column', () => {
     expect(describePages([createLines('a'), COLUMN_BREAK, createLines('b')], 5, 2)).toEqual([

@@ -179,10 +179,11 @@ describe('sections', () => {
     );
   });
 
-  test('closes two columns with a section break, which balances the last page', () => {
-    const sectionBreaks = findPrintedNodes(createQuestion(), 'sectionBreak', { columnCount: 2 });
+  test('balances two columns with nothing after the last question to start a blank page', () => {
+    const printable = buildPaperDocument(createPaperWith([createQuestion()], { columnCount: 2 }));
 
-    expect(sectionBreaks.map(({ attrs }) => attrs.columns)).toEqual([2, 1]);
+    expect(printable.balancesLastPage).toBe(true);
+    expect(printable.body.content.at(-1).type).toBe('orderedList');
   });
 });
 
