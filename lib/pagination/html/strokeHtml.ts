@@ -7,13 +7,18 @@ function buildPathHtml(area: Rectangle, path: string, className = ''): string {
   return `<svg class="print-strokes ${className}" style="${formatAreaStyle(area)}"><path d="${path}"/></svg>`;
 }
 
+/** Removes floating-point error first, so that both cells at a half-pixel edge round alike. */
+function snapEdge(position: number): number {
+  return Math.round(roundLength(position));
+}
+
 /** Browsers snap an SVG's origin to whole pixels; snapping every edge makes neighbours meet. */
 function snapToPixels({ left, top, width, height }: Rectangle): Rectangle {
   return {
-    left: Math.round(left),
-    top: Math.round(top),
-    width: Math.round(left + width) - Math.round(left),
-    height: Math.round(top + height) - Math.round(top),
+    left: snapEdge(left),
+    top: snapEdge(top),
+    width: snapEdge(left + width) - snapEdge(left),
+    height: snapEdge(top + height) - snapEdge(top),
   };
 }
 
