@@ -4,7 +4,7 @@ import { showUndoToast } from '@/hooks/app/toastStore';
 import { useAsyncAction } from '@/hooks/app/useAsyncAction';
 import { useServices } from '@/hooks/app/useServices';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
-import { moveLesson, type Lesson, type LessonStatus } from '@/lib/planner/lesson';
+import { isPlaced, moveLesson, type Lesson, type LessonStatus } from '@/lib/planner/lesson';
 import type { LessonMove } from '@/lib/planner/shiftLessons';
 import type { PendingWrite } from '@/lib/storage/autosave';
 import { deleteLessons, insertLessons, updateLessons } from '@/lib/storage/lessonRepository';
@@ -20,7 +20,7 @@ export interface LessonActions {
 export function useLessonActions(onCommit?: () => void): LessonActions {
   const { t } = useTranslation('planner');
   const { database } = useWorkspace();
-  const { getCurrentTime } = useServices();
+  const { generateId, getCurrentTime } = useServices();
   const { run: commitWithUndo } = useAsyncAction(
     async (message: string, write: PendingWrite, revert: PendingWrite) => {
       await database.runTransaction(write);
@@ -28,14 +28,6 @@ export function useLessonActions(onCommit?: () => void): LessonActions {
       showUndoToast(message, () => database.runTransaction(revert));
     },
   );
-
-  function replaceLessons(message: string, originals: Lesson[], edited: Lesson[]): Promise<void> {
-    return commitWithUndo(
-      message,
-      (transaction) => updateLessons(transaction, edited),
-      (transaction) => updateLessons(transaction, originals),
-    );
-  }
 
   return {
     addLessons(lessons) {
@@ -48,14 +40,30 @@ export function useLessonActions(onCommit?: () => void): LessonActions {
     },
     setStatus(lesson, status) {
       const taughtAt = status === 'taught' ? getCurrentTime() : null;
-      const message = t(`lesson.marked.${status}`, { title: lesson.title });
-      return replaceLessons(message, [lesson], [{ ...lesson, status, taughtAt }]);
+      return commitWithUndo(
+        t(`lesson.marked.${status}`, { title: lesson.title }),
+        (transaction) => updateLessons(transaction, [{ ...lesson, status, taughtAt }]),
+        (transaction) => updateLessons(transaction, [lesson]),
+      );
     },
     applyMoves(moves) {
-      return replaceLessons(
+      const originalLessons = moves.map(({ lesson }) => lesson);
+      const movedLessons = moves.map(({ lesson, targetSlot }) => moveLesson(lesson, targetSlot));
+      // A copy keeps the old slot cancelled, so that scheduling still skips it.
+      const cancelledCopies = originalLessons
+        .filter((lesson) => lesson.status === 'cancelled' && isPlaced(lesson))
+        .map((lesson) => ({ ...lesson, id: generateId() }));
+      const copyIds = cancelledCopies.map(({ id }) => id);
+      return commitWithUndo(
         t('lesson.moved', { count: moves.length }),
-        moves.map(({ lesson }) => lesson),
-        moves.map(({ lesson, targetSlot }) => moveLesson(lesson, targetSlot)),
+        async (transaction) => {
+          await updateLessons(transaction, movedLessons);
+          await insertLessons(transaction, cancelledCopies);
+        },
+        async (transaction) => {
+          await deleteLessons(transaction, copyIds);
+          await updateLessons(transaction, originalLessons);
+        },
       );
     },
     removeLesson(lesson) {

@@ -95,20 +95,29 @@ describe('Push back', () => {
 
     await pressLabel('Push back 2 lessons');
 
-    expect((await listStoredLessons(database))[0]).toMatchObject({
-      title: 'First',
-      date: '2027-01-28',
-      status: 'planned',
-    });
+    expect(await listStoredLessons(database)).toContainEqual(
+      expect.objectContaining({ title: 'First', date: '2027-01-28', status: 'planned' }),
+    );
   });
 
-  test('cancels that lesson again with Undo', async () => {
+  test("keeps a cancelled lesson's old slot cancelled", async () => {
     const database = await openShiftLessonsSheet('cancelled');
+
+    await pressLabel('Push back 2 lessons');
+
+    expect(await listStoredLessons(database)).toContainEqual(
+      expect.objectContaining({ groupId: '10 A', date: '2027-01-25', status: 'cancelled' }),
+    );
+  });
+
+  test('leaves no copy of a cancelled lesson after Undo', async () => {
+    const database = await openShiftLessonsSheet('cancelled');
+    const expectedLessons = await listStoredLessons(database);
     await pressLabel('Push back 2 lessons');
 
     await pressControl('Undo');
 
-    expect((await listStoredLessons(database))[0]).toMatchObject({ status: 'cancelled' });
+    expect(await listStoredLessons(database)).toEqual(expectedLessons);
   });
 
   test('reverts every move with one Undo', async () => {
@@ -145,6 +154,7 @@ describe('a taught lesson', () => {
     await pressLabel('Push back 1 lesson');
 
     expect(await listStoredLessons(database)).toMatchObject([
+      { title: 'Quiz', date: '2027-01-11' },
       { ...TAUGHT_FIELDS, date: '2027-01-12' },
       { title: 'Quiz', date: '2027-01-14' },
     ]);
