@@ -12,11 +12,17 @@ const MAX_RECENT_AGE_MS = 30 * DAY_MS;
 
 /** The coloured card with the time of the last backup, or a prompt to make one. */
 export function LastBackupCard(): ReactNode {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation(['backup', 'common']);
   const { getCurrentTime } = useServices();
   const lastBackupTime = useLastBackupTime();
 
-  if (lastBackupTime === undefined) return null;
+  if (lastBackupTime === undefined) {
+    return (
+      <SummaryCard title={t('lastBackup.title')} caption={t('common:loading')}>
+        <IconTile icon="time" variant="tinted" />
+      </SummaryCard>
+    );
+  }
   const title = describeLastBackup(lastBackupTime, getCurrentTime());
   if (lastBackupTime === null || getCurrentTime() - lastBackupTime > MAX_RECENT_AGE_MS) {
     return (
