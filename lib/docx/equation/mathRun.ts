@@ -29,7 +29,7 @@ const SPACED_OPERATOR = / ?([=+<>−×÷≤≥≠-]) ?|(,)\u2009/g;
 const TOKEN_PATTERN =
   /([A-Za-z]+)|([\u0400-\u1FFF\u3040-\u9FFF][\u0400-\u1FFF\u3040-\u9FFF ]*)|[^]/gu;
 
-/** LibreOffice saves function names as letters or text. These are unlikely to be products. */
+/** LibreOffice saves function names as ordinary letters. These are unlikely to be products. */
 const UNSTYLED_FUNCTION_PATTERN = /^(?:sin|cos|tan|cot|sec|csc|cosec|log|ln|lim)$/;
 const DEGREE_SIGN = '^{\\circ}';
 
@@ -74,7 +74,6 @@ function convertText(text: string): string {
 /** Converts an `m:r`. With `allowsAlignment`, `&` aligns rows and `#` precedes a row's number. */
 export function convertMathRun(run: XmlElement, allowsAlignment: boolean): string {
   const text = readRunText(run);
-  if (UNSTYLED_FUNCTION_PATTERN.test(text)) return convertFunctionName(text);
   if (run.name === 'w:r' || hasMathFlag(run, 'nor')) return convertText(text);
   const style = readMathProperty(run, 'sty') ?? 'i';
   const fontCommand = SCRIPT_COMMANDS[readMathProperty(run, 'scr') ?? ''] ?? STYLE_COMMANDS[style];

@@ -107,11 +107,6 @@ function replaceNotation(latex: string): string {
   return (
     latex
       .replace(/\^\s*(?:\\circ(?![a-zA-Z])|\{\s*\\circ\s*\})/g, '°')
-      // LibreOffice italicises a function name that it does not know, unless it is text.
-      .replace(
-        /\\(sec|csc)(?![a-zA-Z])|\\operatorname\{([a-zA-Z]+)\}/g,
-        '\\operatorname{\\text{$1$2}}',
-      )
       // LibreOffice draws the alignment points of an equation array as "∧".
       .replace(/\\begin\{(?:aligned|align\*?|split)\}/g, '\\begin{array}{rlrlrl}')
       .replace(/\\end\{(?:aligned|align\*?|split)\}/g, '\\end{array}')

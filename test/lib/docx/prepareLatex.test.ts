@@ -11,8 +11,7 @@ test.each([
   ['a prime', "f'(x)", 'f\\prime(x)'],
   ['a leading relation', '=5', '\u200B=5'],
   ['an ionic charge', 'Na^+', 'Na^{+\u200B}'],
-  ['a school macro', '\\cosec x', '\\operatorname{\\text{cosec}}x'],
-  ['a function that LibreOffice lacks', '\\sec^2A', '\\operatorname{\\text{sec}}^2A'],
+  ['a school macro', '\\cosec x', '\\operatorname{cosec}x'],
   ['two numbers that would read as one', '(3,4)', '(3,\\,4)'],
 ])('rewrites %s', (_, latex, expected) => {
   expect(prepareLatex(latex)).toBe(expected);
