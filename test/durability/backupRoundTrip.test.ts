@@ -136,6 +136,7 @@ test('reads a large file at most 10 MB ahead of writing it', async () => {
 
   await createBackup(storage, workspace);
 
+  expect(bufferedByteCounts).not.toHaveLength(0);
   expect(Math.max(...bufferedByteCounts)).toBeLessThan(10 * MEGABYTE);
 });
 

@@ -66,20 +66,38 @@ describe.each([
     expect(await kind.read(database, 'id')).toMatchObject({ updatedAt: 0 });
   });
 
-  test('reports full storage, keeps the edit across navigation and saves it later', async () => {
-    const { database, readSavedJson } = await openEditor();
-    await fillStorage(database);
-    await enterText(fieldLabel, LONG_TEXT);
+  describe('with full storage', () => {
+    async function editAndLeaveScreen() {
+      const editor = await openEditor();
+      await fillStorage(editor.database);
+      await enterText(fieldLabel, LONG_TEXT);
+      await leaveScreen();
+      return editor;
+    }
 
-    await leaveScreen();
-    expect(screen.getByText(/^Storage is full/)).toBeOnTheScreen();
+    test('reports the failed save', async () => {
+      await editAndLeaveScreen();
 
-    await navigateTo(path);
-    expect(await screen.findByDisplayValue(LONG_TEXT)).toBeOnTheScreen();
+      expect(screen.getByText(/^Storage is full/)).toBeOnTheScreen();
+    });
 
-    await freeStorage(database);
-    await advanceTime(AUTOSAVE_RETRY_DELAY_MS);
-    expect(await readSavedJson()).toContain(LONG_TEXT);
+    test('keeps the edit across navigation', async () => {
+      await editAndLeaveScreen();
+
+      await navigateTo(path);
+
+      expect(await screen.findByDisplayValue(LONG_TEXT)).toBeOnTheScreen();
+    });
+
+    test('saves the edit once space is freed', async () => {
+      const { database, readSavedJson } = await editAndLeaveScreen();
+      await navigateTo(path);
+
+      await freeStorage(database);
+      await advanceTime(AUTOSAVE_RETRY_DELAY_MS);
+
+      expect(await readSavedJson()).toContain(LONG_TEXT);
+    });
   });
 });
 

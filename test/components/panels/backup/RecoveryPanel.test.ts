@@ -24,30 +24,29 @@ test('asks for an update when the database is newer than the app', async () => {
   expect(screen.getByText('Chalkleaf needs an update')).toBeOnTheScreen();
 });
 
-test('opens on a second try after storage was full', async () => {
+function renderAfterFailedOpen(errorMessage: string) {
   const device = new TestDevice();
-  jest
-    .spyOn(device.storage, 'openSqliteConnection')
-    .mockRejectedValueOnce(new Error('database or disk is full'));
-  await renderDevice(device, '/');
-  expect(screen.getByText("Your phone's storage is full")).toBeOnTheScreen();
+  jest.spyOn(device.storage, 'openSqliteConnection').mockRejectedValueOnce(new Error(errorMessage));
+  return renderDevice(device, '/');
+}
+
+test.each([
+  ['database or disk is full', "Your phone's storage is full"],
+  ['disk I/O error', "Your phone's storage may be full"],
+  ['unable to open database file', "Your phone's storage may be full"],
+])('shows the SQLite error "%s" as "%s"', async (errorMessage, expectedTitle) => {
+  await renderAfterFailedOpen(errorMessage);
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('opens on a second try after storage was full', async () => {
+  await renderAfterFailedOpen('database or disk is full');
 
   await pressControl('Try again');
 
   expect(await screen.findByRole('heading', { name: 'Papers' })).toBeOnTheScreen();
 });
-
-test.each(['disk I/O error', 'unable to open database file'])(
-  'suggests freeing space when SQLite reports "%s"',
-  async (message) => {
-    const device = new TestDevice();
-    jest.spyOn(device.storage, 'openSqliteConnection').mockRejectedValue(new Error(message));
-
-    await renderDevice(device, '/');
-
-    expect(screen.getByText("Your phone's storage may be full")).toBeOnTheScreen();
-  },
-);
 
 test('saves a copy of an unreadable database', async () => {
   const { services } = await renderUnreadableDatabase();

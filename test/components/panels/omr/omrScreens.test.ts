@@ -40,21 +40,18 @@ test('lists a new sheet once it has been edited', async () => {
   ).toBeOnTheScreen();
 });
 
-test('stores an untouched sheet only on Save', async () => {
+test('does not store a sheet that was only opened', async () => {
   const { database } = await renderApp({ path: '/omr/new' });
+
   await advanceTime(1000);
+
   expect(await listOmrTemplates(database)).toEqual([]);
-
-  await pressControl('Save');
-  await advanceTime(1000);
-
-  expect(await listOmrTemplates(database)).toHaveLength(1);
 });
 
-test('keeps an untouched sheet that was shared', async () => {
+test.each(['Save', 'Share'])('stores an untouched sheet on %s', async (label) => {
   const { database } = await renderApp({ path: '/omr/new' });
 
-  await pressControl('Share');
+  await pressControl(label);
   await advanceTime(1000);
 
   expect(await listOmrTemplates(database)).toHaveLength(1);
