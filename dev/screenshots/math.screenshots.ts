@@ -5,6 +5,7 @@ import {
   openSeededEquation,
   tapKeys,
 } from '@/dev/browser/mathKeyboard';
+import { openQuestionForm } from '@/dev/browser/questionForm';
 
 import type { ScreenshotScenarios } from './scenario';
 
@@ -21,8 +22,14 @@ const TAB_LABELS = [
   'Chemistry',
 ];
 
-/** The bundles that load MathJax. */
-const ENGINE_URL = /previewEngine|renderEquation/;
+/** Runs in the page. The database worker never receives the query for cached renderings. */
+function blockRenderingQuery(): void {
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (message: unknown): void {
+    const isRenderingQuery = /FROM equation_renderings.*WHERE/.test(JSON.stringify(message));
+    if (!isRenderingQuery) postMessage.call(this, message);
+  };
+}
 
 export const scenarios: ScreenshotScenarios = {
   keyboard: async (page, captureScreenshot) => {
@@ -66,14 +73,17 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('maths-unsupported');
   },
   loading: async (page, captureScreenshot) => {
-    await page.route(ENGINE_URL, () => undefined);
-    await openApp(page, { path: '/papers/equations', seed: 'equations' });
-    await page.getByRole('img', { name: /sin/ }).waitFor();
-    await captureScreenshot('maths-list-rows-loading');
-    await page.getByRole('img', { name: /sin/ }).tap();
+    await page.route(/previewEngine/, () => undefined);
+    await openQuestionForm(page);
     await tapButton(page, 'Maths');
     await page.getByRole('dialog', { name: 'Maths' }).getByRole('progressbar').waitFor();
     await captureScreenshot('maths-loading');
+  },
+  'rows loading': async (page, captureScreenshot) => {
+    await page.addInitScript(blockRenderingQuery);
+    await openApp(page, { path: '/papers/equations', seed: 'equations' });
+    await page.getByRole('img', { name: /sin/ }).waitFor();
+    await captureScreenshot('maths-list-rows-loading');
   },
   rows: async (page, captureScreenshot) => {
     await openApp(page, { path: '/papers/equations', seed: 'equations' });

@@ -22,8 +22,9 @@ export function useDraft<Value>(setting: SettingDefinition<Value | null>): Draft
   return useMemo(
     () => ({
       async readDraft() {
-        if (autosave.statusStore.getState()[setting.key]) await autosave.flush();
-        return readSetting(database, setting);
+        // The editor that closed last may still be deleting its draft.
+        const isWritePending = setting.key in autosave.statusStore.getState();
+        return isWritePending ? null : readSetting(database, setting);
       },
       writeDraft(draft) {
         autosave.schedule(setting.key, (transaction) =>

@@ -16,6 +16,8 @@ type Renderings = RichTextAssets['equations'];
 export class EquationCache {
   private readonly memory = new Map<string, EquationRendering>();
   private readonly database: Database;
+  /** The renderings of the write that is waiting for its transaction. */
+  private queuedRenderings: Renderings | null = null;
 
   constructor(database: Database) {
     this.database = database;
@@ -41,12 +43,26 @@ export class EquationCache {
     }
     if (equations.some(isMissing)) {
       const newRenderings = await renderEquations(equations.filter(isMissing), onProgress);
-      runOptionalWrite(this.database, (transaction) => writeRenderings(transaction, newRenderings));
+      this.storeInDatabase(newRenderings);
       Object.assign(renderings, newRenderings);
     }
     this.storeInMemory(renderings);
     onProgress?.(1);
     return renderings;
+  }
+
+  /** A transaction for each list row would delay every read and save that is queued behind them. */
+  private storeInDatabase(renderings: Renderings): void {
+    if (this.queuedRenderings) {
+      Object.assign(this.queuedRenderings, renderings);
+      return;
+    }
+    const batch = { ...renderings };
+    this.queuedRenderings = batch;
+    runOptionalWrite(this.database, (transaction) => {
+      this.queuedRenderings = null;
+      return writeRenderings(transaction, batch);
+    });
   }
 
   private storeInMemory(renderings: Renderings): void {

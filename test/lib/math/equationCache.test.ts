@@ -1,4 +1,5 @@
 import { openMemoryDatabase } from '@/dev/node/nodeSqlite';
+import { createRange } from '@/lib/common/createRange';
 import { EquationCache } from '@/lib/math/equationCache';
 import { getEquationKey } from '@/lib/richText/assets';
 import {
@@ -43,6 +44,20 @@ test('storing renderings notifies no commit listener', async () => {
   await database.close();
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+test('twenty concurrent loads are stored in at most two transactions', async () => {
+  const database = await openMemoryDatabase();
+  const runTransaction = jest.spyOn(database, 'runTransaction');
+  const cache = new EquationCache(database);
+  const equations = createRange(20).map((index) => ({ latex: `x^{${index}}`, isDisplay: false }));
+
+  await Promise.all(equations.map((equation) => cache.loadRenderings([equation])));
+
+  expect(runTransaction.mock.calls.length).toBeLessThanOrEqual(2);
+  expect(await readRenderings(database, equations.map(getEquationKey))).toEqual(
+    cache.getCachedRenderings(equations),
+  );
 });
 
 test('reports progress between time slices', async () => {
