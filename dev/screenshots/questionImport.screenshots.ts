@@ -24,6 +24,11 @@ Section A
 Section B
 3. Explain resonance. [5]`;
 
+const PAPER_WITH_DOUBTFUL_LABELS = `1. Write the full form of:
+P.T.O.
+2. Which is a metal?
+(1) Iron (2) Zinc (3) Both (1) and (2) (4) Neither (1) nor (2)`;
+
 const ASSISTANT_REPLY = `Sure! Here are your questions:
 **1.** Simplify: (a) 2x + x (b) 3y - y (c) 4z + z (d) 5w - w
 **2.** Define a polynomial.`;
@@ -67,6 +72,14 @@ function waitForEquations(page: Page): Promise<void> {
 }
 
 export const scenarios: ScreenshotScenarios = {
+  'doubtful labels': async (page, captureScreenshot) => {
+    await openApp(page, { path: '/bank' });
+    await tapButton(page, /^Add many/);
+    await pasteText(page, PAPER_WITH_DOUBTFUL_LABELS);
+    await page.getByText(/^An option names other options/).scrollIntoViewIfNeeded();
+    await captureScreenshot('import-doubtful-labels');
+  },
+
   review: async (page, captureScreenshot) => {
     await openNewPaperImporter(page);
     await captureScreenshot('add-many-empty');

@@ -55,6 +55,13 @@ export interface Review {
   actions: EntryActions;
 }
 
+/** The layout with whose labels `destination` will show the questions. */
+function chooseLayout(entries: SplitEntry[], destination: ImportDestination): Review['layout'] {
+  if (destination.name === 'paper') return destination.paper.layout;
+  if (destination.name === 'bank') return DEFAULT_PAPER_LAYOUT;
+  return { ...DEFAULT_PAPER_LAYOUT, ...deriveLabelLayout(entries) };
+}
+
 /** The state of the review screen: the corrected entries, the filter, the selection and the sheet. */
 export function useReview(initialEntries: SplitEntry[], destination: ImportDestination): Review {
   const { generateId } = useServices();
@@ -67,11 +74,7 @@ export function useReview(initialEntries: SplitEntry[], destination: ImportDesti
   const [isFilterOn, setShowsOnlyFlagged] = useState(false);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const [sheet, setSheet] = useState<ReviewSheet | null>(null);
-  const [layout] = useState(() =>
-    destination.name === 'paper'
-      ? destination.paper.layout
-      : { ...DEFAULT_PAPER_LAYOUT, ...deriveLabelLayout(initialEntries) },
-  );
+  const [layout] = useState(() => chooseLayout(initialEntries, destination));
   const entries = useMemo(
     () => relabelReferences(typedEntries, layout.optionLabelStyle),
     [typedEntries, layout],

@@ -6,6 +6,8 @@ export const ENTRY_WARNINGS = [
   'unmatchedKey',
   'incomplete',
   'unreadableText',
+  'doubtfulLabel',
+  'relabeledReference',
   'marksMismatch',
   'unreadableMarks',
   'unevenMarks',

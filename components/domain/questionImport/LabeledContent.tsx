@@ -11,11 +11,12 @@ import { SerifText } from '@/components/domain/richText/SerifText';
 import { MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { palette, space, textSizes } from '@/constants/tokens';
 
-/** Fits "(b)" and "(ii)", so that the texts after them line up. */
-const LABEL_WIDTH_EM = 1.4;
+/** Fits "(b)" and "(iii)", so that the texts after them line up. */
+const LABEL_WIDTH_EM = 1.5;
 
 export interface LabeledContentProps {
   label: string;
+  size?: keyof typeof textSizes;
   /** For content of one line, which a fraction may make tall. */
   isCentered?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -25,12 +26,13 @@ export interface LabeledContentProps {
 /** An option or a part, with its label hanging before it as in print. */
 export function LabeledContent({
   label,
+  size = 'large',
   isCentered,
   style,
   children,
 }: LabeledContentProps): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const fontSize = textSizes.large.fontSize * Math.min(fontScale, MAX_FONT_SCALE);
+  const fontSize = textSizes[size].fontSize * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
     <View style={[styles.row, isCentered && styles.centered, style]}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RichTextView } from '@/components/domain/richText/RichTextView';
 import { Icon } from '@/components/ui/Icon';
-import { radii, space, tones } from '@/constants/tokens';
+import { palette, radii, space, tones } from '@/constants/tokens';
 import { formatBracketedLabel } from '@/lib/paper/print/itemLabels';
 import type { QuestionOption } from '@/lib/paper/question';
 import { getPlainText } from '@/lib/richText/traversal';
@@ -14,12 +14,15 @@ import { LabeledContent } from './LabeledContent';
 
 /** Options up to this long share a row, two by two. */
 const MAX_PAIRED_LENGTH = 10;
+const EXCERPT_TEXT_PROPS = { numberOfLines: 1, size: 'body', color: palette.muted } as const;
 
 export interface OptionListProps {
   options: QuestionOption[];
   numberStyle: NumberStyle;
   correctOptionId?: string | null;
   isSingleColumn?: boolean;
+  /** Shows only the first line of each option, in smaller type. */
+  isExcerpt?: boolean;
 }
 
 function isShortOption(content: RichText): boolean {
@@ -32,9 +35,11 @@ export function OptionList({
   numberStyle,
   correctOptionId,
   isSingleColumn = false,
+  isExcerpt = false,
 }: OptionListProps): ReactNode {
   const { t } = useTranslation('questionImport');
   const isPaired = !isSingleColumn && options.every(({ content }) => isShortOption(content));
+  const textProps = isExcerpt ? EXCERPT_TEXT_PROPS : undefined;
 
   return (
     <View style={styles.list}>
@@ -49,10 +54,11 @@ export function OptionList({
         >
           <LabeledContent
             label={formatBracketedLabel(index, numberStyle)}
-            isCentered={isShortOption(content)}
+            size={textProps?.size}
+            isCentered={isExcerpt || isShortOption(content)}
             style={styles.content}
           >
-            <RichTextView richText={content} />
+            <RichTextView {...textProps} richText={content} />
           </LabeledContent>
           {id === correctOptionId && (
             <View accessible role="img" aria-label={t('review.correct')}>

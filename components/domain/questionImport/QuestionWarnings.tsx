@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { NoticeBanner, type NoticeBannerProps } from '@/components/ui/NoticeBanner';
 import { space } from '@/constants/tokens';
 import type { EntryActions } from '@/hooks/questionImport/useReview';
-import type { QuestionEntry } from '@/lib/questionImport/entries/entry';
+import { listDoubtfulLabels, type QuestionEntry } from '@/lib/questionImport/entries/entry';
 import type { EntryWarning } from '@/lib/questionImport/warnings';
 
 const ANSWER_WARNINGS: EntryWarning[] = ['unclearAnswer', 'emphasizedOption'];
@@ -35,9 +35,10 @@ export function QuestionWarnings({ entry, actions }: QuestionWarningsProps): Rea
   }
 
   const number = source.number?.value;
+  const labels = listDoubtfulLabels(source).join(', ');
   return (
     <NoticeBanner
-      message={warnings.map((warning) => t(`warnings.${warning}`, { number })).join(' ')}
+      message={warnings.map((warning) => t(`warnings.${warning}`, { number, labels })).join(' ')}
       action={actions && chooseAction(actions)}
       style={styles.banner}
     />

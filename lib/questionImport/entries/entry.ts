@@ -108,6 +108,14 @@ export function getEntryLines(entry: SplitEntry): Line[] {
   return entry.kind === 'question' ? entry.source.lines : entry.lines;
 }
 
+/** Lists what was removed from a question as a label but may have been content. */
+export function listDoubtfulLabels({ lines, number }: QuestionSource): string[] {
+  const labels = lines.flatMap(({ doubtfulLabels = [] }) => doubtfulLabels);
+  const numberLabel = lines[0]?.text.slice(0, number?.end ?? 0) ?? '';
+  const isUnpunctuated = /^\d+$/.test(numberLabel);
+  return [...new Set(isUnpunctuated ? [numberLabel, ...labels] : labels)];
+}
+
 export function isEntryFlagged(entry: SplitEntry): boolean {
   return entry.kind === 'question'
     ? entry.warnings.length > 0

@@ -14,7 +14,7 @@ import { listTokenLines, type Token } from '@/lib/questionImport/tokens/token';
 import { tokenizeQuestion } from '@/lib/questionImport/tokens/tokenize';
 import { ENTRY_WARNINGS } from '@/lib/questionImport/warnings';
 
-import { NO_DEFAULTS, type QuestionEntry, type QuestionSource } from './entry';
+import { listDoubtfulLabels, NO_DEFAULTS, type QuestionEntry, type QuestionSource } from './entry';
 
 /** Text that may give the answer away in a form that is not understood. */
 const POSSIBLE_ANSWER = compilePatterns(
@@ -128,6 +128,7 @@ export function buildQuestionEntry(
   if (statedTotal !== null && statedTotal !== calculateQuestionMarks(question))
     warnings.add('marksMismatch');
   if (UNREADABLE_CHARACTER.test(joinTexts(source.lines))) warnings.add('unreadableText');
+  if (listDoubtfulLabels(source).length > 0) warnings.add('doubtfulLabel');
   if (!isQuestionComplete(question)) warnings.add('incomplete');
   if (!question.correctOptionId && hasPossibleAnswer(tokens, draft)) warnings.add('possibleAnswer');
 

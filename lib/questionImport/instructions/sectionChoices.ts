@@ -17,12 +17,14 @@ export interface SectionChoice {
   attemptCount: number;
 }
 
+/** After these words, "any two" offers no choice: "Draw diagrams for any two questions". */
+const NOT_AFTER_PREPOSITION = String.raw`(?<!\b(?:in|with|(?<!answers? )for) )`;
 const CHOICE = compilePatterns(
   [
-    String.raw`\bany (${COUNT})(?= (?:questions?|of|out|from|in|other|more)\b|\.?$|\. )`,
+    String.raw`\b${NOT_AFTER_PREPOSITION}any (${COUNT})(?= (?:questions?|of|out|from|in|other|more)\b|\.?$|\. )`,
     String.raw`\b(?:attempt|answer) (${COUNT}) questions`,
     String.raw`\band (${COUNT}) (?:questions? )?from`,
-    `(?:किन्हीं|किन्ही) (${COUNT}) प्रश्न`,
+    `(?:किन्हीं|किन्ही) (${COUNT}) प्रश्न(?!ों में)`,
   ],
   'gi',
 );

@@ -34,7 +34,7 @@ const PRODUCT = `${NUMBER}Q?${TIMES}${NUMBER} ?M? ?= ?${NUMBER}(?: ?(?:${UNIT}|M
 const WORDED_MARKS = String.raw`[[({] ?(?:${SUM} ?${UNIT}(?: each)?|${UNIT} ?[:=-]? ?${NUMBER}) ?[\])}]`;
 const AFTER_SENTENCE = String.raw`(?<=^|[?!:।|_)]|\D\.|\. |\t| {2})`;
 /** After these words and signs, a number belongs to the sentence: "from equation (2)". */
-const NOT_REFERENCE = String.raw`(?<!\b(?:and|or|of|is|in|to|by|from|equation|figure)|और|तथा|[-+×÷=&,])`;
+const NOT_REFERENCE = String.raw`(?<!\b(?:and|n?or|[Oo]nly|of|is|in|to|by|from|equation|figure)|और|तथा|केवल|[-+×÷=&,])`;
 /** After these, "2M" is a quantity: "a body of mass 2M". */
 const NOT_QUANTITY = String.raw`(?<!\b(?:and|or|of|is|in|to|be|than|mass|with)|[-+×=,])`;
 

@@ -5,6 +5,8 @@ import { prependLabel, sliceLine, type Line } from '@/lib/questionImport/text/li
 
 /** U+F0B7 is Word's bullet. A dash or a star before a digit is arithmetic. */
 const BULLET = /^(?:[•◦▪●○\uF0B7] ?|[-*] (?=\D))/;
+/** After a dash, an operator or a lone variable shows that the dash is a minus sign. */
+const ALGEBRA = /[=+×÷^²³√]|^\(?[a-z](?:$| ?[-/])/;
 
 function startsWithLabel({ text }: Line): boolean {
   const hasQuestionLabel = /^\D/.test(text) && parseQuestionNumber(text) !== null;
@@ -18,7 +20,7 @@ export function normalizeBullets(lines: Line[]): Line[] {
     if (!bullet) return line;
     const content = sliceLine(line, bullet.length);
     if (startsWithLabel(content)) return content;
-    const isMinusSign = bullet === '- ' && content.text.includes('=');
+    const isMinusSign = bullet === '- ' && ALGEBRA.test(content.text);
     return isMinusSign ? line : prependLabel('•', [content]);
   });
 }

@@ -18,7 +18,7 @@ const LABEL_FORMS: LabelForm[] = [
   { pattern: /(?<=^|\s)([a-e])[>\]}](?= |[a-z]{3})/gi, minimumCount: 3 }, // A> iron
   { pattern: /(?<=^|\s)([a-e])[:–-](?=(?: |[a-z]{3})[^=]{0,200}$)/gi, minimumCount: 3 }, // A-iron B-zinc
   { pattern: /(?<=^|\s)([a-e])\.(?=[a-z]{2}|\d)/gi, minimumCount: 3 }, // a.iron b.zinc
-  { pattern: /^([A-E])(?=\s+[^\s=:–-])/g, minimumCount: 4 }, // A iron
+  { pattern: /^([A-E])(?=\s+(?!(?:is|has|can|and) )[^\s=:–-])/g, minimumCount: 4 }, // "A iron" but not "A is"
 ];
 /** An option may be wrapped over this many lines. */
 const MAX_OPTION_LINE_COUNT = 3;

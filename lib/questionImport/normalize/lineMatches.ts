@@ -1,5 +1,5 @@
 /** Finds a pattern across lines, so that each match can be judged by its neighbours. */
-import { replaceRange, type Line } from '@/lib/questionImport/text/line';
+import { addDoubtfulLabel, replaceRange, type Line } from '@/lib/questionImport/text/line';
 
 export interface LineMatch {
   lineIndex: number;
@@ -10,6 +10,8 @@ export interface LineMatch {
 
 export interface Replacement extends Omit<LineMatch, 'captures'> {
   text: string;
+  /** True when the replaced text may be content, so that the review must name it. */
+  isDoubtful?: boolean;
 }
 
 /** Lists the matches of the global `pattern` in reading order. Cells with a known role are skipped. */
@@ -28,9 +30,13 @@ export function findLineMatches(lines: Line[], pattern: RegExp): LineMatch[] {
 /** `replacements` are in reading order. */
 export function applyReplacements(lines: Line[], replacements: Replacement[]): Line[] {
   const result = [...lines];
-  for (const { lineIndex, start, end, text } of [...replacements].reverse()) {
+  for (const { lineIndex, start, end, text, isDoubtful } of [...replacements].reverse()) {
     const line = result[lineIndex];
-    if (line) result[lineIndex] = replaceRange(line, start, end, text);
+    if (!line) continue;
+    const editedLine = replaceRange(line, start, end, text);
+    result[lineIndex] = isDoubtful
+      ? addDoubtfulLabel(editedLine, line.text.slice(start, end))
+      : editedLine;
   }
   return result;
 }

@@ -6,10 +6,12 @@ import type { Line } from '@/lib/questionImport/text/line';
 
 import { applyReplacements, findLineMatches, type LineMatch } from './lineMatches';
 
-const TWO_LEVEL_NUMBER = /^(\d{1,2})\.(\d{1,2})\.?(?=\s+(?:[A-Z][a-z ]|[\u0900-\u097F]))/g;
+const TWO_LEVEL_NUMBER = /^([1-9]\d?)\.(\d{1,2})\.?(?=\s+(?:[A-Z][a-z ]|[\u0900-\u097F]))/g;
 const ROMAN_NUMBER = /^Q\.? ?([IVX]{1,4})\b/g;
 const UNPUNCTUATED_NUMBER = /^(\d{1,3})(?=\s+(?:[A-Z][a-z ]|\(?[aAi]\) |[\u0900-\u097F]))/g;
 const MIN_SEQUENCE_LENGTH = 3;
+/** A shorter sequence may be chance, as in word problems that start "2 Boys" and "3 Girls". */
+const CERTAIN_SEQUENCE_LENGTH = 6;
 
 function areConsecutive(left: LineMatch | undefined, right: LineMatch | undefined): boolean {
   if (!left || !right) return false;
@@ -25,9 +27,15 @@ function normalizeTwoLevelNumbers(lines: Line[]): Line[] {
     (match, index, matches) =>
       areConsecutive(matches[index - 1], match) || areConsecutive(match, matches[index + 1]),
   );
+  // Without a "2.1", "2.5" and "2.6" are quantities.
+  const parentNumbers = new Set(
+    numbers.flatMap(({ captures: [parent, child] }) => (child === '1' ? parent : [])),
+  );
+  const labels = numbers.filter(({ captures: [parent] }) => parentNumbers.has(parent));
+  const isDoubtful = labels.length < CERTAIN_SEQUENCE_LENGTH;
   return applyReplacements(
     lines,
-    numbers.map((match) => ({ ...match, text: `(${match.captures[1]})` })),
+    labels.map((match) => ({ ...match, text: `(${match.captures[1]})`, isDoubtful })),
   );
 }
 
@@ -60,6 +68,8 @@ function findLongestSequence(matches: LineMatch[]): LineMatch[] {
 function punctuateNumbers(lines: Line[]): Line[] {
   const numbers = findLongestSequence(findLineMatches(lines, UNPUNCTUATED_NUMBER));
   if (numbers.length < MIN_SEQUENCE_LENGTH) return lines;
+  const isDoubtful = numbers.length < CERTAIN_SEQUENCE_LENGTH;
+  if (isDoubtful && numbers[0]?.captures[0] !== '1') return lines;
   const labelAbove = lines
     .slice(0, numbers[0]?.lineIndex)
     .findLast(({ text }) => parsePunctuatedNumber(text) ?? parseSectionLabel(text));
@@ -70,7 +80,7 @@ function punctuateNumbers(lines: Line[]): Line[] {
   if (isInsideQuestion || laterNumbers.length >= numbers.length) return lines;
   return applyReplacements(
     lines,
-    numbers.map((match) => ({ ...match, text: `${match.captures[0]}.` })),
+    numbers.map((match) => ({ ...match, text: `${match.captures[0]}.`, isDoubtful })),
   );
 }
 

@@ -1,10 +1,15 @@
-/** Repairs labels that text recognition misread, where the labels around them leave no doubt. */
+/** Repairs labels that text recognition misread, judging by the labels around them. */
 import { parseQuestionNumber } from '@/lib/questionImport/labels/questionNumber';
 import { replaceMatches, type Line } from '@/lib/questionImport/text/line';
 import { getFirstCapture } from '@/lib/questionImport/text/patterns';
 import { createText } from '@/lib/richText/builders';
 
-import { applyReplacements, findLineMatches, type Replacement } from './lineMatches';
+import {
+  applyReplacements,
+  findLineMatches,
+  type LineMatch,
+  type Replacement,
+} from './lineMatches';
 
 interface NumberReading {
   value: number;
@@ -14,13 +19,8 @@ interface NumberReading {
 
 const MISMATCHED_BRACKETS = /(?<=^|\s)(?:[{[]([a-e\d])\)|\(([a-e\d])[}\]])/gi;
 const BRACKETED_CHARACTER = /(?<=^|\s)(?:\((\S)\)|(©))/g;
-/** A misread letter with the labels before and after it, and the letter that was printed. */
-const MISREAD_LETTERS: [RegExp, string][] = [
-  [/^a[6Bh]c$/, 'b'],
-  [/^b[Ceo0©]d$/, 'c'],
-  [/^A[83]C$/, 'B'],
-  [/^B[cGO0©]D$/, 'C'],
-];
+/** The letters of four options, of which the second and third may be misread. */
+const SCANNED_LETTERS = /a[b6Bh][cCeo0©]d|A[B83][CcGO0©]D/g;
 /** A number whose Q may be misread as O or 0, its 1 as l, I or a bar, its 0 as O and its 5 as S. */
 const SCANNED_NUMBER = /^(?:([QO0])[.,] ?([\dlI|OS]{1,2})(?=[\s.)])|([\dlI|OS]{1,2})(?=[.,)]\s))/;
 
@@ -30,13 +30,23 @@ function repairBrackets(line: Line): Line {
   ]);
 }
 
+/** Options share one line or the third starts a line, unlike the symbols in "charge (e) at distance (d)". */
+function hasOptionLayout([first, , third]: LineMatch[]): boolean {
+  return third?.start === 0 || third?.lineIndex === first?.lineIndex;
+}
+
 function repairLetters(lines: Line[]): Line[] {
   const labels = findLineMatches(lines, BRACKETED_CHARACTER);
   const symbols = labels.map(({ captures }) => captures.find(Boolean)).join('');
-  const repairs = labels.flatMap((label, index) => {
-    const context = symbols.slice(index - 1, index + 2);
-    const letter = MISREAD_LETTERS.find(([pattern]) => pattern.test(context))?.[1];
-    return letter ? { ...label, text: `(${letter})` } : [];
+  const repairs = [...symbols.matchAll(SCANNED_LETTERS)].flatMap(({ 0: scanned, index }) => {
+    const options = labels.slice(index, index + scanned.length);
+    if (!hasOptionLayout(options)) return [];
+    const letters = scanned.startsWith('a') ? 'abcd' : 'ABCD';
+    return options.flatMap((label, position) =>
+      scanned[position] === letters[position]
+        ? []
+        : { ...label, text: `(${letters[position]})`, isDoubtful: scanned[position] !== '©' },
+    );
   });
   return applyReplacements(lines, repairs);
 }

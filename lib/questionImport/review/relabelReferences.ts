@@ -1,15 +1,17 @@
 /** A paper prints one style of option labels, so "Both (1) and (2)" must follow it. */
+import type { Question } from '@/lib/paper/question';
 import type { QuestionEntry, SplitEntry } from '@/lib/questionImport/entries/entry';
 import { findItemLabels, ITEM_SYMBOL, parseItemLabel } from '@/lib/questionImport/labels/itemLabel';
 import { formatListNumber } from '@/lib/richText/listLabels';
 import { getPlainText, mapText } from '@/lib/richText/traversal';
-import type { NumberStyle, RichText } from '@/lib/richText/types';
+import type { NumberStyle } from '@/lib/richText/types';
 
-const BRACKETED_LABEL = new RegExp(String.raw`(?<!\w)\((${ITEM_SYMBOL})\)`, 'g');
+const BRACKETED_LABEL = new RegExp(String.raw`(?<![\w)])\((${ITEM_SYMBOL})\)`, 'g');
+const NAMED_STATEMENT = /(?:[Ss]tatement|कथन)[ -]?[1IA]\b/;
 
-/** True when `content` names two or more options, all of which come before `position`. */
-function refersToOptions(content: RichText, style: NumberStyle, position: number): boolean {
-  const labels = getPlainText(content).match(BRACKETED_LABEL)?.map(parseItemLabel) ?? [];
+/** True when `text` names two or more options, all of which come before `position`. */
+function refersToOptions(text: string, style: NumberStyle, position: number): boolean {
+  const labels = text.match(BRACKETED_LABEL)?.map(parseItemLabel) ?? [];
   return (
     labels.length > 1 && labels.every((label) => label?.style === style && label.value < position)
   );
@@ -22,22 +24,33 @@ function relabelText(text: string, style: NumberStyle): string {
   );
 }
 
+/** True when the labels may be those of statements, or of a figure that the first options name too. */
+function hasOtherLabels({ stem, options }: Question, style: NumberStyle): boolean {
+  const texts = [stem, ...options.slice(0, 2).map(({ content }) => content)].map(getPlainText);
+  return (
+    texts.some((text) => findItemLabels(text).some((label) => label.style === style)) ||
+    NAMED_STATEMENT.test(getPlainText(stem))
+  );
+}
+
 function relabelEntry(entry: QuestionEntry, style: NumberStyle): QuestionEntry {
   const { question, optionStyle } = entry;
-  const references = question.options.filter(
-    ({ content }, index) =>
-      optionStyle && index > 1 && refersToOptions(content, optionStyle, index + 1),
-  );
-  if (references.length === 0) return entry;
-  // The labels may then be those of statements.
-  if (findItemLabels(getPlainText(question.stem)).some((label) => label.style === optionStyle))
-    return entry;
+  if (!optionStyle) return entry;
+  const references = question.options.filter(({ content }, index) => {
+    const text = getPlainText(content);
+    return refersToOptions(text, optionStyle, index + 1) && relabelText(text, style) !== text;
+  });
+  if (references.length === 0 || hasOtherLabels(question, optionStyle)) return entry;
   const options = question.options.map((option) =>
     references.includes(option)
       ? { ...option, content: mapText(option.content, (text) => relabelText(text, style)) }
       : option,
   );
-  return { ...entry, question: { ...question, options } };
+  return {
+    ...entry,
+    question: { ...question, options },
+    warnings: [...entry.warnings, 'relabeledReference'],
+  };
 }
 
 export function relabelReferences(entries: SplitEntry[], style: NumberStyle): SplitEntry[] {

@@ -6,7 +6,11 @@ import {
   listQuestionEntries,
   type SplitEntry,
 } from '@/lib/questionImport/entries/entry';
-import { mentionsChoice } from '@/lib/questionImport/instructions/sectionChoices';
+import { writeInstructionText } from '@/lib/questionImport/instructions/references';
+import {
+  listSectionChoices,
+  mentionsChoice,
+} from '@/lib/questionImport/instructions/sectionChoices';
 import { joinTexts } from '@/lib/questionImport/text/line';
 
 export interface EntrySummary {
@@ -23,10 +27,16 @@ export interface EntrySummary {
 
 function hasUnappliedChoice(entries: SplitEntry[]): boolean {
   const headings = entries.filter((entry) => entry.kind === 'heading' || entry.kind === 'section');
-  return (
-    headings.some(({ lines }) => mentionsChoice(joinTexts(lines))) &&
-    !headings.some((entry) => entry.kind === 'section' && entry.fields.attemptCount)
+  const appliedCounts = headings.flatMap(
+    (entry) => (entry.kind === 'section' && entry.fields.attemptCount) || [],
   );
+  if (appliedCounts.length === 0)
+    return headings.some(({ lines }) => mentionsChoice(joinTexts(lines)));
+  return headings
+    .flatMap(({ lines }) => listSectionChoices(writeInstructionText(lines), []))
+    .some(
+      ({ symbols, attemptCount }) => symbols.length > 1 && !appliedCounts.includes(attemptCount),
+    );
 }
 
 export function summarizeEntries(entries: SplitEntry[]): EntrySummary {

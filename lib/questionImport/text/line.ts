@@ -24,6 +24,8 @@ export interface Line {
   role?: 'stem' | 'option' | 'answer' | 'merged';
   /** On a question's first line: the value of its table row's marks column. */
   rowMarks?: number;
+  /** What was removed as a label, on this line or just below it, but may have been content. */
+  doubtfulLabels?: string[];
 }
 
 /** The lines of one table cell. */
@@ -41,6 +43,10 @@ export function replaceNodes(line: Line, nodes: InlineNode[]): Line {
 export function createLine(text: string, fields: Partial<Line> = {}): Line {
   const nodes = text ? [createText(text)] : [];
   return { nodes, text: convertDevanagariDigits(text), indent: 0, followsGap: false, ...fields };
+}
+
+export function addDoubtfulLabel(line: Line, label: string): Line {
+  return { ...line, doubtfulLabels: [...(line.doubtfulLabels ?? []), label] };
 }
 
 export function hasText({ text }: Line): boolean {

@@ -148,6 +148,28 @@ describe('a choice that spans sections', () => {
     expect(sections.map(({ title }) => title)).toEqual(['Section B', 'Section C']);
   });
 
+  test.each([
+    'Draw diagrams for any two questions.',
+    'Internal choice is given in any two questions of Sections B and C.',
+    'किन्हीं दो प्रश्नों में आंतरिक विकल्प है।',
+  ])('is not read from %j', (note) => {
+    const entries = splitLines(`Note: ${note}`, SECTION_B, SECTION_C);
+
+    expect(summarizeEntries(entries).totalMarks).toBe(40);
+  });
+
+  test('is reported when it cannot be counted, although another choice is', () => {
+    const entries = splitLines(
+      'Note: Attempt any one question from Section B. Attempt any two from Sections A and C.',
+      'Section A',
+      FIRST_QUESTION,
+      SECTION_B,
+      SECTION_C,
+    );
+
+    expect(summarizeEntries(entries).hasUnappliedChoice).toBe(true);
+  });
+
   test('is not read from a choice within one question', () => {
     const entries = splitLines(
       'Note: In question 3, attempt any two of the topics.',

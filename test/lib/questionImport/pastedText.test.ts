@@ -1,4 +1,4 @@
-import { findNodes } from '@/lib/richText/traversal';
+import { findNodes, getPlainText } from '@/lib/richText/traversal';
 import { listStems, readQuestions, splitLines } from '@/test/support/questionImport';
 
 describe('text from a PDF', () => {
@@ -21,6 +21,25 @@ describe('text from a PDF', () => {
     expect(listStems(splitLines('1. Copy the map.', 'Page 45'))).toEqual([
       'Copy the map.\nPage 45',
     ]);
+  });
+
+  test.each([
+    ['1. Copy the map.\nPage 45\n2. Copy the table.\nPage 46', 'Page 46'],
+    ['1. Where is the index?\nPage 1\nPage 2', 'Page 2'],
+  ])('keeps the textbook pages in %j', (text, expected) => {
+    expect(listStems(splitLines(text)).at(-1)).toContain(expected);
+  });
+
+  test('flags the question above a footer that occurs once', () => {
+    const questions = readQuestions('1. Write the full form of:', 'P.T.O.', '2. Why?');
+
+    expect(questions.map(({ warnings }) => warnings)).toEqual([['doubtfulLabel'], []]);
+  });
+
+  test('flags no footer that every page repeats', () => {
+    const questions = readQuestions('1. Why?', 'Page 1 of 2', '2. How?', 'Page 2 of 2');
+
+    expect(questions.map(({ warnings }) => warnings)).toEqual([[], []]);
   });
 
   test('reads numbers that have no full stop', () => {
@@ -77,7 +96,60 @@ describe('text from a PDF', () => {
   });
 });
 
+describe('content that resembles a label', () => {
+  test('keeps the quantities that start word problems', () => {
+    const stems = ['2 पेन का मूल्य क्या है?', '3 किलो आम का मूल्य क्या है?', '4 दिन में कितने घंटे हैं?'];
+
+    expect(listStems(splitLines(stems.join('\n\n')))).toEqual(stems);
+  });
+
+  test.each([
+    [1, 2, 3],
+    [2, 3, 4],
+  ])('flags the numbers %d, %d and %d without full stops', (...numbers) => {
+    const questions = readQuestions(...numbers.map((number) => `${number} Kg of rice costs what?`));
+
+    expect(questions).toMatchObject(Array(3).fill({ warnings: ['doubtfulLabel'] }));
+  });
+
+  test('keeps consecutive decimals', () => {
+    const [{ stem }] = readQuestions('1. Convert to millilitres:', '1.5 Litres', '1.6 Litres');
+
+    expect(stem).toMatch(/1\.5 Litres\s1\.6 Litres/);
+  });
+
+  test('keeps the symbols of quantities in a part', () => {
+    const stem = "Relate Planck's constant (h) to the speed of light (c) and energy.";
+
+    const [{ question }] = readQuestions('1. Do as directed.', `(a) ${stem}`, '(b) Define work.');
+
+    expect(getPlainText(question.parts[0].stem)).toBe(stem);
+  });
+
+  test('keeps the letters that name people', () => {
+    const lines = ['A is tall.', 'B is short.', 'C has a hat.', 'D can swim.'];
+
+    expect(listStems(splitLines('1. Who is it?', ...lines))[0]).toContain(lines.join('\n'));
+  });
+
+  test.each(['- (a + b) + c', '- x - y'])('keeps the minus sign of %j', (expression) => {
+    expect(listStems(splitLines('1. Simplify:', expression))).toEqual([`Simplify:\n${expression}`]);
+  });
+
+  test.each(['Neither (1) nor (2)', 'Only (1)'])('reads no marks in the option %j', (option) => {
+    const [{ options }] = readQuestions('Q1. Which?', '(1) x', '(2) y', '(3) z', `(4) ${option}`);
+
+    expect(options[3]).toBe(option);
+  });
+});
+
 describe('text from a scan', () => {
+  test('flags a repaired option letter', () => {
+    expect(readQuestions('1. Which?', '(a) w (6) x (c) y (d) z')[0].warnings).toEqual([
+      'doubtfulLabel',
+    ]);
+  });
+
   test.each([
     '{a) w (b) x (c) y (d} z',
     '(a) w (6) x (c) y (d) z',

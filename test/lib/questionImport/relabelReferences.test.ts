@@ -18,6 +18,24 @@ test.each([
     'Both (1) and (2)',
   ],
   ['1. Which?\n(A) x\n(B) y\n(C) Both (A) and (R) are true', 'Both (A) and (R) are true'],
-])('leaves the reference to statements in %j', (text, expected) => {
+  [
+    'Q1. Which parts of the figure are roots?\n(1) None\n(2) (1) and (3)\n(3) (1) and (2)',
+    '(1) and (2)',
+  ],
+  [
+    'Q1. Statement 1: Ice floats. Statement 2: Oil sinks.\n(1) None\n(2) One\n(3) Both (1) and (2)',
+    'Both (1) and (2)',
+  ],
+  ['Q1. Which equals 2?\n(1) 3\n(2) 5\n(3) (1)(2)', '(1)(2)'],
+])('leaves the labels that name no option in %j', (text, expected) => {
   expect(relabelThirdOption(text, 'lowerAlpha')).toBe(expected);
+});
+
+test.each([
+  ['upperAlpha', ['relabeledReference']],
+  ['decimal', []],
+] as const)('with %s labels, a reference to (1) and (2) has the warnings %j', (style, expected) => {
+  const entries = splitLines('Q1. Which?', '(1) x', '(2) y', '(3) Both (1) and (2)', '(4) None');
+
+  expect(summarizeQuestions(relabelReferences(entries, style))[0].warnings).toEqual(expected);
 });

@@ -172,6 +172,23 @@ test('deletes a paper that was created from text with one Undo', async () => {
 });
 
 describe('in the bank', () => {
+  test("gives a reference to other options the bank's labels", async () => {
+    const app = await openInBank();
+    await pasteText(app, 'Q1. Which?\n(1) Iron\n(2) Zinc\n(3) Both (1) and (2)\n(4) None');
+
+    await pressControl('Add 1 question');
+
+    expect(await screen.findByText('Both (A) and (B)')).toBeOnTheScreen();
+  });
+
+  test('names a footer that it left out on the card above it', async () => {
+    const app = await openInBank();
+
+    await pasteText(app, '1. Write the full form of:\nP.T.O.');
+
+    expect(await screen.findByText(/“P\.T\.O\.” was read as a label/)).toBeOnTheScreen();
+  });
+
   test('merges two questions and splits them again', async () => {
     const app = await openInBank();
     await pasteText(app, TWO_QUESTIONS);
