@@ -45,9 +45,13 @@ export const scenarios: ScreenshotScenarios = {
     await captureScreenshot('question-true-false');
     await tapRadio(page, 'Match');
     await getField(page, 'Question').fill('Match each quantity with its unit.');
-    await typeInField(page, 'Item 1', 'Force\nWork\nPower\nCharge\nnewton\njoule\nwatt\ncoulomb\n');
+    await typeInField(
+      page,
+      'Item (a)',
+      'Force\nWork\nPower\nCharge\nnewton\njoule\nwatt\ncoulomb\n',
+    );
     await captureScreenshot('question-match');
-    await tapButton(page, 'Match for item 2: B');
+    await tapButton(page, 'Match for item (b): (ii)');
     await captureScreenshot('question-match-picker');
   },
   parts: async (page, captureScreenshot) => {

@@ -20,7 +20,7 @@ import {
   listQuestionFields,
   type QuestionField,
 } from '@/lib/editor/question/questionFields';
-import type { Question } from '@/lib/paper/question';
+import { flattenQuestion, type Question } from '@/lib/paper/question';
 import {
   findQuestion,
   getFirstLeaf,
@@ -62,6 +62,9 @@ export function useQuestionDraft(
   const [selectedQuestionId, selectQuestion] = useState(draft.id);
   const [focusTarget, setFocusTarget] = useState(() => getInitialFocus(initialQuestion));
   const undoToastRef = useRef<Toast | null>(null);
+  const [fixedMarksIds] = useState(
+    () => new Set(flattenQuestion(initialQuestion).map(({ id }) => id)),
+  );
 
   // Undo restores the whole draft, so it is withdrawn before it could discard a later edit.
   const withdrawUndo = useStableCallback(() => {
@@ -103,11 +106,13 @@ export function useQuestionDraft(
 
   function applyEdit(edit: QuestionEdit): void {
     const previousDraft = draftStore.getState();
-    const editedDraft = editDraft(previousDraft, edit, { ...environment, generateId });
+    if (edit.type === 'setSettings' && 'marks' in edit.settings) fixedMarksIds.add(edit.questionId);
+    const context = { ...environment, generateId, fixedMarksIds };
+    const editedDraft = editDraft(previousDraft, edit, context);
     commitDraft(editedDraft);
     setFocusTarget(findFocusTarget(previousDraft, edit, editedDraft));
 
-    const undoMessage = describeRemovedContent(previousDraft, edit);
+    const undoMessage = describeRemovedContent(previousDraft, edit, environment.labelLanguage);
     if (undoMessage === null) return;
     showUndoToast(undoMessage, () => commitDraft(previousDraft));
     undoToastRef.current = useToastStore.getState().toast;

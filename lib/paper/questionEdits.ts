@@ -5,7 +5,7 @@ import { createRichText } from '@/lib/richText/builders';
 import { isRichTextEmpty } from '@/lib/richText/traversal';
 
 import { calculateQuestionMarks } from './marks';
-import { replaceParts } from './partMarks';
+import { replaceParts, type FixedMarksIds } from './partMarks';
 import {
   createEmptyQuestion,
   flattenQuestion,
@@ -127,13 +127,16 @@ function splitQuestion(
 }
 
 /** The first part takes over the type, marks, options and key; the stem stays as the lead-in. */
-export function addPart(question: Question, generateId: GenerateId): Question {
+export function addPart(
+  question: Question,
+  generateId: GenerateId,
+  fixedMarksIds?: FixedMarksIds,
+): Question {
   const lastPart = question.parts.at(-1);
-  if (lastPart)
-    return replaceParts(question, [
-      ...question.parts,
-      createFollowingQuestion(lastPart, generateId),
-    ]);
+  if (lastPart) {
+    const parts = [...question.parts, createFollowingQuestion(lastPart, generateId)];
+    return replaceParts(question, parts, fixedMarksIds);
+  }
   const { group, child } = splitQuestion(question, generateId);
   return { ...group, stem: question.stem, parts: [{ ...child, stem: createRichText() }] };
 }
@@ -173,22 +176,27 @@ function removeAlternative(group: Question, alternative: Question): Question {
 }
 
 /** Removing a part that has no text reverses `addPart`. */
-function removePart(group: Question, part: Question): Question {
+function removePart(group: Question, part: Question, fixedMarksIds?: FixedMarksIds): Question {
   const parts = group.parts.filter((other) => other !== part);
   const isUnused = isRichTextEmpty(part.stem) && !isQuestionGroup(part);
-  if (parts.length > 0) return isUnused ? replaceParts(group, parts) : { ...group, parts };
+  if (parts.length > 0)
+    return isUnused ? replaceParts(group, parts, fixedMarksIds) : { ...group, parts };
   return isUnused
     ? { ...part, ...pickIdentity(group), stem: group.stem }
     : { ...group, parts, attemptCount: null };
 }
 
-export function removeChildQuestion(root: Question, questionId: string): Question {
+export function removeChildQuestion(
+  root: Question,
+  questionId: string,
+  fixedMarksIds?: FixedMarksIds,
+): Question {
   return mapQuestions(root, (parent) => {
     const child = getChildQuestions(parent).find(({ id }) => id === questionId);
     if (!child) return parent;
     return parent.alternatives.length > 0
       ? removeAlternative(parent, child)
-      : removePart(parent, child);
+      : removePart(parent, child, fixedMarksIds);
   });
 }
 

@@ -1,7 +1,13 @@
 import { i18n } from '@/lib/i18n';
 
 import { calculateQuestionMarks, formatMarks } from './marks';
-import { calculateQuestionNumbers, getSectionQuestions, type Paper, type Section } from './paper';
+import {
+  calculateQuestionNumbers,
+  getSectionQuestions,
+  type LabelLanguage,
+  type Paper,
+  type Section,
+} from './paper';
 import { formatPartLabel } from './print/itemLabels';
 import type { Question } from './question';
 import { getSectionName } from './screenLabels';
@@ -41,15 +47,24 @@ export function describeOwnWarnings({ alternatives, parts, attemptCount }: Quest
 }
 
 /** Includes the warnings of nested parts, each prefixed with its label. */
-export function describeQuestionWarnings(question: Question, partLabels: string[] = []): string[] {
+export function describeQuestionWarnings(
+  question: Question,
+  language: LabelLanguage,
+  partLabels: string[] = [],
+): string[] {
   const label = partLabels.join('');
   return [
     ...describeOwnWarnings(question).map((warning) =>
       label ? i18n.t('papers:warnings.inPart', { label, warning }) : warning,
     ),
-    ...question.alternatives.flatMap((choice) => describeQuestionWarnings(choice, partLabels)),
+    ...question.alternatives.flatMap((choice) =>
+      describeQuestionWarnings(choice, language, partLabels),
+    ),
     ...question.parts.flatMap((part, index) =>
-      describeQuestionWarnings(part, [...partLabels, formatPartLabel(index, partLabels.length)]),
+      describeQuestionWarnings(part, language, [
+        ...partLabels,
+        formatPartLabel(index, partLabels.length, language),
+      ]),
     ),
   ];
 }
@@ -64,7 +79,7 @@ export function describeStructureWarnings(paper: Paper): string[] {
         i18n.t('papers:warnings.inSection', { name, warning }),
       ),
       ...getSectionQuestions(section).flatMap((question) =>
-        describeQuestionWarnings(question).map((warning) =>
+        describeQuestionWarnings(question, paper.layout.labelLanguage).map((warning) =>
           i18n.t('papers:warnings.inQuestion', {
             name,
             number: numbersById.get(question.id),

@@ -1,6 +1,6 @@
 import { devices, expect, test } from '@playwright/test';
 
-import { tapButton } from '@/dev/browser/appPage';
+import { findControl, tapButton } from '@/dev/browser/appPage';
 import {
   getField,
   openQuestionForm,
@@ -8,6 +8,7 @@ import {
   typeInField,
   waitForEmbeddedNodes,
 } from '@/dev/browser/questionForm';
+import { scaleFonts, setFontScale } from '@/dev/browser/scaleFonts';
 
 test('continues typing after an inserted equation without another tap', async ({ page }) => {
   await openQuestionForm(page);
@@ -93,5 +94,48 @@ test.describe('Enter on Android', () => {
       'Assertion (A): 2 is prime.',
       'Reason (R): It has two factors.',
     ]);
+  });
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  test('fits every toolbar button at a large font size', async ({ page }) => {
+    await setFontScale(page, 1.3);
+    await openQuestionForm(page);
+
+    await scaleFonts(page, 1.3);
+
+    for (const name of ['Maths', 'Undo'])
+      await expect(findControl(page, 'button', name)).toBeInViewport({ ratio: 1 });
+  });
+
+  test('scrolls a wide table instead of breaking its words', async ({ page }) => {
+    await openQuestionForm(page);
+    await getField(page, 'Question').tap();
+    for (const name of ['Format', 'Table']) await tapButton(page, name);
+    const table = getField(page, 'Question').locator('table');
+    await table.waitFor();
+
+    for (const word of ['Photosynthesis', 'Electromagnetism', 'Thermodynamics']) {
+      await page.keyboard.type(word);
+      await page.keyboard.press('Tab');
+    }
+
+    expect(await table.evaluate((element) => element.scrollWidth > element.clientWidth)).toBe(true);
+  });
+
+  test('puts a tall diagram on its own line under the text', async ({ page }) => {
+    await openQuestionForm(page);
+    await typeInField(page, 'Question', 'x?');
+
+    for (const name of ['Diagram', 'Templates', 'Right triangle', 'Save', 'Insert'])
+      await tapButton(page, name);
+
+    const diagram = page.getByRole('button', { name: 'Edit diagram' });
+    await diagram.locator('img').waitFor();
+    const diagramBox = (await diagram.boundingBox())!;
+    const paragraphBox = (await getField(page, 'Question').locator('p').boundingBox())!;
+    expect(diagramBox.y - paragraphBox.y).toBeGreaterThan(20);
   });
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RichTextView } from '@/components/domain/richText/RichTextView';
 import { AppText } from '@/components/ui/AppText';
 import { palette, serifFontFamilies, space } from '@/constants/tokens';
+import type { LabelLanguage } from '@/lib/paper/paper';
 import { formatPartLabel } from '@/lib/paper/print/itemLabels';
 import { isQuestionGroup, type Question } from '@/lib/paper/question';
 import { isRichTextEmpty } from '@/lib/richText/traversal';
@@ -14,12 +15,17 @@ const PART_LINE_COUNT = 2;
 
 export interface QuestionExcerptProps {
   question: Question;
+  labelLanguage?: LabelLanguage;
   /** The number of parts that enclose `question`. */
   partDepth?: number;
 }
 
 /** The first lines of a question and of each of its parts and alternatives. */
-export function QuestionExcerpt({ question, partDepth = 0 }: QuestionExcerptProps): ReactNode {
+export function QuestionExcerpt({
+  question,
+  labelLanguage,
+  partDepth = 0,
+}: QuestionExcerptProps): ReactNode {
   const { t } = useTranslation('papers');
   const hasStem = !isRichTextEmpty(question.stem);
 
@@ -49,16 +55,24 @@ export function QuestionExcerpt({ question, partDepth = 0 }: QuestionExcerptProp
               <View style={styles.dividerLine} />
             </View>
           )}
-          <QuestionExcerpt question={alternative} partDepth={partDepth} />
+          <QuestionExcerpt
+            question={alternative}
+            labelLanguage={labelLanguage}
+            partDepth={partDepth}
+          />
         </Fragment>
       ))}
       {question.parts.map((part, index) => (
         <View key={part.id} style={styles.part}>
           <AppText size="large" color={palette.muted} style={styles.partLabel}>
-            {formatPartLabel(index, partDepth)}
+            {formatPartLabel(index, partDepth, labelLanguage)}
           </AppText>
           <View style={styles.partContent}>
-            <QuestionExcerpt question={part} partDepth={partDepth + 1} />
+            <QuestionExcerpt
+              question={part}
+              labelLanguage={labelLanguage}
+              partDepth={partDepth + 1}
+            />
           </View>
         </View>
       ))}

@@ -10,11 +10,11 @@ import { Icon } from '@/components/ui/Icon';
 import { useTone } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, space } from '@/constants/tokens';
-import { formatMatchLetter } from '@/lib/editor/question/answerRows';
-import type { Question } from '@/lib/paper/question';
+import type { OutlineNode } from '@/lib/editor/question/questionOutline';
+import { formatLetterLabel, formatRomanLabel } from '@/lib/paper/print/itemLabels';
 
 export interface MatchPickerProps {
-  question: Question;
+  node: OutlineNode;
   leftId: string;
   /** Called after `onClose`, with `null` for no match. */
   onSelect: (rightId: string | null) => void;
@@ -22,10 +22,12 @@ export interface MatchPickerProps {
 }
 
 /** Chooses the right item that a left item of a match question goes with. */
-export function MatchPicker({ question, leftId, onSelect, onClose }: MatchPickerProps): ReactNode {
+export function MatchPicker({ node, leftId, onSelect, onClose }: MatchPickerProps): ReactNode {
   const { t } = useTranslation('editor');
   const { accent } = useTone();
-  const number = question.matchLeftItems.findIndex(({ id }) => id === leftId) + 1;
+  const { question, labelLanguage } = node;
+  const leftIndex = question.matchLeftItems.findIndex(({ id }) => id === leftId);
+  const label = formatLetterLabel(leftIndex, labelLanguage);
   const selectedId = question.matchKey[leftId];
 
   function selectItem(rightId: string | null): void {
@@ -43,7 +45,7 @@ export function MatchPicker({ question, leftId, onSelect, onClose }: MatchPicker
   );
 
   return (
-    <BottomSheet title={t('match.pickerTitle', { number })} footer={footer} onClose={onClose}>
+    <BottomSheet title={t('match.pickerTitle', { label })} footer={footer} onClose={onClose}>
       <View role="radiogroup">
         {question.matchRightItems.map(({ id, content }, index) => (
           <Touchable
@@ -53,8 +55,8 @@ export function MatchPicker({ question, leftId, onSelect, onClose }: MatchPicker
             onPress={() => selectItem(id)}
             style={styles.row}
           >
-            <AppText size="large" weight="medium" color={accent}>
-              {formatMatchLetter(index)}
+            <AppText size="large" weight="medium" color={accent} style={styles.label}>
+              {formatRomanLabel(index)}
             </AppText>
             <View style={styles.content}>
               <RichTextView richText={content} numberOfLines={2} />
@@ -74,5 +76,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.lg,
   },
+  label: { minWidth: space.xxl },
   content: { flex: 1, paddingVertical: space.sm },
 });

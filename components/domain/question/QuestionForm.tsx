@@ -99,9 +99,9 @@ export function QuestionForm(props: QuestionFormProps): ReactNode {
     editor.applyEdit({ type: 'setSettings', questionId: activeQuestionId, settings: { marks } }),
   );
 
-  const rowContext = { errors, optionLabelStyle, activeQuestionId };
+  const rowContext = { errors, optionLabelStyle, labelLanguage, activeQuestionId };
   const rows = buildQuestionRows(draft, rowContext, bank);
-  const activeNode = findOutlineNode(draft, activeQuestionId);
+  const activeNode = findOutlineNode(draft, activeQuestionId, labelLanguage);
   const footer = (
     <EditorFooter>
       <EditorToolbar session={session} maxImageWidthPt={maxImageWidthPt} />
@@ -147,6 +147,7 @@ export function QuestionForm(props: QuestionFormProps): ReactNode {
         <QuestionSheetView
           sheet={sheet}
           draft={draft}
+          labelLanguage={labelLanguage}
           isInPaper={layout !== undefined}
           bankFields={bank.fields}
           onAction={runAction}

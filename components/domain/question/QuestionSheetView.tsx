@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import type { QuestionAction, QuestionSheet } from '@/lib/editor/question/questionActions';
 import { findOutlineNode } from '@/lib/editor/question/questionOutline';
+import type { LabelLanguage } from '@/lib/paper/paper';
 import { QUESTION_TYPES, type Question } from '@/lib/paper/question';
 
 import { MatchPicker } from './MatchPicker';
@@ -13,6 +14,7 @@ import { QuestionSettingsSheet } from './QuestionSettingsSheet';
 export interface QuestionSheetViewProps {
   sheet: QuestionSheet;
   draft: Question;
+  labelLanguage: LabelLanguage;
   isInPaper: boolean;
   /** Shown in the settings of the whole question, not in those of its parts. */
   bankFields: ReactNode;
@@ -24,6 +26,7 @@ export interface QuestionSheetViewProps {
 export function QuestionSheetView({
   sheet,
   draft,
+  labelLanguage,
   isInPaper,
   bankFields,
   onAction,
@@ -31,7 +34,7 @@ export function QuestionSheetView({
 }: QuestionSheetViewProps): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
   const { questionId } = sheet;
-  const node = findOutlineNode(draft, questionId);
+  const node = findOutlineNode(draft, questionId, labelLanguage);
   const isRoot = questionId === draft.id;
 
   switch (sheet.name) {
@@ -63,7 +66,7 @@ export function QuestionSheetView({
     case 'match':
       return (
         <MatchPicker
-          question={node.question}
+          node={node}
           leftId={sheet.leftId}
           onSelect={(rightId) =>
             onAction({ type: 'setMatch', questionId, leftId: sheet.leftId, rightId })

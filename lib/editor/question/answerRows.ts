@@ -1,6 +1,8 @@
 /** The rows that each question type adds below its stem. */
 
 import type { FieldRow, FormControl, FormRow } from '@/lib/editor/formLayout';
+import type { LabelLanguage } from '@/lib/paper/paper';
+import { formatLetterLabel, formatRomanLabel } from '@/lib/paper/print/itemLabels';
 import type { QuestionOption } from '@/lib/paper/question';
 import {
   MIN_ITEM_COUNT,
@@ -23,6 +25,7 @@ export type QuestionRow = FormRow<QuestionAction>;
 export interface RowContext {
   errors: QuestionError[];
   optionLabelStyle: NumberStyle;
+  labelLanguage: LabelLanguage;
   activeQuestionId: string;
 }
 
@@ -40,10 +43,6 @@ export function hasError(
   { errors }: Pick<RowContext, 'errors'>,
 ): boolean {
   return errors.some((error) => error.questionId === question.id && error.code === code);
-}
-
-export function formatMatchLetter(rightIndex: number): string {
-  return formatListNumber(rightIndex + 1, 'upperAlpha');
 }
 
 function buildErrorRows(
@@ -116,25 +115,25 @@ function buildMcqRows(node: OutlineNode, context: RowContext): QuestionRow[] {
 
 function buildMatchLeftRow(node: OutlineNode, item: QuestionOption, index: number): QuestionRow {
   const { id: questionId, matchRightItems, matchKey } = node.question;
-  const number = index + 1;
+  const label = formatLetterLabel(index, node.labelLanguage);
   const rightIndex = matchRightItems.findIndex(({ id }) => id === matchKey[item.id]);
-  const letter = rightIndex < 0 ? t('match.unmatched') : formatMatchLetter(rightIndex);
+  const matchLabel = rightIndex < 0 ? t('match.unmatched') : formatRomanLabel(rightIndex);
   return {
-    ...buildItemRow(node, 'matchLeftItems', item, t('match.leftItem', { number })),
-    marker: String(number),
+    ...buildItemRow(node, 'matchLeftItems', item, t('match.leftItem', { label })),
+    marker: label,
     picker: {
-      text: letter,
-      label: qualifyLabel(node, t('match.picker', { number, letter })),
+      text: matchLabel,
+      label: qualifyLabel(node, t('match.picker', { label, matchLabel })),
       action: { type: 'openSheet', sheet: { name: 'match', questionId, leftId: item.id } },
     },
   };
 }
 
 function buildMatchRightRow(node: OutlineNode, item: QuestionOption, index: number): QuestionRow {
-  const letter = formatMatchLetter(index);
+  const label = formatRomanLabel(index);
   return {
-    ...buildItemRow(node, 'matchRightItems', item, t('match.rightItem', { letter })),
-    marker: letter,
+    ...buildItemRow(node, 'matchRightItems', item, t('match.rightItem', { label })),
+    marker: label,
   };
 }
 

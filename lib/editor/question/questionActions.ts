@@ -2,6 +2,7 @@ import type { GenerateId } from '@/lib/common/ids';
 import type { FocusTarget } from '@/lib/editor/bridge';
 import { i18n } from '@/lib/i18n';
 import type { LabelLanguage } from '@/lib/paper/paper';
+import type { FixedMarksIds } from '@/lib/paper/partMarks';
 import { getFilledOptions, type Question, type QuestionType } from '@/lib/paper/question';
 import {
   addAlternative,
@@ -71,12 +72,13 @@ export interface QuestionEnvironment {
 
 interface EditContext extends QuestionEnvironment {
   generateId: GenerateId;
+  fixedMarksIds?: FixedMarksIds;
 }
 
 function applyEdit(
   root: Question,
   edit: QuestionEdit,
-  { labelLanguage, writtenSpaceStyle = 'none', generateId }: EditContext,
+  { labelLanguage, writtenSpaceStyle = 'none', generateId, fixedMarksIds }: EditContext,
 ): Question {
   const updateTarget = (updater: (question: Question) => Question): Question =>
     updateQuestion(root, edit.questionId, updater);
@@ -99,13 +101,13 @@ function applyEdit(
     case 'applyAssertionReason':
       return updateTarget((question) => applyAssertionReason(question, labelLanguage, generateId));
     case 'addPart':
-      return updateTarget((question) => addPart(question, generateId));
+      return updateTarget((question) => addPart(question, generateId, fixedMarksIds));
     case 'addAlternative':
       return addAlternative(root, edit.questionId, generateId);
     case 'moveQuestion':
       return moveChildQuestion(root, edit.questionId, edit.step);
     case 'removeQuestion':
-      return removeChildQuestion(root, edit.questionId);
+      return removeChildQuestion(root, edit.questionId, fixedMarksIds);
   }
 }
 
@@ -135,8 +137,12 @@ export function findFocusTarget(
 }
 
 /** The message of the Undo toast when `edit` would remove typed content from `draft`. */
-export function describeRemovedContent(draft: Question, edit: QuestionEdit): string | null {
-  const { question, path } = findOutlineNode(draft, edit.questionId);
+export function describeRemovedContent(
+  draft: Question,
+  edit: QuestionEdit,
+  labelLanguage: LabelLanguage,
+): string | null {
+  const { question, path } = findOutlineNode(draft, edit.questionId, labelLanguage);
   const removesContent =
     (edit.type === 'removeItem' &&
       getFilledOptions(question[edit.listName]).some(({ id }) => id === edit.itemId)) ||

@@ -1,3 +1,4 @@
+import type { LabelLanguage } from '@/lib/paper/paper';
 import { formatPartLabel } from '@/lib/paper/print/itemLabels';
 import { getChildQuestions, type Question } from '@/lib/paper/question';
 import { MAX_PART_DEPTH } from '@/lib/paper/questionEdits';
@@ -13,6 +14,7 @@ export interface OutlineNode {
   path: string;
   /** 1 inside a part and 2 inside a sub-part. */
   partDepth: number;
+  labelLanguage: LabelLanguage;
   isFirst: boolean;
   isLast: boolean;
 }
@@ -22,21 +24,31 @@ export function qualifyLabel({ path }: OutlineNode, label: string): string {
   return path ? `${path}, ${label}` : label;
 }
 
-export function createRootNode(question: Question): OutlineNode {
-  return { question, title: '', path: '', partDepth: 0, isFirst: true, isLast: true };
+export function createRootNode(question: Question, labelLanguage: LabelLanguage): OutlineNode {
+  return {
+    question,
+    title: '',
+    path: '',
+    partDepth: 0,
+    labelLanguage,
+    isFirst: true,
+    isLast: true,
+  };
 }
 
 export function listChildNodes(parent: OutlineNode): OutlineNode[] {
+  const { partDepth, labelLanguage } = parent;
   const isAlternative = parent.question.alternatives.length > 0;
   return getChildQuestions(parent.question).map((question, index, siblings) => {
     const title = isAlternative
       ? t('structure.alternativeTitle', { number: index + 1 })
-      : t('structure.partTitle', { label: formatPartLabel(index, parent.partDepth) });
+      : t('structure.partTitle', { label: formatPartLabel(index, partDepth, labelLanguage) });
     return {
       question,
       title,
       path: qualifyLabel(parent, title),
-      partDepth: parent.partDepth + (isAlternative ? 0 : 1),
+      partDepth: partDepth + (isAlternative ? 0 : 1),
+      labelLanguage,
       isFirst: index === 0,
       isLast: index === siblings.length - 1,
     };
@@ -48,8 +60,12 @@ function flattenNode(node: OutlineNode): OutlineNode[] {
 }
 
 /** Falls back to the root when `questionId` has been removed. */
-export function findOutlineNode(root: Question, questionId: string): OutlineNode {
-  const rootNode = createRootNode(root);
+export function findOutlineNode(
+  root: Question,
+  questionId: string,
+  labelLanguage: LabelLanguage,
+): OutlineNode {
+  const rootNode = createRootNode(root, labelLanguage);
   return flattenNode(rootNode).find(({ question }) => question.id === questionId) ?? rootNode;
 }
 

@@ -126,7 +126,7 @@ function createAlternativeControls(node: OutlineNode): FormControl<QuestionActio
     createControl(node, text, { type: 'addAlternative', questionId });
   const lastPart = parts.at(-1);
   if (!lastPart) return [createAlternativeControl(t('structure.addAlternative'), id)];
-  const label = formatPartLabel(parts.length - 1, 0);
+  const label = formatPartLabel(parts.length - 1, 0, node.labelLanguage);
   return [
     createAlternativeControl(t('structure.addPartAlternative', { label }), lastPart.id),
     createAlternativeControl(t('structure.addQuestionAlternative'), id),
@@ -155,7 +155,7 @@ export function buildQuestionRows(
   context: RowContext,
   { summary = '', isSaving }: BankRowOptions = {},
 ): QuestionRow[] {
-  const node = createRootNode(draft);
+  const node = createRootNode(draft, context.labelLanguage);
   return [
     ...(isQuestionGroup(draft) ? [] : [buildTypeRow(draft)]),
     ...buildContentRows(node, context),

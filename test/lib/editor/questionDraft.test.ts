@@ -47,6 +47,7 @@ test('lays out exactly the fields of any draft, in order', () => {
     fc.property(arbitraryDraft, (draft) => {
       const rows = buildQuestionRows(draft, {
         errors: [],
+        labelLanguage: 'en',
         optionLabelStyle: 'upperAlpha',
         activeQuestionId: draft.id,
       });

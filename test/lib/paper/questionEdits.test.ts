@@ -25,6 +25,7 @@ test.each([
   [4, [2, 2]],
   [4, [1, 1, 2]],
   [5, [2, 3]],
+  [2.5, [1, 1.5]],
   [2, [1, 1, 1]],
   [0.5, [0.5, 0.5]],
 ])('a question of %d marks gives its new parts %j', (marks, expected) => {

@@ -35,13 +35,13 @@ test('compares alternatives by the sum of their parts', () => {
     createQuestion({ parts: createQuestionsWorth(1, 2) }),
   ];
 
-  expect(describeQuestionWarnings(createQuestion({ alternatives }))).toEqual([]);
+  expect(describeQuestionWarnings(createQuestion({ alternatives }), 'en')).toEqual([]);
 });
 
 test('flags "any 3" of 2 parts', () => {
   const question = createQuestion({ attemptCount: 3, parts: createQuestionsWorth(1, 1) });
 
-  expect(describeQuestionWarnings(question)).toEqual([
+  expect(describeQuestionWarnings(question, 'en')).toEqual([
     '“Attempt any 3”, but there are only 2 parts.',
   ]);
 });

@@ -9,7 +9,7 @@ import type { DraggableRowProps } from '@/components/ui/DragList';
 import { Tag } from '@/components/ui/Tag';
 import { palette, tones } from '@/constants/tokens';
 import type { PaperEditor } from '@/hooks/papers/usePaperEditor';
-import type { SectionItem } from '@/lib/paper/paper';
+import type { LabelLanguage, SectionItem } from '@/lib/paper/paper';
 import { formatItemName } from '@/lib/paper/screenLabels';
 import { describeQuestionWarnings } from '@/lib/paper/structureWarnings';
 
@@ -22,12 +22,14 @@ export interface ItemRowProps
   item: SectionItem;
   /** `null` for a directions block. */
   questionNumber: number | null;
+  labelLanguage: LabelLanguage;
 }
 
 /** A question or a directions block in the paper editor. */
 export const ItemRow = memo(function ItemRow({
   item,
   questionNumber,
+  labelLanguage,
   editItem,
   openSheet,
   ...dragProps
@@ -57,8 +59,12 @@ export const ItemRow = memo(function ItemRow({
     </AppText>
   );
   return (
-    <OutlineRowFrame {...frameProps} marker={marker} warnings={describeQuestionWarnings(item)}>
-      <QuestionExcerpt question={item} />
+    <OutlineRowFrame
+      {...frameProps}
+      marker={marker}
+      warnings={describeQuestionWarnings(item, labelLanguage)}
+    >
+      <QuestionExcerpt question={item} labelLanguage={labelLanguage} />
       <QuestionDetails question={item}>
         {item.hasPageBreakBefore && <Tag tone="neutral" label={t('question.pageBreak')} />}
       </QuestionDetails>

@@ -34,6 +34,7 @@ export const PaperOutline = memo(function PaperOutline({
   const { t } = useTranslation('papers');
   const { generateId } = useServices();
   const { id: paperId, sections } = paper;
+  const { labelLanguage } = paper.layout;
   const rows = useMemo(() => buildOutlineRows(sections), [sections]);
 
   const renderRow = useCallback(
@@ -51,13 +52,14 @@ export const PaperOutline = memo(function PaperOutline({
               {...dragProps}
               item={row.item}
               questionNumber={row.questionNumber}
+              labelLanguage={labelLanguage}
               editItem={editItem}
               openSheet={openSheet}
             />
           );
       }
     },
-    [paperId, editItem, openSheet],
+    [paperId, labelLanguage, editItem, openSheet],
   );
 
   function moveRow(fromIndex: number, toIndex: number): void {

@@ -81,13 +81,13 @@ test('inserts a blank in the stem while the answer has the caret', async () => {
 
 test('matches the items of each row until another match is picked', async () => {
   const { readSavedQuestions } = await renderQuestion(createQuestion({ type: 'match' }));
-  await enterText('Item 1', 'Force');
-  await enterText('Item 2', 'Work');
-  await enterText('Match A', 'newton');
-  await enterText('Match B', 'watt');
-  await enterText('Match C', 'joule');
+  await enterText('Item (a)', 'Force');
+  await enterText('Item (b)', 'Work');
+  await enterText('Match (i)', 'newton');
+  await enterText('Match (ii)', 'watt');
+  await enterText('Match (iii)', 'joule');
 
-  await pressControl('Match for item 2: B');
+  await pressControl('Match for item (b): (ii)');
   await pressControl(/joule/, 'radio');
 
   const [{ matchLeftItems, matchRightItems, matchKey }] = await readSavedQuestions();
