@@ -1,4 +1,5 @@
 import { openApp, tapButton } from '@/dev/browser/appPage';
+import { runWithDatabasePaused } from '@/dev/browser/databaseWorker';
 import { tapRadio, typeInField } from '@/dev/browser/questionForm';
 
 import type { ScreenshotScenarios } from './scenario';
@@ -88,6 +89,27 @@ export const scenarios: ScreenshotScenarios = {
     await tapButton(page, 'Back');
     await page.getByRole('searchbox').waitFor();
     await captureScreenshot('papers-long-title');
+  },
+
+  loading: async (page, captureScreenshot) => {
+    function captureLoading(screenName: string, openScreen: () => Promise<void>): Promise<void> {
+      return runWithDatabasePaused(page, async () => {
+        await openScreen();
+        await captureScreenshot(`${screenName}-loading`);
+      });
+    }
+    await openApp(page, { path: '/tools', seed: 'sample' });
+    const papersTab = page.getByRole('tab', { name: 'Papers' });
+    await papersTab.waitFor();
+    await captureLoading('papers', () => papersTab.tap());
+    await captureLoading('bank', () => tapButton(page, 'Question bank'));
+    await tapButton(page, 'Back');
+    const paperCard = page.getByRole('button', { name: /marks.*Class test/ }).first();
+    await paperCard.waitFor();
+    await captureLoading('paper', () => paperCard.tap());
+    const bankButton = page.getByRole('button', { name: /^From bank/ }).first();
+    await bankButton.waitFor();
+    await captureLoading('bank-picker', () => bankButton.tap());
   },
 
   damaged: async (page, captureScreenshot) => {

@@ -20,6 +20,7 @@ import { getUnsavedRecords } from '@/lib/storage/unsavedRecords';
 import type { Workspace } from '@/lib/storage/workspace';
 
 import { openPaper } from './paperNavigation';
+import { useUneditedPaperDiscard } from './useUneditedPaperDiscard';
 
 export interface PaperListActions {
   createPaper: (templateName: TemplateName) => void;
@@ -47,11 +48,13 @@ export function usePaperListActions(): PaperListActions {
   const workspace = useWorkspace();
   const { database, recordStore } = workspace;
   const deletePaper = useRecordDeletion(PAPER_RECORD, setPaperDeletedAt, t('list.deleted'));
+  const registerCreatedPaper = useUneditedPaperDiscard();
 
   const createAction = useAsyncAction(async (templateName: TemplateName) => {
     const lastPaper = await loadLastPaper(workspace);
     const paper = createPaperFromTemplate(templateName, lastPaper, generateId, getCurrentTime());
     recordStore.putRecord(PAPER_RECORD, paper);
+    registerCreatedPaper(paper);
     openPaper(paper.id);
   });
 

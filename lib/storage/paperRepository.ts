@@ -57,13 +57,17 @@ export async function listPaperSummaries(
   return mergeUnsavedPapers(summaries, unsavedPapers);
 }
 
-/** Checks the paper's JSON syntax inside SQLite. Only `readPaper` checks it against the schema. */
-export async function isPaperMalformed(reader: DatabaseReader, paperId: string): Promise<boolean> {
-  const row = await reader.getFirstAsync(
-    'SELECT id FROM papers WHERE id = ? AND NOT json_valid(content)',
-    [paperId],
+/** Returns those of `paperIds` whose JSON has a syntax error. Only `readPaper` checks the schema. */
+export async function listMalformedPaperIds(
+  reader: DatabaseReader,
+  paperIds: string[],
+): Promise<string[]> {
+  if (paperIds.length === 0) return [];
+  const rows = await reader.getAllAsync<{ id: string }>(
+    'SELECT id FROM papers WHERE id IN (SELECT value FROM json_each(?)) AND NOT json_valid(content)',
+    [JSON.stringify(paperIds)],
   );
-  return row !== null;
+  return rows.map(({ id }) => id);
 }
 
 /** Stores `copy` with the syllabus links of the paper `sourceId`. */
@@ -86,4 +90,11 @@ export async function setPaperDeletedAt(
   deletedAt: number | null,
 ): Promise<void> {
   await transaction.runAsync('UPDATE papers SET deleted_at = ? WHERE id = ?', [deletedAt, paperId]);
+}
+
+/** Removes the paper without listing it in Recently deleted, unless a syllabus item links to it. */
+export async function purgeUnlinkedPaper(transaction: Transaction, paperId: string): Promise<void> {
+  const nodeIds = await listLinkedNodeIds(transaction, { targetKind: 'paper', targetId: paperId });
+  if (nodeIds.length === 0)
+    await transaction.runAsync('DELETE FROM papers WHERE id = ?', [paperId]);
 }

@@ -9,6 +9,7 @@ import { NoResultsView } from '@/components/ui/NoResultsView';
 import { SearchField } from '@/components/ui/SearchField';
 import { useScrollReset } from '@/components/ui/useScrollReset';
 import { space } from '@/constants/tokens';
+import { useMalformedPapers } from '@/hooks/papers/useMalformedPapers';
 import { EXAM_TYPES } from '@/lib/paper/paper';
 import { EMPTY_PAPER_FILTER, filterPapers, type PaperSummary } from '@/lib/paper/paperSummary';
 
@@ -30,6 +31,7 @@ export const PaperList = memo(function PaperList({
   const [filter, setFilter] = useState(EMPTY_PAPER_FILTER);
   const matches = useMemo(() => filterPapers(summaries, filter), [summaries, filter]);
   const listRef = useScrollReset<PaperSummary>(filter);
+  const { malformedIds, setViewability } = useMalformedPapers(matches);
 
   return (
     <View style={styles.list}>
@@ -56,7 +58,14 @@ export const PaperList = memo(function PaperList({
           ref={listRef}
           data={matches}
           keyExtractor={(summary) => summary.id}
-          renderItem={({ item }) => <PaperCard summary={item} onOpenMenu={onOpenMenu} />}
+          renderItem={({ item }) => (
+            <PaperCard
+              summary={item}
+              isMalformed={malformedIds.includes(item.id)}
+              onOpenMenu={onOpenMenu}
+            />
+          )}
+          onViewableItemsChanged={setViewability}
         />
       )}
       {matches.length > 0 && <FloatingButton label={t('list.newPaper')} onPress={onCreate} />}

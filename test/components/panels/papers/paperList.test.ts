@@ -163,6 +163,38 @@ test('a section of the board pattern starts its first question with its marks', 
   expect(await screen.findByLabelText('Marks')).toHaveDisplayValue('3');
 });
 
+describe('after going back from a new paper', () => {
+  async function openNewPaper() {
+    const app = await renderApp();
+    await pressControl('Create');
+    await pressControl('Class test');
+    return app;
+  }
+
+  async function returnToList() {
+    await pressControl('Done');
+    await pressControl('Back');
+    await advanceTime(AUTOSAVE_DELAY_MS);
+  }
+
+  test('an unedited one is not stored', async () => {
+    const { database } = await openNewPaper();
+
+    await returnToList();
+
+    expect(await database.getAllAsync('SELECT id FROM papers', [])).toEqual([]);
+  });
+
+  test('one with only a class is listed', async () => {
+    await openNewPaper();
+    await enterText('Class', '7');
+
+    await returnToList();
+
+    expect(getRowNames()).toEqual(['Untitled paper']);
+  });
+});
+
 describe('with an unreadable paper', () => {
   beforeEach(() =>
     renderApp({
