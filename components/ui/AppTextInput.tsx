@@ -25,7 +25,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
       selectionHandleColor={accent}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
-      selection={isSelectingAll ? fullSelection : inputProps.selection}
+      selection={isSelectingAll && mustSelectText ? fullSelection : inputProps.selection}
       onFocus={(event) => {
         setIsSelectingAll(mustSelectText);
         inputProps.onFocus?.(event);

@@ -18,3 +18,9 @@ test.each(['selectionChange', 'changeText'])('releases the selection on %s', (ev
 
   expect(getInput().props.selection).toBeUndefined();
 });
+
+test('releases the selection when selectTextOnFocus is turned off', () => {
+  screen.rerender(<AppTextInput aria-label="Title" value="Unit test′" />);
+
+  expect(getInput().props.selection).toBeUndefined();
+});
