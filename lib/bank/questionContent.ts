@@ -1,45 +1,35 @@
 import { hashText } from '@/lib/common/hashText';
 import { copyQuestion } from '@/lib/paper/copies';
-import { formatBracketedLabel } from '@/lib/paper/print/itemLabels';
 import {
   getChildQuestions,
   getFilledOptions,
   isQuestionGroup,
   questionSchema,
   type Question,
+  type QuestionOption,
 } from '@/lib/paper/question';
-import { createInlineRichText } from '@/lib/richText/builders';
-import { findNodes, getPlainText, isRichTextEmpty } from '@/lib/richText/traversal';
+import { getPlainText, isRichTextEmpty } from '@/lib/richText/traversal';
 import type { RichText } from '@/lib/richText/types';
 
 import { detachQuestion, type BankEntry } from './bankEntry';
 
 /** The options, or the two match columns, that the type of a single question prints. */
-function listPrintedColumns(question: Question): RichText[][] {
+export function listPrintedColumns(question: Question): QuestionOption[][] {
   if (isQuestionGroup(question)) return [];
   const columns = [
     ...(question.type === 'mcq' ? [question.options] : []),
     ...(question.type === 'match' ? [question.matchLeftItems, question.matchRightItems] : []),
   ];
-  return columns.map((items) => getFilledOptions(items).map(({ content }) => content));
-}
-
-/** Joins the options or match items into one labelled paragraph; `null` when there are none. */
-export function joinOptions(question: Question): RichText | null {
-  const inlineNodes = listPrintedColumns(question).flatMap((items, columnIndex) =>
-    items.flatMap((content, index) => [
-      `${formatBracketedLabel(index, columnIndex === 0 ? 'upperAlpha' : 'lowerRoman')}\u00a0`,
-      ...findNodes(content, 'paragraph').flatMap(({ content: nodes = [] }) => [...nodes, '\u2003']),
-    ]),
-  );
-  return inlineNodes.length > 0 ? createInlineRichText(inlineNodes) : null;
+  return columns.map(getFilledOptions);
 }
 
 /** The stems, options and match items that a pupil sees, including those of parts and choices. */
 function listPrintedTexts(question: Question): RichText[] {
   return [
     question.stem,
-    ...listPrintedColumns(question).flat(),
+    ...listPrintedColumns(question)
+      .flat()
+      .map(({ content }) => content),
     ...getChildQuestions(question).flatMap(listPrintedTexts),
   ];
 }

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { QuestionDetails } from '@/components/domain/papers/QuestionDetails';
 import { QuestionExcerpt } from '@/components/domain/papers/QuestionExcerpt';
-import { RichTextView } from '@/components/domain/richText/RichTextView';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { Tag } from '@/components/ui/Tag';
-import { palette, space } from '@/constants/tokens';
+import { space } from '@/constants/tokens';
 import type { BankEntry } from '@/lib/bank/bankEntry';
-import { joinOptions } from '@/lib/bank/questionContent';
 import type { BankSearchRow } from '@/lib/storage/bankSearch';
+
+import { BankEntryOptions } from './BankEntryOptions';
 
 export interface BankEntryContentProps extends Pick<BankSearchRow, 'usedCount' | 'topicName'> {
   /** `null` when the entry is unreadable. */
@@ -30,15 +30,12 @@ export const BankEntryContent = memo(function BankEntryContent({
     return (
       <NoticeBanner tone="danger" icon="warning" message={t('damaged')} style={styles.banner} />
     );
-  const options = joinOptions(entry.question);
   const hasTags = isInPaper || topicName !== null || entry.tags.length > 0;
 
   return (
     <View style={styles.content}>
       <QuestionExcerpt question={entry.question} />
-      {options && (
-        <RichTextView richText={options} numberOfLines={2} size="body" color={palette.muted} />
-      )}
+      <BankEntryOptions question={entry.question} />
       <QuestionDetails
         question={entry.question}
         extraDetail={t('usedCount', { count: usedCount })}
