@@ -55,7 +55,7 @@ export function DragList<Row extends { id: string }>({
   const listRef = useRef<FlatList<KeyedRow<Row>>>(null);
   const valuesRef = useRef<DragValues>(null);
   useDragAutoscroll(listRef, valuesRef, draggedIndex !== null);
-  const scrollTowardsRow = useAddedRowScroll(listRef, rows, scrollsToAddedRows);
+  const { scrollTowardsRow, cancelScroll } = useAddedRowScroll(listRef, rows, scrollsToAddedRows);
   const keyedRows = useMemo(
     () => rows.map((row) => ({ row, key: `${row.id}:${dropCountsById[row.id] ?? 0}` })),
     [rows, dropCountsById],
@@ -67,6 +67,7 @@ export function DragList<Row extends { id: string }>({
   );
 
   function beginDrag(index: number): void {
+    cancelScroll();
     // The library keeps the translation of an earlier swipe that dragged no row.
     valuesRef.current?.touchTranslate.set(0);
     setDraggedIndex(index);
@@ -93,8 +94,9 @@ export function DragList<Row extends { id: string }>({
     if (from !== to) onDrop(from, to);
   }
 
-  /** A fast swipe on a handle can start to scroll first, and the library then never ends the drag. */
-  function cancelDrag(): void {
+  function beginSwipe(): void {
+    cancelScroll();
+    // A fast swipe on a handle can start to scroll first, and the library then never ends the drag.
     if (draggedIndex !== null) resetDrag(draggedIndex, draggedIndex);
   }
 
@@ -116,7 +118,7 @@ export function DragList<Row extends { id: string }>({
       }}
       onDragBegin={beginDrag}
       onDragEnd={endDrag}
-      onScrollBeginDrag={cancelDrag}
+      onScrollBeginDrag={beginSwipe}
       onScrollToIndexFailed={scrollTowardsRow}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       autoscrollThreshold={DISABLED_AUTOSCROLL_THRESHOLD}

@@ -18,17 +18,22 @@ function findTargetIndex(previousRows: Row[], rows: Row[]): number | undefined {
   return addedIndexes.at(addedIndexes.length > MAX_PASSED_ROW_COUNT ? 0 : -1);
 }
 
-/**
- * Scrolls a list to the rows that a change of `rows` has added. Returns the list's
- * `onScrollToIndexFailed`, which it calls while it has not rendered that far.
- */
+export interface AddedRowScroll {
+  /** The list's `onScrollToIndexFailed`, which it calls while it has not rendered that far. */
+  scrollTowardsRow: (failure: { index: number; averageItemLength: number }) => void;
+  /** Cancels the remaining attempts, which would otherwise interrupt a swipe or a drag. */
+  cancelScroll: () => void;
+}
+
+/** Scrolls a list to the rows that a change of `rows` has added. */
 export function useAddedRowScroll(
   listRef: RefObject<Pick<FlatList, 'scrollToIndex' | 'scrollToOffset'> | null>,
   rows: Row[],
   isEnabled: boolean,
-): (failure: { index: number; averageItemLength: number }) => void {
+): AddedRowScroll {
   const previousRowsRef = useRef(rows);
   const failureCountRef = useRef(0);
+  const timerRef = useRef<ReturnType<typeof setInterval>>(undefined);
 
   useEffect(() => {
     const index = isEnabled ? findTargetIndex(previousRowsRef.current, rows) : undefined;
@@ -42,11 +47,15 @@ export function useAddedRowScroll(
       const neededCount = Math.min(failureCountRef.current + SCROLL_COUNT, MAX_ATTEMPT_COUNT);
       if (++attemptCount >= neededCount) clearInterval(timer);
     }, ATTEMPT_INTERVAL_MS);
+    timerRef.current = timer;
     return () => clearInterval(timer);
   }, [listRef, rows, isEnabled]);
 
-  return ({ index, averageItemLength }) => {
-    failureCountRef.current++;
-    listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+  return {
+    scrollTowardsRow({ index, averageItemLength }) {
+      failureCountRef.current++;
+      listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+    },
+    cancelScroll: () => clearInterval(timerRef.current),
   };
 }
