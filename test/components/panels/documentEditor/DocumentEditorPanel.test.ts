@@ -181,7 +181,7 @@ test('saves the page size and margins', async () => {
 });
 
 test.each([
-  ['150', 'No room for text. Keep the two within 130 mm in all.'],
+  ['150', 'No room for text. Opposite margins can total 130 mm.'],
   ['-5', 'Enter a number from 0 to 200.'],
   ['', 'Enter a number from 0 to 200.'],
 ])('refuses a margin of "%s" on its field', async (text, message) => {
