@@ -106,6 +106,10 @@ function createTallBlocks(): TopLevelNode[] {
         ),
       ],
     ]),
+    createTable(
+      [[createTextCell(PROSE), createTableCell([createParagraph('Boxed', { isBoxed: true })])]],
+      { centersCells: true },
+    ),
     ...ANSWER_SPACE_STYLES.map((style): TopLevelNode => ({
       type: 'answerSpace',
       attrs: { style, heightPt: 72, keepWithNext: false },

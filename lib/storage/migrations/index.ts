@@ -20,5 +20,11 @@ const VERSION_1 = [
   TOOL_TABLES,
 ].join('\n');
 
+/**
+ * Adds JSON values that version 1 cannot read: the `ellipse` figure object and optional rich-text
+ * attributes. Stored rows stay valid; the higher version makes an older release refuse the data.
+ */
+const VERSION_2 = '-- No table changes.';
+
 /** The script at index N upgrades `user_version` N to N + 1. Released scripts never change. */
-export const MIGRATIONS: readonly string[] = [VERSION_1];
+export const MIGRATIONS: readonly string[] = [VERSION_1, VERSION_2];
