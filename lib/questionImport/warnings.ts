@@ -8,6 +8,7 @@ export const ENTRY_WARNINGS = [
   'unreadableText',
   'doubtfulLabel',
   'relabeledReference',
+  'possibleReference',
   'marksMismatch',
   'unreadableMarks',
   'unevenMarks',

@@ -7,6 +7,11 @@ import { getPlainText, mapText } from '@/lib/richText/traversal';
 import type { NumberStyle } from '@/lib/richText/types';
 
 const BRACKETED_LABEL = new RegExp(String.raw`(?<![\w)])\((${ITEM_SYMBOL})\)`, 'g');
+const OPTIONALLY_BRACKETED_LABEL = String.raw`\(?(${ITEM_SYMBOL})\)?`;
+/** "Both 1 and 2" or "Only (1)", in which a symbol may be a label or a value. */
+const LOOSE_REFERENCE = new RegExp(
+  `^(?:[Bb]oth|[Oo]nly|[Ee]ither|[Nn]either) ${OPTIONALLY_BRACKETED_LABEL}(?: (?:and|&|n?or) ${OPTIONALLY_BRACKETED_LABEL})?[.]?$`,
+);
 const NAMED_STATEMENT = /(?:[Ss]tatement|कथन)[ -]?[1IA]\b/;
 
 /** True when `text` names two or more options, all of which come before `position`. */
@@ -53,6 +58,21 @@ function relabelEntry(entry: QuestionEntry, style: NumberStyle): QuestionEntry {
   };
 }
 
+/** Flags an option that may name other options by labels that the paper does not print. */
+function flagLooseReferences(entry: QuestionEntry, style: NumberStyle): QuestionEntry {
+  const { question, optionStyle, warnings } = entry;
+  if (!optionStyle || optionStyle === style) return entry;
+  const hasLooseReference = question.options.some(({ content }) => {
+    const symbol = LOOSE_REFERENCE.exec(getPlainText(content))?.[1];
+    return symbol !== undefined && parseItemLabel(`(${symbol})`)?.style === optionStyle;
+  });
+  return hasLooseReference && !hasOtherLabels(question, optionStyle)
+    ? { ...entry, warnings: [...warnings, 'possibleReference'] }
+    : entry;
+}
+
 export function relabelReferences(entries: SplitEntry[], style: NumberStyle): SplitEntry[] {
-  return entries.map((entry) => (entry.kind === 'question' ? relabelEntry(entry, style) : entry));
+  return entries.map((entry) =>
+    entry.kind === 'question' ? flagLooseReferences(relabelEntry(entry, style), style) : entry,
+  );
 }

@@ -39,3 +39,14 @@ test.each([
 
   expect(summarizeQuestions(relabelReferences(entries, style))[0].warnings).toEqual(expected);
 });
+
+test.each([
+  ['Both 1 and 2', 'upperAlpha', ['possibleReference']],
+  ['Only (1)', 'upperAlpha', ['possibleReference']],
+  ['Both 1 and 2', 'decimal', []],
+  ['Only 1 root', 'upperAlpha', []],
+] as const)('the option %j with %s labels has the warnings %j', (option, style, expected) => {
+  const entries = splitLines('Q1. Which?', '(1) x', '(2) y', `(3) ${option}`, '(4) None');
+
+  expect(summarizeQuestions(relabelReferences(entries, style))[0].warnings).toEqual(expected);
+});
