@@ -15,7 +15,9 @@ export type FlowItem = FlowText | EquationNode | { type: 'lineBreak' };
 
 export interface FlowWord {
   item: FlowItem;
-  /** A space follows that is not part of `item`. */
+  /** The texts that continue a text `item` with other marks. */
+  joinedTexts: FlowText[];
+  /** A space follows that is not part of the word's text. */
   hasTrailingSpace: boolean;
 }
 
@@ -69,18 +71,29 @@ export function collectFlowItems(node: RichTextNode): FlowItem[] {
   }
 }
 
+function isUnfinishedWord(item: FlowItem | undefined): boolean {
+  return item?.type === 'text' && /\S$/.test(item.text);
+}
+
 /** Splits each text item after its spaces, where a line may wrap. No word is a lone space. */
 export function splitIntoWords(items: FlowItem[]): FlowWord[] {
-  const isSpace = (item: FlowItem | undefined): boolean =>
-    item?.type === 'text' && item.text === ' ';
-  const words = items.flatMap((item): FlowItem[] =>
+  const pieces = items.flatMap((item): FlowItem[] =>
     item.type === 'text'
       ? (item.text.match(/\S+\s*|\s+/g) ?? []).map((word) => createFlowText(word, item.marks))
       : [item],
   );
-  return words
-    .map((item, index) => ({ item, hasTrailingSpace: isSpace(words[index + 1]) }))
-    .filter(({ item }) => !isSpace(item));
+  const words: FlowWord[] = [];
+  pieces.forEach((item, index) => {
+    const lastWord = words.at(-1);
+    if (item.type === 'text' && item.text === ' ') {
+      if (lastWord) lastWord.hasTrailingSpace = true;
+    } else if (lastWord && item.type === 'text' && isUnfinishedWord(pieces[index - 1])) {
+      lastWord.joinedTexts.push(item);
+    } else {
+      words.push({ item, joinedTexts: [], hasTrailingSpace: false });
+    }
+  });
+  return words;
 }
 
 /** Counts the items on the first `lineCount` lines. An item that does not advance starts a line. */

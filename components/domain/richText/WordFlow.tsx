@@ -1,7 +1,6 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import { space } from '@/constants/tokens';
 import { useEquationRenderings } from '@/hooks/math/useEquationRenderings';
 import { getEquationKey } from '@/lib/richText/assets';
 import { splitIntoWords, type FlowItem } from '@/lib/richText/flowItems';
@@ -10,6 +9,7 @@ import { InlineEquation } from './InlineEquation';
 import { SerifText } from './SerifText';
 import type { TextAppearance } from './textStyles';
 import { useLineClamp } from './useLineClamp';
+import { WordView } from './WordView';
 
 /** The advance of a space in Tinos. */
 const SPACE_WIDTH_EM = 0.25;
@@ -33,10 +33,10 @@ export function WordFlow({ items, appearance, numberOfLines }: WordFlowProps): R
   );
   const entries = useMemo(
     () =>
-      splitIntoWords(items).map(({ item, hasTrailingSpace }) => ({
-        item,
-        hasTrailingSpace,
-        rendering: item.type === 'equation' ? renderings[getEquationKey(item.attrs)] : undefined,
+      splitIntoWords(items).map((word) => ({
+        ...word,
+        rendering:
+          word.item.type === 'equation' ? renderings[getEquationKey(word.item.attrs)] : undefined,
       })),
     [items, renderings],
   );
@@ -57,19 +57,16 @@ export function WordFlow({ items, appearance, numberOfLines }: WordFlowProps): R
       onLayout={handleLayout}
       style={[styles.row, { paddingRight: ellipsisWidth }]}
     >
-      {visibleEntries.map(({ item, hasTrailingSpace, rendering }, index) => {
+      {visibleEntries.map(({ item, joinedTexts, hasTrailingSpace, rendering }, index) => {
         if (item.type === 'lineBreak') return <View key={index} style={styles.lineBreak} />;
         const marginRight = hasTrailingSpace ? SPACE_WIDTH_EM * appearance.fontSize : 0;
         return item.type === 'text' ? (
-          <SerifText
+          <WordView
             key={index}
+            texts={[item, ...joinedTexts]}
+            marginRight={marginRight}
             appearance={appearance}
-            marks={item.marks}
-            style={[styles.word, { marginRight }]}
-          >
-            {/* Text measurement may leave out a trailing space, but never a no-break space. */}
-            {item.text.replaceAll(' ', '\u00a0')}
-          </SerifText>
+          />
         ) : (
           <InlineEquation
             key={index}
@@ -96,7 +93,5 @@ export function WordFlow({ items, appearance, numberOfLines }: WordFlowProps): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
-  // iOS centres text in a set line height by shifting its baseline, so margins space the lines.
-  word: { maxWidth: '100%', lineHeight: undefined, marginVertical: space.xxs },
   lineBreak: { width: '100%' },
 });
