@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { GenerateId } from '@/lib/common/ids';
 import { DEFAULT_PAGE_SETUP } from '@/lib/page/pageSetup';
 import { pageSetupSchema } from '@/lib/page/pageSetupSchema';
+import type { PrintableDocument } from '@/lib/page/printableDocument';
 import { createRichText } from '@/lib/richText/builders';
 import { isRichTextEmpty } from '@/lib/richText/traversal';
 import { columnCountSchema, richTextSchema } from '@/lib/richText/validation';
@@ -38,6 +39,17 @@ export function createDocumentRecord(
     updatedAt: createdAt,
     ...fields,
   };
+}
+
+/** Drops a paper's pagination options, which a document neither stores nor shows in its editor. */
+export function pickStoredFields({
+  title,
+  body,
+  pageSetup,
+  columnCount,
+  footer,
+}: PrintableDocument): PrintableDocument {
+  return { title, body, pageSetup, columnCount, footer };
 }
 
 /** True while a document has no title, no footer and only an empty line. */

@@ -5,6 +5,7 @@ import {
 import { HANDOUT } from '@/dev/seeds/documents/handout';
 import { createRandomPaper } from '@/dev/seeds/pagination/randomPapers';
 import { createSchemaTour } from '@/dev/seeds/pagination/schemaTour';
+import { pickStoredFields } from '@/lib/document/document';
 import { buildPaperDocument } from '@/lib/paper/print/buildPaperDocument';
 import { getImageKey, type RichTextAssets } from '@/lib/richText/assets';
 import { findNodes } from '@/lib/richText/traversal';
@@ -18,7 +19,7 @@ export function createTeachingDocuments() {
   return [
     createSchemaTour(),
     handout,
-    ...[1, 2, 3].map((seed) => buildPaperDocument(createRandomPaper(seed))),
+    ...[1, 2, 3].map((seed) => pickStoredFields(buildPaperDocument(createRandomPaper(seed)))),
   ];
 }
 

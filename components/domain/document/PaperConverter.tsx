@@ -5,7 +5,7 @@ import { useServices } from '@/hooks/app/useServices';
 import { usePagePreview } from '@/hooks/preview/usePagePreview';
 import { useAssetLoader } from '@/hooks/richText/useAssetLoader';
 import { useWorkspace } from '@/hooks/storage/useWorkspace';
-import { createDocumentRecord } from '@/lib/document/document';
+import { createDocumentRecord, pickStoredFields } from '@/lib/document/document';
 import type { PrintableDocument } from '@/lib/page/printableDocument';
 import type { MeasureWidths } from '@/lib/pagination/measureWidths';
 import type { Paper } from '@/lib/paper/paper';
@@ -36,7 +36,7 @@ export function PaperConverter({ paper, onConverted }: PaperConverterProps): Rea
   const storeDocument = useEffectEvent((fields: PrintableDocument) => {
     recordStore.putRecord(
       DOCUMENT_RECORD,
-      createDocumentRecord(() => documentId, getCurrentTime(), fields),
+      createDocumentRecord(() => documentId, getCurrentTime(), pickStoredFields(fields)),
     );
     onConverted(documentId);
   });
