@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { PHONE_CONTEXT_OPTIONS } from './dev/browser/appPage';
-import { getChromiumLaunchOptions } from './dev/server/chromium';
+import { getTestLaunchOptions } from './test/browser/support/launchOptions';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -15,7 +15,7 @@ export default defineConfig({
   use: {
     ...PHONE_CONTEXT_OPTIONS,
     actionTimeout: 30_000,
-    launchOptions: getChromiumLaunchOptions(),
+    launchOptions: getTestLaunchOptions(),
     screenshot: 'only-on-failure',
   },
 });

@@ -1,19 +1,19 @@
 import { expect } from '@playwright/test';
 
-import { getChromiumLaunchOptions } from '@/dev/server/chromium';
 import type { PreviewEvent } from '@/lib/pagination/previewBridge';
 import { createPreviewConnection } from '@/lib/pagination/previewConnection';
 import { createParagraph } from '@/lib/richText/builders';
 import { createPrintable } from '@/test/support/pagination';
 
 import { installFakeWebView } from './support/fakeWebView';
+import { getTestLaunchOptions } from './support/launchOptions';
 import { test } from './support/shippedBundle';
 
 const TEXT = '\\frac "half" `x` ${6*7} </script> क्षेत्रफल';
 const WOFF2_DATA_URL_START = /base64,d09GMg/g;
 
 // Expo gives its WebView the same access, through `allowFileAccessFromFileURLs`.
-test.use({ launchOptions: getChromiumLaunchOptions(['--allow-file-access-from-files']) });
+test.use({ launchOptions: getTestLaunchOptions(['--allow-file-access-from-files']) });
 
 test('the shipped page shows and prints text unchanged, with its bundled fonts', async ({
   page,

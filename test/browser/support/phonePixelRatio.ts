@@ -1,4 +1,4 @@
-import { getChromiumLaunchOptions } from '@/dev/server/chromium';
+import { getTestLaunchOptions } from './launchOptions';
 
 export const PHONE_PIXEL_RATIO = 2.625;
 
@@ -6,7 +6,7 @@ export const PHONE_PIXEL_RATIO = 2.625;
 export const PHONE_PIXEL_RATIO_OPTIONS = {
   viewport: null,
   isMobile: false,
-  launchOptions: getChromiumLaunchOptions([
+  launchOptions: getTestLaunchOptions([
     `--force-device-scale-factor=${PHONE_PIXEL_RATIO}`,
     '--window-size=412,915',
   ]),
