@@ -45,6 +45,7 @@ export function ToolbarButton({
         size="caption"
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       >
         {label}
@@ -56,6 +57,7 @@ export function ToolbarButton({
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
+    flexShrink: 1,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',

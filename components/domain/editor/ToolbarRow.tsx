@@ -6,7 +6,7 @@ import { space } from '@/constants/tokens';
 export interface ToolbarRowProps {
   /** Stays at the start of the row while `children` scroll. */
   leading?: ReactNode;
-  /** Leaves no gap between the buttons, so that a full row fits a small phone. */
+  /** Fits all buttons on a small phone: they have no gaps, and shrink instead of scrolling. */
   isDense?: boolean;
   children: ReactNode;
 }
@@ -20,7 +20,7 @@ export function ToolbarRow({ leading, isDense, children }: ToolbarRowProps): Rea
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
-        contentContainerStyle={[styles.buttons, !isDense && styles.spaced]}
+        contentContainerStyle={[styles.buttons, isDense ? styles.dense : styles.spaced]}
       >
         {children}
       </ScrollView>
@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },
+  dense: { width: '100%' },
   spaced: { gap: space.sm },
 });
