@@ -19,9 +19,9 @@ export interface FormDraft<Value> {
   hasChanges: boolean;
   /** True while the value outlives the form. */
   isRetained: boolean;
-  /** Keeps the value and its later edits in memory, until `release`. */
-  retain: () => void;
-  release: () => void;
+  /** Keeps the value and its later edits in memory, until `releaseValue`. */
+  retainValue: () => void;
+  releaseValue: () => void;
   /** Runs `write` in a transaction. If that rejects, the value is retained. */
   save: <Result>(write: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
 }
@@ -36,12 +36,12 @@ export function useFormDraft<Value>(key: string, initialValue: Value): FormDraft
   const [value, setValue] = useState(retainedValues.get(key) ?? initialValue);
   const [isRetained, setIsRetained] = useState(retainedValues.has(key));
 
-  function retain(): void {
+  function retainValue(): void {
     retainedValues.set(key, value);
     setIsRetained(true);
   }
 
-  function release(): void {
+  function releaseValue(): void {
     retainedValues.delete(key);
     setIsRetained(false);
   }
@@ -54,12 +54,12 @@ export function useFormDraft<Value>(key: string, initialValue: Value): FormDraft
     },
     hasChanges: JSON.stringify(value) !== JSON.stringify(initialValue),
     isRetained,
-    retain,
-    release,
+    retainValue,
+    releaseValue,
     async save(write) {
-      retain();
+      retainValue();
       const result = await database.runTransaction(write);
-      release();
+      releaseValue();
       return result;
     },
   };

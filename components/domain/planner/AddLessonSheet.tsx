@@ -36,7 +36,7 @@ export function AddLessonSheet({ setup, slot, onClose }: AddLessonSheetProps): R
   const { generateId } = useServices();
   const titleDraft = useFormDraft(`quickEntry:${getSlotKey(slot)}`, '');
   const { addLessons } = useLessonActions(() => {
-    titleDraft.release();
+    titleDraft.releaseValue();
     onClose();
   });
   const plansQuery = useDatabaseQuery(listLessonPlans);
@@ -53,7 +53,7 @@ export function AddLessonSheet({ setup, slot, onClose }: AddLessonSheetProps): R
 
   function addQuickEntry(): void {
     if (title === '') return;
-    titleDraft.retain();
+    titleDraft.retainValue();
     addLesson({ title });
   }
 

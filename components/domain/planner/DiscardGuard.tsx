@@ -7,7 +7,7 @@ import { hideToast } from '@/hooks/app/toastStore';
 import type { FormDraft } from '@/hooks/storage/useFormDraft';
 
 export interface DiscardGuardProps {
-  draft: Pick<FormDraft<unknown>, 'hasChanges' | 'isRetained' | 'release'>;
+  draft: Pick<FormDraft<unknown>, 'hasChanges' | 'isRetained' | 'releaseValue'>;
   onClose: () => void;
   /** Renders a form overlay that calls `requestClose` in place of `onClose`. */
   children: (requestClose: () => void) => ReactNode;
@@ -31,7 +31,7 @@ export function DiscardGuard({ draft, onClose, children }: DiscardGuardProps): R
       confirmLabel={t('common:discard')}
       cancelLabel={t('draft.keep')}
       isDestructive
-      onConfirm={draft.release}
+      onConfirm={draft.releaseValue}
       onClose={onClose}
     />
   ) : (

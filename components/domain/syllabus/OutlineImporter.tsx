@@ -73,7 +73,7 @@ export function OutlineImporter({ parent, onClose }: OutlineImporterProps): Reac
   }
 
   function discardText(): void {
-    draft.release();
+    draft.releaseValue();
     onClose();
   }
 
